@@ -1,0 +1,74 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID, uuid4
+
+from sqlalchemy import BigInteger, ForeignKey, Index, func
+from sqlalchemy.orm import Mapped, mapped_column
+
+from cropkin.catalog.schemas import Language, Region
+from cropkin.catalog.service import load_regions
+from cropkin.core.database import Base
+
+
+class SkillLevel(StrEnum):
+    PRO = "pro"
+    AMATEUR = "amateur"
+
+
+class UnitSystem(StrEnum):
+    METRIC = "metric"
+    IMPERIAL = "imperial"
+
+
+class RecordKind(StrEnum):
+    PLOT = "plot"
+    ACTIVITY = "activity"
+    TASK = "task"
+
+
+class User(Base):
+    __tablename__ = "users"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    email: Mapped[str | None] = mapped_column(unique=True)
+    password_hash: Mapped[str | None]
+    display_name: Mapped[str] = mapped_column(default="")
+    skill_level: Mapped[SkillLevel] = mapped_column(default=SkillLevel.AMATEUR)
+    region_code: Mapped[str | None] = mapped_column(index=True)
+    crop_types: Mapped[list[str]] = mapped_column(default=list)
+    home_lat: Mapped[float | None]
+    home_lng: Mapped[float | None]
+    time_zone: Mapped[str] = mapped_column(default="UTC")
+    language: Mapped[Language] = mapped_column(default=Language.ENGLISH)
+    unit_system: Mapped[UnitSystem] = mapped_column(default=UnitSystem.METRIC)
+    peer_comparison_opt_in: Mapped[bool] = mapped_column(default=True)
+    is_moderator: Mapped[bool] = mapped_column(default=False)
+    last_revision: Mapped[int] = mapped_column(BigInteger, default=0)
+    created_at: Mapped[datetime] = mapped_column(server_default=func.now())
+    deletion_requested_at: Mapped[datetime | None]
+
+    @property
+    def region(self) -> Region | None:
+        return load_regions().get(self.region_code) if self.region_code else None
+
+
+class AuthSession(Base):
+    __tablename__ = "auth_sessions"
+
+    token_hash: Mapped[bytes] = mapped_column(primary_key=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"), index=True)
+    expires_at: Mapped[datetime]
+
+
+class Tombstone(Base):
+    """Marks a deleted record, so that other devices remove it and no replay restores it."""
+
+    __tablename__ = "tombstones"
+    __table_args__ = (Index(None, "owner_id", "revision"),)
+
+    owner_id: Mapped[UUID] = mapped_column(
+        ForeignKey(User.id, ondelete="CASCADE"), primary_key=True
+    )
+    kind: Mapped[RecordKind] = mapped_column(primary_key=True)
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    revision: Mapped[int] = mapped_column(BigInteger)

@@ -1,0 +1,94 @@
+from datetime import datetime
+from functools import cache
+from typing import Annotated
+from uuid import UUID
+from zoneinfo import available_timezones
+
+from pydantic import MISSING, AfterValidator, EmailStr, Field
+from pydantic_core import PydanticCustomError
+
+from cropkin.accounts.models import SkillLevel, UnitSystem
+from cropkin.catalog.schemas import Language, Region
+from cropkin.catalog.service import load_regions
+from cropkin.core import limits
+from cropkin.core.schemas import Latitude, Longitude, Name, Schema
+
+load_time_zones = cache(available_timezones)
+
+
+def validate_password_size(password: str) -> str:
+    if len(password.encode()) > limits.MAX_PASSWORD_BYTES:
+        raise PydanticCustomError(
+            "password_too_long",
+            "password exceeds {max_bytes} bytes",
+            {"max_bytes": limits.MAX_PASSWORD_BYTES},
+        )
+    return password
+
+
+def validate_region_code(region_code: str) -> str:
+    normalized_code = region_code.upper()
+    if normalized_code not in load_regions():
+        raise PydanticCustomError("unknown_region", "regionCode is not a known ISO 3166-2 code")
+    return normalized_code
+
+
+def validate_time_zone(time_zone: str) -> str:
+    if time_zone not in load_time_zones():
+        raise PydanticCustomError("unknown_time_zone", "timeZone is not an IANA time zone name")
+    return time_zone
+
+
+Email = Annotated[EmailStr, AfterValidator(str.lower)]
+NewPassword = Annotated[
+    str, Field(min_length=limits.MIN_PASSWORD_LENGTH), AfterValidator(validate_password_size)
+]
+RegionCode = Annotated[Name, AfterValidator(validate_region_code)]
+CropNames = Annotated[list[Name], Field(max_length=limits.MAX_CROPS)]
+
+
+class SignUpRequest(Schema):
+    email: Email
+    password: NewPassword
+
+
+class SignInRequest(Schema):
+    email: Email
+    password: str = Field(min_length=1)
+
+
+class UserUpdate(Schema):
+    display_name: Name | MISSING = MISSING
+    skill_level: SkillLevel | MISSING = MISSING
+    region_code: RegionCode | MISSING = MISSING
+    crop_types: CropNames | MISSING = MISSING
+    home_lat: Latitude | None = None
+    home_lng: Longitude | None = None
+    time_zone: Annotated[Name, AfterValidator(validate_time_zone)] | MISSING = MISSING
+    language: Language | MISSING = MISSING
+    unit_system: UnitSystem | MISSING = MISSING
+    peer_comparison_opt_in: bool | MISSING = MISSING
+
+
+class UserResponse(Schema):
+    id: UUID
+    email: str | None
+    display_name: str
+    skill_level: SkillLevel
+    region_code: str | None
+    region: Region | None
+    crop_types: list[str]
+    home_lat: float | None
+    home_lng: float | None
+    time_zone: str
+    language: Language
+    unit_system: UnitSystem
+    peer_comparison_opt_in: bool
+    is_moderator: bool
+    created_at: datetime
+    deletion_requested_at: datetime | None
+
+
+class AuthResponse(Schema):
+    token: str
+    user: UserResponse

@@ -1,0 +1,46 @@
+from pydantic import MISSING
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from cropkin.accounts.models import User
+from cropkin.accounts.passwords import hash_password, verify_password
+from cropkin.accounts.schemas import UserUpdate
+from cropkin.catalog.service import resolve_crops
+from cropkin.core.database import assign_columns
+from cropkin.core.errors import ConflictError, InvalidFieldError, UnauthorizedError
+
+
+async def register_user(session: AsyncSession, *, email: str, password: str) -> User:
+    password_hash = await hash_password(password)
+    user = await session.scalar(
+        insert(User)
+        .values(email=email, password_hash=password_hash)
+        .on_conflict_do_nothing(index_elements=[User.email])
+        .returning(User)
+    )
+    if user is None:
+        raise ConflictError("email_taken", "email already has an account")
+    return user
+
+
+async def authenticate_password(session: AsyncSession, *, email: str, password: str) -> User:
+    user = await session.scalar(select(User).where(User.email == email))
+    is_valid = await verify_password(password, user.password_hash if user else None)
+    if user is None or not is_valid:
+        raise UnauthorizedError("invalid_credentials", "email or password is incorrect")
+    return user
+
+
+async def update_user(session: AsyncSession, *, user: User, changes: UserUpdate) -> User:
+    assign_columns(user, changes.model_dump(exclude_unset=True, exclude={"crop_types"}))
+    if (user.home_lat is None) != (user.home_lng is None):
+        raise InvalidFieldError(
+            "incomplete_coordinate", "homeLat and homeLng must be set together", field="homeLat"
+        )
+    if changes.crop_types is not MISSING:
+        user.crop_types = await resolve_crops(
+            session, owner_id=user.id, language=user.language, names=changes.crop_types
+        )
+    await session.flush()
+    return user

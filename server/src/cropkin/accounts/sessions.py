@@ -1,0 +1,51 @@
+"""Opaque session tokens, stored hashed, with a sliding expiry."""
+
+import secrets
+from datetime import UTC, datetime, timedelta
+from hashlib import sha256
+from uuid import UUID
+
+from sqlalchemy import delete, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from cropkin.accounts.models import AuthSession, User
+from cropkin.core.errors import UnauthorizedError
+
+# Longer than a winter without opening the app.
+SESSION_LIFETIME = timedelta(days=270)
+RENEWAL_INTERVAL = timedelta(days=1)
+
+
+def hash_token(token: str) -> bytes:
+    return sha256(token.encode()).digest()
+
+
+def issue_token(session: AsyncSession, *, user_id: UUID) -> str:
+    token = secrets.token_urlsafe(32)
+    expires_at = datetime.now(UTC) + SESSION_LIFETIME
+    session.add(AuthSession(token_hash=hash_token(token), user_id=user_id, expires_at=expires_at))
+    return token
+
+
+async def authenticate_token(session: AsyncSession, *, token: str) -> User:
+    now = datetime.now(UTC)
+    matches_token = AuthSession.token_hash == hash_token(token)
+    result = await session.execute(
+        select(User, AuthSession.expires_at)
+        .join(AuthSession)
+        .where(matches_token, AuthSession.expires_at > now)
+    )
+    row = result.one_or_none()
+    if row is None:
+        raise UnauthorizedError("session_expired", "bearer token is unknown or expired")
+
+    user, expires_at = row
+    if expires_at < now + SESSION_LIFETIME - RENEWAL_INTERVAL:
+        await session.execute(
+            update(AuthSession).where(matches_token).values(expires_at=now + SESSION_LIFETIME)
+        )
+    return user
+
+
+async def revoke_token(session: AsyncSession, *, token: str) -> None:
+    await session.execute(delete(AuthSession).where(AuthSession.token_hash == hash_token(token)))

@@ -1,0 +1,109 @@
+from datetime import UTC, datetime, timedelta
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import MISSING, AfterValidator, Field
+from pydantic_core import PydanticCustomError
+
+from cropkin.activities.models import ActivityType, QuantityUnit
+from cropkin.core import limits
+from cropkin.core.dates import CalendarDate
+from cropkin.core.pagination import PageQuery
+from cropkin.core.schemas import (
+    JsonDecimal,
+    Label,
+    Latitude,
+    Longitude,
+    Minutes,
+    Money,
+    Name,
+    Note,
+    Quantity,
+    Schema,
+    Timestamp,
+)
+from cropkin.media.schemas import PhotoUrls
+
+
+def validate_not_future(at: datetime) -> datetime:
+    if at > datetime.now(UTC) + timedelta(minutes=limits.MAX_CLOCK_SKEW_MINUTES):
+        raise PydanticCustomError("future_date", "at is in the future")
+    return at
+
+
+PastTimestamp = Annotated[Timestamp, AfterValidator(validate_not_future)]
+OptionalLabel = Annotated[Label | None, AfterValidator(lambda label: label or None)]
+
+
+class CostLine(Schema):
+    label: Label
+    amount_eur: Money
+
+
+class OptionalActivityFields(Schema):
+    crop: Name | None = None
+    variety: OptionalLabel = None
+    quantity: Quantity | None = None
+    unit: QuantityUnit | None = None
+    item_count: int | None = Field(default=None, ge=1, le=limits.MAX_NUMBER)
+    labor_min: Minutes = 0
+    costs: list[CostLine] = Field(default=[], max_length=limits.MAX_COST_LINES)
+    product: OptionalLabel = None
+    is_compost: bool = False
+    sale_price_per_kg_eur: Money | None = None
+    note: Note = ""
+    shared: bool = False
+    lat: Latitude | None = None
+    lng: Longitude | None = None
+
+
+class ActivityCreate(OptionalActivityFields):
+    id: UUID
+    plot_id: UUID
+    type: ActivityType
+    at: PastTimestamp
+    photo_urls: PhotoUrls = Field(default=[])
+
+
+class ActivityUpdate(OptionalActivityFields):
+    plot_id: UUID | MISSING = MISSING
+    type: ActivityType | MISSING = MISSING
+    at: PastTimestamp | MISSING = MISSING
+    added_photo_urls: PhotoUrls = Field(default=[], exclude=True)
+    removed_photo_urls: PhotoUrls = Field(default=[], exclude=True)
+
+
+class ActivityFilters(Schema):
+    type: ActivityType | None = None
+    plot_id: UUID | None = None
+    crop: Name | None = None
+    from_date: CalendarDate | None = Field(default=None, alias="from")
+    to_date: CalendarDate | None = Field(default=None, alias="to")
+
+
+class ActivityQuery(ActivityFilters, PageQuery):
+    pass
+
+
+class ActivityResponse(Schema):
+    id: UUID
+    owner_id: UUID
+    revision: int
+    plot_id: UUID
+    crop: str | None
+    variety: str | None
+    type: ActivityType
+    at: datetime
+    quantity: JsonDecimal | None
+    unit: QuantityUnit | None
+    item_count: int | None
+    labor_min: int
+    costs: list[CostLine]
+    product: str | None
+    is_compost: bool
+    sale_price_per_kg_eur: JsonDecimal | None
+    note: str
+    photo_urls: list[str]
+    shared: bool
+    lat: float | None
+    lng: float | None

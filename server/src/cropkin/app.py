@@ -1,0 +1,47 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+
+from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
+
+from cropkin.core import limits
+from cropkin.core.body_limit import BodyLimitMiddleware
+from cropkin.core.database import create_database_engine, create_session_factory
+from cropkin.core.error_handlers import register_error_handlers
+from cropkin.core.errors import ErrorResponse
+from cropkin.core.settings import Settings
+from cropkin.routers.registry import ROUTERS
+
+MAX_UPLOAD_BYTES = limits.MAX_PHOTOS * limits.MAX_PHOTO_BYTES + limits.MAX_JSON_BYTES
+
+
+def create_app(settings: Settings) -> FastAPI:
+    engine = create_database_engine(settings.database_url, pool_size=settings.database_pool_size)
+
+    @asynccontextmanager
+    async def manage_lifespan(_app: FastAPI) -> AsyncIterator[None]:
+        yield
+        await engine.dispose()
+
+    app = FastAPI(
+        title="Cropkin API",
+        version=version("cropkin"),
+        lifespan=manage_lifespan,
+        responses={"4XX": {"model": ErrorResponse}},
+        # The interactive documentation pages load scripts from a third-party host.
+        docs_url=None,
+        redoc_url=None,
+        # The app's generated client takes its type and endpoint names from these two options.
+        separate_input_output_schemas=False,
+        generate_unique_id_function=lambda route: route.name,
+    )
+    app.state.settings = settings
+    app.state.session_factory = create_session_factory(engine)
+
+    register_error_handlers(app)
+    app.add_middleware(BodyLimitMiddleware, max_bytes_by_path={"/media": MAX_UPLOAD_BYTES})
+    app.add_middleware(GZipMiddleware, compresslevel=3)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app

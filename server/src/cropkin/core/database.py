@@ -1,0 +1,63 @@
+from datetime import datetime
+from decimal import Decimal
+from enum import StrEnum
+
+from sqlalchemy import ARRAY, URL, DateTime, Enum, MetaData, Numeric, Text, make_url
+from sqlalchemy.ext.asyncio import (
+    AsyncEngine,
+    AsyncSession,
+    async_sessionmaker,
+    create_async_engine,
+)
+from sqlalchemy.orm import DeclarativeBase, registry
+
+MONEY_COLUMN_TYPE = Numeric(14, 2)
+
+SessionFactory = async_sessionmaker[AsyncSession]
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+        }
+    )
+    registry = registry(
+        metadata=metadata,
+        type_annotation_map={
+            str: Text,
+            list[str]: ARRAY(Text),
+            datetime: DateTime(timezone=True),
+            # 6 decimals let a value typed in pounds or gallons convert back unchanged.
+            Decimal: Numeric(16, 6),
+            StrEnum: Enum(StrEnum, values_callable=lambda enum: [item.value for item in enum]),
+        },
+    )
+
+
+def parse_database_url(database_url: str) -> URL:
+    """Select the psycopg driver, so that database_url can be a plain postgresql:// address."""
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def create_database_engine(database_url: str, **engine_options: object) -> AsyncEngine:
+    return create_async_engine(
+        parse_database_url(database_url),
+        # Bound parameters hold tokens and positions, which must stay out of error logs.
+        hide_parameters=True,
+        connect_args={"connect_timeout": 5, "options": "-c timezone=UTC"},
+        **engine_options,
+    )
+
+
+def create_session_factory(engine: AsyncEngine) -> SessionFactory:
+    return async_sessionmaker(engine, expire_on_commit=False)
+
+
+def assign_columns(record: Base, values: dict[str, object]) -> None:
+    for column_name, value in values.items():
+        setattr(record, column_name, value)

@@ -1,0 +1,73 @@
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from cropkin.accounts.models import User
+from cropkin.accounts.records import (
+    allocate_revision,
+    find_created_record,
+    get_owned_record,
+    is_record_deleted,
+)
+from cropkin.catalog.service import resolve_crop, resolve_crops
+from cropkin.core.database import assign_columns
+from cropkin.core.errors import InvalidFieldError
+from cropkin.core.pagination import PageQuery, RecordPage, fetch_page
+from cropkin.core.schemas import dump_column_values
+from cropkin.plots.models import Plot
+from cropkin.plots.schemas import OptionalPlotFields, PlotCreate, PlotUpdate
+
+
+async def resolve_plot_crops(
+    session: AsyncSession, *, owner: User, fields: OptionalPlotFields
+) -> None:
+    """Replace the crop names in fields with crop ids."""
+    if fields.crops:
+        fields.crops = await resolve_crops(
+            session, owner_id=owner.id, language=owner.language, names=fields.crops
+        )
+    for crop_area in fields.crop_areas:
+        crop_area.crop = await resolve_crop(
+            session, owner_id=owner.id, language=owner.language, name=crop_area.crop
+        )
+    if len({(area.crop, area.season) for area in fields.crop_areas}) < len(fields.crop_areas):
+        raise InvalidFieldError(
+            "duplicate_crop_area", "cropAreas repeats a crop and season", field="cropAreas"
+        )
+
+
+async def create_plot(session: AsyncSession, *, owner: User, fields: PlotCreate) -> Plot | None:
+    """On a replay, return the stored plot, or None when it has since been deleted."""
+    revision = await allocate_revision(session, owner_id=owner.id)
+    if plot := await find_created_record(session, Plot, owner_id=owner.id, record_id=fields.id):
+        return plot
+    if await is_record_deleted(session, Plot, owner_id=owner.id, record_id=fields.id):
+        return None
+
+    await resolve_plot_crops(session, owner=owner, fields=fields)
+    plot = Plot(owner_id=owner.id, revision=revision, **dump_column_values(fields))
+    session.add(plot)
+    await session.flush()
+    return plot
+
+
+async def update_plot(
+    session: AsyncSession, *, owner: User, plot_id: UUID, changes: PlotUpdate
+) -> Plot:
+    revision = await allocate_revision(session, owner_id=owner.id)
+    plot = await get_owned_record(session, Plot, owner_id=owner.id, record_id=plot_id)
+    await resolve_plot_crops(session, owner=owner, fields=changes)
+    assign_columns(plot, dump_column_values(changes, exclude_unset=True))
+    plot.revision = revision
+    await session.flush()
+    return plot
+
+
+async def list_plots(
+    session: AsyncSession, *, owner_id: UUID, query: PageQuery
+) -> RecordPage[Plot]:
+    statement = select(Plot).where(Plot.owner_id == owner_id)
+    return await fetch_page(
+        session, statement, timestamp_column=Plot.created_at, id_column=Plot.id, query=query
+    )

@@ -1,0 +1,46 @@
+from http import HTTPStatus
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, File, UploadFile
+from fastapi.concurrency import run_in_threadpool
+from fastapi.responses import FileResponse
+
+from cropkin.core import limits
+from cropkin.core.errors import NotFoundError
+from cropkin.media.schemas import PhotoSize, UploadResponse
+from cropkin.media.service import get_photo_path, get_photo_url, store_photos
+from cropkin.routers.dependencies import AppSettings, CurrentUser, DatabaseSession
+from cropkin.use_cases.photo_access import get_visible_photo
+
+router = APIRouter(prefix="/media", tags=["media"])
+
+
+@router.post("", status_code=HTTPStatus.CREATED)
+async def upload_photos(
+    files: Annotated[list[UploadFile], File(max_length=limits.MAX_PHOTOS)],
+    session: DatabaseSession,
+    settings: AppSettings,
+    user: CurrentUser,
+) -> UploadResponse:
+    photos = await store_photos(
+        session, owner_id=user.id, uploads=files, media_directory=settings.media_directory
+    )
+    return UploadResponse(urls=[get_photo_url(photo) for photo in photos])
+
+
+@router.get("/{id}", response_class=FileResponse)
+async def download_photo(
+    id: UUID,
+    session: DatabaseSession,
+    settings: AppSettings,
+    user: CurrentUser,
+    size: PhotoSize = PhotoSize.FULL,
+) -> FileResponse:
+    photo = await get_visible_photo(session, viewer=user, photo_id=id)
+    path = get_photo_path(photo, size=size, media_directory=settings.media_directory)
+    if not await run_in_threadpool(path.exists):
+        raise NotFoundError("photo", id)
+    return FileResponse(
+        path, headers={"Cache-Control": "private, max-age=86400", "Vary": "Authorization"}
+    )

@@ -1,0 +1,20 @@
+from uuid import UUID
+
+from cropkin.accounts.models import RecordKind
+from cropkin.activities.schemas import ActivityResponse
+from cropkin.core.schemas import Schema
+from cropkin.plots.schemas import PlotResponse
+
+
+class DeletedRecord(Schema):
+    kind: RecordKind
+    id: UUID
+    revision: int
+
+
+class SyncResponse(Schema):
+    plots: list[PlotResponse]
+    activities: list[ActivityResponse]
+    deleted: list[DeletedRecord]
+    cursor: int
+    has_more: bool

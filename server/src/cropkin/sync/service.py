@@ -1,0 +1,48 @@
+from collections.abc import Sequence
+from typing import TypeVar
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from cropkin.accounts.models import Tombstone, User
+from cropkin.accounts.records import SyncedRecord
+from cropkin.activities.models import Activity
+from cropkin.core.errors import ConflictError
+from cropkin.plots.models import Plot
+from cropkin.sync.schemas import SyncResponse
+
+REVISIONS_PER_PAGE = 2_500
+
+RowT = TypeVar("RowT", bound=SyncedRecord | Tombstone)
+
+
+async def list_changes(session: AsyncSession, *, user: User, cursor: int) -> SyncResponse:
+    """Return one page of the rows and tombstones whose revision is above cursor.
+
+    user.last_revision is read before the rows, so a write that commits in between is above the
+    returned cursor and arrives with the next call.
+    """
+    if cursor > user.last_revision:
+        raise ConflictError(
+            "cursor_ahead", f"cursor {cursor} is above the last revision {user.last_revision}"
+        )
+    next_cursor = min(user.last_revision, cursor + REVISIONS_PER_PAGE)
+
+    async def fetch_rows(model: type[RowT], *, max_revision: int) -> Sequence[RowT]:
+        rows = await session.scalars(
+            select(model).where(
+                model.owner_id == user.id, model.revision.between(cursor + 1, max_revision)
+            )
+        )
+        return rows.all()
+
+    return SyncResponse.model_validate(
+        {
+            # Plots ignore the page bound, so that no activity arrives before its plot.
+            "plots": await fetch_rows(Plot, max_revision=user.last_revision),
+            "activities": await fetch_rows(Activity, max_revision=next_cursor),
+            "deleted": await fetch_rows(Tombstone, max_revision=next_cursor),
+            "cursor": next_cursor,
+            "has_more": next_cursor < user.last_revision,
+        }
+    )
