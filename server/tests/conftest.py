@@ -5,6 +5,8 @@ from contextlib import AsyncExitStack
 import pytest
 from httpx import ASGITransport, AsyncClient
 
+import cropkin.notifications.models
+import cropkin.weather.models  # noqa: F401
 from cropkin.accounts.sessions import issue_token
 from cropkin.app import create_app
 from cropkin.core.database import Base

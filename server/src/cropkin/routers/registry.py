@@ -1,4 +1,15 @@
-from cropkin.routers import activities, analytics, auth, catalog, health, me, media, plots, sync
+from cropkin.routers import (
+    activities,
+    analytics,
+    auth,
+    catalog,
+    health,
+    me,
+    media,
+    plots,
+    sync,
+    tasks,
+)
 
 ROUTERS = [
     health.router,
@@ -7,6 +18,7 @@ ROUTERS = [
     catalog.router,
     plots.router,
     activities.router,
+    tasks.router,
     media.router,
     sync.router,
     analytics.router,

@@ -3,6 +3,7 @@ from uuid import UUID
 from cropkin.accounts.models import RecordKind
 from cropkin.activities.schemas import ActivityResponse
 from cropkin.core.schemas import Schema
+from cropkin.planner.schemas import TaskResponse
 from cropkin.plots.schemas import PlotResponse
 
 
@@ -15,6 +16,7 @@ class DeletedRecord(Schema):
 class SyncResponse(Schema):
     plots: list[PlotResponse]
     activities: list[ActivityResponse]
+    tasks: list[TaskResponse]
     deleted: list[DeletedRecord]
     cursor: int
     has_more: bool

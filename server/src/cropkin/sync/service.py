@@ -8,6 +8,7 @@ from cropkin.accounts.models import Tombstone, User
 from cropkin.accounts.records import SyncedRecord
 from cropkin.activities.models import Activity
 from cropkin.core.errors import ConflictError
+from cropkin.planner.models import Task
 from cropkin.plots.models import Plot
 from cropkin.sync.schemas import SyncResponse
 
@@ -38,9 +39,10 @@ async def list_changes(session: AsyncSession, *, user: User, cursor: int) -> Syn
 
     return SyncResponse.model_validate(
         {
-            # Plots ignore the page bound, so that no activity arrives before its plot.
+            # Plots ignore the page bound, so that no activity or task arrives before its plot.
             "plots": await fetch_rows(Plot, max_revision=user.last_revision),
             "activities": await fetch_rows(Activity, max_revision=next_cursor),
+            "tasks": await fetch_rows(Task, max_revision=next_cursor),
             "deleted": await fetch_rows(Tombstone, max_revision=next_cursor),
             "cursor": next_cursor,
             "has_more": next_cursor < user.last_revision,

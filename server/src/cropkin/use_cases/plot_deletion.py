@@ -11,6 +11,7 @@ from cropkin.accounts.records import (
 )
 from cropkin.activities.models import Activity
 from cropkin.core.errors import ConflictError
+from cropkin.planner.service import unlink_plot_tasks
 from cropkin.plots.models import Plot
 
 
@@ -23,4 +24,5 @@ async def delete_plot(session: AsyncSession, *, owner_id: UUID, plot_id: UUID) -
         raise ConflictError(
             "plot_has_activities", f"plot {plot_id} has activities; set archived instead"
         )
+    await unlink_plot_tasks(session, plot=plot)
     await delete_record(session, plot, revision=revision)

@@ -1,0 +1,113 @@
+from datetime import date, datetime
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from pydantic import MISSING
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from cropkin.accounts.models import User
+from cropkin.accounts.records import (
+    allocate_revision,
+    delete_record,
+    find_created_record,
+    get_owned_record,
+    is_record_deleted,
+)
+from cropkin.catalog.service import resolve_crop
+from cropkin.core.database import assign_columns
+from cropkin.core.errors import InvalidFieldError
+from cropkin.core.pagination import PageQuery, RecordPage, fetch_page
+from cropkin.core.schemas import dump_column_values
+from cropkin.planner.models import Task
+from cropkin.planner.schemas import OptionalTaskFields, TaskCreate, TaskUpdate
+from cropkin.plots.models import Plot
+
+
+def get_max_due_date(today: date) -> date:
+    is_leap_day = (today.month, today.day) == (2, 29)
+    return today.replace(year=today.year + 1, day=28 if is_leap_day else today.day)
+
+
+def validate_due_date(due_date: date, *, time_zone: str) -> None:
+    max_due_date = get_max_due_date(datetime.now(ZoneInfo(time_zone)).date())
+    if due_date > max_due_date:
+        raise InvalidFieldError(
+            "due_date_too_far", f"dueDate {due_date} is after {max_due_date}", field="dueDate"
+        )
+
+
+async def resolve_task_references(
+    session: AsyncSession, *, owner: User, fields: OptionalTaskFields
+) -> None:
+    """Replace the crop name in fields with its id, and check that owner has the plot.
+
+    A plot that another device has deleted is unlinked, as it is when the task arrives first.
+    """
+    if fields.crop is not None:
+        fields.crop = await resolve_crop(
+            session, owner_id=owner.id, language=owner.language, name=fields.crop
+        )
+    if fields.plot_id is None:
+        return
+    if await is_record_deleted(session, Plot, owner_id=owner.id, record_id=fields.plot_id):
+        fields.plot_id = None
+    else:
+        await get_owned_record(session, Plot, owner_id=owner.id, record_id=fields.plot_id)
+
+
+async def create_task(session: AsyncSession, *, owner: User, fields: TaskCreate) -> Task | None:
+    """On a replay, return the stored task, or None when it has since been deleted."""
+    revision = await allocate_revision(session, owner_id=owner.id)
+    if task := await find_created_record(session, Task, owner_id=owner.id, record_id=fields.id):
+        return task
+    if await is_record_deleted(session, Task, owner_id=owner.id, record_id=fields.id):
+        return None
+
+    validate_due_date(fields.due_date, time_zone=owner.time_zone)
+    await resolve_task_references(session, owner=owner, fields=fields)
+    task = Task(owner_id=owner.id, revision=revision, **dump_column_values(fields))
+    session.add(task)
+    await session.flush()
+    return task
+
+
+async def update_task(
+    session: AsyncSession, *, owner: User, task_id: UUID, changes: TaskUpdate
+) -> Task:
+    revision = await allocate_revision(session, owner_id=owner.id)
+    task = await get_owned_record(session, Task, owner_id=owner.id, record_id=task_id)
+    if changes.due_date is not MISSING:
+        validate_due_date(changes.due_date, time_zone=owner.time_zone)
+    await resolve_task_references(session, owner=owner, fields=changes)
+    assign_columns(task, dump_column_values(changes, exclude_unset=True))
+    task.revision = revision
+    await session.flush()
+    return task
+
+
+async def list_tasks(
+    session: AsyncSession, *, owner_id: UUID, query: PageQuery
+) -> RecordPage[Task]:
+    statement = select(Task).where(Task.owner_id == owner_id)
+    return await fetch_page(
+        session, statement, timestamp_column=Task.created_at, id_column=Task.id, query=query
+    )
+
+
+async def delete_task(session: AsyncSession, *, owner_id: UUID, task_id: UUID) -> None:
+    revision = await allocate_revision(session, owner_id=owner_id)
+    if await is_record_deleted(session, Task, owner_id=owner_id, record_id=task_id):
+        return
+    task = await get_owned_record(session, Task, owner_id=owner_id, record_id=task_id)
+    await delete_record(session, task, revision=revision)
+
+
+async def unlink_plot_tasks(session: AsyncSession, *, plot: Plot) -> None:
+    """Clear plot_id on the tasks of plot. Each gets a new revision, so that devices pull it."""
+    tasks = (await session.scalars(select(Task).where(Task.plot_id == plot.id))).all()
+    last_revision = await allocate_revision(session, owner_id=plot.owner_id, count=len(tasks))
+    for index, task in enumerate(tasks):
+        task.plot_id = None
+        task.revision = last_revision - index
+    await session.flush()

@@ -1,0 +1,23 @@
+from datetime import datetime
+
+from pydantic import JsonValue
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import Mapped, mapped_column
+
+from cropkin.core.database import Base
+
+
+class CachedForecast(Base):
+    """The forecast that all plots in one grid cell share."""
+
+    __tablename__ = "weather_cache"
+
+    lat: Mapped[float] = mapped_column(primary_key=True)
+    lng: Mapped[float] = mapped_column(primary_key=True)
+    hours: Mapped[list[JsonValue]] = mapped_column(JSONB, default=list)
+    # The time of the last successful response. None until the first one.
+    fetched_at: Mapped[datetime | None]
+    last_modified: Mapped[str | None]
+    # The source's Expires value, or the end of the backoff after a failure.
+    next_fetch_at: Mapped[datetime]
+    has_fetch_failed: Mapped[bool] = mapped_column(default=False)
