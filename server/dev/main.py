@@ -4,11 +4,13 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
 from cropkin.app import create_app
+from dev.services import create_dev_services
 from dev.settings import DevSettings
 
 
 def create_dev_app() -> FastAPI:
-    app = create_app(DevSettings())
+    settings = DevSettings()
+    app = create_app(settings, create_dev_services(settings))
     # Only the browser preview needs CORS.
     app.add_middleware(
         CORSMiddleware,

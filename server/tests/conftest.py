@@ -1,16 +1,18 @@
 """Tests call the real app over ASGI, on a real PostgreSQL database of their own."""
 
 from contextlib import AsyncExitStack
+from dataclasses import replace
+from datetime import UTC, datetime
 
 import pytest
 from httpx import ASGITransport, AsyncClient
 
-import cropkin.notifications.models
-import cropkin.weather.models  # noqa: F401
 from cropkin.accounts.sessions import issue_token
 from cropkin.app import create_app
 from cropkin.core.database import Base
+from cropkin.jobs.context import JobContext
 from dev.database import derive_database_url, prepare_database
+from dev.services import create_dev_services
 from dev.settings import DevSettings
 from tests.factories import Grower, build_user
 
@@ -21,18 +23,45 @@ BASE_URL = "http://api.test"
 def settings(tmp_path_factory):
     database_url = derive_database_url("test")
     prepare_database(database_url, reset=True)
-    return DevSettings(database_url=database_url, media_directory=tmp_path_factory.mktemp("media"))
+    return DevSettings(
+        database_url=database_url,
+        media_directory=tmp_path_factory.mktemp("media"),
+        weather_api_url=None,
+    )
 
 
 @pytest.fixture(scope="session")
 async def app(settings):
-    app = create_app(settings)
+    app = create_app(settings, create_dev_services(settings))
     async with app.router.lifespan_context(app):
         yield app
 
 
 @pytest.fixture
-async def session_factory(app):
+def services(app, settings):
+    """New stand-ins for each test. There is no weather source unless the test assigns one."""
+    app.state.services = replace(create_dev_services(settings), weather_client=None)
+    return app.state.services
+
+
+@pytest.fixture
+def run_job(settings, services, session_factory):
+    """Runs a job without Celery, as if it started at the given time."""
+
+    async def run_job_at(job, at=None):
+        context = JobContext(
+            settings=settings,
+            services=services,
+            session_factory=session_factory,
+            started_at=at or datetime.now(UTC),
+        )
+        await job(context)
+
+    return run_job_at
+
+
+@pytest.fixture
+async def session_factory(app, services):
     """Opens sessions on the test database, which is emptied after the test."""
     yield app.state.session_factory
     async with app.state.session_factory.begin() as session:

@@ -12,11 +12,13 @@ from cropkin.core.error_handlers import register_error_handlers
 from cropkin.core.errors import ErrorResponse
 from cropkin.core.settings import Settings
 from cropkin.routers.registry import ROUTERS
+from cropkin.services import Services
+from cropkin.weather.refresh import ForecastRefresher
 
 MAX_UPLOAD_BYTES = limits.MAX_PHOTOS * limits.MAX_PHOTO_BYTES + limits.MAX_JSON_BYTES
 
 
-def create_app(settings: Settings) -> FastAPI:
+def create_app(settings: Settings, services: Services) -> FastAPI:
     engine = create_database_engine(settings.database_url, pool_size=settings.database_pool_size)
 
     @asynccontextmanager
@@ -37,7 +39,9 @@ def create_app(settings: Settings) -> FastAPI:
         generate_unique_id_function=lambda route: route.name,
     )
     app.state.settings = settings
+    app.state.services = services
     app.state.session_factory = create_session_factory(engine)
+    app.state.forecast_refresher = ForecastRefresher(app.state.session_factory)
 
     register_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware, max_bytes_by_path={"/media": MAX_UPLOAD_BYTES})

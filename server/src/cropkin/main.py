@@ -2,5 +2,7 @@
 
 from cropkin.app import create_app
 from cropkin.core.settings import Settings
+from cropkin.services import create_production_services
 
-app = create_app(Settings())
+settings = Settings()
+app = create_app(settings, create_production_services(settings))

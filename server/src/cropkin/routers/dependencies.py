@@ -11,6 +11,9 @@ from cropkin.accounts.sessions import authenticate_token
 from cropkin.core.database import SessionFactory
 from cropkin.core.errors import UnauthorizedError
 from cropkin.core.settings import Settings
+from cropkin.notifications.delivery import begin_notifying_transaction
+from cropkin.services import Services
+from cropkin.weather.refresh import ForecastRefresher
 
 bearer_scheme = HTTPBearer(auto_error=False)
 
@@ -25,12 +28,26 @@ async def get_session_factory(connection: HTTPConnection) -> SessionFactory:
     return session_factory
 
 
+async def get_services(connection: HTTPConnection) -> Services:
+    services: Services = connection.app.state.services
+    return services
+
+
+async def get_forecast_refresher(connection: HTTPConnection) -> ForecastRefresher:
+    refresher: ForecastRefresher = connection.app.state.forecast_refresher
+    return refresher
+
+
 AppSettings = Annotated[Settings, Depends(get_settings)]
 AppSessionFactory = Annotated[SessionFactory, Depends(get_session_factory)]
+AppServices = Annotated[Services, Depends(get_services)]
+AppForecastRefresher = Annotated[ForecastRefresher, Depends(get_forecast_refresher)]
 
 
-async def open_transaction(session_factory: AppSessionFactory) -> AsyncIterator[AsyncSession]:
-    async with session_factory.begin() as session:
+async def open_transaction(
+    session_factory: AppSessionFactory, services: AppServices
+) -> AsyncIterator[AsyncSession]:
+    async with begin_notifying_transaction(session_factory, services.notifier) as session:
         yield session
 
 

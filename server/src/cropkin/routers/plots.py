@@ -1,19 +1,38 @@
+from collections.abc import Callable
 from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query, Response
+from fastapi import APIRouter, BackgroundTasks, Depends, Query, Response
 
 from cropkin.accounts.records import get_owned_record
 from cropkin.core.pagination import Page, PageQuery, RecordPage
 from cropkin.plots import service
 from cropkin.plots.models import Plot
 from cropkin.plots.schemas import PlotCreate, PlotResponse, PlotUpdate
-from cropkin.routers.dependencies import CurrentUser, DatabaseSession
+from cropkin.routers.dependencies import (
+    AppForecastRefresher,
+    AppServices,
+    CurrentUser,
+    DatabaseSession,
+)
 from cropkin.routers.responses import DELETED_ON_REPLAY
 from cropkin.use_cases import plot_deletion
+from cropkin.weather.cache import get_grid_cell
 
 router = APIRouter(prefix="/plots", tags=["plots"])
+
+
+async def create_forecast_scheduler(
+    background_tasks: BackgroundTasks, refresher: AppForecastRefresher, services: AppServices
+) -> Callable[[Plot], None]:
+    """The fetch runs in this process after the response, so it does not depend on the broker."""
+    return lambda plot: background_tasks.add_task(
+        refresher.refresh_cell, get_grid_cell(plot.centroid), client=services.weather_client
+    )
+
+
+ForecastScheduler = Annotated[Callable[[Plot], None], Depends(create_forecast_scheduler)]
 
 
 @router.get("", response_model=Page[PlotResponse])
@@ -27,10 +46,16 @@ async def list_plots(
     "", response_model=PlotResponse, status_code=HTTPStatus.CREATED, responses=DELETED_ON_REPLAY
 )
 async def create_plot(
-    body: PlotCreate, session: DatabaseSession, user: CurrentUser
+    body: PlotCreate,
+    session: DatabaseSession,
+    user: CurrentUser,
+    schedule_forecast: ForecastScheduler,
 ) -> Plot | Response:
     plot = await service.create_plot(session, owner=user, fields=body)
-    return plot or Response(status_code=HTTPStatus.NO_CONTENT)
+    if plot is None:
+        return Response(status_code=HTTPStatus.NO_CONTENT)
+    schedule_forecast(plot)
+    return plot
 
 
 @router.get("/{id}", response_model=PlotResponse)
@@ -40,9 +65,16 @@ async def get_plot(id: UUID, session: DatabaseSession, user: CurrentUser) -> Plo
 
 @router.patch("/{id}", response_model=PlotResponse)
 async def update_plot(
-    id: UUID, body: PlotUpdate, session: DatabaseSession, user: CurrentUser
+    id: UUID,
+    body: PlotUpdate,
+    session: DatabaseSession,
+    user: CurrentUser,
+    schedule_forecast: ForecastScheduler,
 ) -> Plot:
-    return await service.update_plot(session, owner=user, plot_id=id, changes=body)
+    plot = await service.update_plot(session, owner=user, plot_id=id, changes=body)
+    if "centroid" in body.model_fields_set:
+        schedule_forecast(plot)
+    return plot
 
 
 @router.delete("/{id}", status_code=HTTPStatus.NO_CONTENT)

@@ -6,9 +6,11 @@ from cropkin.routers import (
     health,
     me,
     media,
+    notifications,
     plots,
     sync,
     tasks,
+    weather,
 )
 
 ROUTERS = [
@@ -19,6 +21,8 @@ ROUTERS = [
     plots.router,
     activities.router,
     tasks.router,
+    weather.router,
+    notifications.router,
     media.router,
     sync.router,
     analytics.router,

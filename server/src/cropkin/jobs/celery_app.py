@@ -1,0 +1,37 @@
+from celery import Celery
+
+from cropkin.core.settings import Settings
+from cropkin.jobs.context import Job, run_job
+from cropkin.jobs.registry import SCHEDULES_BY_JOB
+from cropkin.services import Services
+
+# Without these, publishing to an unresponsive Redis blocks indefinitely.
+REDIS_TRANSPORT_OPTIONS = {"socket_timeout": 2, "socket_connect_timeout": 2}
+
+
+def create_celery_app(settings: Settings, services: Services) -> Celery:
+    app = Celery("cropkin", broker=settings.celery_broker_url)
+    is_redis = settings.celery_broker_url.startswith("redis")
+    app.conf.update(
+        broker_connection_max_retries=None,
+        broker_connection_retry_on_startup=True,
+        broker_transport_options=dict(REDIS_TRANSPORT_OPTIONS) if is_redis else {},
+        task_ignore_result=True,
+        task_publish_retry=False,
+        timezone="UTC",
+        # A short job must not be reserved behind a long weather refresh.
+        worker_prefetch_multiplier=1,
+        beat_schedule={
+            job.__name__: {"task": job.__name__, "schedule": schedule}
+            for job, schedule in SCHEDULES_BY_JOB.items()
+        },
+    )
+
+    def register_task(job: Job) -> None:
+        @app.task(name=job.__name__, shared=False)
+        def run_task() -> None:
+            run_job(job, settings=settings, services=services)
+
+    for job in SCHEDULES_BY_JOB:
+        register_task(job)
+    return app

@@ -1,0 +1,45 @@
+from datetime import UTC, datetime
+from uuid import UUID
+
+from sqlalchemy import func, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from cropkin.core.errors import NotFoundError
+from cropkin.core.pagination import PageQuery, RecordPage, fetch_page
+from cropkin.notifications.models import Notification
+
+
+async def list_notifications(
+    session: AsyncSession, *, user_id: UUID, query: PageQuery
+) -> RecordPage[Notification]:
+    return await fetch_page(
+        session,
+        select(Notification).where(Notification.user_id == user_id),
+        timestamp_column=Notification.created_at,
+        id_column=Notification.id,
+        query=query,
+    )
+
+
+async def count_unread_notifications(session: AsyncSession, *, user_id: UUID) -> int:
+    result = await session.execute(
+        select(func.count()).where(Notification.user_id == user_id, Notification.read_at.is_(None))
+    )
+    return result.scalar_one()
+
+
+async def mark_notification_read(
+    session: AsyncSession, *, user_id: UUID, notification_id: UUID
+) -> None:
+    notification = await session.get(Notification, notification_id)
+    if notification is None or notification.user_id != user_id:
+        raise NotFoundError("notification", notification_id)
+    notification.read_at = notification.read_at or datetime.now(UTC)
+
+
+async def mark_all_notifications_read(session: AsyncSession, *, user_id: UUID) -> None:
+    await session.execute(
+        update(Notification)
+        .where(Notification.user_id == user_id, Notification.read_at.is_(None))
+        .values(read_at=func.now())
+    )

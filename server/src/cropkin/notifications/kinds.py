@@ -1,0 +1,69 @@
+"""The kinds of notification. The app translates a kind and its parameters for the inbox.
+
+To add one: add a NotificationKind member, and a class for it in the NotificationContent union.
+"""
+
+from datetime import date
+from enum import StrEnum
+from typing import Literal
+from uuid import UUID
+
+from cropkin.accounts.models import UnitSystem, User
+from cropkin.catalog.schemas import Language
+from cropkin.catalog.service import load_crops
+from cropkin.core.schemas import Schema
+from cropkin.notifications.notifier import PushMessage
+
+
+class NotificationKind(StrEnum):
+    FROST_WARNING = "frost_warning"
+    TASK_DIGEST = "task_digest"
+
+
+def format_temperature(temp_c: float, *, unit_system: UnitSystem) -> str:
+    if unit_system is UnitSystem.IMPERIAL:
+        return f"{round(temp_c * 9 / 5 + 32)} °F"
+    return f"{round(temp_c)} °C"
+
+
+class FrostWarning(Schema):
+    """Frost is forecast for the night that starts on date."""
+
+    kind: Literal[NotificationKind.FROST_WARNING]
+    date: date
+    min_temp_c: float
+    plot_ids: list[UUID]
+    crops: list[str]
+
+    def build_push_message(self, recipient: User) -> PushMessage:
+        temperature = format_temperature(self.min_temp_c, unit_system=recipient.unit_system)
+        crops = [load_crops()[crop_id] for crop_id in self.crops]
+        if recipient.language is Language.FRENCH:
+            names = ", ".join(crop.plural_fr.lower() for crop in crops)
+            return PushMessage(
+                "Risque de gel cette nuit", f"Jusqu’à {temperature}. À protéger : {names}."
+            )
+        names = ", ".join(crop.plural_en.lower() for crop in crops)
+        return PushMessage("Risk of frost tonight", f"Down to {temperature}. Protect your {names}.")
+
+
+class TaskDigest(Schema):
+    kind: Literal[NotificationKind.TASK_DIGEST]
+    date: date
+    due_count: int
+    overdue_count: int
+
+    def build_push_message(self, recipient: User) -> PushMessage:
+        plural_suffix = "s" if self.due_count > 1 else ""
+        if recipient.language is Language.FRENCH:
+            overdue = f" et {self.overdue_count} en retard" if self.overdue_count else ""
+            return PushMessage(
+                "Au programme", f"{self.due_count} tâche{plural_suffix} aujourd’hui{overdue}."
+            )
+        overdue = f" and {self.overdue_count} overdue" if self.overdue_count else ""
+        return PushMessage(
+            "Today’s plan", f"{self.due_count} task{plural_suffix} due today{overdue}."
+        )
+
+
+NotificationContent = FrostWarning | TaskDigest

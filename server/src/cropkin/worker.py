@@ -1,0 +1,8 @@
+"""The production Celery entry: celery --app cropkin.worker worker, and the same with beat."""
+
+from cropkin.core.settings import Settings
+from cropkin.jobs.celery_app import create_celery_app
+from cropkin.services import create_production_services
+
+settings = Settings()
+app = create_celery_app(settings, create_production_services(settings))

@@ -1,0 +1,75 @@
+from datetime import UTC, datetime, timedelta
+
+import pytest
+from sqlalchemy import func, select
+
+from cropkin.accounts.models import AuthSession
+from cropkin.core.database import Base
+from cropkin.core.rate_limits import RateLimitCounter, enforce_rate_limit
+from cropkin.jobs.cleanup import PHOTO_URL_COLUMNS, delete_expired_rows, delete_orphaned_photos
+from cropkin.notifications.models import Notification
+from cropkin.notifications.service import send_notification
+from cropkin.weather.cache import claim_fetch
+from cropkin.weather.client import GridCell
+from cropkin.weather.models import CachedForecast
+from tests.notifications.factories import build_digest
+
+
+def get_future_time(*, days):
+    return datetime.now(UTC) + timedelta(days=days)
+
+
+async def test_an_old_orphaned_photo_is_deleted_with_its_files(grower, settings, run_job):
+    url = await grower.upload_photo()
+
+    await run_job(delete_orphaned_photos, get_future_time(days=91))
+
+    assert (await grower.get(url)).status_code == 404
+    assert list((settings.media_directory / str(grower.user.id)).iterdir()) == []
+
+
+async def test_an_unattached_photo_outlasts_weeks_offline(grower, run_job):
+    url = await grower.upload_photo()
+
+    await run_job(delete_orphaned_photos, get_future_time(days=89))
+
+    assert (await grower.get(url)).status_code == 200
+
+
+async def test_only_the_attached_photo_of_two_is_kept(grower, plot, run_job):
+    urls = [await grower.upload_photo(), await grower.upload_photo()]
+    await grower.create_activity(plot, photoUrls=urls[:1])
+
+    await run_job(delete_orphaned_photos, get_future_time(days=91))
+
+    assert [(await grower.get(url)).status_code for url in urls] == [200, 404]
+
+
+def test_every_photo_url_column_protects_its_photos():
+    expected = {
+        f"{table.name}.{column.name}"
+        for table in Base.metadata.tables.values()
+        for column in table.columns
+        if "photo_url" in column.name
+    }
+
+    assert {f"{column.table.name}.{column.name}" for column in PHOTO_URL_COLUMNS} == expected
+
+
+@pytest.mark.parametrize(
+    ("model", "lifetime_days"),
+    [(AuthSession, 270), (RateLimitCounter, 2), (Notification, 180), (CachedForecast, 14)],
+)
+@pytest.mark.parametrize(("extra_days", "expected_count"), [(-1, 1), (1, 0)])
+async def test_a_row_is_deleted_only_after_its_lifetime(
+    grower, session_factory, run_job, model, lifetime_days, extra_days, expected_count
+):
+    async with session_factory.begin() as session:
+        await enforce_rate_limit(session, key="sign_in", limit=1, window=timedelta(days=2))
+        await send_notification(session, recipient_id=grower.user.id, content=build_digest())
+        await claim_fetch(session, cell=GridCell(48.1, -1.7))
+
+    await run_job(delete_expired_rows, get_future_time(days=lifetime_days + extra_days))
+
+    async with session_factory() as session:
+        assert await session.scalar(select(func.count()).select_from(model)) == expected_count

@@ -1,0 +1,76 @@
+"""Runs the production worker entry in its own process."""
+
+import asyncio
+import os
+import subprocess
+import sys
+from datetime import timedelta
+from uuid import uuid4
+
+import pytest
+from sqlalchemy import select
+
+from cropkin.core.rate_limits import RateLimitCounter, enforce_rate_limit
+from dev.database import derive_database_url, prepare_database
+from dev.settings import build_database_broker_url
+
+CELERY_COMMAND = [sys.executable, "-m", "celery", "--app", "cropkin.worker"]
+TIMEOUT_SECONDS = 90
+POLL_INTERVAL_SECONDS = 0.1
+
+
+@pytest.fixture
+def broker_url():
+    if redis_url := os.environ.get("TEST_REDIS_URL"):
+        return redis_url
+    # The broker's tables would fail the comparison of the test database with the models.
+    database_url = derive_database_url("test_broker")
+    prepare_database(database_url, reset=True)
+    return build_database_broker_url(database_url)
+
+
+@pytest.fixture
+def enqueue_job(settings, broker_url):
+    """Starts a worker on a queue of its own, and returns a function that publishes to it."""
+    queue_name = f"cropkin-test-{uuid4()}"
+    environment = os.environ | {
+        "DATABASE_URL": settings.database_url,
+        "MEDIA_DIRECTORY": str(settings.media_directory),
+        "CELERY_BROKER_URL": broker_url,
+    }
+
+    def publish_task(job_name):
+        command = [*CELERY_COMMAND, "call", job_name, f"--queue={queue_name}"]
+        subprocess.run(command, env=environment, check=True, timeout=TIMEOUT_SECONDS)
+
+    worker_options = ["--concurrency=1", "--without-mingle", "--without-gossip"]
+    command = [*CELERY_COMMAND, "worker", *worker_options, "-Q", queue_name, "-n", queue_name]
+    with subprocess.Popen(command, env=environment) as worker:
+        yield publish_task
+        worker.terminate()
+
+
+async def wait_until(condition):
+    async with asyncio.timeout(TIMEOUT_SECONDS):
+        while True:
+            if await condition():
+                return
+            await asyncio.sleep(POLL_INTERVAL_SECONDS)
+
+
+async def test_a_worker_runs_a_published_job(session_factory, enqueue_job):
+    async def count_counters():
+        async with session_factory() as session:
+            return len((await session.scalars(select(RateLimitCounter))).all())
+
+    async def is_counter_deleted():
+        return await count_counters() < 2
+
+    async with session_factory.begin() as session:
+        await enforce_rate_limit(session, key="expired", limit=1, window=timedelta(0))
+        await enforce_rate_limit(session, key="current", limit=1, window=timedelta(hours=1))
+
+    enqueue_job("delete_expired_rows")
+
+    await wait_until(is_counter_deleted)
+    assert await count_counters() == 1
