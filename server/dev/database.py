@@ -2,15 +2,34 @@
 
 from alembic import command
 from alembic.config import Config
-from sqlalchemy import Connection, NullPool, create_engine, make_url, text
+from sqlalchemy import URL, Connection, NullPool, create_engine, make_url, text
+from sqlalchemy.exc import ArgumentError, DBAPIError
 
 from cropkin.core.database import parse_database_url
 from dev.settings import SERVER_DIRECTORY, DevSettings
 
+EXPECTED_URL_FORMAT = "postgresql://USER:PASSWORD@HOST:PORT/DATABASE"
+
+
+class DatabaseSetupError(Exception):
+    """Its message is one line without the password, for a command to print."""
+
+
+def validate_database_url(database_url: str) -> URL:
+    message = f"DATABASE_URL is malformed; expected {EXPECTED_URL_FORMAT}, percent-encoded"
+    try:
+        url = make_url(database_url)
+    except (ArgumentError, ValueError):
+        raise DatabaseSetupError(message) from None
+    # An unencoded @ in the password moves the rest of the password into the host.
+    if not url.database or "@" in (url.host or ""):
+        raise DatabaseSetupError(message)
+    return url
+
 
 def derive_database_url(suffix: str) -> str:
     """Return the address of the database named like the dev database, plus _suffix."""
-    url = make_url(DevSettings().database_url)
+    url = validate_database_url(DevSettings().database_url)
     return url.set(database=f"{url.database}_{suffix}").render_as_string(hide_password=False)
 
 
@@ -26,17 +45,28 @@ def build_alembic_config(database_url: str) -> Config:
     return Config(SERVER_DIRECTORY / "alembic.ini", attributes={"database_url": database_url})
 
 
+def create_database(connection: Connection, *, database_name: str, reset: bool) -> None:
+    quoted_name = connection.dialect.identifier_preparer.quote(database_name)
+    if reset:
+        connection.execute(text(f"DROP DATABASE IF EXISTS {quoted_name} WITH (FORCE)"))
+    if not connection.scalar(
+        text("SELECT true FROM pg_database WHERE datname = :name"), {"name": database_name}
+    ):
+        connection.execute(
+            text(f"CREATE DATABASE {quoted_name} ENCODING 'UTF8' TEMPLATE template0")
+        )
+
+
 def prepare_database(database_url: str, *, reset: bool = False) -> None:
     """Create the database if it is missing and migrate it. With reset, drop it first."""
-    database_name = make_url(database_url).database or ""
-    with connect_to_maintenance_database(database_url) as connection:
-        quoted_name = connection.dialect.identifier_preparer.quote(database_name)
-        if reset:
-            connection.execute(text(f"DROP DATABASE IF EXISTS {quoted_name} WITH (FORCE)"))
-        if not connection.scalar(
-            text("SELECT true FROM pg_database WHERE datname = :name"), {"name": database_name}
-        ):
-            connection.execute(
-                text(f"CREATE DATABASE {quoted_name} ENCODING 'UTF8' TEMPLATE template0")
-            )
+    url = validate_database_url(database_url)
+    try:
+        with connect_to_maintenance_database(database_url) as connection:
+            create_database(connection, database_name=str(url.database), reset=reset)
+    except DBAPIError as error:
+        public_url = url.difference_update_query(["password", "sslpassword"]).render_as_string()
+        cause = str(error.orig).splitlines()[0]
+        raise DatabaseSetupError(
+            f"Cannot use DATABASE_URL={public_url}; start PostgreSQL or correct it ({cause})"
+        ) from error
     command.upgrade(build_alembic_config(database_url), "head")

@@ -1,0 +1,33 @@
+from collections.abc import Iterator
+
+from cropkin.accounts.models import SkillLevel, User
+from cropkin.activities.schemas import ActivityCreate
+from cropkin.activities.service import build_activity
+from dev.seed.activity_factory import ActivityFactory
+from dev.seed.context import SeedContext, increment_revision
+from dev.seed.recent_calendar import schedule_recent_days
+from dev.seed.season_calendar import schedule_seasons, schedule_tomato_heating
+
+
+def schedule_activities(context: SeedContext, *, owner: User) -> Iterator[ActivityCreate]:
+    factories = [
+        ActivityFactory(context.random, plot, is_pro=owner.skill_level is SkillLevel.PRO)
+        for plot in context.plots_by_owner[owner]
+    ]
+    for factory in factories:
+        yield from schedule_seasons(factory, is_sparse=owner in context.accounts.peers)
+        if owner is context.accounts.amateur and "tomato" in factory.plot.crops:
+            yield from schedule_tomato_heating(factory)
+    yield from schedule_recent_days(factories, now=context.now, random=context.random)
+
+
+async def seed_activities(context: SeedContext) -> None:
+    for owner in context.plots_by_owner:
+        schedule = sorted(schedule_activities(context, owner=owner), key=lambda fields: fields.at)
+        activities = [
+            build_activity(fields, owner_id=owner.id, revision=increment_revision(owner))
+            for fields in schedule
+            if fields.at <= context.now
+        ]
+        context.activities_by_owner[owner] = activities
+        context.session.add_all(activities)
