@@ -1,0 +1,97 @@
+from datetime import date
+from uuid import UUID
+
+from cropkin.analytics.schemas.baselines import BaselineResponse
+from cropkin.analytics.schemas.figures import (
+    CropFigures,
+    Figures,
+    LabelCost,
+    MonthFigures,
+    PlotWater,
+    TypeLabor,
+)
+from cropkin.analytics.schemas.insights import Comparison, Prediction, SeasonYield, YieldChange
+from cropkin.analytics.schemas.practices import PracticeComparison, Practices
+from cropkin.analytics.schemas.recommendations import Recommendation
+from cropkin.core.schemas import JsonDecimal, Schema, Year
+
+
+class AnalyticsQuery(Schema):
+    season: Year | None = None
+    plot_id: UUID | None = None
+
+
+class AnalyticsPeriod(Schema):
+    """season is null for the last 12 months. Both dates are included."""
+
+    season: int | None
+    from_date: date
+    to_date: date
+    current_season: int
+    season_start_month: int
+
+
+class AnalyticsConstants(Schema):
+    fertilizer_co2e_kg_per_kg: JsonDecimal
+    treatment_co2e_kg_per_kg: JsonDecimal
+    default_weekly_water_l_per_m2: JsonDecimal
+    min_peer_count: int
+    recommendation_threshold_percent: int
+
+
+class PlotArea(Schema):
+    plot_id: UUID
+    plot_name: str
+    area_m2: JsonDecimal
+    harvest_kg: JsonDecimal
+
+
+class CropPlotArea(PlotArea):
+    """season is the one to set in Plot.cropAreas. The crop's area sums the isCounted entries."""
+
+    plot_area_m2: JsonDecimal
+    season: int
+    has_own_area: bool
+    is_area_approximate: bool
+    is_counted: bool
+    whole_plot_share_percent: JsonDecimal
+
+
+class PeriodAnalytics(Schema):
+    period: AnalyticsPeriod
+    constants: AnalyticsConstants
+    months: list[MonthFigures]
+    costs_by_label: list[LabelCost]
+    labor_by_type: list[TypeLabor]
+    water_by_plot: list[PlotWater]
+    recommendations: list[Recommendation]
+
+
+class AnalyticsResponse(PeriodAnalytics):
+    """isEmpty, activityCount and seasons describe the whole logbook, whatever the filters."""
+
+    is_empty: bool
+    activity_count: int
+    seasons: list[int]
+    totals: Figures
+    crops: list[CropFigures]
+    area_by_plot: list[PlotArea]
+    practices: Practices
+
+
+class CropAnalyticsResponse(PeriodAnalytics):
+    """seasonYields, prediction and seasonComparison cover all seasons, whatever the period.
+
+    yieldChange and seasonComparison need a harvest in 2 seasons, and plotComparison on 2 plots.
+    """
+
+    crop: str
+    figures: CropFigures
+    baseline: BaselineResponse
+    area_by_plot: list[CropPlotArea]
+    comparison: Comparison
+    season_yields: list[SeasonYield]
+    yield_change: YieldChange | None
+    prediction: Prediction
+    plot_comparison: PracticeComparison | None
+    season_comparison: PracticeComparison | None

@@ -1,0 +1,178 @@
+from datetime import datetime
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from cropkin.accounts.models import User
+from cropkin.activities.models import Activity
+from cropkin.analytics import breakdowns, formulas
+from cropkin.analytics.baselines import build_baseline_response
+from cropkin.analytics.history import fetch_crop_history, fetch_logbook_summary
+from cropkin.analytics.peers import build_comparison, fetch_peer_medians
+from cropkin.analytics.periods import SeasonCalendar, build_calendar, build_period
+from cropkin.analytics.plantings import Planting, filter_counted_in_area
+from cropkin.analytics.practices import build_practices, compare_plots, compare_seasons
+from cropkin.analytics.prediction import build_season_yields, build_yield_change, predict_yield
+from cropkin.analytics.recommendations import build_recommendations
+from cropkin.analytics.references import get_default_water_rate
+from cropkin.analytics.reports import Scope, load_report
+from cropkin.analytics.schemas.responses import (
+    AnalyticsConstants,
+    AnalyticsPeriod,
+    AnalyticsQuery,
+    AnalyticsResponse,
+    CropAnalyticsResponse,
+    CropPlotArea,
+    PlotArea,
+)
+from cropkin.analytics.varieties import fetch_variety_sums
+from cropkin.catalog.service import find_crop_id
+from cropkin.core.errors import NotFoundError
+
+
+def build_scope(*, owner: User, query: AnalyticsQuery, now: datetime) -> Scope:
+    period = build_period(build_calendar(owner), season=query.season, now=now)
+    return Scope(owner, period, query.plot_id)
+
+
+def describe_period(scope: Scope, *, season: int | None, now: datetime) -> AnalyticsPeriod:
+    return AnalyticsPeriod(
+        season=season,
+        from_date=scope.period.from_date,
+        to_date=scope.period.to_date,
+        current_season=scope.period.calendar.get_season(now),
+        season_start_month=scope.period.calendar.start_month,
+    )
+
+
+def build_constants(owner: User) -> AnalyticsConstants:
+    return AnalyticsConstants(
+        fertilizer_co2e_kg_per_kg=formulas.FERTILIZER_CO2E_KG_PER_KG,
+        treatment_co2e_kg_per_kg=formulas.TREATMENT_CO2E_KG_PER_KG,
+        default_weekly_water_l_per_m2=get_default_water_rate(owner),
+        min_peer_count=formulas.MIN_PEER_COUNT,
+        recommendation_threshold_percent=formulas.RECOMMENDATION_THRESHOLD_PERCENT,
+    )
+
+
+def build_crop_plot_areas(
+    plantings: list[Planting], *, calendar: SeasonCalendar
+) -> list[CropPlotArea]:
+    counted_plot_ids = {planting.plot.id for planting in filter_counted_in_area(plantings)}
+    return [
+        CropPlotArea(
+            plot_id=planting.plot.id,
+            plot_name=planting.plot.name,
+            area_m2=planting.area_m2,
+            harvest_kg=planting.sums.harvest_kg,
+            plot_area_m2=planting.plot.area_m2,
+            season=calendar.get_season(planting.last_at),
+            has_own_area=planting.has_own_area,
+            is_area_approximate=planting.is_area_approximate,
+            is_counted=planting.plot.id in counted_plot_ids,
+            whole_plot_share_percent=planting.whole_plot_share * 100,
+        )
+        for planting in plantings
+    ]
+
+
+async def get_analytics(
+    session: AsyncSession, *, owner: User, query: AnalyticsQuery, now: datetime
+) -> AnalyticsResponse:
+    scope = build_scope(owner=owner, query=query, now=now)
+    period, conditions = scope.period, scope.conditions
+    report = await load_report(session, scope=scope)
+    totals = report.build_totals()
+    crops = sorted(
+        map(report.build_crop_figures, report.plantings_by_crop),
+        key=lambda figures: (-figures.harvest_kg, figures.crop),
+    )
+    logbook = await fetch_logbook_summary(session, scope=scope, now=now)
+    month_rows = await breakdowns.fetch_month_rows(session, conditions=conditions, period=period)
+    cost_rows = await breakdowns.fetch_cost_rows(session, conditions=conditions)
+    labor_rows = await breakdowns.fetch_labor_rows(session, conditions=conditions)
+    variety_sums = await fetch_variety_sums(session, conditions=conditions)
+    costed_crops = [figures.crop for figures in crops if figures.cost_per_kg_eur]
+    medians = await fetch_peer_medians(session, user=owner, crops=costed_crops, period=period)
+    return AnalyticsResponse(
+        period=describe_period(scope, season=query.season, now=now),
+        constants=build_constants(owner),
+        is_empty=logbook.is_empty,
+        activity_count=logbook.activity_count,
+        seasons=logbook.seasons,
+        totals=totals,
+        crops=crops,
+        area_by_plot=[
+            PlotArea(
+                plot_id=summary.plot.id,
+                plot_name=summary.plot.name,
+                area_m2=summary.plot.area_m2,
+                harvest_kg=summary.sums.harvest_kg,
+            )
+            for summary in filter_counted_in_area(report.summaries)
+        ],
+        water_by_plot=report.list_water_balances(),
+        months=breakdowns.build_months(
+            month_rows, period=period, area_m2=totals.area_m2, references=report.references
+        ),
+        costs_by_label=breakdowns.build_label_costs(cost_rows),
+        labor_by_type=breakdowns.build_type_labor(labor_rows),
+        practices=build_practices(report, variety_sums=variety_sums),
+        recommendations=build_recommendations(
+            report, crops=crops, plot_ids=report.plots, medians=medians, cost_rows=cost_rows
+        ),
+    )
+
+
+async def get_crop_analytics(
+    session: AsyncSession, *, owner: User, crop_name: str, query: AnalyticsQuery, now: datetime
+) -> CropAnalyticsResponse:
+    crop = await find_crop_id(session, owner_id=owner.id, language=owner.language, name=crop_name)
+    if crop is None:
+        raise NotFoundError("crop", crop_name)
+    scope = build_scope(owner=owner, query=query, now=now)
+    period = scope.period
+    report = await load_report(session, scope=scope, extra_crops=[crop])
+    references, plantings = report.references, report.plantings_by_crop.get(crop, [])
+    figures = report.build_crop_figures(crop)
+
+    conditions = [*scope.conditions, (Activity.crop == crop) | Activity.crop.is_(None)]
+    month_rows = await breakdowns.fetch_month_rows(session, conditions=conditions, period=period)
+    cost_rows = await breakdowns.fetch_cost_rows(session, conditions=conditions)
+    labor_rows = await breakdowns.fetch_labor_rows(session, conditions=conditions)
+    history = await fetch_crop_history(session, report=report, crop=crop, now=now)
+    medians = await fetch_peer_medians(session, user=owner, crops=[crop], period=period)
+    season_yields = build_season_yields(history, current_season=period.calendar.get_season(now))
+    return CropAnalyticsResponse(
+        period=describe_period(scope, season=query.season, now=now),
+        constants=build_constants(owner),
+        crop=crop,
+        figures=figures,
+        baseline=build_baseline_response(owner=owner, crop=crop, reference=references[crop]),
+        area_by_plot=build_crop_plot_areas(plantings, calendar=period.calendar),
+        water_by_plot=report.list_water_balances(crop),
+        months=breakdowns.build_months(
+            breakdowns.allocate_rows(month_rows, crop=crop, plantings=plantings),
+            period=period,
+            area_m2=figures.area_m2,
+            references=references,
+        ),
+        costs_by_label=breakdowns.build_label_costs(
+            breakdowns.allocate_rows(cost_rows, crop=crop, plantings=plantings)
+        ),
+        labor_by_type=breakdowns.build_type_labor(
+            breakdowns.allocate_rows(labor_rows, crop=crop, plantings=plantings)
+        ),
+        comparison=build_comparison(user=owner, figures=figures, medians=medians[crop]),
+        season_yields=season_yields,
+        yield_change=build_yield_change(season_yields, seasons=period.seasons),
+        prediction=predict_yield(season_yields),
+        plot_comparison=compare_plots(plantings, crop=crop, references=references),
+        season_comparison=compare_seasons(history, crop=crop, references=references),
+        recommendations=build_recommendations(
+            report,
+            crops=[figures],
+            plot_ids=[planting.plot.id for planting in plantings],
+            medians=medians,
+            cost_rows=cost_rows,
+        ),
+    )

@@ -1,0 +1,68 @@
+"""Water use against its baseline, on each plot that has a watering in liters."""
+
+from collections.abc import Iterable, Sequence
+from decimal import Decimal
+from typing import NamedTuple
+from uuid import UUID
+
+from cropkin.analytics.formulas import ZERO, calculate_water_saved
+from cropkin.analytics.plantings import Planting, PlotSummary
+from cropkin.analytics.references import CropReferences
+
+
+class WaterBalance(NamedTuple):
+    plot_id: UUID
+    plot_name: str
+    area_m2: Decimal
+    is_area_approximate: bool
+    watered_week_count: int
+    baseline_water_l_per_m2: Decimal
+    is_baseline_estimate: bool
+    water_l: Decimal
+
+    @property
+    def baseline_water_l(self) -> Decimal:
+        return self.baseline_water_l_per_m2 * self.area_m2
+
+    @property
+    def water_saved_l(self) -> Decimal:
+        return calculate_water_saved(baseline_water_l=self.baseline_water_l, water_l=self.water_l)
+
+
+def build_water_balance(
+    item: Planting | PlotSummary, *, references: CropReferences, weekly_rate: Decimal
+) -> WaterBalance:
+    """A plot takes the mean baseline of its crops. A plot without crops takes the default."""
+    plantings = [item] if isinstance(item, Planting) else item.plantings
+    own_baselines = [
+        references[planting.crop].own_water_baseline_l_per_m2 for planting in plantings
+    ] or [None]
+    default_baseline = weekly_rate * item.watered_week_count
+    baselines = [default_baseline if baseline is None else baseline for baseline in own_baselines]
+    return WaterBalance(
+        plot_id=item.plot.id,
+        plot_name=item.plot.name,
+        area_m2=item.area_m2 if isinstance(item, Planting) else item.plot.area_m2,
+        is_area_approximate=isinstance(item, Planting) and item.is_area_approximate,
+        watered_week_count=item.watered_week_count,
+        baseline_water_l_per_m2=sum(baselines, ZERO) / len(baselines),
+        is_baseline_estimate=None in own_baselines,
+        water_l=item.sums.water_l,
+    )
+
+
+def build_water_balances(
+    items: Iterable[Planting | PlotSummary], *, references: CropReferences, weekly_rate: Decimal
+) -> list[WaterBalance]:
+    return [
+        build_water_balance(item, references=references, weekly_rate=weekly_rate)
+        for item in items
+        if item.sums.water_l
+    ]
+
+
+def sum_water_saved(balances: Sequence[WaterBalance]) -> Decimal | None:
+    """Return None when balances is empty or holds an approximate area."""
+    if not balances or any(balance.is_area_approximate for balance in balances):
+        return None
+    return sum((balance.water_saved_l for balance in balances), ZERO)
