@@ -29,7 +29,7 @@ DAY_PATTERNS = [
 PRECIP_SHARES_BY_SOLAR_HOUR = {15: 0.1, 16: 0.2, 17: 0.35, 18: 0.25, 19: 0.1}
 WARMEST_NORTHERN_DAY_OF_YEAR = 203
 WARMEST_SOLAR_HOUR = 15
-HOURLY_STEP_COUNT = 54
+HOURLY_STEP_COUNT = 78
 SIX_HOURLY_STEP_COUNT = 28
 
 
@@ -88,7 +88,8 @@ def generate_hour(cell: GridCell, *, time: datetime, period_hours: int) -> Forec
 class FakeWeatherClient:
     async def fetch_forecast(self, cell: GridCell, *, last_modified: str | None) -> ForecastUpdate:
         now = datetime.now(UTC)
-        time = now.replace(minute=0, second=0, microsecond=0)
+        # Starts a day ago, like a cache that has been refreshed since yesterday.
+        time = now.replace(minute=0, second=0, microsecond=0) - timedelta(days=1)
         hours = []
         for period_hours in [1] * HOURLY_STEP_COUNT + [6] * SIX_HOURLY_STEP_COUNT:
             hours.append(generate_hour(cell, time=time, period_hours=period_hours))

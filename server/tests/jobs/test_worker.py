@@ -8,6 +8,7 @@ from datetime import timedelta
 from uuid import uuid4
 
 import pytest
+from kombu import Connection, Exchange, Queue
 from sqlalchemy import select
 
 from cropkin.core.rate_limits import RateLimitCounter, enforce_rate_limit
@@ -29,6 +30,14 @@ def broker_url():
     return build_database_broker_url(database_url)
 
 
+def delete_queue(broker_url, queue_name):
+    with Connection(broker_url) as connection:
+        queue = Queue(queue_name, Exchange(queue_name), queue_name).bind(connection)
+        # kombu removes only the bindings that this connection has declared.
+        queue.declare()
+        queue.delete()
+
+
 @pytest.fixture
 def enqueue_job(settings, broker_url):
     """Starts a worker on a queue of its own, and returns a function that publishes to it."""
@@ -48,6 +57,8 @@ def enqueue_job(settings, broker_url):
     with subprocess.Popen(command, env=environment) as worker:
         yield publish_task
         worker.terminate()
+    if broker_url.startswith("redis"):
+        delete_queue(broker_url, queue_name)
 
 
 async def wait_until(condition):
