@@ -17,6 +17,10 @@ def build_user(**columns):
     return User(**defaults | columns)
 
 
+def build_credentials(**fields):
+    return {"email": "grower@example.com", "password": "sow thinly in drills"} | fields
+
+
 def build_plot_body(**fields):
     return {
         "id": str(uuid4()),

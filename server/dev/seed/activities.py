@@ -29,5 +29,7 @@ async def seed_activities(context: SeedContext) -> None:
             for fields in schedule
             if fields.at <= context.now
         ]
+        for activity in activities:
+            activity.created_at = activity.at
         context.activities_by_owner[owner] = activities
         context.session.add_all(activities)

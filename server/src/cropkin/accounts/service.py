@@ -33,6 +33,8 @@ async def authenticate_password(session: AsyncSession, *, email: str, password: 
 
 
 async def update_user(session: AsyncSession, *, user: User, changes: UserUpdate) -> User:
+    # Like a plot or activity write, lock the user before any custom crop; the reverse deadlocks.
+    await session.refresh(user, with_for_update={"key_share": True})
     assign_columns(user, changes.model_dump(exclude_unset=True, exclude={"crop_types"}))
     if (user.home_lat is None) != (user.home_lng is None):
         raise InvalidFieldError(

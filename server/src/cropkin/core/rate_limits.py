@@ -4,7 +4,7 @@ import math
 from datetime import UTC, datetime, timedelta
 from hashlib import sha256
 
-from sqlalchemy import case
+from sqlalchemy import case, delete
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Mapped, mapped_column
@@ -22,6 +22,16 @@ class RateLimitCounter(Base):
     expires_at: Mapped[datetime]
 
 
+def hash_key(key: str) -> bytes:
+    return sha256(key.encode()).digest()
+
+
+async def reset_rate_limit(session: AsyncSession, *, key: str) -> None:
+    await session.execute(
+        delete(RateLimitCounter).where(RateLimitCounter.key_hash == hash_key(key))
+    )
+
+
 async def enforce_rate_limit(
     session: AsyncSession, *, key: str, limit: int, window: timedelta
 ) -> None:
@@ -30,7 +40,7 @@ async def enforce_rate_limit(
     is_expired = RateLimitCounter.expires_at <= now
     result = await session.execute(
         insert(RateLimitCounter)
-        .values(key_hash=sha256(key.encode()).digest(), request_count=1, expires_at=now + window)
+        .values(key_hash=hash_key(key), request_count=1, expires_at=now + window)
         .on_conflict_do_update(
             index_elements=[RateLimitCounter.key_hash],
             set_={

@@ -62,7 +62,12 @@ _AS_NUMBER = WithJsonSchema({"type": "number"})
 
 JsonDecimal = Annotated[Decimal, _AS_FLOAT, _AS_NUMBER]
 Money = Annotated[
-    Decimal, Field(ge=0, le=limits.MAX_NUMBER, decimal_places=2), _AS_FLOAT, _AS_NUMBER
+    Decimal,
+    Field(ge=0, le=limits.MAX_NUMBER, decimal_places=2),
+    # 0e999999999 passes the constraints, but its exponent overflows a PostgreSQL numeric.
+    AfterValidator(lambda value: round(value, 2)),
+    _AS_FLOAT,
+    _AS_NUMBER,
 ]
 Quantity = Annotated[
     Decimal,

@@ -3,7 +3,7 @@
 from io import BytesIO
 from typing import BinaryIO
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 
 from cropkin.core import limits
 from cropkin.core.errors import InvalidFieldError
@@ -15,15 +15,33 @@ MAX_EDGE_PIXELS = {PhotoSize.FULL: 2048, PhotoSize.THUMBNAIL: 640}
 JPEG_QUALITY = 85
 
 
+def scale_down(image: Image.Image, *, max_edge: int) -> Image.Image:
+    """Unlike Image.thumbnail, never round the short edge of a narrow image to 0."""
+    scale = min(1, max_edge / max(image.size))
+    size = (max(1, round(image.width * scale)), max(1, round(image.height * scale)))
+    # Lets the JPEG decoder skip most pixels of a large photo.
+    image.draft(None, size)
+    return image.resize(size, reducing_gap=2)
+
+
+def convert_to_upright_rgba(image: Image.Image) -> Image.Image:
+    orientation = image.getexif().get(ExifTags.Base.Orientation, 1)
+    if image.mode == "I;16":
+        # Image.convert clips 16-bit values instead of scaling them.
+        image = image.point(lambda value: value / 256).convert("L")
+    image = scale_down(image, max_edge=MAX_EDGE_PIXELS[PhotoSize.FULL]).convert("RGBA")
+    # exif_transpose writes the other tags back, and raises if one of them is malformed.
+    image.info.clear()
+    image.getexif()[ExifTags.Base.Orientation] = orientation
+    return ImageOps.exif_transpose(image)
+
+
 def decode_image(file: BinaryIO) -> Image.Image:
     try:
         image = Image.open(file, formats=ACCEPTED_FORMATS)
         if image.width * image.height > limits.MAX_PHOTO_PIXELS:
             raise Image.DecompressionBombError
-        # Scaling first lets the JPEG decoder skip most pixels of a large photo.
-        max_edge = MAX_EDGE_PIXELS[PhotoSize.FULL]
-        image.thumbnail((max_edge, max_edge))
-        return ImageOps.exif_transpose(image).convert("RGBA")
+        return convert_to_upright_rgba(image)
     except Image.DecompressionBombError as error:
         raise InvalidFieldError(
             "photo_too_large", f"photo exceeds {limits.MAX_PHOTO_PIXELS} pixels", field="files"
@@ -42,7 +60,7 @@ def encode_photo_sizes(file: BinaryIO) -> dict[PhotoSize, bytes]:
 
     jpeg_by_size = {}
     for size, max_edge in MAX_EDGE_PIXELS.items():
-        image.thumbnail((max_edge, max_edge))
+        image = scale_down(image, max_edge=max_edge)
         buffer = BytesIO()
         image.save(buffer, "JPEG", quality=JPEG_QUALITY)
         jpeg_by_size[size] = buffer.getvalue()

@@ -8,7 +8,7 @@ from cropkin.accounts.schemas import AuthResponse, SignInRequest, SignUpRequest,
 from cropkin.accounts.service import authenticate_password, register_user
 from cropkin.accounts.sessions import issue_token, revoke_token
 from cropkin.core.database import SessionFactory
-from cropkin.core.rate_limits import enforce_rate_limit
+from cropkin.core.rate_limits import enforce_rate_limit, reset_rate_limit
 from cropkin.routers.dependencies import (
     AppSessionFactory,
     AppSettings,
@@ -53,10 +53,11 @@ async def sign_up(body: SignUpRequest, session: DatabaseSession) -> AuthResponse
 async def sign_in(
     body: SignInRequest, session: DatabaseSession, session_factory: AppSessionFactory
 ) -> AuthResponse:
-    await count_attempt(
-        session_factory, key=f"sign_in:{body.email}", hourly_limit=SIGN_INS_PER_EMAIL_PER_HOUR
-    )
+    key = f"sign_in:{body.email}"
+    await count_attempt(session_factory, key=key, hourly_limit=SIGN_INS_PER_EMAIL_PER_HOUR)
     user = await authenticate_password(session, email=body.email, password=body.password)
+    # The limit is against password guessing, so only consecutive failures reach it.
+    await reset_rate_limit(session, key=key)
     return start_session(session, user)
 
 
