@@ -6,7 +6,6 @@ from cropkin.core.database import parse_database_url
 from cropkin.core.settings import Settings
 
 SERVER_DIRECTORY = Path(__file__).parent.parent
-CACHE_DIRECTORY = SERVER_DIRECTORY / ".cache"
 
 
 def build_database_broker_url(database_url: str) -> str:
@@ -17,7 +16,7 @@ class DevSettings(Settings):
     """Defaults for a developer's machine. Environment variables still override them."""
 
     database_url: str = "postgresql:///cropkin_dev"
-    media_directory: Path = CACHE_DIRECTORY / "media"
+    media_directory: Path = SERVER_DIRECTORY / ".cache" / "media"
     celery_broker_url: str = Field(
         default_factory=lambda values: build_database_broker_url(values["database_url"])
     )

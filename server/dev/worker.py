@@ -8,7 +8,7 @@ from sqlalchemy.exc import OperationalError
 from cropkin.core.database import parse_database_url
 from cropkin.jobs.celery_app import create_celery_app
 from dev.services import create_dev_services
-from dev.settings import CACHE_DIRECTORY, DevSettings
+from dev.settings import DevSettings
 
 DATABASE_TIMEOUT_SECONDS = 60
 POLL_INTERVAL_SECONDS = 0.5
@@ -31,7 +31,6 @@ def wait_for_database(database_url: str) -> None:
 def main() -> None:
     settings = DevSettings()
     wait_for_database(settings.database_url)
-    CACHE_DIRECTORY.mkdir(exist_ok=True)
     create_celery_app(settings, create_dev_services(settings)).worker_main(
         [
             "--quiet",
@@ -39,7 +38,9 @@ def main() -> None:
             "--pool=solo",
             "--loglevel=INFO",
             "--beat",
-            f"--schedule={CACHE_DIRECTORY / 'celerybeat-schedule'}",
+            # The in-memory scheduler publishes no missed jobs at startup, when the worker is
+            # still creating the broker's tables.
+            "--scheduler=celery.beat:Scheduler",
         ]
     )
 

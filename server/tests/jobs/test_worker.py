@@ -4,6 +4,7 @@ import asyncio
 import os
 import subprocess
 import sys
+from contextlib import ExitStack
 from datetime import timedelta
 from uuid import uuid4
 
@@ -40,7 +41,7 @@ def delete_queue(broker_url, queue_name):
 
 @pytest.fixture
 def enqueue_job(settings, broker_url):
-    """Starts a worker on a queue of its own, and returns a function that publishes to it."""
+    """Publishes a job to a queue of its own, and starts a worker on that queue."""
     queue_name = f"cropkin-test-{uuid4()}"
     environment = os.environ | {
         "DATABASE_URL": settings.database_url,
@@ -48,15 +49,27 @@ def enqueue_job(settings, broker_url):
         "CELERY_BROKER_URL": broker_url,
     }
 
-    def publish_task(job_name):
-        command = [*CELERY_COMMAND, "call", job_name, f"--queue={queue_name}"]
-        subprocess.run(command, env=environment, check=True, timeout=TIMEOUT_SECONDS)
-
     worker_options = ["--concurrency=1", "--without-mingle", "--without-gossip"]
-    command = [*CELERY_COMMAND, "worker", *worker_options, "-Q", queue_name, "-n", queue_name]
-    with subprocess.Popen(command, env=environment) as worker:
-        yield publish_task
-        worker.terminate()
+    worker_command = [
+        *CELERY_COMMAND,
+        "worker",
+        *worker_options,
+        "-Q",
+        queue_name,
+        "-n",
+        queue_name,
+    ]
+
+    with ExitStack() as exit_stack:
+
+        def publish_job_and_start_worker(job_name):
+            # Started together, both processes would create the database broker's tables.
+            call_command = [*CELERY_COMMAND, "call", job_name, f"--queue={queue_name}"]
+            subprocess.run(call_command, env=environment, check=True, timeout=TIMEOUT_SECONDS)
+            worker = exit_stack.enter_context(subprocess.Popen(worker_command, env=environment))
+            exit_stack.callback(worker.terminate)
+
+        yield publish_job_and_start_worker
     if broker_url.startswith("redis"):
         delete_queue(broker_url, queue_name)
 

@@ -1,6 +1,6 @@
 """The kinds of notification. The app translates a kind and its parameters for the inbox.
 
-To add one: add a NotificationKind member, and a class for it in the NotificationContent union.
+To add one: add a NotificationKind member, and a class for it in the AnyNotification union.
 """
 
 from datetime import date
@@ -66,4 +66,4 @@ class TaskDigest(Schema):
         )
 
 
-NotificationContent = FrostWarning | TaskDigest
+AnyNotification = FrostWarning | TaskDigest

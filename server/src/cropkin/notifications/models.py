@@ -19,7 +19,7 @@ class Notification(Base):
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"))
-    # A NotificationContent. As JSON, a new kind needs no migration.
+    # A kind with its parameters. As JSON, a new kind needs no migration.
     content: Mapped[dict[str, JsonValue]] = mapped_column(JSONB)
     deduplication_key: Mapped[str | None]
     created_at: Mapped[datetime] = mapped_column(server_default=func.now())

@@ -4,14 +4,14 @@ from uuid import UUID
 from pydantic import Field
 
 from cropkin.core.schemas import Schema
-from cropkin.notifications.kinds import NotificationContent, NotificationKind
+from cropkin.notifications.kinds import AnyNotification, NotificationKind
 
 MAX_PUSH_TOKEN_LENGTH = 1_024
 
 
 class NotificationResponse(Schema):
     id: UUID
-    content: NotificationContent
+    content: AnyNotification
     created_at: datetime
     read_at: datetime | None
 

@@ -8,7 +8,7 @@ from cropkin.accounts.models import User
 from cropkin.accounts.sessions import hash_token
 from cropkin.core.events import LiveEvent, LiveEventKind, publish_event
 from cropkin.notifications.delivery import defer_notifier_call
-from cropkin.notifications.kinds import NotificationContent, NotificationKind
+from cropkin.notifications.kinds import AnyNotification, NotificationKind
 from cropkin.notifications.models import Notification, NotificationPreference, PushToken
 
 
@@ -34,7 +34,7 @@ async def send_notification(
     session: AsyncSession,
     *,
     recipient_id: UUID,
-    content: NotificationContent,
+    content: AnyNotification,
     deduplication_key: str | None = None,
 ) -> None:
     """Write content to the inbox. The live event and the push message follow the commit.
