@@ -54,6 +54,24 @@ async def test_exif_tag_of_the_incorrect_type_does_not_prevent_rotation(grower):
     assert (await download_image(grower, url)).size == (300, 400)
 
 
+@pytest.mark.filterwarnings("ignore::UserWarning:PIL")
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP"])
+@pytest.mark.parametrize(
+    "exif",
+    [
+        build_camera_exif()[:12],
+        build_camera_exif().replace(b"\x01\x12\x00\x03\x00", b"\x01\x12\x00\x03\x07"),
+    ],
+    ids=["truncated header", "orientation count past the end"],
+)
+async def test_photo_with_unreadable_exif_is_stored_unrotated(grower, image_format, exif):
+    url = await grower.upload_photo(
+        encode_image(Image.new("RGB", (40, 30)), image_format, exif=exif)
+    )
+
+    assert (await download_image(grower, url)).size == (40, 30)
+
+
 @pytest.mark.parametrize("size", ["full", "thumbnail"])
 async def test_metadata_is_removed(grower, size):
     jpeg = build_jpeg(exif=build_camera_exif(), comment="Home", xmp=b"<x/>", icc_profile=b"icc")
@@ -65,7 +83,7 @@ async def test_metadata_is_removed(grower, size):
 
 @pytest.mark.parametrize(("size", "expected"), [("full", (2048, 1024)), ("thumbnail", (640, 320))])
 async def test_large_photo_is_scaled_down(grower, size, expected):
-    url = await grower.upload_photo(build_jpeg((3000, 1500)))
+    url = await grower.upload_photo(build_jpeg((4200, 2100)))
 
     assert (await download_image(grower, url, size=size)).size == expected
 

@@ -1,5 +1,6 @@
 """Decodes an uploaded image and encodes it again as upright JPEGs without metadata."""
 
+import struct
 from io import BytesIO
 from typing import BinaryIO
 
@@ -24,15 +25,23 @@ def scale_down(image: Image.Image, *, max_edge: int) -> Image.Image:
     return image.resize(size, reducing_gap=2)
 
 
-def convert_to_upright_rgba(image: Image.Image) -> Image.Image:
-    orientation = image.getexif().get(ExifTags.Base.Orientation, 1)
+def read_orientation(image: Image.Image) -> object:
+    """Return None when the EXIF block is absent or malformed; the pixels are still usable."""
+    try:
+        return image.getexif().get(ExifTags.Base.Orientation)
+    except (IndexError, SyntaxError, struct.error):
+        return None
+
+
+def convert_to_upright_rgba(source_image: Image.Image) -> Image.Image:
+    image = source_image
     if image.mode == "I;16":
         # Image.convert clips 16-bit values instead of scaling them.
         image = image.point(lambda value: value / 256).convert("L")
     image = scale_down(image, max_edge=MAX_EDGE_PIXELS[PhotoSize.FULL]).convert("RGBA")
     # exif_transpose writes the other tags back, and raises if one of them is malformed.
     image.info.clear()
-    image.getexif()[ExifTags.Base.Orientation] = orientation
+    image.getexif()[ExifTags.Base.Orientation] = read_orientation(source_image)
     return ImageOps.exif_transpose(image)
 
 
