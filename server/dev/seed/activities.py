@@ -9,16 +9,25 @@ from dev.seed.recent_calendar import schedule_recent_days
 from dev.seed.season_calendar import schedule_seasons, schedule_tomato_heating
 
 
+def is_duplicate(first: ActivityCreate, second: ActivityCreate) -> bool:
+    return first.at.date() == second.at.date() and all(
+        getattr(first, name) == getattr(second, name) for name in ("plot_id", "type", "crop")
+    )
+
+
 def schedule_activities(context: SeedContext, *, owner: User) -> Iterator[ActivityCreate]:
     factories = [
         ActivityFactory(context.random, plot, is_pro=owner.skill_level is SkillLevel.PRO)
         for plot in context.plots_by_owner[owner]
     ]
+    recent_schedule = list(schedule_recent_days(factories, now=context.now, random=context.random))
+    yield from recent_schedule
     for factory in factories:
-        yield from schedule_seasons(factory, is_sparse=owner in context.accounts.peers)
+        for fields in schedule_seasons(factory, is_sparse=owner in context.accounts.peers):
+            if not any(is_duplicate(fields, recent_fields) for recent_fields in recent_schedule):
+                yield fields
         if owner is context.accounts.amateur and "tomato" in factory.plot.crops:
             yield from schedule_tomato_heating(factory)
-    yield from schedule_recent_days(factories, now=context.now, random=context.random)
 
 
 async def seed_activities(context: SeedContext) -> None:

@@ -39,7 +39,12 @@ def find_painter(activity: Activity) -> Painter | None:
 
 
 async def seed_photos(context: SeedContext) -> None:
+    """Attach each picture once per grower, to the newest recent activity that it fits."""
     for owner in (context.accounts.amateur, context.accounts.pro):
-        for activity in context.activities_by_owner[owner]:
-            if context.now - activity.at < MAX_PHOTO_AGE and (painter := find_painter(activity)):
-                activity.photo_urls = [add_photo(context, painter, owner=owner)]
+        activities_by_painter = {
+            painter: activity
+            for activity in context.activities_by_owner[owner]
+            if context.now - activity.at < MAX_PHOTO_AGE and (painter := find_painter(activity))
+        }
+        for painter, activity in activities_by_painter.items():
+            activity.photo_urls = [add_photo(context, painter, owner=owner)]

@@ -217,7 +217,7 @@ CROP_PAINTERS: dict[str, Painter] = {
 
 
 def render_picture(painter: Painter) -> Image.Image:
-    table, subject = Canvas(Random(painter.__name__)), Canvas(Random(painter.__name__))
+    table, subject = Canvas(Random(0)), Canvas(Random(painter.__name__))
     paint_table(table)
     painter(subject)
     # Pillow draws without antialiasing, which halving the size supplies.

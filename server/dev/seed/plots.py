@@ -1,6 +1,7 @@
 import math
 from datetime import timedelta
 from decimal import Decimal
+from random import Random
 
 from shapely.affinity import rotate
 
@@ -30,13 +31,13 @@ def offset_from_home(owner: User, east_m: float, north_m: float) -> CoordinateJs
     }
 
 
-def build_plot(context: SeedContext, layout: PlotLayout, *, owner: User, seasons: range) -> Plot:
+def build_plot(random: Random, layout: PlotLayout, *, owner: User, seasons: range) -> Plot:
     outline = rotate(layout.outline, SITE_ROTATION_DEGREES, origin=(0, 0))
     area_m2 = round(layout.outline.area)
     total_weight = sum(layout.crop_weights.values())
     revision = increment_revision(owner)
     return Plot(
-        id=generate_id(context.random),
+        id=generate_id(random),
         owner_id=owner.id,
         revision=revision,
         created_at=owner.created_at + timedelta(minutes=revision),
@@ -65,7 +66,9 @@ async def seed_plots(context: SeedContext) -> None:
 
     def add_plots(owner: User, layouts: list[PlotLayout], *, finished_season_count: int) -> None:
         seasons = range(context.now.year - finished_season_count, context.now.year + 1)
-        plots = [build_plot(context, layout, owner=owner, seasons=seasons) for layout in layouts]
+        plots = [
+            build_plot(context.random, layout, owner=owner, seasons=seasons) for layout in layouts
+        ]
         context.plots_by_owner[owner] = plots
         context.session.add_all(plots)
 

@@ -1,0 +1,41 @@
+import os
+import subprocess
+import sys
+
+import pytest
+
+from dev.database import DatabaseSetupError, prepare_database
+from dev.settings import SERVER_DIRECTORY
+
+
+def test_unreachable_database_gives_one_line_and_exit_code_1(tmp_path):
+    # As a host, the empty tmp_path is a socket directory without a server.
+    environment = os.environ | {"DATABASE_URL": f"postgresql:///cropkin?host={tmp_path}"}
+
+    process = subprocess.run(
+        [sys.executable, "-m", "dev.serve", "--prepare-only"],
+        cwd=SERVER_DIRECTORY,
+        env=environment,
+        capture_output=True,
+        text=True,
+    )
+
+    [line] = (process.stdout + process.stderr).splitlines()
+    assert (process.returncode, line.startswith("Cannot use DATABASE_URL=")) == (1, True)
+
+
+@pytest.mark.parametrize(
+    "url_template",
+    [
+        "postgresql://grower:s3cret@/cropkin?host={}",
+        "postgresql:///cropkin?host={}&password=s3cret",
+        "postgresql://grower:a@s3cret@/cropkin?host={}",
+        "postgresql://grower:s3cret/cropkin?host={}",
+        "grower:s3cret",
+    ],
+)
+def test_setup_error_names_the_setting_without_its_password(tmp_path, url_template):
+    with pytest.raises(DatabaseSetupError, match="DATABASE_URL") as error_info:
+        prepare_database(url_template.format(tmp_path))
+
+    assert "s3cret" not in str(error_info.value)
