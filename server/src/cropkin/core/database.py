@@ -2,6 +2,7 @@ from datetime import datetime
 from decimal import Decimal
 from enum import StrEnum
 
+from pydantic_core import from_json
 from sqlalchemy import ARRAY, URL, DateTime, Enum, MetaData, Numeric, Text, make_url
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
@@ -49,6 +50,8 @@ def create_database_engine(database_url: str, **engine_options: object) -> Async
         parse_database_url(database_url),
         # Bound parameters hold tokens and positions, which must stay out of error logs.
         hide_parameters=True,
+        # Faster than json.loads, which would run for every activity row of a sync.
+        json_deserializer=from_json,
         connect_args={"connect_timeout": 5, "options": "-c timezone=UTC"},
         **engine_options,
     )
