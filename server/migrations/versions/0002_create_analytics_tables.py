@@ -39,6 +39,29 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "period_starts_at", name=op.f("pk_peer_snapshots")),
     )
     op.create_index(
+        "ix_activities_analytics",
+        "activities",
+        ["owner_id", "at"],
+        postgresql_include=[
+            "plot_id",
+            "crop",
+            "variety",
+            "type",
+            "quantity",
+            "unit",
+            "labor_min",
+            "cost_eur",
+            "is_compost",
+            "sale_price_per_kg_eur",
+        ],
+    )
+    op.create_index(
+        "ix_activities_with_costs",
+        "activities",
+        ["owner_id", "at"],
+        postgresql_where=sa.text("cost_eur > 0"),
+    )
+    op.create_index(
         "ix_activities_latest_sale_price",
         "activities",
         ["owner_id", "crop", "at", "revision"],

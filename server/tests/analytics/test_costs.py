@@ -54,10 +54,10 @@ async def test_cost_per_kg_is_unavailable_without_a_cost_line(grower, plot):
     assert (totals["costPerKgEur"], totals["missingReasons"]["costPerKgEur"]) == (None, "no_costs")
 
 
-async def test_a_cost_line_of_zero_gives_a_cost_per_kg_of_zero(grower, plot):
+async def test_a_cost_line_of_zero_counts_as_no_cost(grower, plot):
     await grower.create_activity(plot, costs=build_costs(0))
 
-    assert (await get_totals(grower))["costPerKgEur"] == 0
+    assert pick_values(await get_totals(grower), "hasCosts", "costPerKgEur") == (False, None)
 
 
 async def test_a_whole_plot_cost_is_split_by_own_areas(grower):

@@ -99,14 +99,16 @@ async def test_the_plot_filter_leaves_out_other_plots(grower, plot):
     assert pick_values(totals, "harvestKg", "areaM2") == (50, 100)
 
 
-@pytest.mark.parametrize(("activity_count", "expected"), [(0, True), (2, True), (3, False)])
+@pytest.mark.parametrize(
+    ("activity_count", "expected"), [(0, (True, 3)), (2, (True, 1)), (3, (False, 0))]
+)
 async def test_analytics_is_empty_below_3_activities(grower, plot, activity_count, expected):
     for _ in range(activity_count):
         await log_work(grower, plot)
 
     analytics = await grower.get_json("/analytics")
 
-    assert pick_values(analytics, "isEmpty", "activityCount") == (expected, activity_count)
+    assert pick_values(analytics, "isEmpty", "remainingActivityCount") == expected
 
 
 async def test_one_harvest_in_any_period_ends_the_empty_state(grower, plot):

@@ -6,18 +6,20 @@ from decimal import Decimal
 from typing import Generic, NamedTuple, TypeVar
 from uuid import UUID
 
-from sqlalchemy import Numeric, Text, case, column, func, select, true
+from sqlalchemy import Numeric, Text, Uuid, case, cast, column, func, null, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from cropkin.activities.models import Activity, ActivityType
 from cropkin.analytics.figures import estimate_co2e
 from cropkin.analytics.formulas import ZERO, calculate_shares, round_to_cents
+from cropkin.analytics.models import HAS_COSTS
 from cropkin.analytics.periods import Period
 from cropkin.analytics.plantings import Planting
 from cropkin.analytics.production import Production
 from cropkin.analytics.references import CropReferences
 from cropkin.analytics.schemas.figures import LabelCost, MonthFigures, TypeLabor
 from cropkin.analytics.sums import (
+    IS_HARVEST,
     SUM_COLUMNS,
     ActivityConditions,
     Sums,
@@ -33,10 +35,11 @@ KeyT = TypeVar("KeyT")
 
 # Only whole-plot activities are grouped by plot, because a crop's share differs between plots.
 WHOLE_PLOT_ID = case((Activity.crop.is_(None), Activity.plot_id))
+NO_PLOT_ID = cast(null(), Uuid)
 
 
 class BreakdownRow(NamedTuple, Generic[KeyT]):
-    """Exactly one of crop and whole_plot_id is set."""
+    """crop is None where the query does not group by it. whole_plot_id marks a row to split."""
 
     key: KeyT
     crop: str | None
@@ -45,9 +48,12 @@ class BreakdownRow(NamedTuple, Generic[KeyT]):
 
 
 async def fetch_month_rows(
-    session: AsyncSession, *, conditions: ActivityConditions, period: Period
+    session: AsyncSession, *, conditions: ActivityConditions, period: Period, by_plot: bool = False
 ) -> list[BreakdownRow[int]]:
-    keys = (build_interval_index(period.list_month_starts()), Activity.crop, WHOLE_PLOT_ID)
+    """allocate_rows needs by_plot."""
+    month_index_column = build_interval_index(period.list_month_starts())
+    harvested_crop = case((IS_HARVEST, Activity.crop))
+    keys = (month_index_column, harvested_crop, WHOLE_PLOT_ID if by_plot else NO_PLOT_ID)
     result = await session.execute(select(*keys, *SUM_COLUMNS).where(*conditions).group_by(*keys))
     return [
         BreakdownRow(month_index, crop, plot_id, parse_sums(values))
@@ -67,7 +73,7 @@ async def fetch_cost_rows(
     result = await session.execute(
         select(*keys, func.sum(lines.c["amountEur"]))
         .join_from(Activity, lines, true())
-        .where(*conditions, Activity.cost_eur > 0)
+        .where(*conditions, HAS_COSTS)
         .group_by(*keys)
     )
     return [
@@ -77,17 +83,18 @@ async def fetch_cost_rows(
 
 
 async def fetch_labor_rows(
-    session: AsyncSession, *, conditions: ActivityConditions
+    session: AsyncSession, *, conditions: ActivityConditions, by_plot: bool = False
 ) -> list[BreakdownRow[ActivityType]]:
-    keys = (Activity.type, Activity.crop, WHOLE_PLOT_ID)
+    """allocate_rows needs by_plot."""
+    keys = (Activity.type, WHOLE_PLOT_ID if by_plot else NO_PLOT_ID)
     result = await session.execute(
         select(*keys, func.sum(Activity.labor_min))
         .where(*conditions, Activity.labor_min > 0)
         .group_by(*keys)
     )
     return [
-        BreakdownRow(activity_type, crop, plot_id, Sums(labor_min=Decimal(labor_min)))
-        for activity_type, crop, plot_id, labor_min in result.all()
+        BreakdownRow(activity_type, None, plot_id, Sums(labor_min=Decimal(labor_min)))
+        for activity_type, plot_id, labor_min in result.all()
     ]
 
 
@@ -96,9 +103,12 @@ def allocate_rows(
 ) -> list[BreakdownRow[KeyT]]:
     """Return the rows of crop, and its share of the whole-plot rows."""
     shares = {planting.plot.id: planting.whole_plot_share for planting in plantings}
-    crop_rows = [row for row in rows if row.crop == crop]
+    crop_rows = []
     for row in rows:
-        if row.whole_plot_id and (share := shares.get(row.whole_plot_id)):
+        if row.whole_plot_id is None:
+            if row.crop in (crop, None):
+                crop_rows.append(row)
+        elif share := shares.get(row.whole_plot_id):
             sums = add_share(Sums(), shared_sums=row.sums, share=share)
             crop_rows.append(BreakdownRow(row.key, None, row.whole_plot_id, sums))
     return crop_rows

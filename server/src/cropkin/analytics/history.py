@@ -4,55 +4,83 @@ from collections import defaultdict
 from datetime import datetime
 from typing import NamedTuple
 
-from sqlalchemy import func, select
+from sqlalchemy import func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from cropkin.activities.models import Activity
+from cropkin.activities.models import Activity, ActivityType
 from cropkin.analytics.formulas import MIN_ACTIVITY_COUNT
 from cropkin.analytics.periods import build_season_period
 from cropkin.analytics.plantings import group_plantings_by_crop, summarize_plots
 from cropkin.analytics.production import Production, combine_plantings
 from cropkin.analytics.reports import Report, Scope
-from cropkin.analytics.sums import IS_HARVEST, build_interval_index, fetch_activity_groups
+from cropkin.analytics.sums import bind_timestamps, fetch_activity_groups
 from cropkin.core import limits
 
 
 class LogbookSummary(NamedTuple):
     seasons: list[int]
-    activity_count: int
-    is_empty: bool
+    remaining_activity_count: int
 
 
-async def fetch_logbook_summary(
-    session: AsyncSession, *, scope: Scope, now: datetime
-) -> LogbookSummary:
-    """Ignore the period and plot of scope, so that a filter never causes the empty state."""
-    is_owned = Activity.owner_id == scope.owner.id
-    season_index = build_interval_index(scope.period.calendar.list_season_starts(now=now))
-    harvest_exists = select(Activity.id).where(is_owned, IS_HARVEST).correlate(None).exists()
+async def fetch_season_boundaries(session: AsyncSession, *, scope: Scope) -> list[datetime]:
+    """Return the start of each season from the owner's first to the one after their last."""
     result = await session.execute(
-        select(season_index, func.count(), harvest_exists).where(is_owned).group_by(season_index)
+        select(func.min(Activity.at), func.max(Activity.at)).where(
+            Activity.owner_id == scope.owner.id
+        )
+    )
+    calendar = scope.period.calendar
+    first_at, last_at = result.one()
+    if first_at is None:
+        return []
+    seasons = range(calendar.get_season(first_at), calendar.get_season(last_at) + 2)
+    return [calendar.get_season_start(season) for season in seasons]
+
+
+async def fetch_logbook_summary(session: AsyncSession, *, scope: Scope) -> LogbookSummary:
+    """Ignore the period and plot of scope, so that a filter never causes the empty state."""
+    boundaries = await fetch_season_boundaries(session, scope=scope)
+    ranges = (
+        func.unnest(bind_timestamps(boundaries[:-1]), bind_timestamps(boundaries[1:]))
+        .table_valued("starts_at", "ends_before")
+        .render_derived()
+    )
+    # The first few activities of each season decide both results.
+    first_activities = (
+        select(Activity.at, Activity.type)
+        .where(
+            Activity.owner_id == scope.owner.id,
+            Activity.at >= ranges.c.starts_at,
+            Activity.at < ranges.c.ends_before,
+        )
+        .order_by(Activity.at)
+        .limit(MIN_ACTIVITY_COUNT)
+        .lateral()
+    )
+    result = await session.execute(
+        select(first_activities).join_from(ranges, first_activities, true())
     )
     rows = result.all()
-    activity_count = sum(row_count for _, row_count, _ in rows)
-    has_harvest = any(has_harvest for _, _, has_harvest in rows)
-    seasons = [limits.MIN_YEAR + index for index, _, _ in rows if index >= 0]
+    seasons = {scope.period.calendar.get_season(row.at) for row in rows}
+    has_harvest = any(row.type is ActivityType.HARVEST for row in rows)
     return LogbookSummary(
-        seasons=sorted(seasons, reverse=True),
-        activity_count=activity_count,
-        is_empty=activity_count < MIN_ACTIVITY_COUNT and not has_harvest,
+        seasons=sorted((season for season in seasons if season >= limits.MIN_YEAR), reverse=True),
+        remaining_activity_count=0 if has_harvest else max(MIN_ACTIVITY_COUNT - len(rows), 0),
     )
 
 
 async def fetch_crop_history(
-    session: AsyncSession, *, report: Report, crop: str, now: datetime
+    session: AsyncSession, *, report: Report, crop: str
 ) -> dict[int, Production]:
     """Return the production of each season in which crop has a harvest, oldest first."""
-    calendar = report.scope.period.calendar
+    scope, calendar = report.scope, report.scope.period.calendar
+    crop_plot_ids = await session.scalars(
+        select(Activity.plot_id).where(*scope.all_time_conditions, Activity.crop == crop).distinct()
+    )
     groups = await fetch_activity_groups(
         session,
-        conditions=report.scope.all_time_conditions,
-        season_starts=calendar.list_season_starts(now=now),
+        conditions=[*scope.all_time_conditions, Activity.plot_id.in_(crop_plot_ids.all())],
+        season_starts=await fetch_season_boundaries(session, scope=scope),
     )
     groups_by_season = defaultdict(list)
     for group in groups:
@@ -60,10 +88,8 @@ async def fetch_crop_history(
 
     history = {}
     for season, season_groups in sorted(groups_by_season.items()):
-        plot_ids = {group.plot_id for group in season_groups if group.crop == crop}
-        plots = {plot_id: plot for plot_id, plot in report.plots.items() if plot_id in plot_ids}
         period = build_season_period(calendar, season=season)
-        summaries = summarize_plots(plots, groups=season_groups, period=period)
+        summaries = summarize_plots(report.plots, groups=season_groups, period=period)
         production = combine_plantings(group_plantings_by_crop(summaries).get(crop, []))
         if production.sums.harvest_kg:
             history[season] = production

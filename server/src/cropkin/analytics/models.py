@@ -2,12 +2,15 @@ from datetime import datetime
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import ARRAY, BigInteger, CheckConstraint, Double, ForeignKey, Index
+from sqlalchemy import ARRAY, BigInteger, CheckConstraint, Double, ForeignKey, Index, literal_column
 from sqlalchemy.orm import Mapped, mapped_column
 
 from cropkin.accounts.models import User
 from cropkin.activities.models import Activity
 from cropkin.core.database import MONEY_COLUMN_TYPE, Base
+
+# The 0 is inline, because a prepared statement cannot match a parameter to a partial index.
+HAS_COSTS = Activity.cost_eur > literal_column("0")
 
 
 class Baseline(Base):
@@ -48,6 +51,25 @@ class PeerSnapshot(Base):
     water_uses_l_per_m2: Mapped[list[float | None]] = mapped_column(ARRAY(Double))
 
 
+# A grower's rows are spread over the whole table. This index answers their sums without it.
+Index(
+    "ix_activities_analytics",
+    Activity.owner_id,
+    Activity.at,
+    postgresql_include=[
+        "plot_id",
+        "crop",
+        "variety",
+        "type",
+        "quantity",
+        "unit",
+        "labor_min",
+        "cost_eur",
+        "is_compost",
+        "sale_price_per_kg_eur",
+    ],
+)
+Index("ix_activities_with_costs", Activity.owner_id, Activity.at, postgresql_where=HAS_COSTS)
 Index(
     "ix_activities_latest_sale_price",
     Activity.owner_id,

@@ -9,7 +9,6 @@ from datetime import date, datetime, timedelta
 from zoneinfo import ZoneInfo
 
 from cropkin.accounts.models import User
-from cropkin.core import limits
 from cropkin.core.dates import get_day_end, get_day_start
 
 NORTHERN_SEASON_START_MONTH = 1
@@ -33,12 +32,8 @@ class SeasonCalendar:
         day = self.get_local_date(at)
         return day.year if day.month >= self.start_month else day.year - 1
 
-    def list_season_starts(self, *, now: datetime) -> list[datetime]:
-        """Return the start of each season from limits.MIN_YEAR to the one after now."""
-        return [
-            get_day_start(date(season, self.start_month, 1), time_zone=self.time_zone)
-            for season in range(limits.MIN_YEAR, self.get_season(now) + 2)
-        ]
+    def get_season_start(self, season: int) -> datetime:
+        return get_day_start(date(season, self.start_month, 1), time_zone=self.time_zone)
 
 
 @dataclass(frozen=True)

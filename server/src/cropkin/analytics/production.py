@@ -24,7 +24,7 @@ class Production:
 
     @property
     def has_costs(self) -> bool:
-        return self.sums.costed_activity_count > 0
+        return self.sums.cost_eur > 0
 
     @property
     def logged_cost_eur(self) -> Decimal | None:

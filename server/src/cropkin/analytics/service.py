@@ -86,7 +86,7 @@ async def get_analytics(
         map(report.build_crop_figures, report.plantings_by_crop),
         key=lambda figures: (-figures.harvest_kg, figures.crop),
     )
-    logbook = await fetch_logbook_summary(session, scope=scope, now=now)
+    logbook = await fetch_logbook_summary(session, scope=scope)
     month_rows = await breakdowns.fetch_month_rows(session, conditions=conditions, period=period)
     cost_rows = await breakdowns.fetch_cost_rows(session, conditions=conditions)
     labor_rows = await breakdowns.fetch_labor_rows(session, conditions=conditions)
@@ -96,8 +96,8 @@ async def get_analytics(
     return AnalyticsResponse(
         period=describe_period(scope, season=query.season, now=now),
         constants=build_constants(owner),
-        is_empty=logbook.is_empty,
-        activity_count=logbook.activity_count,
+        is_empty=logbook.remaining_activity_count > 0,
+        remaining_activity_count=logbook.remaining_activity_count,
         seasons=logbook.seasons,
         totals=totals,
         crops=crops,
@@ -136,10 +136,12 @@ async def get_crop_analytics(
     figures = report.build_crop_figures(crop)
 
     conditions = [*scope.conditions, (Activity.crop == crop) | Activity.crop.is_(None)]
-    month_rows = await breakdowns.fetch_month_rows(session, conditions=conditions, period=period)
+    month_rows = await breakdowns.fetch_month_rows(
+        session, conditions=conditions, period=period, by_plot=True
+    )
     cost_rows = await breakdowns.fetch_cost_rows(session, conditions=conditions)
-    labor_rows = await breakdowns.fetch_labor_rows(session, conditions=conditions)
-    history = await fetch_crop_history(session, report=report, crop=crop, now=now)
+    labor_rows = await breakdowns.fetch_labor_rows(session, conditions=conditions, by_plot=True)
+    history = await fetch_crop_history(session, report=report, crop=crop)
     medians = await fetch_peer_medians(session, user=owner, crops=[crop], period=period)
     season_yields = build_season_yields(history, current_season=period.calendar.get_season(now))
     return CropAnalyticsResponse(

@@ -1,5 +1,6 @@
 """Sums of activities per plot and crop, aggregated in SQL."""
 
+import operator
 from collections.abc import Iterable, Sequence
 from datetime import datetime
 from decimal import Decimal
@@ -24,7 +25,6 @@ class Sums(NamedTuple):
     sold_kg: Decimal = ZERO
     sales_eur: Decimal = ZERO
     cost_eur: Decimal = ZERO
-    costed_activity_count: Decimal = ZERO
     water_l: Decimal = ZERO
     fertilizer_kg: Decimal = ZERO
     treatment_kg: Decimal = ZERO
@@ -44,7 +44,11 @@ class ActivityGroup(NamedTuple):
 
 
 def add_sums(items: Iterable[Sums]) -> Sums:
-    return Sums(*(sum(values, ZERO) for values in zip(*items, strict=True)))
+    iterator = iter(items)
+    total = next(iterator, Sums())
+    for item in iterator:
+        total = Sums._make(map(operator.add, total, item))
+    return total
 
 
 def add_share(sums: Sums, *, shared_sums: Sums, share: Decimal) -> Sums:
@@ -67,20 +71,18 @@ IS_WATERING_IN_LITERS = (
     & (Activity.unit == QuantityUnit.LITER)
     & Activity.quantity.is_not(None)
 )
-HAS_COST_LINES = func.jsonb_array_length(Activity.costs) > 0
 # 1 L of a product counts as 1 kg.
 QUANTITY_KG = case(
     (Activity.unit == QuantityUnit.GRAM, Activity.quantity * Decimal("0.001")),
     else_=Activity.quantity,
 )
 
-# In the order of the fields of Sums.
+# In the order of the fields of Sums. They read only columns of ix_activities_analytics.
 HARVEST_AND_COST_COLUMNS: SumColumns = (
     func.sum(QUANTITY_KG).filter(IS_HARVEST),
     func.sum(QUANTITY_KG).filter(IS_HARVEST, Activity.sale_price_per_kg_eur.is_not(None)),
     func.sum(QUANTITY_KG * Activity.sale_price_per_kg_eur).filter(IS_HARVEST),
     func.sum(Activity.cost_eur),
-    func.count().filter(HAS_COST_LINES),
 )
 SUM_COLUMNS: SumColumns = (
     *HARVEST_AND_COST_COLUMNS,
@@ -93,10 +95,13 @@ SUM_COLUMNS: SumColumns = (
 )
 
 
+def bind_timestamps(timestamps: Sequence[datetime]) -> ColumnElement[Sequence[datetime]]:
+    return literal(timestamps, ARRAY(DateTime(timezone=True)))
+
+
 def build_interval_index(interval_starts: Sequence[datetime]) -> ColumnElement[int]:
     """Build the index of the interval that holds Activity.at, which is -1 before the first."""
-    boundaries = literal(interval_starts, ARRAY(DateTime(timezone=True)))
-    return func.width_bucket(Activity.at, boundaries, type_=Integer) - 1
+    return func.width_bucket(Activity.at, bind_timestamps(interval_starts), type_=Integer) - 1
 
 
 def build_period_conditions(period: Period) -> ActivityConditions:

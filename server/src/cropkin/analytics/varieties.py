@@ -54,10 +54,7 @@ def split_planting(planting: Planting, sums_by_variety: Mapping[str, Sums]) -> d
     """Each variety keeps its own costs and takes those without a variety by harvest weight."""
     total = planting.sums
     named = add_sums(sums_by_variety.values())
-    unnamed_costs = Sums(
-        cost_eur=total.cost_eur - named.cost_eur,
-        costed_activity_count=total.costed_activity_count - named.costed_activity_count,
-    )
+    unnamed_costs = Sums(cost_eur=total.cost_eur - named.cost_eur)
     return {
         variety: planting._replace(
             sums=add_share(

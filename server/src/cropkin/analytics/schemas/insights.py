@@ -23,7 +23,7 @@ class PredictionStatus(StrEnum):
 
 
 class MetricComparison(Schema):
-    """status explains a null median. differencePercent needs a value and a median above 0."""
+    """status explains a null median. differencePercent needs a value and a median."""
 
     metric: ComparisonMetric
     status: ComparisonStatus

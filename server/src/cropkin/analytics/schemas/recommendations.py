@@ -8,13 +8,11 @@ from cropkin.core.schemas import JsonDecimal, Schema
 
 
 class CostAbovePeers(Schema):
-    """differencePercent is null when the median is 0."""
-
     code: Literal["cost_above_peers"]
     crop: str
     cost_per_kg_eur: JsonDecimal
     median_cost_per_kg_eur: JsonDecimal
-    difference_percent: JsonDecimal | None
+    difference_percent: JsonDecimal
     cost_eur: JsonDecimal
     largest_cost: LabelCost
 

@@ -68,10 +68,13 @@ class PeriodAnalytics(Schema):
 
 
 class AnalyticsResponse(PeriodAnalytics):
-    """isEmpty, activityCount and seasons describe the whole logbook, whatever the filters."""
+    """isEmpty and seasons describe the whole logbook, whatever the filters.
+
+    remainingActivityCount is the number of activities to log before the empty state ends.
+    """
 
     is_empty: bool
-    activity_count: int
+    remaining_activity_count: int
     seasons: list[int]
     totals: Figures
     crops: list[CropFigures]
