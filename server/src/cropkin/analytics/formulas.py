@@ -42,6 +42,10 @@ def calculate_shares(weights: Mapping[str, Decimal]) -> dict[str, Decimal]:
     return {key: weight / total if total else ZERO for key, weight in weights.items()}
 
 
+def sort_descending(amounts: Mapping[str, Decimal]) -> list[tuple[str, Decimal]]:
+    return sorted(amounts.items(), key=lambda item: (-item[1], item[0]))
+
+
 def calculate_signed_savings(*, baseline_cost_eur: Decimal, cost_eur: Decimal) -> Decimal:
     """Equal (baseline cost/kg − own cost/kg) × harvest kg, without the inexact division."""
     return round_to_cents(baseline_cost_eur) - round_to_cents(cost_eur)

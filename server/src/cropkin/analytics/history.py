@@ -4,7 +4,7 @@ from collections import defaultdict
 from datetime import datetime
 from typing import NamedTuple
 
-from sqlalchemy import func, select, true
+from sqlalchemy import bindparam, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from cropkin.activities.models import Activity, ActivityType
@@ -13,8 +13,33 @@ from cropkin.analytics.periods import build_season_period
 from cropkin.analytics.plantings import group_plantings_by_crop, summarize_plots
 from cropkin.analytics.production import Production, combine_plantings
 from cropkin.analytics.reports import Report, Scope
-from cropkin.analytics.sums import bind_timestamps, fetch_activity_groups
+from cropkin.analytics.sums import TIMESTAMP_ARRAY, fetch_activity_groups
 from cropkin.core import limits
+
+IS_OWNED = Activity.owner_id == bindparam("owner_id")
+SELECT_TIME_SPAN = select(func.min(Activity.at), func.max(Activity.at)).where(IS_OWNED)
+SEASON_RANGES = (
+    func.unnest(
+        bindparam("starts", type_=TIMESTAMP_ARRAY), bindparam("ends", type_=TIMESTAMP_ARRAY)
+    )
+    .table_valued("starts_at", "ends_before")
+    .render_derived()
+)
+# The first few activities of each season decide both the season list and the empty state.
+FIRST_ACTIVITIES = (
+    select(Activity.at, Activity.type)
+    .where(
+        IS_OWNED,
+        Activity.at >= SEASON_RANGES.c.starts_at,
+        Activity.at < SEASON_RANGES.c.ends_before,
+    )
+    .order_by(Activity.at)
+    .limit(MIN_ACTIVITY_COUNT)
+    .lateral()
+)
+SELECT_FIRST_ACTIVITIES = select(FIRST_ACTIVITIES).join_from(
+    SEASON_RANGES, FIRST_ACTIVITIES, true()
+)
 
 
 class LogbookSummary(NamedTuple):
@@ -24,11 +49,7 @@ class LogbookSummary(NamedTuple):
 
 async def fetch_season_boundaries(session: AsyncSession, *, scope: Scope) -> list[datetime]:
     """Return the start of each season from the owner's first to the one after their last."""
-    result = await session.execute(
-        select(func.min(Activity.at), func.max(Activity.at)).where(
-            Activity.owner_id == scope.owner.id
-        )
-    )
+    result = await session.execute(SELECT_TIME_SPAN, {"owner_id": scope.owner.id})
     calendar = scope.period.calendar
     first_at, last_at = result.one()
     if first_at is None:
@@ -40,26 +61,8 @@ async def fetch_season_boundaries(session: AsyncSession, *, scope: Scope) -> lis
 async def fetch_logbook_summary(session: AsyncSession, *, scope: Scope) -> LogbookSummary:
     """Ignore the period and plot of scope, so that a filter never causes the empty state."""
     boundaries = await fetch_season_boundaries(session, scope=scope)
-    ranges = (
-        func.unnest(bind_timestamps(boundaries[:-1]), bind_timestamps(boundaries[1:]))
-        .table_valued("starts_at", "ends_before")
-        .render_derived()
-    )
-    # The first few activities of each season decide both results.
-    first_activities = (
-        select(Activity.at, Activity.type)
-        .where(
-            Activity.owner_id == scope.owner.id,
-            Activity.at >= ranges.c.starts_at,
-            Activity.at < ranges.c.ends_before,
-        )
-        .order_by(Activity.at)
-        .limit(MIN_ACTIVITY_COUNT)
-        .lateral()
-    )
-    result = await session.execute(
-        select(first_activities).join_from(ranges, first_activities, true())
-    )
+    parameters = {"owner_id": scope.owner.id, "starts": boundaries[:-1], "ends": boundaries[1:]}
+    result = await session.execute(SELECT_FIRST_ACTIVITIES, parameters)
     rows = result.all()
     seasons = {scope.period.calendar.get_season(row.at) for row in rows}
     has_harvest = any(row.type is ActivityType.HARVEST for row in rows)

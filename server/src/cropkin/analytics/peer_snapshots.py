@@ -5,7 +5,18 @@ from collections.abc import Iterable, Mapping
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, func, select
+from sqlalchemy import (
+    ARRAY,
+    Uuid,
+    and_,
+    any_,
+    bindparam,
+    delete,
+    func,
+    literal,
+    or_,
+    select,
+)
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -25,6 +36,49 @@ from cropkin.catalog.service import normalize_name
 
 # Bounds the memory of a refresh and the time for which it blocks the event loop.
 REFRESH_BATCH_SIZE = 100
+
+# build_peer_parameters gives the values of the bound parameters.
+IS_PEER = and_(
+    User.region_code == bindparam("region_code"),
+    User.skill_level == bindparam("skill_level"),
+    User.peer_comparison_opt_in,
+    User.deletion_requested_at.is_(None),
+    User.id != bindparam("caller_id"),
+)
+IS_SNAPSHOT_OF_PERIOD = PeerSnapshot.period_starts_at == bindparam("starts_at")
+IS_STALE = or_(
+    PeerSnapshot.revision != User.last_revision,
+    PeerSnapshot.season_start_month != bindparam("start_month"),
+)
+# Unlike EXISTS, a subquery with LIMIT is never planned as a hash of all users' activities.
+FIRST_ACTIVITY_AT = (
+    select(Activity.at)
+    .where(
+        Activity.owner_id == User.id,
+        Activity.at >= bindparam("starts_at"),
+        Activity.at < bindparam("ends_before"),
+    )
+    .order_by(Activity.at)
+    .limit(1)
+    .scalar_subquery()
+)
+# The peers whose snapshot is stale, or missing although they have an activity in the period.
+SELECT_OUTDATED_PEERS = (
+    select(User.id, User.last_revision)
+    .outerjoin(PeerSnapshot, (PeerSnapshot.user_id == User.id) & IS_SNAPSHOT_OF_PERIOD)
+    .where(IS_PEER, func.coalesce(IS_STALE, FIRST_ACTIVITY_AT.is_not(None)))
+)
+
+
+def build_peer_parameters(user: User, *, period: Period) -> dict[str, object]:
+    return {
+        "caller_id": user.id,
+        "region_code": user.region_code,
+        "skill_level": user.skill_level,
+        "starts_at": period.starts_at,
+        "ends_before": period.ends_before,
+        "start_month": period.calendar.start_month,
+    }
 
 
 def convert_to_floats(values: Iterable[Decimal | None]) -> list[float | None]:
@@ -51,37 +105,6 @@ def build_snapshot_arrays(summaries: Iterable[PlotSummary]) -> dict[str, object]
     }
 
 
-def build_stale_condition(period: Period) -> ColumnElement[bool]:
-    return (PeerSnapshot.revision != User.last_revision) | (
-        PeerSnapshot.season_start_month != period.calendar.start_month
-    )
-
-
-async def fetch_stale_revisions(
-    session: AsyncSession, *, is_peer: ColumnElement[bool], period: Period
-) -> dict[UUID, int]:
-    """Return User.last_revision of each peer whose snapshot is outdated, or missing and needed."""
-    is_stale = (
-        select(build_stale_condition(period))
-        .where(PeerSnapshot.user_id == User.id, PeerSnapshot.period_starts_at == period.starts_at)
-        .correlate(User)
-        .scalar_subquery()
-    )
-    # Unlike EXISTS, a subquery with LIMIT is never planned as a hash of all users' activities.
-    first_activity_at = (
-        select(Activity.at)
-        .where(Activity.owner_id == User.id, *build_period_conditions(period))
-        .order_by(Activity.at)
-        .limit(1)
-        .scalar_subquery()
-    )
-    needs_refresh = func.coalesce(is_stale, first_activity_at.is_not(None))
-    result = await session.execute(
-        select(User.id, User.last_revision).where(is_peer, needs_refresh)
-    )
-    return {row.id: row.last_revision for row in result}
-
-
 async def replace_snapshots(
     session: AsyncSession, *, revisions: Mapping[UUID, int], period: Period
 ) -> None:
@@ -97,10 +120,10 @@ async def replace_snapshots(
 
     await session.execute(
         delete(PeerSnapshot).where(
-            PeerSnapshot.user_id == User.id,
-            User.id.in_(user_ids),
-            build_stale_condition(period),
-        )
+            PeerSnapshot.user_id == User.id, User.id.in_(user_ids), IS_STALE
+        ),
+        {"start_month": period.calendar.start_month},
+        execution_options={"synchronize_session": False},
     )
     await session.execute(
         insert(PeerSnapshot).on_conflict_do_nothing(),
@@ -117,15 +140,18 @@ async def replace_snapshots(
     )
 
 
-async def refresh_snapshots(
-    session: AsyncSession, *, is_peer: ColumnElement[bool], lock_name: str, period: Period
-) -> None:
-    """Requests with the same lock_name refresh one at a time and reuse each other's rows."""
-    if not await fetch_stale_revisions(session, is_peer=is_peer, period=period):
+async def refresh_snapshots(session: AsyncSession, *, user: User, period: Period) -> None:
+    """Requests for the same peers refresh one at a time, and reuse each other's rows."""
+    parameters = build_peer_parameters(user, period=period)
+    user_ids = (await session.scalars(SELECT_OUTDATED_PEERS, parameters)).all()
+    if not user_ids:
         return
+    lock_name = f"peer_snapshots:{user.region_code}:{user.skill_level}"
     await session.execute(select(func.pg_advisory_xact_lock(func.hashtext(lock_name))))
-    revisions = await fetch_stale_revisions(session, is_peer=is_peer, period=period)
-    entries = list(revisions.items())
+    result = await session.execute(
+        SELECT_OUTDATED_PEERS.where(User.id == any_(literal(user_ids, ARRAY(Uuid)))), parameters
+    )
+    entries = [(row.id, row.last_revision) for row in result]
     for start_index in range(0, len(entries), REFRESH_BATCH_SIZE):
         batch = dict(entries[start_index : start_index + REFRESH_BATCH_SIZE])
         await replace_snapshots(session, revisions=batch, period=period)

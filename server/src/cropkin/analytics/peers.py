@@ -1,18 +1,34 @@
 """Peer medians. No value, id or count of peers leaves this module."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Mapping, Sequence
 from decimal import Decimal
-from typing import NamedTuple
+from functools import cache
 
-from sqlalchemy import ColumnElement, Numeric, and_, case, cast, func, select
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Executable,
+    Numeric,
+    Text,
+    bindparam,
+    case,
+    cast,
+    func,
+    select,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from cropkin.accounts.models import User
 from cropkin.analytics.formulas import MIN_PEER_COUNT, calculate_difference_percent
 from cropkin.analytics.models import PeerSnapshot
-from cropkin.analytics.peer_snapshots import refresh_snapshots
+from cropkin.analytics.peer_snapshots import (
+    IS_PEER,
+    IS_SNAPSHOT_OF_PERIOD,
+    build_peer_parameters,
+    refresh_snapshots,
+)
 from cropkin.analytics.periods import Period
-from cropkin.analytics.schemas.figures import Figures
+from cropkin.analytics.schemas.figures import CropFigures
 from cropkin.analytics.schemas.insights import (
     Comparison,
     ComparisonMetric,
@@ -21,11 +37,14 @@ from cropkin.analytics.schemas.insights import (
 )
 from cropkin.catalog.service import normalize_name
 
+# Maps (crop, metric) to its median. A pair with too few peers is absent.
+PeerMedians = Mapping[tuple[str, ComparisonMetric], Decimal]
 
-class PeerMedians(NamedTuple):
-    yield_kg_per_m2: Decimal | None = None
-    cost_per_kg_eur: Decimal | None = None
-    water_l_per_m2: Decimal | None = None
+SNAPSHOT_COLUMNS = {
+    ComparisonMetric.YIELD: PeerSnapshot.yields_kg_per_m2,
+    ComparisonMetric.COST: PeerSnapshot.costs_per_kg_eur,
+    ComparisonMetric.WATER: PeerSnapshot.water_uses_l_per_m2,
+}
 
 
 def build_median_column(values: ColumnElement[float]) -> ColumnElement[Decimal]:
@@ -33,41 +52,50 @@ def build_median_column(values: ColumnElement[float]) -> ColumnElement[Decimal]:
     return case((func.count(values) >= MIN_PEER_COUNT, median))
 
 
-async def fetch_peer_medians(
-    session: AsyncSession, *, user: User, crops: Collection[str], period: Period
-) -> dict[str, PeerMedians]:
-    """Return an entry for each of crops. A user who opted out gets no median."""
-    if not (crops and user.peer_comparison_opt_in and user.region_code):
-        return dict.fromkeys(crops, PeerMedians())
-    is_peer = and_(
-        User.region_code == user.region_code,
-        User.skill_level == user.skill_level,
-        User.peer_comparison_opt_in,
-        User.deletion_requested_at.is_(None),
-        User.id != user.id,
-    )
-    lock_name = f"peer_snapshots:{user.region_code}:{user.skill_level}"
-    await refresh_snapshots(session, is_peer=is_peer, lock_name=lock_name, period=period)
-
+@cache
+def select_medians(metrics: tuple[ComparisonMetric, ...]) -> Executable:
     entries = (
         select(
             func.unnest(PeerSnapshot.normalized_crops).label("crop"),
-            func.unnest(PeerSnapshot.yields_kg_per_m2).label("yield_kg_per_m2"),
-            func.unnest(PeerSnapshot.costs_per_kg_eur).label("cost_per_kg_eur"),
-            func.unnest(PeerSnapshot.water_uses_l_per_m2).label("water_l_per_m2"),
+            *(func.unnest(SNAPSHOT_COLUMNS[metric]).label(metric.value) for metric in metrics),
         )
         .join_from(PeerSnapshot, User)
-        .where(is_peer, PeerSnapshot.period_starts_at == period.starts_at)
+        .where(IS_PEER, IS_SNAPSHOT_OF_PERIOD)
         .subquery()
     )
-    median_columns = [build_median_column(entries.c[name]) for name in PeerMedians._fields]
-    result = await session.execute(
-        select(entries.c.crop, *median_columns)
-        .where(entries.c.crop.in_([normalize_name(crop) for crop in crops]))
+    requested_crops = select(func.unnest(bindparam("crops", type_=ARRAY(Text))))
+    return (
+        select(
+            entries.c.crop, *(build_median_column(entries.c[metric.value]) for metric in metrics)
+        )
+        .where(entries.c.crop.in_(requested_crops))
         .group_by(entries.c.crop)
     )
-    medians = {normalized_crop: PeerMedians(*values) for normalized_crop, *values in result}
-    return {crop: medians.get(normalize_name(crop), PeerMedians()) for crop in crops}
+
+
+async def fetch_peer_medians(
+    session: AsyncSession,
+    *,
+    user: User,
+    crops: Collection[str],
+    metrics: Sequence[ComparisonMetric],
+    period: Period,
+) -> PeerMedians:
+    """A user who opted out gets no median."""
+    if not (crops and user.peer_comparison_opt_in and user.region_code):
+        return {}
+    await refresh_snapshots(session, user=user, period=period)
+    crops_by_normalized_name = {normalize_name(crop): crop for crop in crops}
+    result = await session.execute(
+        select_medians(tuple(metrics)),
+        {**build_peer_parameters(user, period=period), "crops": list(crops_by_normalized_name)},
+    )
+    return {
+        (crops_by_normalized_name[normalized_name], metric): median
+        for normalized_name, *medians in result
+        for metric, median in zip(metrics, medians, strict=True)
+        if median is not None
+    }
 
 
 def get_comparison_status(user: User, *, has_median: bool) -> ComparisonStatus:
@@ -76,25 +104,28 @@ def get_comparison_status(user: User, *, has_median: bool) -> ComparisonStatus:
     return ComparisonStatus.OK if has_median else ComparisonStatus.TOO_FEW_PEERS
 
 
-def build_comparison(*, user: User, figures: Figures, medians: PeerMedians) -> Comparison:
-    values_and_medians = {
-        ComparisonMetric.YIELD: (figures.yield_kg_per_m2, medians.yield_kg_per_m2),
-        ComparisonMetric.COST: (figures.cost_per_kg_eur, medians.cost_per_kg_eur),
-        ComparisonMetric.WATER: (figures.water_l_per_m2, medians.water_l_per_m2),
+def build_comparison(*, user: User, figures: CropFigures, medians: PeerMedians) -> Comparison:
+    values = {
+        ComparisonMetric.YIELD: figures.yield_kg_per_m2,
+        ComparisonMetric.COST: figures.cost_per_kg_eur,
+        ComparisonMetric.WATER: figures.water_l_per_m2,
     }
+    crop_medians = {metric: medians.get((figures.crop, metric)) for metric in values}
     return Comparison(
-        status=get_comparison_status(user, has_median=medians != PeerMedians()),
-        median_yield_kg_per_m2=medians.yield_kg_per_m2,
-        median_cost_per_kg_eur=medians.cost_per_kg_eur,
-        median_water_l_per_m2=medians.water_l_per_m2,
+        status=get_comparison_status(user, has_median=any(crop_medians.values())),
+        median_yield_kg_per_m2=crop_medians[ComparisonMetric.YIELD],
+        median_cost_per_kg_eur=crop_medians[ComparisonMetric.COST],
+        median_water_l_per_m2=crop_medians[ComparisonMetric.WATER],
         metrics=[
             MetricComparison(
                 metric=metric,
                 status=get_comparison_status(user, has_median=median is not None),
-                value=value,
+                value=values[metric],
                 median=median,
-                difference_percent=calculate_difference_percent(value=value, reference=median),
+                difference_percent=calculate_difference_percent(
+                    value=values[metric], reference=median
+                ),
             )
-            for metric, (value, median) in values_and_medians.items()
+            for metric, median in crop_medians.items()
         ],
     )

@@ -6,6 +6,7 @@ the database server.
 
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
+from functools import cached_property
 from zoneinfo import ZoneInfo
 
 from cropkin.accounts.models import User
@@ -44,15 +45,15 @@ class Period:
     from_date: date
     to_date: date
 
-    @property
+    @cached_property
     def starts_at(self) -> datetime:
         return get_day_start(self.from_date, time_zone=self.calendar.time_zone)
 
-    @property
+    @cached_property
     def ends_before(self) -> datetime:
         return get_day_end(self.to_date, time_zone=self.calendar.time_zone)
 
-    @property
+    @cached_property
     def seasons(self) -> range:
         last_season = self.calendar.get_season(self.ends_before - timedelta.resolution)
         return range(self.calendar.get_season(self.starts_at), last_season + 1)

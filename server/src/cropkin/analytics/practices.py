@@ -24,6 +24,8 @@ from cropkin.analytics.schemas.practices import (
 from cropkin.analytics.valuation import calculate_profit
 from cropkin.analytics.varieties import VarietySums, combine_varieties
 
+MAX_RANKING_LENGTH = 20
+
 
 class Candidate(NamedTuple):
     """A production with whichever of the other fields identify it."""
@@ -61,8 +63,10 @@ def build_ranking(candidates: Iterable[Candidate], *, references: CropReferences
             )
         )
     return Ranking(
-        by_margin=sorted(entries, key=lambda entry: -entry.margin_eur),
-        by_margin_per_m2=sorted(entries, key=lambda entry: -entry.margin_per_m2_eur),
+        by_margin=sorted(entries, key=lambda entry: -entry.margin_eur)[:MAX_RANKING_LENGTH],
+        by_margin_per_m2=sorted(entries, key=lambda entry: -entry.margin_per_m2_eur)[
+            :MAX_RANKING_LENGTH
+        ],
     )
 
 

@@ -1,8 +1,8 @@
 """The inputs and outputs of a crop, a plot, a variety or a whole account on its area."""
 
 from collections.abc import Mapping, Sequence
-from dataclasses import dataclass
 from decimal import Decimal
+from typing import NamedTuple
 
 from cropkin.analytics.formulas import ZERO, calculate_ratio
 from cropkin.analytics.plantings import (
@@ -14,8 +14,7 @@ from cropkin.analytics.plantings import (
 from cropkin.analytics.sums import Sums, add_sums
 
 
-@dataclass(frozen=True)
-class Production:
+class Production(NamedTuple):
     # sums exceeds the total of sums_by_crop by the whole-plot activities that have no shares.
     sums: Sums
     sums_by_crop: Mapping[str, Sums]

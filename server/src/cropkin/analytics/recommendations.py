@@ -1,13 +1,14 @@
 """The recommendation rules that need no weather forecast."""
 
-from collections.abc import Collection, Iterator, Mapping, Sequence
+from collections.abc import Collection, Iterator, Sequence
 from uuid import UUID
 
-from cropkin.analytics.breakdowns import BreakdownRow, allocate_rows, build_label_costs
+from cropkin.analytics.costs import CostRow, build_label_costs, sum_crop_costs
 from cropkin.analytics.formulas import calculate_difference_percent, is_above_threshold
 from cropkin.analytics.peers import PeerMedians
 from cropkin.analytics.reports import Report
 from cropkin.analytics.schemas.figures import CropFigures
+from cropkin.analytics.schemas.insights import ComparisonMetric
 from cropkin.analytics.schemas.recommendations import (
     CostAbovePeers,
     CropWaterAboveBaseline,
@@ -20,18 +21,18 @@ def find_cost_excesses(
     report: Report,
     *,
     crops: Sequence[CropFigures],
-    medians: Mapping[str, PeerMedians],
-    cost_rows: Sequence[BreakdownRow[str]],
+    medians: PeerMedians,
+    cost_rows: Sequence[CostRow],
 ) -> Iterator[CostAbovePeers]:
     for figures in crops:
         value = figures.cost_per_kg_eur
-        median = medians.get(figures.crop, PeerMedians()).cost_per_kg_eur
+        median = medians.get((figures.crop, ComparisonMetric.COST))
         if value is None or median is None or not is_above_threshold(value=value, reference=median):
             continue
         plantings = report.plantings_by_crop[figures.crop]
-        crop_rows = allocate_rows(cost_rows, crop=figures.crop, plantings=plantings)
+        cost_by_label = sum_crop_costs(cost_rows, crop=figures.crop, plantings=plantings)
         # cost_rows comes from a later query than figures, so a concurrent delete can empty it.
-        if label_costs := build_label_costs(crop_rows):
+        if largest_cost := next(build_label_costs(cost_by_label), None):
             yield CostAbovePeers(
                 code="cost_above_peers",
                 crop=figures.crop,
@@ -39,7 +40,7 @@ def find_cost_excesses(
                 median_cost_per_kg_eur=median,
                 difference_percent=calculate_difference_percent(value=value, reference=median),
                 cost_eur=figures.cost_eur,
-                largest_cost=label_costs[0],
+                largest_cost=largest_cost,
             )
 
 
@@ -82,8 +83,8 @@ def build_recommendations(
     *,
     crops: Sequence[CropFigures],
     plot_ids: Collection[UUID],
-    medians: Mapping[str, PeerMedians],
-    cost_rows: Sequence[BreakdownRow[str]],
+    medians: PeerMedians,
+    cost_rows: Sequence[CostRow],
 ) -> list[Recommendation]:
     """A plot of plot_ids is flagged for water only when none of its crops is."""
     crop_excesses = list(find_crop_water_excesses(crops))

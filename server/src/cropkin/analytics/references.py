@@ -5,7 +5,7 @@ from decimal import Decimal
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Text, func, literal, select
+from sqlalchemy import ARRAY, Text, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from cropkin.accounts.models import User
@@ -40,6 +40,36 @@ class CropReference(NamedTuple):
 CropReferences = Mapping[str, CropReference]
 
 
+REQUESTED_CROPS = (
+    func.unnest(bindparam("crops", type_=ARRAY(Text))).table_valued("crop").render_derived()
+)
+LATEST_PRICE = (
+    select(Activity.sale_price_per_kg_eur)
+    .where(
+        Activity.owner_id == bindparam("owner_id"),
+        Activity.crop == REQUESTED_CROPS.c.crop,
+        Activity.sale_price_per_kg_eur.is_not(None),
+        IS_HARVEST,
+    )
+    .order_by(Activity.at.desc(), Activity.revision.desc())
+    .limit(1)
+    .scalar_subquery()
+)
+SELECT_REFERENCES = (
+    select(
+        REQUESTED_CROPS.c.crop,
+        LATEST_PRICE,
+        Baseline.conventional_cost_per_kg_eur,
+        Baseline.conventional_water_l_per_m2,
+    )
+    .select_from(REQUESTED_CROPS)
+    .outerjoin(
+        Baseline,
+        (Baseline.owner_id == bindparam("owner_id")) & (Baseline.crop == REQUESTED_CROPS.c.crop),
+    )
+)
+
+
 def get_default_water_rate(user: User) -> Decimal:
     return get_weekly_water_rate(latitude=user.region.lat if user.region else None)
 
@@ -47,29 +77,7 @@ def get_default_water_rate(user: User) -> Decimal:
 async def fetch_references(
     session: AsyncSession, *, owner_id: UUID, crops: Collection[str]
 ) -> CropReferences:
-    requested = func.unnest(literal(list(crops), ARRAY(Text))).table_valued("crop").render_derived()
-    latest_price = (
-        select(Activity.sale_price_per_kg_eur)
-        .where(
-            Activity.owner_id == owner_id,
-            Activity.crop == requested.c.crop,
-            Activity.sale_price_per_kg_eur.is_not(None),
-            IS_HARVEST,
-        )
-        .order_by(Activity.at.desc(), Activity.revision.desc())
-        .limit(1)
-        .scalar_subquery()
-    )
-    result = await session.execute(
-        select(
-            requested.c.crop,
-            latest_price,
-            Baseline.conventional_cost_per_kg_eur,
-            Baseline.conventional_water_l_per_m2,
-        )
-        .select_from(requested)
-        .outerjoin(Baseline, (Baseline.owner_id == owner_id) & (Baseline.crop == requested.c.crop))
-    )
+    result = await session.execute(SELECT_REFERENCES, {"owner_id": owner_id, "crops": list(crops)})
     references = {}
     for crop, latest_price_per_kg_eur, own_cost_per_kg_eur, own_water_l_per_m2 in result:
         catalog_crop = load_crops().get(crop)

@@ -2,6 +2,7 @@
 
 from collections.abc import Collection, Mapping
 from dataclasses import dataclass
+from functools import cached_property
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -37,16 +38,20 @@ class Scope:
     period: Period
     plot_id: UUID | None = None
 
-    @property
+    @cached_property
     def all_time_conditions(self) -> ActivityConditions:
         conditions = [Activity.owner_id == self.owner.id]
         if self.plot_id:
             conditions.append(Activity.plot_id == self.plot_id)
         return conditions
 
-    @property
+    @cached_property
     def conditions(self) -> ActivityConditions:
         return [*self.all_time_conditions, *build_period_conditions(self.period)]
+
+    def build_crop_conditions(self, crop: str) -> ActivityConditions:
+        """Match the activities of crop and the whole-plot activities."""
+        return [*self.conditions, (Activity.crop == crop) | Activity.crop.is_(None)]
 
 
 @dataclass(frozen=True)

@@ -3,9 +3,9 @@ from datetime import datetime
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from cropkin.accounts.models import User
-from cropkin.activities.models import Activity
-from cropkin.analytics import breakdowns, formulas
+from cropkin.analytics import costs, formulas
 from cropkin.analytics.baselines import build_baseline_response
+from cropkin.analytics.charts import fetch_charts
 from cropkin.analytics.history import fetch_crop_history, fetch_logbook_summary
 from cropkin.analytics.peers import build_comparison, fetch_peer_medians
 from cropkin.analytics.periods import SeasonCalendar, build_calendar, build_period
@@ -15,6 +15,7 @@ from cropkin.analytics.prediction import build_season_yields, build_yield_change
 from cropkin.analytics.recommendations import build_recommendations
 from cropkin.analytics.references import get_default_water_rate
 from cropkin.analytics.reports import Scope, load_report
+from cropkin.analytics.schemas.insights import ComparisonMetric
 from cropkin.analytics.schemas.responses import (
     AnalyticsConstants,
     AnalyticsPeriod,
@@ -87,12 +88,13 @@ async def get_analytics(
         key=lambda figures: (-figures.harvest_kg, figures.crop),
     )
     logbook = await fetch_logbook_summary(session, scope=scope)
-    month_rows = await breakdowns.fetch_month_rows(session, conditions=conditions, period=period)
-    cost_rows = await breakdowns.fetch_cost_rows(session, conditions=conditions)
-    labor_rows = await breakdowns.fetch_labor_rows(session, conditions=conditions)
+    charts = await fetch_charts(session, report=report, area_m2=totals.area_m2)
+    cost_rows = await costs.fetch_cost_rows(session, conditions=conditions)
     variety_sums = await fetch_variety_sums(session, conditions=conditions)
     costed_crops = [figures.crop for figures in crops if figures.cost_per_kg_eur]
-    medians = await fetch_peer_medians(session, user=owner, crops=costed_crops, period=period)
+    medians = await fetch_peer_medians(
+        session, user=owner, crops=costed_crops, metrics=[ComparisonMetric.COST], period=period
+    )
     return AnalyticsResponse(
         period=describe_period(scope, season=query.season, now=now),
         constants=build_constants(owner),
@@ -111,11 +113,9 @@ async def get_analytics(
             for summary in filter_counted_in_area(report.summaries)
         ],
         water_by_plot=report.list_water_balances(),
-        months=breakdowns.build_months(
-            month_rows, period=period, area_m2=totals.area_m2, references=report.references
-        ),
-        costs_by_label=breakdowns.build_label_costs(cost_rows),
-        labor_by_type=breakdowns.build_type_labor(labor_rows),
+        months=charts.months,
+        costs_by_label=list(costs.build_label_costs(costs.sum_by_label(cost_rows))),
+        labor_by_type=charts.labor_by_type,
         practices=build_practices(report, variety_sums=variety_sums),
         recommendations=build_recommendations(
             report, crops=crops, plot_ids=report.plots, medians=medians, cost_rows=cost_rows
@@ -135,14 +135,14 @@ async def get_crop_analytics(
     references, plantings = report.references, report.plantings_by_crop.get(crop, [])
     figures = report.build_crop_figures(crop)
 
-    conditions = [*scope.conditions, (Activity.crop == crop) | Activity.crop.is_(None)]
-    month_rows = await breakdowns.fetch_month_rows(
-        session, conditions=conditions, period=period, by_plot=True
-    )
-    cost_rows = await breakdowns.fetch_cost_rows(session, conditions=conditions)
-    labor_rows = await breakdowns.fetch_labor_rows(session, conditions=conditions, by_plot=True)
+    conditions = scope.build_crop_conditions(crop)
+    charts = await fetch_charts(session, report=report, area_m2=figures.area_m2, crop=crop)
+    cost_rows = await costs.fetch_cost_rows(session, conditions=conditions)
+    cost_by_label = costs.sum_crop_costs(cost_rows, crop=crop, plantings=plantings)
     history = await fetch_crop_history(session, report=report, crop=crop)
-    medians = await fetch_peer_medians(session, user=owner, crops=[crop], period=period)
+    medians = await fetch_peer_medians(
+        session, user=owner, crops=[crop], metrics=list(ComparisonMetric), period=period
+    )
     season_yields = build_season_yields(history, current_season=period.calendar.get_season(now))
     return CropAnalyticsResponse(
         period=describe_period(scope, season=query.season, now=now),
@@ -152,19 +152,10 @@ async def get_crop_analytics(
         baseline=build_baseline_response(owner=owner, crop=crop, reference=references[crop]),
         area_by_plot=build_crop_plot_areas(plantings, calendar=period.calendar),
         water_by_plot=report.list_water_balances(crop),
-        months=breakdowns.build_months(
-            breakdowns.allocate_rows(month_rows, crop=crop, plantings=plantings),
-            period=period,
-            area_m2=figures.area_m2,
-            references=references,
-        ),
-        costs_by_label=breakdowns.build_label_costs(
-            breakdowns.allocate_rows(cost_rows, crop=crop, plantings=plantings)
-        ),
-        labor_by_type=breakdowns.build_type_labor(
-            breakdowns.allocate_rows(labor_rows, crop=crop, plantings=plantings)
-        ),
-        comparison=build_comparison(user=owner, figures=figures, medians=medians[crop]),
+        months=charts.months,
+        costs_by_label=list(costs.build_label_costs(cost_by_label)),
+        labor_by_type=charts.labor_by_type,
+        comparison=build_comparison(user=owner, figures=figures, medians=medians),
         season_yields=season_yields,
         yield_change=build_yield_change(season_yields, seasons=period.seasons),
         prediction=predict_yield(season_yields),

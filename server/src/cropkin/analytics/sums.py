@@ -7,12 +7,24 @@ from decimal import Decimal
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, DateTime, Integer, case, func, literal, null, select
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    DateTime,
+    Integer,
+    case,
+    func,
+    literal,
+    null,
+    select,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from cropkin.activities.models import Activity, ActivityType, QuantityUnit
 from cropkin.analytics.formulas import ZERO
 from cropkin.analytics.periods import Period
+
+TIMESTAMP_ARRAY = ARRAY(DateTime(timezone=True))
 
 ActivityConditions = Sequence[ColumnElement[bool]]
 SumColumns = Sequence[ColumnElement[Decimal | None] | ColumnElement[Decimal] | ColumnElement[int]]
@@ -71,6 +83,8 @@ IS_WATERING_IN_LITERS = (
     & (Activity.unit == QuantityUnit.LITER)
     & Activity.quantity.is_not(None)
 )
+# A grouping key that separates whole-plot activities by plot, since their shares differ.
+WHOLE_PLOT_ID = case((Activity.crop.is_(None), Activity.plot_id))
 # 1 L of a product counts as 1 kg.
 QUANTITY_KG = case(
     (Activity.unit == QuantityUnit.GRAM, Activity.quantity * Decimal("0.001")),
@@ -95,13 +109,11 @@ SUM_COLUMNS: SumColumns = (
 )
 
 
-def bind_timestamps(timestamps: Sequence[datetime]) -> ColumnElement[Sequence[datetime]]:
-    return literal(timestamps, ARRAY(DateTime(timezone=True)))
-
-
 def build_interval_index(interval_starts: Sequence[datetime]) -> ColumnElement[int]:
     """Build the index of the interval that holds Activity.at, which is -1 before the first."""
-    return func.width_bucket(Activity.at, bind_timestamps(interval_starts), type_=Integer) - 1
+    return (
+        func.width_bucket(Activity.at, literal(interval_starts, TIMESTAMP_ARRAY), type_=Integer) - 1
+    )
 
 
 def build_period_conditions(period: Period) -> ActivityConditions:

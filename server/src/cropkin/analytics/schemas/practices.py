@@ -28,7 +28,7 @@ class RankingEntry(Schema):
 
 
 class Ranking(Schema):
-    """The same entries in two orders, best first. An entry without a margin is left out."""
+    """The best 20 entries in each order, best first. An entry without a margin is left out."""
 
     by_margin: list[RankingEntry]
     by_margin_per_m2: list[RankingEntry]
