@@ -38,6 +38,7 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("user_id", "period_starts_at", name=op.f("pk_peer_snapshots")),
     )
+    op.create_index("ix_users_region_code_skill_level", "users", ["region_code", "skill_level"])
     op.create_index(
         "ix_activities_analytics",
         "activities",

@@ -126,6 +126,16 @@ async def test_a_peers_new_harvest_changes_the_next_median(grower, create_peers)
     assert (await get_comparison(grower))["medianYieldKgPerM2"] == 0.6
 
 
+async def test_a_peer_who_deletes_their_only_harvest_leaves_the_next_median(grower, create_peers):
+    (peer, _), *_ = await create_peers(HARVESTS_KG)
+    [activity] = (await peer.get_json("/activities"))["items"]
+    await get_comparison(grower)
+
+    await peer.delete(f"/activities/{activity['id']}")
+
+    assert (await get_comparison(grower))["status"] == "too_few_peers"
+
+
 async def test_a_peers_new_plot_area_changes_the_next_median(grower, create_peers):
     (peer, plot), *_ = await create_peers(HARVESTS_KG)
     await get_comparison(grower)

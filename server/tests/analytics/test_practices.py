@@ -32,6 +32,15 @@ async def test_crops_are_ranked_by_margin_and_by_margin_per_m2(grower, plot):
     ]
 
 
+async def test_a_ranking_holds_the_best_20_entries(grower, plot):
+    for harvest_kg in range(1, 22):
+        await grower.create_activity(plot, variety=f"Line {harvest_kg}", quantity=harvest_kg)
+
+    entries = (await get_practices(grower))["varieties"]["byMargin"]
+
+    assert [entry["harvestKg"] for entry in entries] == list(range(21, 1, -1))
+
+
 async def test_a_crop_without_a_price_is_not_ranked(grower, plot):
     await grower.create_activity(plot, crop="Yuzu")
 

@@ -49,6 +49,16 @@ async def test_revenue_operands_list_each_price_source(grower, plot):
     ]
 
 
+async def test_the_revenue_of_a_month_adds_every_price_source(grower, plot):
+    await grower.create_activity(plot, quantity=10, salePricePerKgEur=4)
+    await grower.create_activity(plot, quantity=2)
+    await grower.create_activity(plot, crop="carrot", quantity=5)
+
+    july = (await grower.get_json("/analytics", season=2026))["months"][6]
+
+    assert july["revenueEur"] == 59
+
+
 async def test_a_custom_crop_without_a_price_has_no_revenue_or_margin(grower, plot):
     await grower.create_activity(plot, crop="Yuzu", costs=build_costs(5))
 

@@ -49,7 +49,11 @@ async def test_the_default_baseline_counts_each_watered_week_once(grower, plot):
 
     [water] = (await grower.get_json("/analytics"))["waterByPlot"]
 
-    assert pick_values(water, "wateredWeekCount", "baselineWaterL", "waterL") == (2, 3000, 300)
+    assert pick_values(water, "wateredWeekCount", "baselineWaterL", "waterSavedL") == (
+        2,
+        3000,
+        2700,
+    )
 
 
 async def test_a_week_starts_on_monday_in_the_growers_time_zone(grower, plot):

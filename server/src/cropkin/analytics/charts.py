@@ -27,7 +27,8 @@ from cropkin.analytics.sums import (
 )
 from cropkin.analytics.valuation import calculate_profit
 
-HARVESTED_CROP = case((IS_HARVEST, Activity.crop))
+# Only a harvest without a sale price needs its crop, to look up another price.
+UNSOLD_CROP = case((IS_HARVEST & Activity.sale_price_per_kg_eur.is_(None), Activity.crop))
 
 
 class Charts(NamedTuple):
@@ -71,24 +72,24 @@ async def fetch_charts(
     plantings = report.plantings_by_crop.get(crop, []) if crop else []
     shares = {planting.plot.id: planting.whole_plot_share for planting in plantings}
     whole_plot_key = WHOLE_PLOT_ID if crop else cast(null(), Uuid)
-    keys = (build_interval_index(month_starts), Activity.type, HARVESTED_CROP, whole_plot_key)
+    keys = (build_interval_index(month_starts), Activity.type, UNSOLD_CROP, whole_plot_key)
     result = await session.execute(select(*keys, *SUM_COLUMNS).where(*conditions).group_by(*keys))
 
     month_sums: dict[int, list[Sums]] = defaultdict(list)
-    month_harvests: dict[int, dict[str, Sums]] = defaultdict(dict)
+    unsold_sums: dict[int, dict[str, Sums]] = defaultdict(dict)
     labor_by_type: dict[str, Decimal] = defaultdict(Decimal)
-    for month_index, activity_type, harvested_crop, whole_plot_id, *values in result.all():
+    for month_index, activity_type, unsold_crop, whole_plot_id, *values in result.all():
         sums = parse_sums(values)
         if whole_plot_id:
             sums = add_share(Sums(), shared_sums=sums, share=shares.get(whole_plot_id, ZERO))
         month_sums[month_index].append(sums)
         labor_by_type[activity_type] += sums.labor_min
         # A crop first logged after report was loaded has no reference.
-        if harvested_crop in report.references:
-            month_harvests[month_index][harvested_crop] = sums
+        if unsold_crop in report.references:
+            unsold_sums[month_index][unsold_crop] = sums
     months = [
         build_month_figures(
-            Production(add_sums(month_sums[index]), month_harvests[index], area_m2 or ZERO),
+            Production(add_sums(month_sums[index]), unsold_sums[index], area_m2 or ZERO),
             month_start=month_start,
             references=report.references,
         )

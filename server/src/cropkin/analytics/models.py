@@ -51,6 +51,7 @@ class PeerSnapshot(Base):
     water_uses_l_per_m2: Mapped[list[float | None]] = mapped_column(ARRAY(Double))
 
 
+Index(None, User.region_code, User.skill_level)
 # A grower's rows are spread over the whole table. This index answers their sums without it.
 Index(
     "ix_activities_analytics",

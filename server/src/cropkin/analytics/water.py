@@ -25,7 +25,9 @@ class WaterBalance(NamedTuple):
         return self.baseline_water_l_per_m2 * self.area_m2
 
     @property
-    def water_saved_l(self) -> Decimal:
+    def water_saved_l(self) -> Decimal | None:
+        if self.is_area_approximate:
+            return None
         return calculate_water_saved(baseline_water_l=self.baseline_water_l, water_l=self.water_l)
 
 
@@ -63,6 +65,7 @@ def build_water_balances(
 
 def sum_water_saved(balances: Sequence[WaterBalance]) -> Decimal | None:
     """Return None when balances is empty or holds an approximate area."""
-    if not balances or any(balance.is_area_approximate for balance in balances):
+    savings = [balance.water_saved_l for balance in balances]
+    if not savings or None in savings:
         return None
-    return sum((balance.water_saved_l for balance in balances), ZERO)
+    return sum(filter(None, savings), ZERO)

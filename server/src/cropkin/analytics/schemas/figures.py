@@ -162,6 +162,8 @@ class TypeLabor(Schema):
 
 
 class PlotWater(Schema):
+    """waterSavedL is null when isAreaApproximate."""
+
     plot_id: UUID
     plot_name: str
     area_m2: JsonDecimal
@@ -171,3 +173,4 @@ class PlotWater(Schema):
     is_baseline_estimate: bool
     baseline_water_l: JsonDecimal
     water_l: JsonDecimal
+    water_saved_l: JsonDecimal | None
