@@ -1,0 +1,82 @@
+import type { ExpoConfig } from 'expo/config';
+import { withGradleProperties } from 'expo/config-plugins';
+
+import englishPermissions from './assets/locales/en.json';
+import { version } from './package.json';
+
+const APP_IDENTIFIER = 'app.cropkin.mobile';
+const permissionTexts = englishPermissions.ios;
+
+/** Android caps AsyncStorage at 6 MB by default, which a few seasons of activities exceed. */
+function withLargerAsyncStorage(config: ExpoConfig): ExpoConfig {
+  return withGradleProperties(config, (gradleConfig) => {
+    gradleConfig.modResults.push({
+      type: 'property',
+      key: 'AsyncStorage_db_size_in_MB',
+      value: '512',
+    });
+    return gradleConfig;
+  });
+}
+
+export default withLargerAsyncStorage({
+  name: 'Cropkin',
+  slug: 'cropkin',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/brand/icon.png',
+  locales: { en: './assets/locales/en.json', fr: './assets/locales/fr.json' },
+  ios: {
+    bundleIdentifier: APP_IDENTIFIER,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APP_IDENTIFIER,
+    adaptiveIcon: {
+      foregroundImage: './assets/brand/adaptive-icon.png',
+      monochromeImage: './assets/brand/adaptive-icon.png',
+      backgroundColor: '#1F7A1F',
+    },
+  },
+  extra: { apiUrl: process.env.API_URL },
+  plugins: [
+    '@react-native-community/datetimepicker',
+    ['expo-localization', { supportedLocales: ['en', 'fr'] }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/brand/splash-icon.png',
+        imageWidth: 128,
+        backgroundColor: '#F8FBF8',
+        dark: { backgroundColor: '#0F1710' },
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: permissionTexts.NSCameraUsageDescription,
+        photosPermission: permissionTexts.NSPhotoLibraryUsageDescription,
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: permissionTexts.NSLocationWhenInUseUsageDescription,
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
+      'react-native-maps',
+      {
+        androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY,
+        iosGoogleMapsApiKey: process.env.GOOGLE_MAPS_IOS_API_KEY,
+      },
+    ],
+  ],
+});

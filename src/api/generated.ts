@@ -1,0 +1,1226 @@
+// Generated from server/openapi.json by `npm run generate:api`.
+import { baseApi as api } from './baseApi';
+export const addTagTypes = [
+  'health',
+  'auth',
+  'me',
+  'catalog',
+  'plots',
+  'activities',
+  'tasks',
+  'weather',
+  'notifications',
+  'media',
+  'sync',
+  'analytics',
+] as const;
+const injectedRtkApi = api
+  .enhanceEndpoints({
+    addTagTypes,
+  })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      checkHealth: build.query<CheckHealthApiResponse, CheckHealthApiArg>({
+        query: () => ({ url: `/health` }),
+        providesTags: ['health'],
+      }),
+      signUp: build.mutation<SignUpApiResponse, SignUpApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/signup`,
+          method: 'POST',
+          body: queryArg.signUpRequest,
+        }),
+        invalidatesTags: ['auth'],
+      }),
+      signIn: build.mutation<SignInApiResponse, SignInApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/login`,
+          method: 'POST',
+          body: queryArg.signInRequest,
+        }),
+        invalidatesTags: ['auth'],
+      }),
+      signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
+        query: () => ({ url: `/auth/logout`, method: 'POST' }),
+        invalidatesTags: ['auth'],
+      }),
+      getCurrentUser: build.query<GetCurrentUserApiResponse, GetCurrentUserApiArg>({
+        query: () => ({ url: `/me` }),
+        providesTags: ['me'],
+      }),
+      updateCurrentUser: build.mutation<UpdateCurrentUserApiResponse, UpdateCurrentUserApiArg>({
+        query: (queryArg) => ({
+          url: `/me`,
+          method: 'PATCH',
+          body: queryArg.userUpdate,
+        }),
+        invalidatesTags: ['me'],
+      }),
+      listCrops: build.query<ListCropsApiResponse, ListCropsApiArg>({
+        query: () => ({ url: `/catalog/crops` }),
+        providesTags: ['catalog'],
+      }),
+      listRegions: build.query<ListRegionsApiResponse, ListRegionsApiArg>({
+        query: () => ({ url: `/catalog/regions` }),
+        providesTags: ['catalog'],
+      }),
+      listPlots: build.query<ListPlotsApiResponse, ListPlotsApiArg>({
+        query: (queryArg) => ({
+          url: `/plots`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['plots'],
+      }),
+      createPlot: build.mutation<CreatePlotApiResponse, CreatePlotApiArg>({
+        query: (queryArg) => ({
+          url: `/plots`,
+          method: 'POST',
+          body: queryArg.plotCreate,
+        }),
+        invalidatesTags: ['plots'],
+      }),
+      getPlot: build.query<GetPlotApiResponse, GetPlotApiArg>({
+        query: (queryArg) => ({
+          url: `/plots/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ['plots'],
+      }),
+      updatePlot: build.mutation<UpdatePlotApiResponse, UpdatePlotApiArg>({
+        query: (queryArg) => ({
+          url: `/plots/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.plotUpdate,
+        }),
+        invalidatesTags: ['plots'],
+      }),
+      deletePlot: build.mutation<DeletePlotApiResponse, DeletePlotApiArg>({
+        query: (queryArg) => ({
+          url: `/plots/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['plots'],
+      }),
+      listActivities: build.query<ListActivitiesApiResponse, ListActivitiesApiArg>({
+        query: (queryArg) => ({
+          url: `/activities`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            type: queryArg['type'],
+            plotId: queryArg.plotId,
+            crop: queryArg.crop,
+            from: queryArg['from'],
+            to: queryArg.to,
+          },
+        }),
+        providesTags: ['activities'],
+      }),
+      createActivity: build.mutation<CreateActivityApiResponse, CreateActivityApiArg>({
+        query: (queryArg) => ({
+          url: `/activities`,
+          method: 'POST',
+          body: queryArg.activityCreate,
+        }),
+        invalidatesTags: ['activities'],
+      }),
+      getActivity: build.query<GetActivityApiResponse, GetActivityApiArg>({
+        query: (queryArg) => ({
+          url: `/activities/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ['activities'],
+      }),
+      updateActivity: build.mutation<UpdateActivityApiResponse, UpdateActivityApiArg>({
+        query: (queryArg) => ({
+          url: `/activities/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.activityUpdate,
+        }),
+        invalidatesTags: ['activities'],
+      }),
+      deleteActivity: build.mutation<DeleteActivityApiResponse, DeleteActivityApiArg>({
+        query: (queryArg) => ({
+          url: `/activities/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['activities'],
+      }),
+      listTasks: build.query<ListTasksApiResponse, ListTasksApiArg>({
+        query: (queryArg) => ({
+          url: `/tasks`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['tasks'],
+      }),
+      createTask: build.mutation<CreateTaskApiResponse, CreateTaskApiArg>({
+        query: (queryArg) => ({
+          url: `/tasks`,
+          method: 'POST',
+          body: queryArg.taskCreate,
+        }),
+        invalidatesTags: ['tasks'],
+      }),
+      getTask: build.query<GetTaskApiResponse, GetTaskApiArg>({
+        query: (queryArg) => ({
+          url: `/tasks/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ['tasks'],
+      }),
+      updateTask: build.mutation<UpdateTaskApiResponse, UpdateTaskApiArg>({
+        query: (queryArg) => ({
+          url: `/tasks/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.taskUpdate,
+        }),
+        invalidatesTags: ['tasks'],
+      }),
+      deleteTask: build.mutation<DeleteTaskApiResponse, DeleteTaskApiArg>({
+        query: (queryArg) => ({
+          url: `/tasks/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['tasks'],
+      }),
+      getPlotWeather: build.query<GetPlotWeatherApiResponse, GetPlotWeatherApiArg>({
+        query: (queryArg) => ({
+          url: `/plots/${encodeURIComponent(String(queryArg.id))}/weather`,
+        }),
+        providesTags: ['weather'],
+      }),
+      listNotifications: build.query<ListNotificationsApiResponse, ListNotificationsApiArg>({
+        query: (queryArg) => ({
+          url: `/notifications`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['notifications'],
+      }),
+      countUnreadNotifications: build.query<
+        CountUnreadNotificationsApiResponse,
+        CountUnreadNotificationsApiArg
+      >({
+        query: () => ({ url: `/notifications/unread-count` }),
+        providesTags: ['notifications'],
+      }),
+      markAllNotificationsRead: build.mutation<
+        MarkAllNotificationsReadApiResponse,
+        MarkAllNotificationsReadApiArg
+      >({
+        query: () => ({ url: `/notifications/read`, method: 'PUT' }),
+        invalidatesTags: ['notifications'],
+      }),
+      markNotificationRead: build.mutation<
+        MarkNotificationReadApiResponse,
+        MarkNotificationReadApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notifications/${encodeURIComponent(String(queryArg.id))}/read`,
+          method: 'PUT',
+        }),
+        invalidatesTags: ['notifications'],
+      }),
+      getNotificationPreferences: build.query<
+        GetNotificationPreferencesApiResponse,
+        GetNotificationPreferencesApiArg
+      >({
+        query: () => ({ url: `/notifications/preferences` }),
+        providesTags: ['notifications'],
+      }),
+      setNotificationPreferences: build.mutation<
+        SetNotificationPreferencesApiResponse,
+        SetNotificationPreferencesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notifications/preferences`,
+          method: 'PUT',
+          body: queryArg.notificationPreferences,
+        }),
+        invalidatesTags: ['notifications'],
+      }),
+      registerPushToken: build.mutation<RegisterPushTokenApiResponse, RegisterPushTokenApiArg>({
+        query: (queryArg) => ({
+          url: `/notifications/push-token`,
+          method: 'PUT',
+          body: queryArg.pushTokenRequest,
+        }),
+        invalidatesTags: ['notifications'],
+      }),
+      uploadPhotos: build.mutation<UploadPhotosApiResponse, UploadPhotosApiArg>({
+        query: (queryArg) => ({
+          url: `/media`,
+          method: 'POST',
+          body: queryArg.bodyUploadPhotos,
+        }),
+        invalidatesTags: ['media'],
+      }),
+      downloadPhoto: build.query<DownloadPhotoApiResponse, DownloadPhotoApiArg>({
+        query: (queryArg) => ({
+          url: `/media/${encodeURIComponent(String(queryArg.id))}`,
+          params: {
+            size: queryArg.size,
+          },
+        }),
+        providesTags: ['media'],
+      }),
+      listChanges: build.query<ListChangesApiResponse, ListChangesApiArg>({
+        query: (queryArg) => ({
+          url: `/sync`,
+          params: {
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ['sync'],
+      }),
+      getAnalytics: build.query<GetAnalyticsApiResponse, GetAnalyticsApiArg>({
+        query: (queryArg) => ({
+          url: `/analytics`,
+          params: {
+            season: queryArg.season,
+            plotId: queryArg.plotId,
+          },
+        }),
+        providesTags: ['analytics'],
+      }),
+      getCropAnalytics: build.query<GetCropAnalyticsApiResponse, GetCropAnalyticsApiArg>({
+        query: (queryArg) => ({
+          url: `/analytics/crops/${encodeURIComponent(String(queryArg.crop))}`,
+          params: {
+            season: queryArg.season,
+            plotId: queryArg.plotId,
+          },
+        }),
+        providesTags: ['analytics'],
+      }),
+      setBaseline: build.mutation<SetBaselineApiResponse, SetBaselineApiArg>({
+        query: (queryArg) => ({
+          url: `/baselines/${encodeURIComponent(String(queryArg.crop))}`,
+          method: 'PUT',
+          body: queryArg.baselineUpdate,
+        }),
+        invalidatesTags: ['analytics'],
+      }),
+      resetBaseline: build.mutation<ResetBaselineApiResponse, ResetBaselineApiArg>({
+        query: (queryArg) => ({
+          url: `/baselines/${encodeURIComponent(String(queryArg.crop))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['analytics'],
+      }),
+    }),
+    overrideExisting: false,
+  });
+export { injectedRtkApi as api };
+export type CheckHealthApiResponse = /** status 200 Successful Response */ HealthResponse;
+export type CheckHealthApiArg = void;
+export type SignUpApiResponse = /** status 201 Successful Response */ AuthResponse;
+export type SignUpApiArg = {
+  signUpRequest: SignUpRequest;
+};
+export type SignInApiResponse = /** status 200 Successful Response */ AuthResponse;
+export type SignInApiArg = {
+  signInRequest: SignInRequest;
+};
+export type SignOutApiResponse = unknown;
+export type SignOutApiArg = void;
+export type GetCurrentUserApiResponse = /** status 200 Successful Response */ UserResponse;
+export type GetCurrentUserApiArg = void;
+export type UpdateCurrentUserApiResponse = /** status 200 Successful Response */ UserResponse;
+export type UpdateCurrentUserApiArg = {
+  userUpdate: UserUpdate;
+};
+export type ListCropsApiResponse = /** status 200 Successful Response */ PageCrop;
+export type ListCropsApiArg = void;
+export type ListRegionsApiResponse = /** status 200 Successful Response */ PageRegion;
+export type ListRegionsApiArg = void;
+export type ListPlotsApiResponse = /** status 200 Successful Response */ PagePlotResponse;
+export type ListPlotsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreatePlotApiResponse = /** status 201 Successful Response */ PlotResponse;
+export type CreatePlotApiArg = {
+  plotCreate: PlotCreate;
+};
+export type GetPlotApiResponse = /** status 200 Successful Response */ PlotResponse;
+export type GetPlotApiArg = {
+  id: string;
+};
+export type UpdatePlotApiResponse = /** status 200 Successful Response */ PlotResponse;
+export type UpdatePlotApiArg = {
+  id: string;
+  plotUpdate: PlotUpdate;
+};
+export type DeletePlotApiResponse = unknown;
+export type DeletePlotApiArg = {
+  id: string;
+};
+export type ListActivitiesApiResponse = /** status 200 Successful Response */ PageActivityResponse;
+export type ListActivitiesApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  type?: ActivityType | null;
+  plotId?: string | null;
+  crop?: string | null;
+  from?: string | null;
+  to?: string | null;
+};
+export type CreateActivityApiResponse = /** status 201 Successful Response */ ActivityResponse;
+export type CreateActivityApiArg = {
+  activityCreate: ActivityCreate;
+};
+export type GetActivityApiResponse = /** status 200 Successful Response */ ActivityResponse;
+export type GetActivityApiArg = {
+  id: string;
+};
+export type UpdateActivityApiResponse = /** status 200 Successful Response */ ActivityResponse;
+export type UpdateActivityApiArg = {
+  id: string;
+  activityUpdate: ActivityUpdate;
+};
+export type DeleteActivityApiResponse = unknown;
+export type DeleteActivityApiArg = {
+  id: string;
+};
+export type ListTasksApiResponse = /** status 200 Successful Response */ PageTaskResponse;
+export type ListTasksApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreateTaskApiResponse = /** status 201 Successful Response */ TaskResponse;
+export type CreateTaskApiArg = {
+  taskCreate: TaskCreate;
+};
+export type GetTaskApiResponse = /** status 200 Successful Response */ TaskResponse;
+export type GetTaskApiArg = {
+  id: string;
+};
+export type UpdateTaskApiResponse = /** status 200 Successful Response */ TaskResponse;
+export type UpdateTaskApiArg = {
+  id: string;
+  taskUpdate: TaskUpdate;
+};
+export type DeleteTaskApiResponse = unknown;
+export type DeleteTaskApiArg = {
+  id: string;
+};
+export type GetPlotWeatherApiResponse = /** status 200 Successful Response */ WeatherResponse;
+export type GetPlotWeatherApiArg = {
+  id: string;
+};
+export type ListNotificationsApiResponse =
+  /** status 200 Successful Response */ PageNotificationResponse;
+export type ListNotificationsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type CountUnreadNotificationsApiResponse =
+  /** status 200 Successful Response */ UnreadCountResponse;
+export type CountUnreadNotificationsApiArg = void;
+export type MarkAllNotificationsReadApiResponse = unknown;
+export type MarkAllNotificationsReadApiArg = void;
+export type MarkNotificationReadApiResponse = unknown;
+export type MarkNotificationReadApiArg = {
+  id: string;
+};
+export type GetNotificationPreferencesApiResponse =
+  /** status 200 Successful Response */ NotificationPreferences;
+export type GetNotificationPreferencesApiArg = void;
+export type SetNotificationPreferencesApiResponse =
+  /** status 200 Successful Response */ NotificationPreferences;
+export type SetNotificationPreferencesApiArg = {
+  notificationPreferences: NotificationPreferences;
+};
+export type RegisterPushTokenApiResponse = unknown;
+export type RegisterPushTokenApiArg = {
+  pushTokenRequest: PushTokenRequest;
+};
+export type UploadPhotosApiResponse = /** status 201 Successful Response */ UploadResponse;
+export type UploadPhotosApiArg = {
+  bodyUploadPhotos: BodyUploadPhotos;
+};
+export type DownloadPhotoApiResponse = unknown;
+export type DownloadPhotoApiArg = {
+  id: string;
+  size?: PhotoSize;
+};
+export type ListChangesApiResponse = /** status 200 Successful Response */ SyncResponse;
+export type ListChangesApiArg = {
+  cursor?: number;
+};
+export type GetAnalyticsApiResponse = /** status 200 Successful Response */ AnalyticsResponse;
+export type GetAnalyticsApiArg = {
+  season?: number | null;
+  plotId?: string | null;
+};
+export type GetCropAnalyticsApiResponse =
+  /** status 200 Successful Response */ CropAnalyticsResponse;
+export type GetCropAnalyticsApiArg = {
+  crop: string;
+  season?: number | null;
+  plotId?: string | null;
+};
+export type SetBaselineApiResponse = /** status 200 Successful Response */ BaselineResponse;
+export type SetBaselineApiArg = {
+  crop: string;
+  baselineUpdate: BaselineUpdate;
+};
+export type ResetBaselineApiResponse = unknown;
+export type ResetBaselineApiArg = {
+  crop: string;
+};
+export type HealthResponse = {
+  status: 'ok';
+};
+export type FieldError = {
+  field: string;
+  code: string;
+  message: string;
+};
+export type ErrorResponse = {
+  code: string;
+  message: string;
+  fields: FieldError[];
+};
+export type SkillLevel = 'pro' | 'amateur';
+export type Region = {
+  code: string;
+  name: string;
+  nameEn: string;
+  nameFr: string;
+  countryEn: string;
+  countryFr: string;
+  lat: number;
+  lng: number;
+};
+export type Language = 'en' | 'fr';
+export type UnitSystem = 'metric' | 'imperial';
+export type UserResponse = {
+  id: string;
+  email: string | null;
+  displayName: string;
+  skillLevel: SkillLevel;
+  regionCode: string | null;
+  region: Region | null;
+  cropTypes: string[];
+  homeLat: number | null;
+  homeLng: number | null;
+  timeZone: string;
+  language: Language;
+  unitSystem: UnitSystem;
+  peerComparisonOptIn: boolean;
+  isModerator: boolean;
+  createdAt: string;
+  deletionRequestedAt: string | null;
+};
+export type AuthResponse = {
+  token: string;
+  user: UserResponse;
+};
+export type SignUpRequest = {
+  email: string;
+  password: string;
+};
+export type SignInRequest = {
+  email: string;
+  password: string;
+};
+export type UserUpdate = {
+  displayName?: string;
+  skillLevel?: SkillLevel;
+  regionCode?: string;
+  cropTypes?: string[];
+  homeLat?: number | null;
+  homeLng?: number | null;
+  timeZone?: string;
+  language?: Language;
+  unitSystem?: UnitSystem;
+  peerComparisonOptIn?: boolean;
+};
+export type Crop = {
+  id: string;
+  nameEn: string;
+  nameFr: string;
+  pluralEn: string;
+  pluralFr: string;
+  synonymsEn: string[];
+  synonymsFr: string[];
+  category: 'vegetable' | 'fruit' | 'herb';
+  family: string;
+  isPerennial: boolean;
+  eppoCode: string | null;
+  plantingMonthsOutdoor: number[];
+  harvestMonths: number[];
+  daysToFirstHarvest: number | null;
+  frostTolerance: ('tender' | 'half-hardy' | 'hardy') | null;
+  yieldKgM2: number | null;
+  priceEurKg: number;
+  shopCo2eKgPerKg: number | null;
+};
+export type PageCrop = {
+  items: Crop[];
+  nextCursor: string | null;
+};
+export type PageRegion = {
+  items: Region[];
+  nextCursor: string | null;
+};
+export type PlotKind = 'field' | 'market_garden' | 'vegetable_garden';
+export type Coordinate = {
+  lat: number;
+  lng: number;
+};
+export type CropArea = {
+  crop: string;
+  season: number;
+  areaM2: number;
+};
+export type PlotResponse = {
+  id: string;
+  ownerId: string;
+  revision: number;
+  createdAt: string;
+  name: string;
+  kind: PlotKind;
+  areaM2: number;
+  centroid: Coordinate;
+  polygon: Coordinate[] | null;
+  isLocationDefaulted: boolean;
+  crops: string[];
+  cropAreas: CropArea[];
+  covered: boolean;
+  archived: boolean;
+  madeDefaultAt: string | null;
+};
+export type PagePlotResponse = {
+  items: PlotResponse[];
+  nextCursor: string | null;
+};
+export type PlotCreate = {
+  polygon?: Coordinate[] | null;
+  isLocationDefaulted?: boolean;
+  crops?: string[];
+  cropAreas?: CropArea[];
+  covered?: boolean;
+  archived?: boolean;
+  madeDefaultAt?: string | null;
+  id: string;
+  name: string;
+  kind: PlotKind;
+  areaM2: number;
+  centroid: Coordinate;
+};
+export type PlotUpdate = {
+  polygon?: Coordinate[] | null;
+  isLocationDefaulted?: boolean;
+  crops?: string[];
+  cropAreas?: CropArea[];
+  covered?: boolean;
+  archived?: boolean;
+  madeDefaultAt?: string | null;
+  name?: string;
+  kind?: PlotKind;
+  areaM2?: number;
+  centroid?: Coordinate;
+};
+export type ActivityType =
+  'sowing' | 'harvest' | 'watering' | 'fertilizing' | 'treatment' | 'maintenance';
+export type QuantityUnit = 'kg' | 'g' | 'L' | 'unit';
+export type CostLine = {
+  label: string;
+  amountEur: number;
+};
+export type ActivityResponse = {
+  id: string;
+  ownerId: string;
+  revision: number;
+  plotId: string;
+  crop: string | null;
+  variety: string | null;
+  type: ActivityType;
+  at: string;
+  quantity: number | null;
+  unit: QuantityUnit | null;
+  itemCount: number | null;
+  laborMin: number;
+  costs: CostLine[];
+  product: string | null;
+  isCompost: boolean;
+  salePricePerKgEur: number | null;
+  note: string;
+  photoUrls: string[];
+  shared: boolean;
+  lat: number | null;
+  lng: number | null;
+};
+export type PageActivityResponse = {
+  items: ActivityResponse[];
+  nextCursor: string | null;
+};
+export type ActivityCreate = {
+  crop?: string | null;
+  variety?: string | null;
+  quantity?: number | null;
+  unit?: QuantityUnit | null;
+  itemCount?: number | null;
+  laborMin?: number;
+  costs?: CostLine[];
+  product?: string | null;
+  isCompost?: boolean;
+  salePricePerKgEur?: number | null;
+  note?: string;
+  shared?: boolean;
+  lat?: number | null;
+  lng?: number | null;
+  id: string;
+  plotId: string;
+  type: ActivityType;
+  at: string;
+  photoUrls?: string[];
+};
+export type ActivityUpdate = {
+  crop?: string | null;
+  variety?: string | null;
+  quantity?: number | null;
+  unit?: QuantityUnit | null;
+  itemCount?: number | null;
+  laborMin?: number;
+  costs?: CostLine[];
+  product?: string | null;
+  isCompost?: boolean;
+  salePricePerKgEur?: number | null;
+  note?: string;
+  shared?: boolean;
+  lat?: number | null;
+  lng?: number | null;
+  plotId?: string;
+  type?: ActivityType;
+  at?: string;
+  addedPhotoUrls?: string[];
+  removedPhotoUrls?: string[];
+};
+export type TaskStatus = 'open' | 'done' | 'skipped';
+export type TaskResponse = {
+  id: string;
+  ownerId: string;
+  revision: number;
+  createdAt: string;
+  title: string;
+  plotId: string | null;
+  dueDate: string;
+  estMin: number;
+  status: TaskStatus;
+  activityType: ActivityType | null;
+  crop: string | null;
+  note: string;
+  repeatEveryDays: number | null;
+  activityId: string | null;
+};
+export type PageTaskResponse = {
+  items: TaskResponse[];
+  nextCursor: string | null;
+};
+export type TaskCreate = {
+  plotId?: string | null;
+  estMin?: number;
+  status?: TaskStatus;
+  activityType?: ActivityType | null;
+  crop?: string | null;
+  note?: string;
+  repeatEveryDays?: number | null;
+  activityId?: string | null;
+  id: string;
+  title: string;
+  dueDate: string;
+};
+export type TaskUpdate = {
+  plotId?: string | null;
+  estMin?: number;
+  status?: TaskStatus;
+  activityType?: ActivityType | null;
+  crop?: string | null;
+  note?: string;
+  repeatEveryDays?: number | null;
+  activityId?: string | null;
+  title?: string;
+  dueDate?: string;
+};
+export type WeatherStatus = 'ok' | 'pending' | 'unavailable' | 'no_source';
+export type WeatherCondition =
+  | 'clear'
+  | 'mostly_clear'
+  | 'partly_cloudy'
+  | 'cloudy'
+  | 'fog'
+  | 'showers'
+  | 'light_rain'
+  | 'rain'
+  | 'heavy_rain'
+  | 'sleet'
+  | 'snow'
+  | 'thunderstorm'
+  | 'unknown';
+export type ForecastHour = {
+  time: string;
+  /** 1 at first, then 6; 0 for the last step */
+  periodHours: number;
+  tempC: number;
+  precipMm: number;
+  windSpeedMPerS: number | null;
+  humidityPercent: number | null;
+  /** The source's code; night variants end in _night */
+  symbol: string | null;
+  condition: WeatherCondition;
+};
+export type ForecastDay = {
+  date: string;
+  minTempC: number;
+  maxTempC: number;
+  precipMm: number;
+  symbol: string | null;
+  condition: WeatherCondition;
+};
+export type SkipWateringAdvice = {
+  code: 'skip_watering';
+  plotId: string;
+  date: string;
+  precipMm: number;
+};
+export type FrostAdvice = {
+  code: 'frost';
+  plotId: string;
+  date: string;
+  minTempC: number;
+  crops: string[];
+};
+export type WeatherResponse = {
+  status: WeatherStatus;
+  fetchedAt: string | null;
+  /** In order, starting up to a day in the past */
+  hours: ForecastHour[];
+  /** From today, in the user's time zone */
+  days: ForecastDay[];
+  advice: (SkipWateringAdvice | FrostAdvice)[];
+};
+export type FrostWarning = {
+  kind: 'frost_warning';
+  date: string;
+  minTempC: number;
+  plotIds: string[];
+  crops: string[];
+};
+export type TaskDigest = {
+  kind: 'task_digest';
+  date: string;
+  dueCount: number;
+  overdueCount: number;
+};
+export type NotificationResponse = {
+  id: string;
+  content: FrostWarning | TaskDigest;
+  createdAt: string;
+  readAt: string | null;
+};
+export type PageNotificationResponse = {
+  items: NotificationResponse[];
+  nextCursor: string | null;
+};
+export type UnreadCountResponse = {
+  unreadCount: number;
+};
+export type NotificationKind = 'frost_warning' | 'task_digest';
+export type NotificationPreferences = {
+  mutedKinds: NotificationKind[];
+};
+export type PushTokenRequest = {
+  token: string;
+};
+export type UploadResponse = {
+  urls: string[];
+};
+export type BodyUploadPhotos = {
+  files: Blob[];
+};
+export type PhotoSize = 'full' | 'thumbnail';
+export type RecordKind = 'plot' | 'activity' | 'task';
+export type DeletedRecord = {
+  kind: RecordKind;
+  id: string;
+  revision: number;
+};
+export type SyncResponse = {
+  plots: PlotResponse[];
+  activities: ActivityResponse[];
+  tasks: TaskResponse[];
+  deleted: DeletedRecord[];
+  cursor: number;
+  hasMore: boolean;
+};
+export type AnalyticsPeriod = {
+  season: number | null;
+  fromDate: string;
+  toDate: string;
+  currentSeason: number;
+  seasonStartMonth: number;
+};
+export type AnalyticsConstants = {
+  fertilizerCo2eKgPerKg: number;
+  treatmentCo2eKgPerKg: number;
+  defaultWeeklyWaterLPerM2: number;
+  minPeerCount: number;
+  recommendationThresholdPercent: number;
+};
+export type MonthFigures = {
+  month: string;
+  harvestKg: number;
+  yieldKgPerM2: number | null;
+  costEur: number;
+  revenueEur: number | null;
+  waterL: number;
+  waterLPerM2: number | null;
+  co2eKg: number | null;
+  laborMin: number;
+};
+export type LabelCost = {
+  label: string;
+  costEur: number;
+  sharePercent: number;
+};
+export type TypeLabor = {
+  type: ActivityType;
+  laborMin: number;
+  sharePercent: number;
+};
+export type PlotWater = {
+  plotId: string;
+  plotName: string;
+  areaM2: number;
+  isAreaApproximate: boolean;
+  wateredWeekCount: number;
+  baselineWaterLPerM2: number;
+  isBaselineEstimate: boolean;
+  baselineWaterL: number;
+  waterL: number;
+};
+export type CostAbovePeers = {
+  code: 'cost_above_peers';
+  crop: string;
+  costPerKgEur: number;
+  medianCostPerKgEur: number;
+  differencePercent: number | null;
+  costEur: number;
+  largestCost: LabelCost;
+};
+export type CropWaterAboveBaseline = {
+  waterL: number;
+  baselineWaterL: number;
+  isBaselineEstimate: boolean;
+  /** Null when the baseline is 0. */
+  differencePercent: number | null;
+  code: 'crop_water_above_baseline';
+  crop: string;
+};
+export type PlotWaterAboveBaseline = {
+  waterL: number;
+  baselineWaterL: number;
+  isBaselineEstimate: boolean;
+  /** Null when the baseline is 0. */
+  differencePercent: number | null;
+  code: 'plot_water_above_baseline';
+  plotId: string;
+  plotName: string;
+};
+export type PriceSource = 'sale_price' | 'latest_price' | 'reference_price';
+export type RevenueLine = {
+  source: PriceSource;
+  harvestKg: number;
+  pricePerKgEur: number;
+  revenueEur: number;
+};
+export type RevenueOperands = {
+  lines: RevenueLine[];
+  excludedHarvestKg: number;
+};
+export type SavingsOperands = {
+  countedHarvestKg: number;
+  excludedHarvestKg: number;
+  baselineCostPerKgEur: number | null;
+  baselineCostEur: number | null;
+  signedSavingsEur: number | null;
+  isBaselineEstimate: boolean;
+};
+export type WaterOperands = {
+  wateredAreaM2: number;
+  baselineWaterLPerM2: number | null;
+  baselineWaterL: number | null;
+  isBaselineEstimate: boolean;
+};
+export type Co2Operands = {
+  fertilizerKg: number;
+  fertilizerCo2eKg: number;
+  treatmentKg: number;
+  treatmentCo2eKg: number;
+  hasExcludedCompost: boolean;
+  hasUnmeasuredInputs: boolean;
+  countedHarvestKg: number;
+  excludedHarvestKg: number;
+  shopCo2eKgPerKg: number | null;
+  shopCo2eKg: number | null;
+};
+export type Operands = {
+  revenue: RevenueOperands;
+  savings: SavingsOperands;
+  water: WaterOperands;
+  co2: Co2Operands;
+};
+export type MissingReason =
+  | 'no_activity'
+  | 'no_harvest'
+  | 'no_costs'
+  | 'no_price'
+  | 'no_baseline'
+  | 'no_watering_in_liters'
+  | 'approximate_area'
+  | 'no_input_quantity'
+  | 'no_footprint';
+export type MissingReasons = {
+  areaM2: MissingReason | null;
+  yieldKgPerM2: MissingReason | null;
+  costPerKgEur: MissingReason | null;
+  revenueEur: MissingReason | null;
+  marginEur: MissingReason | null;
+  marginPerM2Eur: MissingReason | null;
+  savingsEur: MissingReason | null;
+  waterLPerM2: MissingReason | null;
+  waterSavedL: MissingReason | null;
+  co2eKg: MissingReason | null;
+  co2SavedKg: MissingReason | null;
+};
+export type Figures = {
+  harvestKg: number;
+  areaM2: number | null;
+  isAreaApproximate: boolean;
+  yieldKgPerM2: number | null;
+  costEur: number;
+  hasCosts: boolean;
+  costPerKgEur: number | null;
+  revenueEur: number | null;
+  isRevenueEstimate: boolean;
+  marginEur: number | null;
+  marginPerM2Eur: number | null;
+  savingsEur: number | null;
+  isAboveBaseline: boolean;
+  waterL: number;
+  waterLPerM2: number | null;
+  waterSavedL: number | null;
+  co2eKg: number | null;
+  co2SavedKg: number | null;
+  laborMin: number;
+  operands: Operands;
+  missingReasons: MissingReasons;
+};
+export type CropFigures = {
+  harvestKg: number;
+  areaM2: number | null;
+  isAreaApproximate: boolean;
+  yieldKgPerM2: number | null;
+  costEur: number;
+  hasCosts: boolean;
+  costPerKgEur: number | null;
+  revenueEur: number | null;
+  isRevenueEstimate: boolean;
+  marginEur: number | null;
+  marginPerM2Eur: number | null;
+  savingsEur: number | null;
+  isAboveBaseline: boolean;
+  waterL: number;
+  waterLPerM2: number | null;
+  waterSavedL: number | null;
+  co2eKg: number | null;
+  co2SavedKg: number | null;
+  laborMin: number;
+  operands: Operands;
+  missingReasons: MissingReasons;
+  crop: string;
+};
+export type PlotArea = {
+  plotId: string;
+  plotName: string;
+  areaM2: number;
+  harvestKg: number;
+};
+export type RankingEntry = {
+  crop: string | null;
+  variety: string | null;
+  plotId: string | null;
+  plotName: string | null;
+  marginEur: number;
+  marginPerM2Eur: number;
+  revenueEur: number | null;
+  isRevenueEstimate: boolean;
+  costEur: number;
+  hasCosts: boolean;
+  costPerKgEur: number | null;
+  harvestKg: number;
+  areaM2: number;
+  isAreaApproximate: boolean;
+  yieldKgPerM2: number | null;
+};
+export type Ranking = {
+  byMargin: RankingEntry[];
+  byMarginPerM2: RankingEntry[];
+};
+export type PracticeFigures = {
+  areaM2: number;
+  isAreaApproximate: boolean;
+  yieldKgPerM2: number;
+  marginPerM2Eur: number | null;
+  isRevenueEstimate: boolean;
+  waterLPerM2: number | null;
+  fertilizerKgPerM2: number | null;
+  hasCompost: boolean;
+  treatmentKgPerM2: number | null;
+  laborMinPerM2: number | null;
+  costPerM2Eur: number | null;
+};
+export type PracticeComparison = {
+  crop: string;
+  bestPlotId: string | null;
+  bestPlotName: string | null;
+  bestSeason: number | null;
+  best: PracticeFigures;
+  rest: PracticeFigures;
+  restCount: number;
+};
+export type Practices = {
+  crops: Ranking;
+  plots: Ranking;
+  varieties: Ranking;
+  plotComparisons: PracticeComparison[];
+};
+export type AnalyticsResponse = {
+  period: AnalyticsPeriod;
+  constants: AnalyticsConstants;
+  months: MonthFigures[];
+  costsByLabel: LabelCost[];
+  laborByType: TypeLabor[];
+  waterByPlot: PlotWater[];
+  recommendations: (
+    | ({
+        code: 'cost_above_peers';
+      } & CostAbovePeers)
+    | ({
+        code: 'crop_water_above_baseline';
+      } & CropWaterAboveBaseline)
+    | ({
+        code: 'plot_water_above_baseline';
+      } & PlotWaterAboveBaseline)
+  )[];
+  isEmpty: boolean;
+  activityCount: number;
+  seasons: number[];
+  totals: Figures;
+  crops: CropFigures[];
+  areaByPlot: PlotArea[];
+  practices: Practices;
+};
+export type BaselineResponse = {
+  crop: string;
+  conventionalCostPerKgEur: number | null;
+  conventionalWaterLPerM2: number | null;
+  isCostDefault: boolean;
+  isWaterDefault: boolean;
+  defaultCostPerKgEur: number | null;
+  defaultWeeklyWaterLPerM2: number;
+};
+export type CropPlotArea = {
+  plotId: string;
+  plotName: string;
+  areaM2: number;
+  harvestKg: number;
+  plotAreaM2: number;
+  season: number;
+  hasOwnArea: boolean;
+  isAreaApproximate: boolean;
+  isCounted: boolean;
+  wholePlotSharePercent: number;
+};
+export type ComparisonStatus = 'ok' | 'too_few_peers' | 'opted_out';
+export type ComparisonMetric = 'yieldKgPerM2' | 'costPerKgEur' | 'waterLPerM2';
+export type MetricComparison = {
+  metric: ComparisonMetric;
+  status: ComparisonStatus;
+  value: number | null;
+  median: number | null;
+  differencePercent: number | null;
+};
+export type Comparison = {
+  status: ComparisonStatus;
+  medianYieldKgPerM2: number | null;
+  medianCostPerKgEur: number | null;
+  medianWaterLPerM2: number | null;
+  metrics: MetricComparison[];
+};
+export type SeasonYield = {
+  season: number;
+  isFinished: boolean;
+  harvestKg: number;
+  areaM2: number;
+  isAreaApproximate: boolean;
+  yieldKgPerM2: number;
+};
+export type YieldChange = {
+  previous: SeasonYield;
+  latest: SeasonYield;
+  differencePercent: number;
+};
+export type PredictionStatus = 'ok' | 'not_enough_data';
+export type Prediction = {
+  status: PredictionStatus;
+  season: number | null;
+  yieldKgPerM2: number | null;
+  slopeKgPerM2: number | null;
+  isFallingTrend: boolean;
+  isProvisional: boolean;
+  isAreaApproximate: boolean;
+  points: SeasonYield[];
+};
+export type CropAnalyticsResponse = {
+  period: AnalyticsPeriod;
+  constants: AnalyticsConstants;
+  months: MonthFigures[];
+  costsByLabel: LabelCost[];
+  laborByType: TypeLabor[];
+  waterByPlot: PlotWater[];
+  recommendations: (
+    | ({
+        code: 'cost_above_peers';
+      } & CostAbovePeers)
+    | ({
+        code: 'crop_water_above_baseline';
+      } & CropWaterAboveBaseline)
+    | ({
+        code: 'plot_water_above_baseline';
+      } & PlotWaterAboveBaseline)
+  )[];
+  crop: string;
+  figures: CropFigures;
+  baseline: BaselineResponse;
+  areaByPlot: CropPlotArea[];
+  comparison: Comparison;
+  seasonYields: SeasonYield[];
+  yieldChange: YieldChange | null;
+  prediction: Prediction;
+  plotComparison: PracticeComparison | null;
+  seasonComparison: PracticeComparison | null;
+};
+export type BaselineUpdate = {
+  conventionalCostPerKgEur?: number | null;
+  conventionalWaterLPerM2?: number | null;
+};
