@@ -1,0 +1,49 @@
+import uniq from 'lodash/uniq';
+
+import { compareStrings, normalizeName } from './text';
+import type { Crop, Language } from '../api/generated';
+
+/** A crop id is a catalog id such as `tomato`, or the grower's own spelling of a custom crop. */
+export type CropCatalog = {
+  /** In alphabetical order of name. */
+  cropIds: string[];
+  findCrop(cropId: string): Crop | undefined;
+  getCropName(cropId: string): string;
+  /** The normalized names, plurals and synonyms that mean this crop. */
+  getSearchTerms(cropId: string): string[];
+};
+
+function listTerms(crop: Crop, language: Language): string[] {
+  const names =
+    language === 'fr'
+      ? [crop.nameFr, crop.pluralFr, ...crop.synonymsFr]
+      : [crop.nameEn, crop.pluralEn, ...crop.synonymsEn];
+  return names.map(normalizeName);
+}
+
+export function createCropCatalog(crops: Crop[], language: Language): CropCatalog {
+  const cropsById = new Map(crops.map((crop) => [crop.id, crop]));
+  const ownLanguageTerms = new Set(crops.flatMap((crop) => listTerms(crop, language)));
+  const termsById = new Map(
+    crops.map((crop) => {
+      // "Endive" is a different crop in English and in French, so the user's language wins.
+      const otherLanguageTerms = listTerms(crop, language === 'fr' ? 'en' : 'fr').filter(
+        (term) => !ownLanguageTerms.has(term),
+      );
+      return [crop.id, uniq([...listTerms(crop, language), ...otherLanguageTerms])];
+    }),
+  );
+
+  const getSearchTerms = (cropId: string): string[] =>
+    termsById.get(cropId) ?? [normalizeName(cropId)];
+
+  return {
+    cropIds: [...cropsById.keys()].sort((first, second) =>
+      compareStrings(getSearchTerms(first)[0] ?? '', getSearchTerms(second)[0] ?? ''),
+    ),
+    findCrop: (cropId) => cropsById.get(cropId),
+    getCropName: (cropId) =>
+      cropsById.get(cropId)?.[language === 'fr' ? 'nameFr' : 'nameEn'] ?? cropId,
+    getSearchTerms,
+  };
+}

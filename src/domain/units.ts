@@ -1,0 +1,45 @@
+/** Records are metric. Each metric unit has one imperial counterpart for input and display. */
+import round from 'lodash/round';
+
+import type { Activity } from './records';
+import type { UnitSystem } from '../api/generated';
+
+const KG_PER_POUND = 0.45359237;
+const LITERS_PER_GALLON = 3.785411784;
+const M2_PER_SQUARE_FOOT = 0.09290304;
+
+const IMPERIAL_UNITS = {
+  kg: { symbol: 'lb', metricValue: KG_PER_POUND },
+  g: { symbol: 'oz', metricValue: (KG_PER_POUND * 1000) / 16 },
+  L: { symbol: 'gal', metricValue: LITERS_PER_GALLON },
+  mm: { symbol: 'in', metricValue: 25.4 },
+  km: { symbol: 'mi', metricValue: 1.609344 },
+  'm²': { symbol: 'ft²', metricValue: M2_PER_SQUARE_FOOT },
+  ha: { symbol: 'ac', metricValue: 0.40468564224 },
+  'kg/m²': { symbol: 'lb/ft²', metricValue: KG_PER_POUND / M2_PER_SQUARE_FOOT },
+  'L/m²': { symbol: 'gal/ft²', metricValue: LITERS_PER_GALLON / M2_PER_SQUARE_FOOT },
+  '€/kg': { symbol: '€/lb', metricValue: 1 / KG_PER_POUND },
+  '€/m²': { symbol: '€/ft²', metricValue: 1 / M2_PER_SQUARE_FOOT },
+};
+
+export type MetricUnit = keyof typeof IMPERIAL_UNITS;
+
+export function getUnitSymbol(unit: MetricUnit, system: UnitSystem): string {
+  return system === 'metric' ? unit : IMPERIAL_UNITS[unit].symbol;
+}
+
+/** Rounds to the 6 decimals that the server stores. */
+export function convertToMetric(value: number, unit: MetricUnit, system: UnitSystem): number {
+  return round(system === 'metric' ? value : value * IMPERIAL_UNITS[unit].metricValue, 6);
+}
+
+/** Rounds an imperial value to 4 decimals, so that it reads as it was typed. */
+export function convertFromMetric(value: number, unit: MetricUnit, system: UnitSystem): number {
+  return system === 'metric' ? value : round(value / IMPERIAL_UNITS[unit].metricValue, 4);
+}
+
+/** Returns 0 for an activity that is not a harvest. */
+export function getHarvestKg({ type, quantity, unit }: Activity): number {
+  if (type !== 'harvest' || quantity === null) return 0;
+  return unit === 'g' ? quantity / 1000 : quantity;
+}

@@ -1,0 +1,34 @@
+import compact from 'lodash/compact';
+import difference from 'lodash/difference';
+import differenceBy from 'lodash/differenceBy';
+
+import type { JsonStorage } from './jsonStorage';
+import type { Mutation } from '../domain/mutations';
+
+// One key per mutation: a save writes only itself, and a damaged value affects no other.
+export const QUEUE_KEY_PREFIX = 'queue/';
+
+function getMutationKey(mutation: Mutation): string {
+  return QUEUE_KEY_PREFIX + mutation.id;
+}
+
+export async function readQueue(storage: JsonStorage): Promise<Mutation[]> {
+  const keys = await storage.listKeys(QUEUE_KEY_PREFIX);
+  const mutations = await Promise.all(keys.map((key) => storage.readValue<Mutation>(key)));
+  // The undo toast does not survive a restart, so neither does its deadline.
+  return compact(mutations)
+    .map((mutation) => ({ ...mutation, undoDeadline: undefined }))
+    .sort((first, second) => first.id - second.id);
+}
+
+/** Additions are written before removals, so that an interruption loses nothing. */
+export async function writeQueueChanges(
+  storage: JsonStorage,
+  previous: Mutation[],
+  next: Mutation[],
+): Promise<void> {
+  await storage.writeValues(
+    difference(next, previous).map((mutation) => [getMutationKey(mutation), mutation]),
+  );
+  await storage.removeValues(differenceBy(previous, next, 'id').map(getMutationKey));
+}

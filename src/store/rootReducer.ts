@@ -1,0 +1,19 @@
+import { combineSlices } from '@reduxjs/toolkit';
+
+import { catalogSlice } from './catalogSlice';
+import { connectionSlice } from './connectionSlice';
+import { preferencesSlice } from './preferencesSlice';
+import { queueSlice } from './queueSlice';
+import { sessionSlice } from './sessionSlice';
+import { snapshotSlice } from './snapshotSlice';
+import { baseApi } from '../api/baseApi';
+
+export const rootReducer = combineSlices(
+  baseApi,
+  catalogSlice,
+  connectionSlice,
+  preferencesSlice,
+  queueSlice,
+  sessionSlice,
+  snapshotSlice,
+);

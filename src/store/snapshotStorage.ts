@@ -1,0 +1,79 @@
+/**
+ * Rows are stored in chunks of consecutive revisions. A new row goes to the last chunk, so a save
+ * never rewrites the history, and no chunk nears the 2 MB that Android can read in one value.
+ */
+import type { JsonStorage } from './jsonStorage';
+import type { RecordKind } from '../api/generated';
+import { RECORD_KINDS, type Row, type Tables } from '../domain/snapshot';
+
+const CURSOR_KEY = 'cursor';
+const REVISIONS_PER_CHUNK: Record<RecordKind, number> = { plot: 20, activity: 100, task: 100 };
+
+type Table = Record<string, Row>;
+
+function getChunkKeyPrefix(kind: RecordKind): string {
+  return `snapshot/${kind}/`;
+}
+
+/** The cursor is null before the first pull, and when a chunk is unreadable and must be pulled. */
+export async function readSnapshot(
+  storage: JsonStorage,
+): Promise<{ tables: Tables; cursor: number | null }> {
+  const tables: Record<RecordKind, Table> = { plot: {}, activity: {}, task: {} };
+  for (const kind of RECORD_KINDS) {
+    const keys = await storage.listKeys(getChunkKeyPrefix(kind));
+    const chunks = await Promise.all(keys.map((key) => storage.readValue<Row[]>(key)));
+    for (const row of chunks.filter(Array.isArray).flat()) tables[kind][row.id] = row;
+
+    const unreadableKeys = keys.filter((_key, index) => !Array.isArray(chunks[index]));
+    if (unreadableKeys.length > 0) await storage.removeValues([CURSOR_KEY, ...unreadableKeys]);
+  }
+  return {
+    tables: tables as Tables,
+    cursor: (await storage.readValue<number>(CURSOR_KEY)) ?? null,
+  };
+}
+
+export function writeCursor(storage: JsonStorage, cursor: number | null): Promise<void> {
+  return storage.writeValue(CURSOR_KEY, cursor);
+}
+
+async function writeChangedChunks(
+  storage: JsonStorage,
+  kind: RecordKind,
+  previous: Table,
+  next: Table,
+): Promise<void> {
+  const getChunkIndex = (row: Row): number => Math.floor(row.revision / REVISIONS_PER_CHUNK[kind]);
+  const nextRows = Object.values(next);
+  // A row leaves its old chunk before it enters the new one, so it is never stored twice. If the
+  // app stops in between, the cursor has not advanced and the row is pulled again.
+  const changedRows = [
+    ...Object.values(previous).filter((row) => next[row.id] !== row),
+    ...nextRows.filter((row) => previous[row.id] !== row),
+  ];
+  const chunks = new Map<number, Row[]>(
+    changedRows
+      .map(getChunkIndex)
+      .sort((first, second) => first - second)
+      .map((index) => [index, []]),
+  );
+  for (const row of nextRows) chunks.get(getChunkIndex(row))?.push(row);
+
+  for (const [index, rows] of chunks) {
+    const key = getChunkKeyPrefix(kind) + index;
+    await (rows.length > 0 ? storage.writeValue(key, rows) : storage.removeValues([key]));
+  }
+}
+
+export async function writeTableChanges(
+  storage: JsonStorage,
+  previous: Tables,
+  next: Tables,
+): Promise<void> {
+  for (const kind of RECORD_KINDS) {
+    if (previous[kind] !== next[kind]) {
+      await writeChangedChunks(storage, kind, previous[kind], next[kind]);
+    }
+  }
+}

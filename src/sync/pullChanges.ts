@@ -1,0 +1,64 @@
+import { updateQueue } from './updateQueue';
+import { storeCursor, storeServerChanges, updateTables } from './updateSnapshot';
+import type { ApiClient, ApiError } from '../api/apiClient';
+import type { SyncResponse } from '../api/generated';
+import { findLostChanges } from '../domain/lostChanges';
+import { EMPTY_TABLES, mergeChanges, type ServerChanges } from '../domain/snapshot';
+import type { AppThunk } from '../store/types';
+
+/** Passes each page after `startCursor` to `onPage`. Resolves to the error that stopped it, if any. */
+async function fetchPages(
+  apiClient: ApiClient,
+  startCursor: number,
+  onPage: (changes: ServerChanges, cursor: number) => Promise<void> | void,
+): Promise<ApiError | undefined> {
+  let cursor = startCursor;
+  for (;;) {
+    const { data: page, error } = await apiClient.sendRequest<SyncResponse>({
+      url: '/sync',
+      params: { cursor },
+    });
+    if (error) return error;
+
+    const rows = { plot: page.plots, activity: page.activities, task: page.tasks };
+    await onPage({ rows, deleted: page.deleted }, page.cursor);
+    if (!page.hasMore) return undefined;
+    cursor = page.cursor;
+  }
+}
+
+/** Replaces the snapshot with a restored server's, and keeps what it lost under "Not saved". */
+function recoverFromRestore(): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState, { apiClient, deletedRecordIds }) => {
+    let serverTables = EMPTY_TABLES;
+    let serverCursor = 0;
+    const deletedIds = new Set<string>();
+    const error = await fetchPages(apiClient, 0, (changes, cursor) => {
+      serverTables = mergeChanges(serverTables, changes);
+      serverCursor = cursor;
+      for (const { id } of changes.deleted) deletedIds.add(id);
+    });
+    if (error) return false;
+
+    const lostChanges = findLostChanges(getState().snapshot.tables, serverTables, deletedIds);
+    await dispatch(updateQueue((mutations) => [...mutations, ...lostChanges]));
+    deletedRecordIds.clear();
+    await dispatch(updateTables(() => serverTables));
+    await dispatch(storeCursor(serverCursor));
+    return true;
+  };
+}
+
+/** Resolves to false when the pull must be tried again. */
+export function pullChanges(): AppThunk<Promise<boolean>> {
+  return (dispatch, getState, { apiClient, locks }) =>
+    locks.pull.runExclusive(async () => {
+      const startCursor = getState().snapshot.cursor ?? 0;
+      const error = await fetchPages(apiClient, startCursor, async (changes, cursor) => {
+        // Rows are stored before the cursor, so an interruption repeats a page and skips none.
+        await dispatch(storeServerChanges(changes));
+        await dispatch(storeCursor(cursor));
+      });
+      return error?.code === 'cursor_ahead' ? dispatch(recoverFromRestore()) : !error;
+    });
+}

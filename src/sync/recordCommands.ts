@@ -1,0 +1,68 @@
+/** What screens dispatch to change records. Each promise resolves once the phone has stored it. */
+import compact from 'lodash/compact';
+import partition from 'lodash/partition';
+
+import { syncRequested } from './events';
+import { updateQueue } from './updateQueue';
+import {
+  buildDeleteMutation,
+  buildSaveMutation,
+  type Mutation,
+  type MutationDraft,
+  type RecordChange,
+  type TaggedRecord,
+} from '../domain/mutations';
+import { PARENT_REJECTED_CODE } from '../domain/queueOrder';
+import type { AppThunk } from '../store/types';
+
+/** Longer than the toast that offers the undo. */
+export const UNDO_TIMEOUT_MS = 7_000;
+
+function convertToDraft({ id: _id, rejectionCode: _code, ...draft }: Mutation): MutationDraft {
+  return draft;
+}
+
+/**
+ * `fixedMutationId` names the "Not saved" entry that the changes replace. Entries that were refused
+ * only because of a fixed record are queued again behind it.
+ */
+export function saveRecords(
+  changes: RecordChange[],
+  fixedMutationId?: number,
+): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    await dispatch(
+      updateQueue((mutations) => {
+        const [unblocked, others] = partition(
+          mutations.filter(({ id }) => id !== fixedMutationId),
+          ({ rejectionCode, parentIds }) =>
+            rejectionCode === PARENT_REJECTED_CODE &&
+            changes.some(({ record }) => parentIds.includes(record.id)),
+        );
+        return [
+          ...others,
+          ...compact(changes.map(buildSaveMutation)),
+          ...unblocked.map(convertToDraft),
+        ];
+      }),
+    );
+    dispatch(syncRequested());
+  };
+}
+
+export function deleteRecord(taggedRecord: TaggedRecord): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    const draft = buildDeleteMutation(taggedRecord, Date.now() + UNDO_TIMEOUT_MS);
+    await dispatch(updateQueue((mutations) => [...mutations, draft]));
+    dispatch(syncRequested());
+  };
+}
+
+/** Does nothing after the undo deadline, when the delete may already be on its way. */
+export function undoDelete(recordId: string): AppThunk<Promise<void>> {
+  return updateQueue((mutations) =>
+    mutations.filter(
+      ({ record, undoDeadline = 0 }) => record.id !== recordId || undoDeadline <= Date.now(),
+    ),
+  );
+}

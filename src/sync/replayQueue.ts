@@ -1,0 +1,84 @@
+import type { AxiosRequestConfig } from 'axios';
+
+import { classifyError, type FailureKind } from './classifyError';
+import { mutationRejected, mutationSynced } from './events';
+import { removeMutation, updateQueue } from './updateQueue';
+import { storeServerChanges } from './updateSnapshot';
+import type { RecordKind } from '../api/generated';
+import { buildRequestBody, type Mutation } from '../domain/mutations';
+import { findSendableMutation, rejectMutation } from '../domain/queueOrder';
+import type { Row } from '../domain/snapshot';
+import { selectPendingMutations } from '../store/queueSlice';
+import type { AppThunk } from '../store/types';
+
+const COLLECTION_PATHS: Record<RecordKind, string> = {
+  plot: '/plots',
+  activity: '/activities',
+  task: '/tasks',
+};
+
+const HTTP_METHODS = { create: 'POST', update: 'PATCH', delete: 'DELETE' };
+
+function buildRequest(mutation: Mutation): AxiosRequestConfig {
+  const collectionPath = COLLECTION_PATHS[mutation.kind];
+  return {
+    method: HTTP_METHODS[mutation.operation],
+    url:
+      mutation.operation === 'create' ? collectionPath : `${collectionPath}/${mutation.record.id}`,
+    data: buildRequestBody(mutation),
+  };
+}
+
+/** `row` is absent after a delete, and after a create whose record has since been deleted. */
+function completeMutation(mutation: Mutation, row: Row | undefined): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    const { kind, record } = mutation;
+    // The row is stored before the mutation is dequeued, so the record never leaves the screen.
+    await dispatch(
+      storeServerChanges(
+        row
+          ? { rows: { [kind]: [row] }, deleted: [] }
+          : { rows: {}, deleted: [{ kind, id: record.id }] },
+      ),
+    );
+    await dispatch(removeMutation(mutation.id));
+    dispatch(mutationSynced({ mutation, response: row }));
+  };
+}
+
+function sendMutation(mutation: Mutation): AppThunk<Promise<'done' | FailureKind>> {
+  return async (dispatch, _getState, { apiClient }) => {
+    const { data, error } = await apiClient.sendRequest<Row | ''>(buildRequest(mutation));
+    const isAlreadyDeleted =
+      mutation.operation === 'delete' && error?.code === `${mutation.kind}_not_found`;
+    if (!error || isAlreadyDeleted) {
+      await dispatch(completeMutation(mutation, data || undefined));
+      return 'done';
+    }
+
+    const failureKind = classifyError(error);
+    if (failureKind === 'rejected') {
+      const code = error.fields[0]?.code ?? error.code;
+      await dispatch(updateQueue((mutations) => rejectMutation(mutations, mutation, code)));
+      dispatch(mutationRejected({ mutation, code }));
+    }
+    return failureKind;
+  };
+}
+
+/** Tries each sendable mutation once. Resolves to false when one must be tried again. */
+export function replayQueue(): AppThunk<Promise<boolean>> {
+  return (dispatch, getState, { locks }) =>
+    locks.replay.runExclusive(async () => {
+      const skippedIds = new Set<number>();
+      for (;;) {
+        const queue = selectPendingMutations(getState());
+        const mutation = findSendableMutation(queue, { now: Date.now(), skippedIds });
+        if (!mutation) return skippedIds.size === 0;
+
+        const outcome = await dispatch(sendMutation(mutation));
+        if (outcome === 'offline' || outcome === 'unauthorized') return false;
+        if (outcome === 'retry') skippedIds.add(mutation.id);
+      }
+    });
+}
