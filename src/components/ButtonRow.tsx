@@ -1,0 +1,20 @@
+import { Children, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../theme/tokens';
+
+type Props = { children: ReactNode };
+
+/** Lays buttons side by side. A longer label gets more of the width. */
+export function ButtonRow({ children }: Props): ReactNode {
+  return (
+    <View style={styles.row}>
+      {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  cell: { flexGrow: 1, flexShrink: 1, minWidth: '42%' },
+});

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
+
+import { useContentPadding } from '../hooks/useContentPadding';
+import { spacing } from '../theme/tokens';
+
+type Props = Pick<ScrollViewProps, 'refreshControl' | 'children'> & { hasFloatingButton?: boolean };
+
+/** The scrolling body of a screen, with its blocks evenly spaced. */
+export function ScrollContent({ hasFloatingButton, ...scrollViewProps }: Props): ReactNode {
+  const padding = useContentPadding({ hasFloatingButton });
+  return (
+    <ScrollView
+      {...scrollViewProps}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, padding]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg },
+});

@@ -1,0 +1,21 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import type { ReactNode } from 'react';
+
+import type { ActivityType } from '../../api/generated';
+import { useTheme } from '../../theme/ThemeContext';
+
+type Props = { type: ActivityType; size?: number };
+
+const GLYPHS = {
+  sowing: 'sprout-outline',
+  harvest: 'basket-outline',
+  watering: 'watering-can-outline',
+  fertilizing: 'sack',
+  treatment: 'spray-bottle',
+  maintenance: 'shovel',
+} as const;
+
+export function ActivityIcon({ type, size = 24 }: Props): ReactNode {
+  const color = useTheme().tones[type].foreground;
+  return <MaterialCommunityIcons aria-hidden name={GLYPHS[type]} size={size} color={color} />;
+}

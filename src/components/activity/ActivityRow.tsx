@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { sumCostsEur } from '../../domain/money';
+import type { Activity } from '../../domain/records';
+import { joinDetails } from '../../domain/text';
+import { useCropCatalog } from '../../hooks/useCropCatalog';
+import { useFormat } from '../../hooks/useFormat';
+import { useAppSelector } from '../../store/hooks';
+import { selectPlotsById } from '../../store/recordSelectors';
+import { AppText } from '../AppText';
+import { IconTile } from '../IconTile';
+import { ListRow } from '../ListRow';
+import { PendingTag } from '../PendingTag';
+import { ActivityIcon } from './ActivityIcon';
+
+type Props = {
+  activity: Activity;
+  /** `time` suits a list that is grouped by day. */
+  dateStyle: 'time' | 'day';
+  onPress?: () => void;
+};
+
+export function ActivityRow({ activity, dateStyle, onPress }: Props): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { getCropName } = useCropCatalog();
+  const plotName = useAppSelector((state) => selectPlotsById(state)[activity.plotId]?.name);
+
+  const { type, crop, quantity, unit, laborMin, costs } = activity;
+  const date = new Date(activity.at);
+  const laborText = laborMin > 0 && format.formatDuration(laborMin);
+  const amountText = quantity !== null && unit ? format.formatQuantity(quantity, unit) : laborText;
+  const costText = costs.length > 0 && (
+    <AppText variant="caption" color="muted">
+      {format.formatMoney(sumCostsEur(costs))}
+    </AppText>
+  );
+
+  return (
+    <ListRow
+      title={crop ? getCropName(crop) : t('common.wholePlot')}
+      subtitle={joinDetails([
+        t(`common.activityTypes.${type}`),
+        plotName,
+        dateStyle === 'time' ? format.formatTime(date) : format.formatShortDay(date),
+      ])}
+      numberOfLines={2}
+      onPress={onPress}
+      leading={
+        <IconTile tone={type}>
+          <ActivityIcon type={type} />
+        </IconTile>
+      }
+      trailing={
+        <View style={styles.amounts}>
+          {amountText && <AppText variant="bodyStrong">{amountText}</AppText>}
+          <PendingTag recordId={activity.id} fallback={costText} />
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  amounts: { alignItems: 'flex-end', maxWidth: '40%' },
+});

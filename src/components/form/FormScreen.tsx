@@ -1,0 +1,85 @@
+import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createThemedStyles } from '../../theme/ThemeContext';
+import { spacing } from '../../theme/tokens';
+import { Screen } from '../Screen';
+import { ErrorScrollContext } from './ErrorScrollContext';
+
+type Props = {
+  header: ReactNode;
+  /** Stays above the keyboard. */
+  footer: ReactNode;
+  /** Each submit scrolls to the first error. */
+  submitCount: number;
+  children: ReactNode;
+};
+
+/** Leaves the label and the field above an error in view. */
+const ERROR_SCROLL_MARGIN = 160;
+
+export function FormScreen({ header, footer, submitCount, children }: Props): ReactNode {
+  const styles = useStyles();
+  const bottomInset = useSafeAreaInsets().bottom;
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const contentRef = useRef<View>(null);
+  const scrolledSubmitCount = useRef(0);
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  const errorScroll = useMemo(
+    () => ({
+      // Errors call this in tree order, so the first call of a submit is for the topmost one.
+      scrollToError(errorView: View): void {
+        if (scrolledSubmitCount.current === submitCount || !contentRef.current) return;
+        scrolledSubmitCount.current = submitCount;
+        errorView.measureLayout(contentRef.current, (_left, top) => {
+          scrollViewRef.current?.scrollTo({ y: Math.max(top - ERROR_SCROLL_MARGIN, 0) });
+        });
+      },
+    }),
+    [submitCount],
+  );
+
+  return (
+    <Screen>
+      {header}
+      <KeyboardAwareScrollView
+        ref={scrollViewRef}
+        bottomOffset={footerHeight - bottomInset + spacing.xl}
+        keyboardShouldPersistTaps="handled"
+        style={styles.scrollView}
+      >
+        <View ref={contentRef} collapsable={false} style={styles.content}>
+          <ErrorScrollContext value={errorScroll}>{children}</ErrorScrollContext>
+        </View>
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView offset={{ opened: bottomInset }}>
+        <View
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}
+        >
+          {footer}
+        </View>
+      </KeyboardStickyView>
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  scrollView: { flex: 1 },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    backgroundColor: colors.card,
+    borderTopWidth: 1,
+    borderTopColor: colors.cardBorder,
+  },
+}));

@@ -1,0 +1,125 @@
+import { FlashList } from '@shopify/flash-list';
+import xor from 'lodash/xor';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import MagnifierImage from '../../../assets/illustrations/magnifier.svg';
+import { normalizeName, searchItems } from '../../domain/text';
+import { spacing } from '../../theme/tokens';
+import { Button } from '../Button';
+import { ButtonRow } from '../ButtonRow';
+import { SearchBox } from '../form/SearchBox';
+import { Sheet } from '../Sheet';
+import { StateMessage } from '../StateMessage';
+import { OptionRow, type Option } from './OptionRow';
+
+export type SelectionProps<Value extends string = string> = {
+  title: string;
+  selectedValues: Value[];
+  /** A multiple selection stays a draft until it is applied. A single one applies at once. */
+  isMultiple?: boolean;
+  onSelect: (values: Value[]) => void;
+  onClose: () => void;
+};
+
+type Props<Value extends string> = SelectionProps<Value> & {
+  options: Option<Value>[];
+  /** Adds a search box when the list is long, or when renderCreateRow is given. */
+  searchLabel?: string;
+  /** Renders a last row that makes an option from a query that names none. */
+  renderCreateRow?: (query: string, selectValue: (value: Value) => void) => ReactElement;
+};
+
+const MAX_OPTIONS_WITHOUT_SEARCH = 8;
+
+function getSearchTerms(option: Option): string[] {
+  return option.searchTerms ?? [normalizeName(option.label)];
+}
+
+export function OptionSheet<Value extends string>({
+  title,
+  options,
+  selectedValues,
+  isMultiple = false,
+  searchLabel,
+  renderCreateRow,
+  onSelect,
+  onClose,
+}: Props<Value>): ReactNode {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const [draft, setDraft] = useState(selectedValues);
+  const matches = useMemo(() => searchItems(options, query, getSearchTerms), [options, query]);
+
+  function applyValues(values: Value[]): void {
+    onClose();
+    onSelect(values);
+  }
+
+  function selectValue(value: Value): void {
+    if (isMultiple) setDraft(xor(draft, [value]));
+    else applyValues([value]);
+  }
+
+  function renderOption(option: Option<Value>): ReactElement {
+    return (
+      <OptionRow
+        option={option}
+        isMultiple={isMultiple}
+        isSelected={draft.includes(option.value)}
+        onPress={() => selectValue(option.value)}
+      />
+    );
+  }
+
+  const footer = isMultiple && (
+    <ButtonRow>
+      <Button label={t('common.clear')} variant="secondary" onPress={() => setDraft([])} />
+      <Button label={t('common.apply')} onPress={() => applyValues(draft)} />
+    </ButtonRow>
+  );
+
+  if (!searchLabel || (options.length <= MAX_OPTIONS_WITHOUT_SEARCH && !renderCreateRow)) {
+    return (
+      <Sheet title={title} layout="rows" footer={footer} onClose={onClose}>
+        {options.map((option) => (
+          <View key={option.value}>{renderOption(option)}</View>
+        ))}
+      </Sheet>
+    );
+  }
+
+  const normalizedQuery = normalizeName(query);
+  const isNewName =
+    normalizedQuery !== '' &&
+    !matches.some((option) => getSearchTerms(option).includes(normalizedQuery));
+
+  return (
+    <Sheet title={title} layout="full" footer={footer} onClose={onClose}>
+      <View style={styles.search}>
+        <SearchBox label={searchLabel} value={query} onChange={setQuery} />
+      </View>
+      <FlashList
+        // A new query starts at the best match, whatever was scrolled to before.
+        key={normalizedQuery}
+        data={matches}
+        extraData={draft}
+        keyExtractor={(option) => option.value}
+        renderItem={({ item }) => renderOption(item)}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        ListEmptyComponent={
+          renderCreateRow ? null : (
+            <StateMessage illustration={MagnifierImage} title={t('common.noResults', { query })} />
+          )
+        }
+        ListFooterComponent={isNewName ? renderCreateRow?.(query.trim(), selectValue) : null}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+});

@@ -1,0 +1,23 @@
+/** Keyed by the API's error codes. */
+export const errors = {
+  unknown: 'Something went wrong. Please try again.',
+  network_error: 'Cropkin cannot reach the server. Check your connection.',
+  timeout: 'The server is taking too long to answer.',
+  service_unavailable: 'The server is unavailable for a moment.',
+  rate_limited: 'Too many attempts. Please wait a while and try again.',
+  invalid_input: 'The server did not accept one of the values.',
+  body_too_large: 'This is too large to send.',
+  invalid_credentials: 'The e-mail or password is incorrect.',
+  email_taken: 'This e-mail already has an account. Sign in instead.',
+  password_too_long: 'This password is too long.',
+  future_date: 'Its date is in the future.',
+  invalid_polygon: 'The edges of its outline cross.',
+  too_many_photos: 'With those added on another device, it has more than 6 photos.',
+  photo_not_found: 'One of its photos is no longer available.',
+  activity_not_found: 'This activity was deleted on another device.',
+  plot_not_found: 'The plot was deleted on another device.',
+  task_not_found: 'This task was deleted on another device.',
+  plot_has_activities: 'The plot has activities. You can archive it instead.',
+  parent_rejected: 'Its plot was not saved. Fix the plot first.',
+  missing_on_server: 'The server was restored from a backup that does not include it.',
+};

@@ -1,0 +1,3 @@
+import type { activityForm as english } from '../en/activityForm';
+
+export const activityForm: typeof english = {};

@@ -1,0 +1,3 @@
+import type { plots as english } from '../en/plots';
+
+export const plots: typeof english = {};
