@@ -30,6 +30,8 @@ export const common = {
   tabs: {
     Home: 'Home',
     Logbook: 'Logbook',
+    Planner: 'Planner',
+    Analytics: 'Analytics',
   },
   activityTypes: {
     sowing: 'Sowing',

@@ -32,6 +32,8 @@ export const common: typeof english = {
   tabs: {
     Home: 'Accueil',
     Logbook: 'Journal',
+    Planner: 'Agenda',
+    Analytics: 'Analyses',
   },
   activityTypes: {
     sowing: 'Semis',

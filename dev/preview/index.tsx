@@ -1,0 +1,34 @@
+/** The browser preview: the same app, with stand-ins for what a browser lacks. */
+import { registerRootComponent } from 'expo';
+
+import { createHttpClient } from '../../src/api/httpClient';
+import { App } from '../../src/App';
+import { writeSession } from '../../src/auth/sessionStorage';
+import type { Services } from '../../src/services/types';
+import { FakeDateTimeDialog } from '../fakes/FakeDateTimeDialog';
+import { createFakePhotoFiles } from '../fakes/fakePhotoFiles';
+import { fakeSecureStore, fakeStorage } from '../fakes/fakeStorage';
+
+const DEFAULT_API_PORT = '8000';
+
+async function startPreview(): Promise<void> {
+  // The end-to-end tests pass their API port, and a session to start signed in, in the fragment.
+  const parameters = new URLSearchParams(location.hash.slice(1));
+  const apiPort = parameters.get('apiPort') ?? DEFAULT_API_PORT;
+  const services: Services = {
+    httpClient: createHttpClient(`http://${location.hostname}:${apiPort}`),
+    storage: fakeStorage,
+    secureStore: fakeSecureStore,
+    photoFiles: await createFakePhotoFiles(),
+    DateTimeDialog: FakeDateTimeDialog,
+  };
+
+  const sessionJson = parameters.get('session');
+  if (sessionJson) {
+    await writeSession(services, JSON.parse(sessionJson));
+    history.replaceState(null, '', `#apiPort=${apiPort}`);
+  }
+  registerRootComponent(() => <App services={services} />);
+}
+
+void startPreview();

@@ -1,0 +1,40 @@
+import { test as baseTest, expect, type Page } from '@playwright/test';
+
+import { captureScreen } from './captureScreen';
+import { Phone } from './Phone';
+
+type Fixtures = {
+  fontScale: number;
+  phone: Phone;
+  /** A phone with storage of its own. */
+  secondPhone: Phone;
+  /** Saves screenshots/<variant>/<name>.png. */
+  capture: (name: string) => Promise<void>;
+};
+
+/** Fails the test when the app throws. */
+async function providePhone(page: Page, locale = '', provide: (phone: Phone) => Promise<void>) {
+  const pageErrors: Error[] = [];
+  page.on('pageerror', (error) => pageErrors.push(error));
+  await provide(new Phone(page, locale.startsWith('fr') ? 'fr' : 'en'));
+  expect(pageErrors).toEqual([]);
+}
+
+export const test = baseTest.extend<Fixtures>({
+  fontScale: [1, { option: true }],
+
+  phone: ({ page, locale }, provide) => providePhone(page, locale, provide),
+
+  async secondPhone({ browser, locale }, provide) {
+    const context = await browser.newContext();
+    await providePhone(await context.newPage(), locale, provide);
+    await context.close();
+  },
+
+  async capture({ page, fontScale }, provide, { project }) {
+    const variant = project.name.replace('screenshots-', '');
+    await provide((name) => captureScreen(page, `screenshots/${variant}/${name}.png`, fontScale));
+  },
+});
+
+export { expect };

@@ -1,0 +1,3 @@
+import type { analytics as english } from '../en/analytics';
+
+export const analytics: typeof english = {};

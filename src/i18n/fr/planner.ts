@@ -1,0 +1,3 @@
+import type { planner as english } from '../en/planner';
+
+export const planner: typeof english = {};

@@ -1,0 +1,3 @@
+import type { weather as english } from '../en/weather';
+
+export const weather: typeof english = {};

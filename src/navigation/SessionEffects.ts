@@ -1,0 +1,11 @@
+import { useUserSync } from '../auth/useUserSync';
+import { useSyncToasts } from '../hooks/useSyncToasts';
+import { useBackgroundSync } from '../sync/useBackgroundSync';
+
+/** The work that runs for as long as a user is signed in, whichever screen is open. */
+export function SessionEffects(): null {
+  useBackgroundSync();
+  useUserSync();
+  useSyncToasts();
+  return null;
+}

@@ -1,0 +1,19 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { Screen } from '../../components/Screen';
+import { StackHeader } from '../../components/StackHeader';
+import type { Activity } from '../../domain/records';
+import type { EditorParams } from '../../hooks/useEditedRecord';
+
+type Props = StaticScreenProps<
+  (EditorParams & { prefill?: Partial<Activity>; focusQuantity?: boolean }) | undefined
+>;
+
+export function ActivityFormScreen(_props: Props): ReactNode {
+  return (
+    <Screen>
+      <StackHeader title="ActivityForm" />
+    </Screen>
+  );
+}

@@ -1,0 +1,5 @@
+import { ActivityFormScreen } from './ActivityFormScreen';
+
+export const activityFormScreens = {
+  ActivityForm: ActivityFormScreen,
+};

@@ -1,0 +1,5 @@
+import { CropAnalyticsScreen } from './CropAnalyticsScreen';
+
+export const analyticsScreens = {
+  CropAnalytics: CropAnalyticsScreen,
+};

@@ -1,0 +1,5 @@
+import { InboxScreen } from './InboxScreen';
+
+export const notificationScreens = {
+  Inbox: InboxScreen,
+};

@@ -1,0 +1,5 @@
+import { TaskFormScreen } from './TaskFormScreen';
+
+export const plannerScreens = {
+  TaskForm: TaskFormScreen,
+};

@@ -1,0 +1,5 @@
+import { SettingsScreen } from './SettingsScreen';
+
+export const settingsScreens = {
+  Settings: SettingsScreen,
+};

@@ -1,0 +1,5 @@
+import { WeatherScreen } from './WeatherScreen';
+
+export const weatherScreens = {
+  Weather: WeatherScreen,
+};

@@ -1,0 +1,18 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as SecureStore from 'expo-secure-store';
+
+import { createHttpClient } from '../../api/httpClient';
+import type { Services } from '../types';
+import { getApiUrl } from './getApiUrl';
+import { NativeDateTimeDialog } from './NativeDateTimeDialog';
+import { nativePhotoFiles } from './nativePhotoFiles';
+
+export function createNativeServices(): Services {
+  return {
+    httpClient: createHttpClient(getApiUrl()),
+    storage: AsyncStorage,
+    secureStore: SecureStore,
+    photoFiles: nativePhotoFiles,
+    DateTimeDialog: NativeDateTimeDialog,
+  };
+}
