@@ -1,1 +1,29 @@
-export const home = {};
+export const home = {
+  greetings: {
+    welcome: 'Welcome',
+    morning: 'Good morning',
+    afternoon: 'Good afternoon',
+    evening: 'Good evening',
+  },
+  firstPlot: {
+    title: 'Where do you grow?',
+    message: 'A bed, a tunnel or a whole field. A name and an area are enough to start.',
+    action: 'Add your first plot',
+  },
+  links: { plots: 'Plots' },
+  logAgain: 'Log again',
+  shortcuts: {
+    sowing: 'Sow {{subject}}',
+    harvest: 'Harvest {{subject}}',
+    watering: 'Water {{subject}}',
+    fertilizing: 'Fertilize {{subject}}',
+    treatment: 'Treat {{subject}}',
+    maintenance: 'Tend {{subject}}',
+  },
+  recent: {
+    title: 'Recent activity',
+    emptyTitle: 'Your plot is ready',
+    emptyMessage: 'Sown, watered or picked something? Logging it takes a few seconds.',
+    emptyAction: 'Log your first activity',
+  },
+};

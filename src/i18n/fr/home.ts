@@ -1,3 +1,32 @@
 import type { home as english } from '../en/home';
 
-export const home: typeof english = {};
+export const home: typeof english = {
+  greetings: {
+    welcome: 'Bienvenue',
+    morning: 'Bonjour',
+    afternoon: 'Bonjour',
+    evening: 'Bonsoir',
+  },
+  firstPlot: {
+    title: 'Où cultivez-vous ?',
+    message: 'Une planche, un tunnel ou tout un champ. Un nom et une surface suffisent.',
+    action: 'Ajouter ma première parcelle',
+  },
+  links: { plots: 'Parcelles' },
+  logAgain: 'Noter à nouveau',
+  shortcuts: {
+    sowing: 'Semis : {{subject}}',
+    harvest: 'Récolte : {{subject}}',
+    watering: 'Arrosage : {{subject}}',
+    fertilizing: 'Fertilisation : {{subject}}',
+    treatment: 'Traitement : {{subject}}',
+    maintenance: 'Entretien : {{subject}}',
+  },
+  recent: {
+    title: 'Activité récente',
+    emptyTitle: 'Votre parcelle est prête',
+    emptyMessage:
+      'Un semis, un arrosage, une récolte ? Quelques secondes suffisent pour les noter.',
+    emptyAction: 'Noter ma première activité',
+  },
+};

@@ -1,0 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FloatingButton } from '../FloatingButton';
+
+export function AddActivityButton(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <FloatingButton
+      label={t('logbook.addButton')}
+      accessibilityLabel={t('logbook.addActivity')}
+      onPress={() => navigation.navigate('ActivityForm')}
+    />
+  );
+}
