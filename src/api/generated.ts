@@ -1,18 +1,18 @@
 // Generated from server/openapi.json by `npm run generate:api`.
-import { baseApi as api } from './baseApi';
+import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
-  'health',
-  'auth',
-  'me',
-  'catalog',
-  'plots',
-  'activities',
-  'tasks',
-  'weather',
-  'notifications',
-  'media',
-  'sync',
-  'analytics',
+  "health",
+  "auth",
+  "me",
+  "catalog",
+  "plots",
+  "activities",
+  "tasks",
+  "weather",
+  "notifications",
+  "media",
+  "sync",
+  "analytics",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -22,47 +22,53 @@ const injectedRtkApi = api
     endpoints: (build) => ({
       checkHealth: build.query<CheckHealthApiResponse, CheckHealthApiArg>({
         query: () => ({ url: `/health` }),
-        providesTags: ['health'],
+        providesTags: ["health"],
       }),
       signUp: build.mutation<SignUpApiResponse, SignUpApiArg>({
         query: (queryArg) => ({
           url: `/auth/signup`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.signUpRequest,
         }),
-        invalidatesTags: ['auth'],
+        invalidatesTags: ["auth"],
       }),
       signIn: build.mutation<SignInApiResponse, SignInApiArg>({
         query: (queryArg) => ({
           url: `/auth/login`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.signInRequest,
         }),
-        invalidatesTags: ['auth'],
+        invalidatesTags: ["auth"],
       }),
       signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
-        query: () => ({ url: `/auth/logout`, method: 'POST' }),
-        invalidatesTags: ['auth'],
+        query: () => ({ url: `/auth/logout`, method: "POST" }),
+        invalidatesTags: ["auth"],
       }),
-      getCurrentUser: build.query<GetCurrentUserApiResponse, GetCurrentUserApiArg>({
+      getCurrentUser: build.query<
+        GetCurrentUserApiResponse,
+        GetCurrentUserApiArg
+      >({
         query: () => ({ url: `/me` }),
-        providesTags: ['me'],
+        providesTags: ["me"],
       }),
-      updateCurrentUser: build.mutation<UpdateCurrentUserApiResponse, UpdateCurrentUserApiArg>({
+      updateCurrentUser: build.mutation<
+        UpdateCurrentUserApiResponse,
+        UpdateCurrentUserApiArg
+      >({
         query: (queryArg) => ({
           url: `/me`,
-          method: 'PATCH',
+          method: "PATCH",
           body: queryArg.userUpdate,
         }),
-        invalidatesTags: ['me'],
+        invalidatesTags: ["me"],
       }),
       listCrops: build.query<ListCropsApiResponse, ListCropsApiArg>({
         query: () => ({ url: `/catalog/crops` }),
-        providesTags: ['catalog'],
+        providesTags: ["catalog"],
       }),
       listRegions: build.query<ListRegionsApiResponse, ListRegionsApiArg>({
         query: () => ({ url: `/catalog/regions` }),
-        providesTags: ['catalog'],
+        providesTags: ["catalog"],
       }),
       listPlots: build.query<ListPlotsApiResponse, ListPlotsApiArg>({
         query: (queryArg) => ({
@@ -72,80 +78,92 @@ const injectedRtkApi = api
             limit: queryArg.limit,
           },
         }),
-        providesTags: ['plots'],
+        providesTags: ["plots"],
       }),
       createPlot: build.mutation<CreatePlotApiResponse, CreatePlotApiArg>({
         query: (queryArg) => ({
           url: `/plots`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.plotCreate,
         }),
-        invalidatesTags: ['plots'],
+        invalidatesTags: ["plots"],
       }),
       getPlot: build.query<GetPlotApiResponse, GetPlotApiArg>({
         query: (queryArg) => ({
           url: `/plots/${encodeURIComponent(String(queryArg.id))}`,
         }),
-        providesTags: ['plots'],
+        providesTags: ["plots"],
       }),
       updatePlot: build.mutation<UpdatePlotApiResponse, UpdatePlotApiArg>({
         query: (queryArg) => ({
           url: `/plots/${encodeURIComponent(String(queryArg.id))}`,
-          method: 'PATCH',
+          method: "PATCH",
           body: queryArg.plotUpdate,
         }),
-        invalidatesTags: ['plots'],
+        invalidatesTags: ["plots"],
       }),
       deletePlot: build.mutation<DeletePlotApiResponse, DeletePlotApiArg>({
         query: (queryArg) => ({
           url: `/plots/${encodeURIComponent(String(queryArg.id))}`,
-          method: 'DELETE',
+          method: "DELETE",
         }),
-        invalidatesTags: ['plots'],
+        invalidatesTags: ["plots"],
       }),
-      listActivities: build.query<ListActivitiesApiResponse, ListActivitiesApiArg>({
+      listActivities: build.query<
+        ListActivitiesApiResponse,
+        ListActivitiesApiArg
+      >({
         query: (queryArg) => ({
           url: `/activities`,
           params: {
             cursor: queryArg.cursor,
             limit: queryArg.limit,
-            type: queryArg['type'],
+            type: queryArg["type"],
             plotId: queryArg.plotId,
             crop: queryArg.crop,
-            from: queryArg['from'],
+            from: queryArg["from"],
             to: queryArg.to,
           },
         }),
-        providesTags: ['activities'],
+        providesTags: ["activities"],
       }),
-      createActivity: build.mutation<CreateActivityApiResponse, CreateActivityApiArg>({
+      createActivity: build.mutation<
+        CreateActivityApiResponse,
+        CreateActivityApiArg
+      >({
         query: (queryArg) => ({
           url: `/activities`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.activityCreate,
         }),
-        invalidatesTags: ['activities'],
+        invalidatesTags: ["activities"],
       }),
       getActivity: build.query<GetActivityApiResponse, GetActivityApiArg>({
         query: (queryArg) => ({
           url: `/activities/${encodeURIComponent(String(queryArg.id))}`,
         }),
-        providesTags: ['activities'],
+        providesTags: ["activities"],
       }),
-      updateActivity: build.mutation<UpdateActivityApiResponse, UpdateActivityApiArg>({
+      updateActivity: build.mutation<
+        UpdateActivityApiResponse,
+        UpdateActivityApiArg
+      >({
         query: (queryArg) => ({
           url: `/activities/${encodeURIComponent(String(queryArg.id))}`,
-          method: 'PATCH',
+          method: "PATCH",
           body: queryArg.activityUpdate,
         }),
-        invalidatesTags: ['activities'],
+        invalidatesTags: ["activities"],
       }),
-      deleteActivity: build.mutation<DeleteActivityApiResponse, DeleteActivityApiArg>({
+      deleteActivity: build.mutation<
+        DeleteActivityApiResponse,
+        DeleteActivityApiArg
+      >({
         query: (queryArg) => ({
           url: `/activities/${encodeURIComponent(String(queryArg.id))}`,
-          method: 'DELETE',
+          method: "DELETE",
         }),
-        invalidatesTags: ['activities'],
+        invalidatesTags: ["activities"],
       }),
       listTasks: build.query<ListTasksApiResponse, ListTasksApiArg>({
         query: (queryArg) => ({
@@ -155,44 +173,50 @@ const injectedRtkApi = api
             limit: queryArg.limit,
           },
         }),
-        providesTags: ['tasks'],
+        providesTags: ["tasks"],
       }),
       createTask: build.mutation<CreateTaskApiResponse, CreateTaskApiArg>({
         query: (queryArg) => ({
           url: `/tasks`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.taskCreate,
         }),
-        invalidatesTags: ['tasks'],
+        invalidatesTags: ["tasks"],
       }),
       getTask: build.query<GetTaskApiResponse, GetTaskApiArg>({
         query: (queryArg) => ({
           url: `/tasks/${encodeURIComponent(String(queryArg.id))}`,
         }),
-        providesTags: ['tasks'],
+        providesTags: ["tasks"],
       }),
       updateTask: build.mutation<UpdateTaskApiResponse, UpdateTaskApiArg>({
         query: (queryArg) => ({
           url: `/tasks/${encodeURIComponent(String(queryArg.id))}`,
-          method: 'PATCH',
+          method: "PATCH",
           body: queryArg.taskUpdate,
         }),
-        invalidatesTags: ['tasks'],
+        invalidatesTags: ["tasks"],
       }),
       deleteTask: build.mutation<DeleteTaskApiResponse, DeleteTaskApiArg>({
         query: (queryArg) => ({
           url: `/tasks/${encodeURIComponent(String(queryArg.id))}`,
-          method: 'DELETE',
+          method: "DELETE",
         }),
-        invalidatesTags: ['tasks'],
+        invalidatesTags: ["tasks"],
       }),
-      getPlotWeather: build.query<GetPlotWeatherApiResponse, GetPlotWeatherApiArg>({
+      getPlotWeather: build.query<
+        GetPlotWeatherApiResponse,
+        GetPlotWeatherApiArg
+      >({
         query: (queryArg) => ({
           url: `/plots/${encodeURIComponent(String(queryArg.id))}/weather`,
         }),
-        providesTags: ['weather'],
+        providesTags: ["weather"],
       }),
-      listNotifications: build.query<ListNotificationsApiResponse, ListNotificationsApiArg>({
+      listNotifications: build.query<
+        ListNotificationsApiResponse,
+        ListNotificationsApiArg
+      >({
         query: (queryArg) => ({
           url: `/notifications`,
           params: {
@@ -200,21 +224,21 @@ const injectedRtkApi = api
             limit: queryArg.limit,
           },
         }),
-        providesTags: ['notifications'],
+        providesTags: ["notifications"],
       }),
       countUnreadNotifications: build.query<
         CountUnreadNotificationsApiResponse,
         CountUnreadNotificationsApiArg
       >({
         query: () => ({ url: `/notifications/unread-count` }),
-        providesTags: ['notifications'],
+        providesTags: ["notifications"],
       }),
       markAllNotificationsRead: build.mutation<
         MarkAllNotificationsReadApiResponse,
         MarkAllNotificationsReadApiArg
       >({
-        query: () => ({ url: `/notifications/read`, method: 'PUT' }),
-        invalidatesTags: ['notifications'],
+        query: () => ({ url: `/notifications/read`, method: "PUT" }),
+        invalidatesTags: ["notifications"],
       }),
       markNotificationRead: build.mutation<
         MarkNotificationReadApiResponse,
@@ -222,16 +246,16 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/notifications/${encodeURIComponent(String(queryArg.id))}/read`,
-          method: 'PUT',
+          method: "PUT",
         }),
-        invalidatesTags: ['notifications'],
+        invalidatesTags: ["notifications"],
       }),
       getNotificationPreferences: build.query<
         GetNotificationPreferencesApiResponse,
         GetNotificationPreferencesApiArg
       >({
         query: () => ({ url: `/notifications/preferences` }),
-        providesTags: ['notifications'],
+        providesTags: ["notifications"],
       }),
       setNotificationPreferences: build.mutation<
         SetNotificationPreferencesApiResponse,
@@ -239,36 +263,43 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/notifications/preferences`,
-          method: 'PUT',
+          method: "PUT",
           body: queryArg.notificationPreferences,
         }),
-        invalidatesTags: ['notifications'],
+        invalidatesTags: ["notifications"],
       }),
-      registerPushToken: build.mutation<RegisterPushTokenApiResponse, RegisterPushTokenApiArg>({
+      registerPushToken: build.mutation<
+        RegisterPushTokenApiResponse,
+        RegisterPushTokenApiArg
+      >({
         query: (queryArg) => ({
           url: `/notifications/push-token`,
-          method: 'PUT',
+          method: "PUT",
           body: queryArg.pushTokenRequest,
         }),
-        invalidatesTags: ['notifications'],
+        invalidatesTags: ["notifications"],
       }),
-      uploadPhotos: build.mutation<UploadPhotosApiResponse, UploadPhotosApiArg>({
-        query: (queryArg) => ({
-          url: `/media`,
-          method: 'POST',
-          body: queryArg.bodyUploadPhotos,
-        }),
-        invalidatesTags: ['media'],
-      }),
-      downloadPhoto: build.query<DownloadPhotoApiResponse, DownloadPhotoApiArg>({
-        query: (queryArg) => ({
-          url: `/media/${encodeURIComponent(String(queryArg.id))}`,
-          params: {
-            size: queryArg.size,
-          },
-        }),
-        providesTags: ['media'],
-      }),
+      uploadPhotos: build.mutation<UploadPhotosApiResponse, UploadPhotosApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/media`,
+            method: "POST",
+            body: queryArg.bodyUploadPhotos,
+          }),
+          invalidatesTags: ["media"],
+        },
+      ),
+      downloadPhoto: build.query<DownloadPhotoApiResponse, DownloadPhotoApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/media/${encodeURIComponent(String(queryArg.id))}`,
+            params: {
+              size: queryArg.size,
+            },
+          }),
+          providesTags: ["media"],
+        },
+      ),
       listChanges: build.query<ListChangesApiResponse, ListChangesApiArg>({
         query: (queryArg) => ({
           url: `/sync`,
@@ -276,7 +307,7 @@ const injectedRtkApi = api
             cursor: queryArg.cursor,
           },
         }),
-        providesTags: ['sync'],
+        providesTags: ["sync"],
       }),
       getAnalytics: build.query<GetAnalyticsApiResponse, GetAnalyticsApiArg>({
         query: (queryArg) => ({
@@ -286,9 +317,12 @@ const injectedRtkApi = api
             plotId: queryArg.plotId,
           },
         }),
-        providesTags: ['analytics'],
+        providesTags: ["analytics"],
       }),
-      getCropAnalytics: build.query<GetCropAnalyticsApiResponse, GetCropAnalyticsApiArg>({
+      getCropAnalytics: build.query<
+        GetCropAnalyticsApiResponse,
+        GetCropAnalyticsApiArg
+      >({
         query: (queryArg) => ({
           url: `/analytics/crops/${encodeURIComponent(String(queryArg.crop))}`,
           params: {
@@ -296,63 +330,77 @@ const injectedRtkApi = api
             plotId: queryArg.plotId,
           },
         }),
-        providesTags: ['analytics'],
+        providesTags: ["analytics"],
       }),
       setBaseline: build.mutation<SetBaselineApiResponse, SetBaselineApiArg>({
         query: (queryArg) => ({
           url: `/baselines/${encodeURIComponent(String(queryArg.crop))}`,
-          method: 'PUT',
+          method: "PUT",
           body: queryArg.baselineUpdate,
         }),
-        invalidatesTags: ['analytics'],
+        invalidatesTags: ["analytics"],
       }),
-      resetBaseline: build.mutation<ResetBaselineApiResponse, ResetBaselineApiArg>({
+      resetBaseline: build.mutation<
+        ResetBaselineApiResponse,
+        ResetBaselineApiArg
+      >({
         query: (queryArg) => ({
           url: `/baselines/${encodeURIComponent(String(queryArg.crop))}`,
-          method: 'DELETE',
+          method: "DELETE",
         }),
-        invalidatesTags: ['analytics'],
+        invalidatesTags: ["analytics"],
       }),
     }),
     overrideExisting: false,
   });
 export { injectedRtkApi as api };
-export type CheckHealthApiResponse = /** status 200 Successful Response */ HealthResponse;
+export type CheckHealthApiResponse =
+  /** status 200 Successful Response */ HealthResponse;
 export type CheckHealthApiArg = void;
-export type SignUpApiResponse = /** status 201 Successful Response */ AuthResponse;
+export type SignUpApiResponse =
+  /** status 201 Successful Response */ AuthResponse;
 export type SignUpApiArg = {
   signUpRequest: SignUpRequest;
 };
-export type SignInApiResponse = /** status 200 Successful Response */ AuthResponse;
+export type SignInApiResponse =
+  /** status 200 Successful Response */ AuthResponse;
 export type SignInApiArg = {
   signInRequest: SignInRequest;
 };
 export type SignOutApiResponse = unknown;
 export type SignOutApiArg = void;
-export type GetCurrentUserApiResponse = /** status 200 Successful Response */ UserResponse;
+export type GetCurrentUserApiResponse =
+  /** status 200 Successful Response */ UserResponse;
 export type GetCurrentUserApiArg = void;
-export type UpdateCurrentUserApiResponse = /** status 200 Successful Response */ UserResponse;
+export type UpdateCurrentUserApiResponse =
+  /** status 200 Successful Response */ UserResponse;
 export type UpdateCurrentUserApiArg = {
   userUpdate: UserUpdate;
 };
-export type ListCropsApiResponse = /** status 200 Successful Response */ PageCrop;
+export type ListCropsApiResponse =
+  /** status 200 Successful Response */ PageCrop;
 export type ListCropsApiArg = void;
-export type ListRegionsApiResponse = /** status 200 Successful Response */ PageRegion;
+export type ListRegionsApiResponse =
+  /** status 200 Successful Response */ PageRegion;
 export type ListRegionsApiArg = void;
-export type ListPlotsApiResponse = /** status 200 Successful Response */ PagePlotResponse;
+export type ListPlotsApiResponse =
+  /** status 200 Successful Response */ PagePlotResponse;
 export type ListPlotsApiArg = {
   cursor?: string | null;
   limit?: number;
 };
-export type CreatePlotApiResponse = /** status 201 Successful Response */ PlotResponse;
+export type CreatePlotApiResponse =
+  /** status 201 Successful Response */ PlotResponse;
 export type CreatePlotApiArg = {
   plotCreate: PlotCreate;
 };
-export type GetPlotApiResponse = /** status 200 Successful Response */ PlotResponse;
+export type GetPlotApiResponse =
+  /** status 200 Successful Response */ PlotResponse;
 export type GetPlotApiArg = {
   id: string;
 };
-export type UpdatePlotApiResponse = /** status 200 Successful Response */ PlotResponse;
+export type UpdatePlotApiResponse =
+  /** status 200 Successful Response */ PlotResponse;
 export type UpdatePlotApiArg = {
   id: string;
   plotUpdate: PlotUpdate;
@@ -361,7 +409,8 @@ export type DeletePlotApiResponse = unknown;
 export type DeletePlotApiArg = {
   id: string;
 };
-export type ListActivitiesApiResponse = /** status 200 Successful Response */ PageActivityResponse;
+export type ListActivitiesApiResponse =
+  /** status 200 Successful Response */ PageActivityResponse;
 export type ListActivitiesApiArg = {
   cursor?: string | null;
   limit?: number;
@@ -371,15 +420,18 @@ export type ListActivitiesApiArg = {
   from?: string | null;
   to?: string | null;
 };
-export type CreateActivityApiResponse = /** status 201 Successful Response */ ActivityResponse;
+export type CreateActivityApiResponse =
+  /** status 201 Successful Response */ ActivityResponse;
 export type CreateActivityApiArg = {
   activityCreate: ActivityCreate;
 };
-export type GetActivityApiResponse = /** status 200 Successful Response */ ActivityResponse;
+export type GetActivityApiResponse =
+  /** status 200 Successful Response */ ActivityResponse;
 export type GetActivityApiArg = {
   id: string;
 };
-export type UpdateActivityApiResponse = /** status 200 Successful Response */ ActivityResponse;
+export type UpdateActivityApiResponse =
+  /** status 200 Successful Response */ ActivityResponse;
 export type UpdateActivityApiArg = {
   id: string;
   activityUpdate: ActivityUpdate;
@@ -388,20 +440,24 @@ export type DeleteActivityApiResponse = unknown;
 export type DeleteActivityApiArg = {
   id: string;
 };
-export type ListTasksApiResponse = /** status 200 Successful Response */ PageTaskResponse;
+export type ListTasksApiResponse =
+  /** status 200 Successful Response */ PageTaskResponse;
 export type ListTasksApiArg = {
   cursor?: string | null;
   limit?: number;
 };
-export type CreateTaskApiResponse = /** status 201 Successful Response */ TaskResponse;
+export type CreateTaskApiResponse =
+  /** status 201 Successful Response */ TaskResponse;
 export type CreateTaskApiArg = {
   taskCreate: TaskCreate;
 };
-export type GetTaskApiResponse = /** status 200 Successful Response */ TaskResponse;
+export type GetTaskApiResponse =
+  /** status 200 Successful Response */ TaskResponse;
 export type GetTaskApiArg = {
   id: string;
 };
-export type UpdateTaskApiResponse = /** status 200 Successful Response */ TaskResponse;
+export type UpdateTaskApiResponse =
+  /** status 200 Successful Response */ TaskResponse;
 export type UpdateTaskApiArg = {
   id: string;
   taskUpdate: TaskUpdate;
@@ -410,7 +466,8 @@ export type DeleteTaskApiResponse = unknown;
 export type DeleteTaskApiArg = {
   id: string;
 };
-export type GetPlotWeatherApiResponse = /** status 200 Successful Response */ WeatherResponse;
+export type GetPlotWeatherApiResponse =
+  /** status 200 Successful Response */ WeatherResponse;
 export type GetPlotWeatherApiArg = {
   id: string;
 };
@@ -441,7 +498,8 @@ export type RegisterPushTokenApiResponse = unknown;
 export type RegisterPushTokenApiArg = {
   pushTokenRequest: PushTokenRequest;
 };
-export type UploadPhotosApiResponse = /** status 201 Successful Response */ UploadResponse;
+export type UploadPhotosApiResponse =
+  /** status 201 Successful Response */ UploadResponse;
 export type UploadPhotosApiArg = {
   bodyUploadPhotos: BodyUploadPhotos;
 };
@@ -450,11 +508,13 @@ export type DownloadPhotoApiArg = {
   id: string;
   size?: PhotoSize;
 };
-export type ListChangesApiResponse = /** status 200 Successful Response */ SyncResponse;
+export type ListChangesApiResponse =
+  /** status 200 Successful Response */ SyncResponse;
 export type ListChangesApiArg = {
   cursor?: number;
 };
-export type GetAnalyticsApiResponse = /** status 200 Successful Response */ AnalyticsResponse;
+export type GetAnalyticsApiResponse =
+  /** status 200 Successful Response */ AnalyticsResponse;
 export type GetAnalyticsApiArg = {
   season?: number | null;
   plotId?: string | null;
@@ -466,7 +526,8 @@ export type GetCropAnalyticsApiArg = {
   season?: number | null;
   plotId?: string | null;
 };
-export type SetBaselineApiResponse = /** status 200 Successful Response */ BaselineResponse;
+export type SetBaselineApiResponse =
+  /** status 200 Successful Response */ BaselineResponse;
 export type SetBaselineApiArg = {
   crop: string;
   baselineUpdate: BaselineUpdate;
@@ -476,7 +537,7 @@ export type ResetBaselineApiArg = {
   crop: string;
 };
 export type HealthResponse = {
-  status: 'ok';
+  status: "ok";
 };
 export type FieldError = {
   field: string;
@@ -488,7 +549,7 @@ export type ErrorResponse = {
   message: string;
   fields: FieldError[];
 };
-export type SkillLevel = 'pro' | 'amateur';
+export type SkillLevel = "pro" | "amateur";
 export type Region = {
   code: string;
   name: string;
@@ -499,8 +560,8 @@ export type Region = {
   lat: number;
   lng: number;
 };
-export type Language = 'en' | 'fr';
-export type UnitSystem = 'metric' | 'imperial';
+export type Language = "en" | "fr";
+export type UnitSystem = "metric" | "imperial";
 export type UserResponse = {
   id: string;
   email: string | null;
@@ -551,14 +612,14 @@ export type Crop = {
   pluralFr: string;
   synonymsEn: string[];
   synonymsFr: string[];
-  category: 'vegetable' | 'fruit' | 'herb';
+  category: "vegetable" | "fruit" | "herb";
   family: string;
   isPerennial: boolean;
   eppoCode: string | null;
   plantingMonthsOutdoor: number[];
   harvestMonths: number[];
   daysToFirstHarvest: number | null;
-  frostTolerance: ('tender' | 'half-hardy' | 'hardy') | null;
+  frostTolerance: ("tender" | "half-hardy" | "hardy") | null;
   yieldKgM2: number | null;
   priceEurKg: number;
   shopCo2eKgPerKg: number | null;
@@ -571,7 +632,7 @@ export type PageRegion = {
   items: Region[];
   nextCursor: string | null;
 };
-export type PlotKind = 'field' | 'market_garden' | 'vegetable_garden';
+export type PlotKind = "field" | "market_garden" | "vegetable_garden";
 export type Coordinate = {
   lat: number;
   lng: number;
@@ -615,6 +676,7 @@ export type PlotCreate = {
   kind: PlotKind;
   areaM2: number;
   centroid: Coordinate;
+  createdAt?: string;
 };
 export type PlotUpdate = {
   polygon?: Coordinate[] | null;
@@ -630,8 +692,13 @@ export type PlotUpdate = {
   centroid?: Coordinate;
 };
 export type ActivityType =
-  'sowing' | 'harvest' | 'watering' | 'fertilizing' | 'treatment' | 'maintenance';
-export type QuantityUnit = 'kg' | 'g' | 'L' | 'unit';
+  | "sowing"
+  | "harvest"
+  | "watering"
+  | "fertilizing"
+  | "treatment"
+  | "maintenance";
+export type QuantityUnit = "kg" | "g" | "L" | "unit";
 export type CostLine = {
   label: string;
   amountEur: number;
@@ -705,7 +772,7 @@ export type ActivityUpdate = {
   addedPhotoUrls?: string[];
   removedPhotoUrls?: string[];
 };
-export type TaskStatus = 'open' | 'done' | 'skipped';
+export type TaskStatus = "open" | "done" | "skipped";
 export type TaskResponse = {
   id: string;
   ownerId: string;
@@ -751,21 +818,21 @@ export type TaskUpdate = {
   title?: string;
   dueDate?: string;
 };
-export type WeatherStatus = 'ok' | 'pending' | 'unavailable' | 'no_source';
+export type WeatherStatus = "ok" | "pending" | "unavailable" | "no_source";
 export type WeatherCondition =
-  | 'clear'
-  | 'mostly_clear'
-  | 'partly_cloudy'
-  | 'cloudy'
-  | 'fog'
-  | 'showers'
-  | 'light_rain'
-  | 'rain'
-  | 'heavy_rain'
-  | 'sleet'
-  | 'snow'
-  | 'thunderstorm'
-  | 'unknown';
+  | "clear"
+  | "mostly_clear"
+  | "partly_cloudy"
+  | "cloudy"
+  | "fog"
+  | "showers"
+  | "light_rain"
+  | "rain"
+  | "heavy_rain"
+  | "sleet"
+  | "snow"
+  | "thunderstorm"
+  | "unknown";
 export type ForecastHour = {
   time: string;
   /** 1 at first, then 6; 0 for the last step */
@@ -787,13 +854,13 @@ export type ForecastDay = {
   condition: WeatherCondition;
 };
 export type SkipWateringAdvice = {
-  code: 'skip_watering';
+  code: "skip_watering";
   plotId: string;
   date: string;
   precipMm: number;
 };
 export type FrostAdvice = {
-  code: 'frost';
+  code: "frost";
   plotId: string;
   date: string;
   minTempC: number;
@@ -809,14 +876,14 @@ export type WeatherResponse = {
   advice: (SkipWateringAdvice | FrostAdvice)[];
 };
 export type FrostWarning = {
-  kind: 'frost_warning';
+  kind: "frost_warning";
   date: string;
   minTempC: number;
   plotIds: string[];
   crops: string[];
 };
 export type TaskDigest = {
-  kind: 'task_digest';
+  kind: "task_digest";
   date: string;
   dueCount: number;
   overdueCount: number;
@@ -834,7 +901,7 @@ export type PageNotificationResponse = {
 export type UnreadCountResponse = {
   unreadCount: number;
 };
-export type NotificationKind = 'frost_warning' | 'task_digest';
+export type NotificationKind = "frost_warning" | "task_digest";
 export type NotificationPreferences = {
   mutedKinds: NotificationKind[];
 };
@@ -846,9 +913,10 @@ export type UploadResponse = {
 };
 export type BodyUploadPhotos = {
   files: Blob[];
+  ids?: string[] | null;
 };
-export type PhotoSize = 'full' | 'thumbnail';
-export type RecordKind = 'plot' | 'activity' | 'task';
+export type PhotoSize = "full" | "thumbnail";
+export type RecordKind = "plot" | "activity" | "task";
 export type DeletedRecord = {
   kind: RecordKind;
   id: string;
@@ -907,13 +975,14 @@ export type PlotWater = {
   isBaselineEstimate: boolean;
   baselineWaterL: number;
   waterL: number;
+  waterSavedL: number | null;
 };
 export type CostAbovePeers = {
-  code: 'cost_above_peers';
+  code: "cost_above_peers";
   crop: string;
   costPerKgEur: number;
   medianCostPerKgEur: number;
-  differencePercent: number | null;
+  differencePercent: number;
   costEur: number;
   largestCost: LabelCost;
 };
@@ -923,7 +992,7 @@ export type CropWaterAboveBaseline = {
   isBaselineEstimate: boolean;
   /** Null when the baseline is 0. */
   differencePercent: number | null;
-  code: 'crop_water_above_baseline';
+  code: "crop_water_above_baseline";
   crop: string;
 };
 export type PlotWaterAboveBaseline = {
@@ -932,11 +1001,11 @@ export type PlotWaterAboveBaseline = {
   isBaselineEstimate: boolean;
   /** Null when the baseline is 0. */
   differencePercent: number | null;
-  code: 'plot_water_above_baseline';
+  code: "plot_water_above_baseline";
   plotId: string;
   plotName: string;
 };
-export type PriceSource = 'sale_price' | 'latest_price' | 'reference_price';
+export type PriceSource = "sale_price" | "latest_price" | "reference_price";
 export type RevenueLine = {
   source: PriceSource;
   harvestKg: number;
@@ -980,15 +1049,15 @@ export type Operands = {
   co2: Co2Operands;
 };
 export type MissingReason =
-  | 'no_activity'
-  | 'no_harvest'
-  | 'no_costs'
-  | 'no_price'
-  | 'no_baseline'
-  | 'no_watering_in_liters'
-  | 'approximate_area'
-  | 'no_input_quantity'
-  | 'no_footprint';
+  | "no_activity"
+  | "no_harvest"
+  | "no_costs"
+  | "no_price"
+  | "no_baseline"
+  | "no_watering_in_liters"
+  | "approximate_area"
+  | "no_input_quantity"
+  | "no_footprint";
 export type MissingReasons = {
   areaM2: MissingReason | null;
   yieldKgPerM2: MissingReason | null;
@@ -1113,17 +1182,17 @@ export type AnalyticsResponse = {
   waterByPlot: PlotWater[];
   recommendations: (
     | ({
-        code: 'cost_above_peers';
+        code: "cost_above_peers";
       } & CostAbovePeers)
     | ({
-        code: 'crop_water_above_baseline';
+        code: "crop_water_above_baseline";
       } & CropWaterAboveBaseline)
     | ({
-        code: 'plot_water_above_baseline';
+        code: "plot_water_above_baseline";
       } & PlotWaterAboveBaseline)
   )[];
   isEmpty: boolean;
-  activityCount: number;
+  remainingActivityCount: number;
   seasons: number[];
   totals: Figures;
   crops: CropFigures[];
@@ -1151,8 +1220,8 @@ export type CropPlotArea = {
   isCounted: boolean;
   wholePlotSharePercent: number;
 };
-export type ComparisonStatus = 'ok' | 'too_few_peers' | 'opted_out';
-export type ComparisonMetric = 'yieldKgPerM2' | 'costPerKgEur' | 'waterLPerM2';
+export type ComparisonStatus = "ok" | "too_few_peers" | "opted_out";
+export type ComparisonMetric = "yieldKgPerM2" | "costPerKgEur" | "waterLPerM2";
 export type MetricComparison = {
   metric: ComparisonMetric;
   status: ComparisonStatus;
@@ -1180,7 +1249,7 @@ export type YieldChange = {
   latest: SeasonYield;
   differencePercent: number;
 };
-export type PredictionStatus = 'ok' | 'not_enough_data';
+export type PredictionStatus = "ok" | "not_enough_data";
 export type Prediction = {
   status: PredictionStatus;
   season: number | null;
@@ -1200,13 +1269,13 @@ export type CropAnalyticsResponse = {
   waterByPlot: PlotWater[];
   recommendations: (
     | ({
-        code: 'cost_above_peers';
+        code: "cost_above_peers";
       } & CostAbovePeers)
     | ({
-        code: 'crop_water_above_baseline';
+        code: "crop_water_above_baseline";
       } & CropWaterAboveBaseline)
     | ({
-        code: 'plot_water_above_baseline';
+        code: "plot_water_above_baseline";
       } & PlotWaterAboveBaseline)
   )[];
   crop: string;

@@ -19,4 +19,5 @@ export const limits = {
   MAX_YEAR: 2200,
   MAX_POST_LENGTH: 2000,
   MAX_COMMENT_LENGTH: 500,
+  MAX_REPEAT_DAYS: 365,
 } as const;

@@ -27,7 +27,7 @@ def add_photo(context: SeedContext, painter: Painter, *, owner: User) -> str:
     photo = Photo(id=generate_id(context.random), owner_id=owner.id)
     write_photo_files(photo, encode_picture(painter), context.media_directory)
     context.session.add(photo)
-    return get_photo_url(photo)
+    return get_photo_url(photo.id)
 
 
 def find_painter(activity: Activity) -> Painter | None:

@@ -45,7 +45,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
 
     register_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware, max_bytes_by_path={"/media": MAX_UPLOAD_BYTES})
-    app.add_middleware(GZipMiddleware, compresslevel=3)
+    app.add_middleware(GZipMiddleware, compresslevel=4)
     for router in ROUTERS:
         app.include_router(router)
     return app

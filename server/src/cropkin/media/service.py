@@ -1,11 +1,12 @@
 import os
 from collections.abc import Sequence
 from pathlib import Path
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from fastapi import UploadFile
 from fastapi.concurrency import run_in_threadpool
 from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from cropkin.core import limits
@@ -17,8 +18,8 @@ from cropkin.media.schemas import PhotoSize
 PHOTO_URL_PREFIX = "/media/"
 
 
-def get_photo_url(photo: Photo) -> str:
-    return f"{PHOTO_URL_PREFIX}{photo.id}"
+def get_photo_url(photo_id: UUID) -> str:
+    return f"{PHOTO_URL_PREFIX}{photo_id}"
 
 
 def get_photo_path(photo: Photo, *, size: PhotoSize, media_directory: Path) -> Path:
@@ -39,9 +40,21 @@ def write_photo_files(
 
 
 async def store_photos(
-    session: AsyncSession, *, owner_id: UUID, uploads: Sequence[UploadFile], media_directory: Path
-) -> list[Photo]:
-    """Store all uploads, or none of them when one is invalid."""
+    session: AsyncSession,
+    *,
+    owner_id: UUID,
+    uploads: Sequence[UploadFile],
+    photo_ids: Sequence[UUID],
+    media_directory: Path,
+) -> list[str]:
+    """Store all uploads, or none when one is invalid, and return their URLs.
+
+    An id that owner_id has already uploaded keeps its first image, so a request can be replayed.
+    """
+    if len(photo_ids) != len(uploads):
+        raise InvalidFieldError(
+            "invalid_input", f"got {len(photo_ids)} ids for {len(uploads)} files", field="ids"
+        )
     if any((upload.size or 0) > limits.MAX_PHOTO_BYTES for upload in uploads):
         raise InvalidFieldError(
             "photo_too_large", f"photo exceeds {limits.MAX_PHOTO_BYTES} bytes", field="files"
@@ -50,13 +63,19 @@ async def store_photos(
         await run_in_threadpool(encode_photo_sizes, upload.file) for upload in uploads
     ]
 
-    photos = []
-    for jpeg_by_size in encoded_uploads:
-        photo = Photo(id=uuid4(), owner_id=owner_id)
-        await run_in_threadpool(write_photo_files, photo, jpeg_by_size, media_directory)
-        photos.append(photo)
-    session.add_all(photos)
-    return photos
+    photo_urls = []
+    for photo_id, jpeg_by_size in zip(photo_ids, encoded_uploads, strict=True):
+        new_photo = await session.scalar(
+            insert(Photo)
+            .values(id=photo_id, owner_id=owner_id)
+            .on_conflict_do_nothing()
+            .returning(Photo)
+        )
+        if new_photo is not None:
+            await run_in_threadpool(write_photo_files, new_photo, jpeg_by_size, media_directory)
+        photo_urls.append(get_photo_url(photo_id))
+    await check_photo_ownership(session, owner_id=owner_id, photo_urls=photo_urls)
+    return photo_urls
 
 
 async def check_photo_ownership(

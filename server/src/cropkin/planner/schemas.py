@@ -10,8 +10,6 @@ from cropkin.core.dates import CalendarDate
 from cropkin.core.schemas import Minutes, Name, Note, Schema, constrain_text
 from cropkin.planner.models import TaskStatus
 
-MAX_REPEAT_DAYS = 365
-
 TaskTitle = Annotated[str, constrain_text(min_length=1, max_length=limits.MAX_LABEL_LENGTH)]
 
 
@@ -22,7 +20,7 @@ class OptionalTaskFields(Schema):
     activity_type: ActivityType | None = None
     crop: Name | None = None
     note: Note = ""
-    repeat_every_days: int | None = Field(default=None, ge=1, le=MAX_REPEAT_DAYS)
+    repeat_every_days: int | None = Field(default=None, ge=1, le=limits.MAX_REPEAT_DAYS)
     activity_id: UUID | None = None
 
 

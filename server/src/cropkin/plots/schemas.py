@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import UTC, datetime
 from typing import Annotated
 from uuid import UUID
 
@@ -47,6 +47,8 @@ class PlotCreate(OptionalPlotFields):
     kind: PlotKind
     area_m2: Quantity
     centroid: Coordinate
+    # The first plot created is the default, also when queued plots arrive in another order.
+    created_at: Timestamp = Field(default_factory=lambda: datetime.now(UTC))
 
 
 class PlotUpdate(OptionalPlotFields):

@@ -1,15 +1,15 @@
 from http import HTTPStatus
 from typing import Annotated
-from uuid import UUID
+from uuid import UUID, uuid4
 
-from fastapi import APIRouter, File, UploadFile
+from fastapi import APIRouter, File, Form, UploadFile
 from fastapi.concurrency import run_in_threadpool
 from fastapi.responses import FileResponse
 
 from cropkin.core import limits
 from cropkin.core.errors import NotFoundError
 from cropkin.media.schemas import PhotoSize, UploadResponse
-from cropkin.media.service import get_photo_path, get_photo_url, store_photos
+from cropkin.media.service import get_photo_path, store_photos
 from cropkin.routers.dependencies import AppSettings, CurrentUser, DatabaseSession
 from cropkin.use_cases.photo_access import get_visible_photo
 
@@ -22,11 +22,17 @@ async def upload_photos(
     session: DatabaseSession,
     settings: AppSettings,
     user: CurrentUser,
+    ids: Annotated[list[UUID] | None, Form()] = None,
 ) -> UploadResponse:
-    photos = await store_photos(
-        session, owner_id=user.id, uploads=files, media_directory=settings.media_directory
+    """`ids` optionally gives each file its id, so that its URL is known before the upload."""
+    urls = await store_photos(
+        session,
+        owner_id=user.id,
+        uploads=files,
+        photo_ids=ids or [uuid4() for _ in files],
+        media_directory=settings.media_directory,
     )
-    return UploadResponse(urls=[get_photo_url(photo) for photo in photos])
+    return UploadResponse(urls=urls)
 
 
 @router.get("/{id}", response_class=FileResponse)

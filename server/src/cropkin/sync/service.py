@@ -1,6 +1,3 @@
-from collections.abc import Sequence
-from typing import TypeVar
-
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -13,8 +10,6 @@ from cropkin.plots.models import Plot
 from cropkin.sync.schemas import SyncResponse
 
 REVISIONS_PER_PAGE = 2_500
-
-RowT = TypeVar("RowT", bound=SyncedRecord | Tombstone)
 
 
 async def list_changes(session: AsyncSession, *, user: User, cursor: int) -> SyncResponse:
@@ -29,13 +24,17 @@ async def list_changes(session: AsyncSession, *, user: User, cursor: int) -> Syn
         )
     next_cursor = min(user.last_revision, cursor + REVISIONS_PER_PAGE)
 
-    async def fetch_rows(model: type[RowT], *, max_revision: int) -> Sequence[RowT]:
-        rows = await session.scalars(
-            select(model).where(
+    async def fetch_rows(
+        model: type[SyncedRecord | Tombstone], *, max_revision: int
+    ) -> list[dict[str, object]]:
+        """Return dicts, which load and validate much faster than ORM objects."""
+        result = await session.execute(
+            select(model.__table__).where(
                 model.owner_id == user.id, model.revision.between(cursor + 1, max_revision)
             )
         )
-        return rows.all()
+        column_names = list(result.keys())
+        return [dict(zip(column_names, row, strict=True)) for row in result]
 
     return SyncResponse.model_validate(
         {
