@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
+import { createTestServices } from './createTestServices';
+import { buildPlot, buildUser } from './factories';
+import { FakeApi } from './FakeApi';
 import { getPhotoUrl } from '../src/domain/photos';
 import type { Activity, Plot } from '../src/domain/records';
 import type { Services } from '../src/services/types';
 import { createSessionStore } from '../src/store/createSessionStore';
 import { pullChanges } from '../src/sync/pullChanges';
 import { saveRecords } from '../src/sync/recordCommands';
-import { createTestServices } from './createTestServices';
-import { buildPlot, buildUser } from './factories';
-import { FakeApi } from './FakeApi';
 
 export function saveActivity(record: Activity, original?: Activity) {
   return saveRecords([{ kind: 'activity', record, original }]);

@@ -1,6 +1,6 @@
+import { selectClockOffsetMs, selectIsOffline } from './connectionSlice';
 import { createSyncFixture } from '../../tests/createSyncFixture';
 import { pullChanges } from '../sync/pullChanges';
-import { selectClockOffsetMs, selectIsOffline } from './connectionSlice';
 
 const HOUR_MS = 3_600_000;
 

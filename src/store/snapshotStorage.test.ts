@@ -1,9 +1,9 @@
+import { selectPendingCount } from './queueSlice';
+import { selectActivities } from './recordSelectors';
 import { createSyncFixture, saveActivity } from '../../tests/createSyncFixture';
 import { buildActivity } from '../../tests/factories';
 import { pullChanges } from '../sync/pullChanges';
 import { synchronizeRecords } from '../sync/synchronize';
-import { selectPendingCount } from './queueSlice';
-import { selectActivities } from './recordSelectors';
 
 async function createHistory(activityCount: number) {
   const fixture = await createSyncFixture();

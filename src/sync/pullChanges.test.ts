@@ -1,10 +1,10 @@
+import { pullChanges } from './pullChanges';
+import { replayQueue } from './replayQueue';
 import { createSyncFixture, saveActivity } from '../../tests/createSyncFixture';
 import { buildActivity } from '../../tests/factories';
 import { buildErrorResponse } from '../../tests/FakeApi';
 import { selectRejectedMutations } from '../store/queueSlice';
 import { selectActivities } from '../store/recordSelectors';
-import { pullChanges } from './pullChanges';
-import { replayQueue } from './replayQueue';
 
 const EMPTY_PAGE = { plots: [], activities: [], tasks: [], deleted: [], hasMore: false };
 

@@ -1,9 +1,9 @@
+import { deleteRecord, UNDO_TIMEOUT_MS, undoDelete } from './recordCommands';
+import { replayQueue } from './replayQueue';
 import { createSyncFixture, saveActivity } from '../../tests/createSyncFixture';
 import { buildActivity, buildUser } from '../../tests/factories';
 import { selectPendingCount } from '../store/queueSlice';
 import { selectActivities } from '../store/recordSelectors';
-import { deleteRecord, UNDO_TIMEOUT_MS, undoDelete } from './recordCommands';
-import { replayQueue } from './replayQueue';
 
 describe('saveRecords', () => {
   it('shows the record before any request', async () => {

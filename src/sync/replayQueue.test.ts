@@ -1,10 +1,10 @@
+import { deleteRecord, saveRecords, UNDO_TIMEOUT_MS } from './recordCommands';
+import { replayQueue } from './replayQueue';
 import { createSyncFixture, saveActivity, savePlot } from '../../tests/createSyncFixture';
 import { buildActivity, buildPlot } from '../../tests/factories';
 import { buildErrorResponse, type FakeResponse } from '../../tests/FakeApi';
 import { selectPendingCount, selectRejectedMutations } from '../store/queueSlice';
 import { selectActivities, selectPlots } from '../store/recordSelectors';
-import { deleteRecord, saveRecords, UNDO_TIMEOUT_MS } from './recordCommands';
-import { replayQueue } from './replayQueue';
 
 it('clears the pending mark after a 2xx response', async () => {
   const { store, plot } = await createSyncFixture();

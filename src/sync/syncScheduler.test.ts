@@ -1,8 +1,8 @@
+import { deleteRecord, UNDO_TIMEOUT_MS } from './recordCommands';
+import { startSyncScheduler } from './syncScheduler';
 import { createSyncFixture, saveActivity } from '../../tests/createSyncFixture';
 import { buildActivity } from '../../tests/factories';
 import { buildErrorResponse } from '../../tests/FakeApi';
-import { deleteRecord, UNDO_TIMEOUT_MS } from './recordCommands';
-import { startSyncScheduler } from './syncScheduler';
 
 const MINUTE_MS = 60_000;
 

@@ -1,8 +1,8 @@
+import { replayQueue } from './replayQueue';
+import { uploadPhotos } from './uploadPhotos';
 import { createSyncFixture, saveActivity } from '../../tests/createSyncFixture';
 import { buildActivity } from '../../tests/factories';
 import { buildErrorResponse } from '../../tests/FakeApi';
-import { replayQueue } from './replayQueue';
-import { uploadPhotos } from './uploadPhotos';
 
 async function queueActivityWithTwoPhotos() {
   const fixture = await createSyncFixture();
