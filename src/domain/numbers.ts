@@ -22,8 +22,16 @@ export function parseNumber(text: string, language: Language): number | null {
   return null;
 }
 
+function localizeDecimalSeparator(text: string, language: Language): string {
+  return language === 'fr' ? text.replace('.', ',') : text;
+}
+
 /** Returns the text for a number field, which parseNumber reads back as `value`. */
 export function formatNumberInput(value: number | null, language: Language): string {
-  if (value === null) return '';
-  return language === 'fr' ? String(value).replace('.', ',') : String(value);
+  return value === null ? '' : localizeDecimalSeparator(String(value), language);
+}
+
+/** Returns the text for a money field, with 2 decimals. */
+export function formatMoneyInput(amountEur: number, language: Language): string {
+  return localizeDecimalSeparator(amountEur.toFixed(2), language);
 }

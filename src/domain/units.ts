@@ -4,6 +4,9 @@ import round from 'lodash/round';
 import type { Activity } from './records';
 import type { UnitSystem } from '../api/generated';
 
+/** The precision of quantities on the server. */
+export const STORED_DECIMALS = 6;
+
 const KG_PER_POUND = 0.45359237;
 const LITERS_PER_GALLON = 3.785411784;
 const M2_PER_SQUARE_FOOT = 0.09290304;
@@ -28,9 +31,9 @@ export function getUnitSymbol(unit: MetricUnit, system: UnitSystem): string {
   return system === 'metric' ? unit : IMPERIAL_UNITS[unit].symbol;
 }
 
-/** Rounds to the 6 decimals that the server stores. */
 export function convertToMetric(value: number, unit: MetricUnit, system: UnitSystem): number {
-  return round(system === 'metric' ? value : value * IMPERIAL_UNITS[unit].metricValue, 6);
+  const metricValue = system === 'metric' ? value : value * IMPERIAL_UNITS[unit].metricValue;
+  return round(metricValue, STORED_DECIMALS);
 }
 
 /** Rounds an imperial value to 4 decimals, so that it reads as it was typed. */

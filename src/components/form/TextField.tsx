@@ -1,19 +1,11 @@
 import type { ReactNode } from 'react';
-import {
-  useController,
-  type Control,
-  type FieldPathByValue,
-  type FieldValues,
-} from 'react-hook-form';
+import { get, useFormState, type FieldError, type FieldValues } from 'react-hook-form';
 
+import { ControlledTextBox, type ControlledTextBoxProps } from './ControlledTextBox';
 import { Field, type FieldProps } from './Field';
-import { TextBox, type TextBoxProps } from './TextBox';
 
-type Props<Values extends FieldValues, Output> = TextBoxProps &
-  Omit<FieldProps, 'errorKey'> & {
-    control: Control<Values, unknown, Output>;
-    name: FieldPathByValue<Values, string>;
-  };
+type Props<Values extends FieldValues, Output> = ControlledTextBoxProps<Values, Output> &
+  Omit<FieldProps, 'errorKey'>;
 
 /** A labelled text input bound to a react-hook-form field. */
 export function TextField<Values extends FieldValues, Output>({
@@ -24,22 +16,11 @@ export function TextField<Values extends FieldValues, Output>({
   action,
   ...textBoxProps
 }: Props<Values, Output>): ReactNode {
-  const {
-    field: { ref, value, onChange, onBlur },
-    fieldState: { error },
-  } = useController({ control, name });
+  const error: FieldError | undefined = get(useFormState({ control, name }).errors, name);
 
   return (
     <Field label={label} hint={hint} action={action} errorKey={error?.message}>
-      <TextBox
-        aria-label={label}
-        {...textBoxProps}
-        ref={ref}
-        value={value}
-        onChangeText={onChange}
-        onBlur={onBlur}
-        isInvalid={error !== undefined}
-      />
+      <ControlledTextBox control={control} name={name} aria-label={label} {...textBoxProps} />
     </Field>
   );
 }

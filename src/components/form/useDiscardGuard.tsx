@@ -9,6 +9,8 @@ type DiscardGuard = {
   discardDialog: ReactNode;
   /** Goes back without the question, after a save. */
   closeForm(): void;
+  /** Like closeForm, for a form that leaves by another navigation action. */
+  closeFormWith(action: NavigationAction): void;
 };
 
 /** Asks before any way of leaving the screen discards unsaved input. */
@@ -39,6 +41,10 @@ export function useDiscardGuard(hasUnsavedInput: boolean): DiscardGuard {
     closeForm() {
       isClosing.current = true;
       navigation.goBack();
+    },
+    closeFormWith(action) {
+      isClosing.current = true;
+      navigation.dispatch(action);
     },
   };
 }

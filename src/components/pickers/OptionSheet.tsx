@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import union from 'lodash/union';
 import xor from 'lodash/xor';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,6 +20,8 @@ export type SelectionProps<Value extends string = string> = {
   selectedValues: Value[];
   /** A multiple selection stays a draft until it is applied. A single one applies at once. */
   isMultiple?: boolean;
+  /** In a multiple selection, replaces "Clear" until every search match is selected. */
+  selectAllLabel?: string;
   onSelect: (values: Value[]) => void;
   onClose: () => void;
 };
@@ -42,6 +45,7 @@ export function OptionSheet<Value extends string>({
   options,
   selectedValues,
   isMultiple = false,
+  selectAllLabel,
   searchLabel,
   renderCreateRow,
   onSelect,
@@ -73,9 +77,21 @@ export function OptionSheet<Value extends string>({
     );
   }
 
+  const draftWithMatches = union(
+    draft,
+    matches.map((option) => option.value),
+  );
   const footer = isMultiple && (
     <ButtonRow>
-      <Button label={t('common.clear')} variant="secondary" onPress={() => setDraft([])} />
+      {selectAllLabel && draftWithMatches.length > draft.length ? (
+        <Button
+          label={selectAllLabel}
+          variant="secondary"
+          onPress={() => setDraft(draftWithMatches)}
+        />
+      ) : (
+        <Button label={t('common.clear')} variant="secondary" onPress={() => setDraft([])} />
+      )}
       <Button label={t('common.apply')} onPress={() => applyValues(draft)} />
     </ButtonRow>
   );

@@ -1,0 +1,42 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../theme/tokens';
+import { Icon, type Glyph } from '../Icon';
+import { ListRow } from '../ListRow';
+
+type Props = {
+  icon: Glyph;
+  title: string;
+  /** Shown while the row is collapsed. */
+  summary: string;
+  /** Expands the row, which stays expanded once the error is fixed. */
+  hasError: boolean;
+  children: ReactNode;
+};
+
+/** A row of a RowGroup that expands to show optional fields. */
+export function ExpandableRow({ icon, title, summary, hasError, children }: Props): ReactNode {
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (hasError && !isExpanded) setIsExpanded(true);
+
+  return (
+    <View>
+      <ListRow
+        icon={icon}
+        title={title}
+        value={isExpanded ? undefined : summary}
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+        trailing={
+          <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="muted" />
+        }
+      />
+      {isExpanded && <View style={styles.content}>{children}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+});

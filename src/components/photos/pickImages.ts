@@ -1,0 +1,40 @@
+import {
+  getMediaLibraryPermissionsAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  PermissionStatus,
+  requestCameraPermissionsAsync,
+  type ImagePickerAsset,
+} from 'expo-image-picker';
+
+export type PhotoSource = 'camera' | 'library';
+
+type PickResult = ImagePickerAsset[] | 'denied';
+
+async function pickFromCamera(): Promise<PickResult> {
+  const { granted } = await requestCameraPermissionsAsync();
+  if (!granted) return 'denied';
+  return (await launchCameraAsync({ mediaTypes: 'images' })).assets ?? [];
+}
+
+/** The system picker needs no access to the whole library, so none is requested beforehand. */
+async function pickFromLibrary(selectionLimit: number): Promise<PickResult> {
+  try {
+    const { assets } = await launchImageLibraryAsync({
+      mediaTypes: 'images',
+      allowsMultipleSelection: true,
+      orderedSelection: true,
+      selectionLimit,
+    });
+    return assets ?? [];
+  } catch (error) {
+    const { status } = await getMediaLibraryPermissionsAsync();
+    if (status === PermissionStatus.DENIED) return 'denied';
+    throw error;
+  }
+}
+
+/** Resolves to an empty list on cancel. Older Android pickers ignore `selectionLimit`. */
+export function pickImages(source: PhotoSource, selectionLimit: number): Promise<PickResult> {
+  return source === 'camera' ? pickFromCamera() : pickFromLibrary(selectionLimit);
+}

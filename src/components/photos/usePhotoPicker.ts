@@ -1,0 +1,107 @@
+import { randomUUID } from 'expo-crypto';
+import type { ImagePickerAsset } from 'expo-image-picker';
+import { useCallback, useEffect, useRef, useState } from 'react';
+
+import { pickImages, type PhotoSource } from './pickImages';
+import { limits } from '../../domain/limits.generated';
+import { getPhotoId, getPhotoUrl } from '../../domain/photos';
+import { useServices } from '../../services/ServicesContext';
+
+type PhotoErrorCode = `${PhotoSource}Denied` | 'importFailed' | 'limitExceeded';
+
+export type PhotoPicker = {
+  photoUrls: string[];
+  /** A form must not save meanwhile, or it would miss the photos being added. */
+  isImporting: boolean;
+  errorCode: PhotoErrorCode | null;
+  addPhotos(source: PhotoSource): Promise<void>;
+  removePhoto(photoUrl: string): void;
+  /** Call after a save: the queue then owns the files, which are otherwise deleted on unmount. */
+  commitPhotos(): void;
+};
+
+/** The state of a PhotoField. Call it in the form, whose lifetime the unsaved files share. */
+export function usePhotoPicker(
+  photoUrls: string[],
+  onChange: (photoUrls: string[]) => void,
+): PhotoPicker {
+  const { photoFiles } = useServices();
+  const unsavedPhotoIds = useRef(new Set<string>());
+  const isMounted = useRef(false);
+  const [isImporting, setIsImporting] = useState(false);
+  const [errorCode, setErrorCode] = useState<PhotoErrorCode | null>(null);
+
+  const deleteUnsavedFile = useCallback(
+    (photoId: string): void => {
+      if (!unsavedPhotoIds.current.delete(photoId)) return;
+      // A file that cannot be deleted only wastes space.
+      photoFiles.deletePhoto(photoId).catch(() => undefined);
+    },
+    [photoFiles],
+  );
+
+  useEffect(() => {
+    const photoIds = unsavedPhotoIds.current;
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+      photoIds.forEach(deleteUnsavedFile);
+    };
+  }, [deleteUnsavedFile]);
+
+  /** Imports in sequence, since each decoded image takes tens of megabytes. */
+  async function importImages(images: ImagePickerAsset[]): Promise<void> {
+    const importedUrls: string[] = [];
+    for (const image of images) {
+      const photoId = randomUUID();
+      try {
+        await photoFiles.importPhoto(photoId, image);
+      } catch {
+        setErrorCode('importFailed');
+        continue;
+      }
+      unsavedPhotoIds.current.add(photoId);
+      if (!isMounted.current) {
+        deleteUnsavedFile(photoId);
+        return;
+      }
+      importedUrls.push(getPhotoUrl(photoId));
+      onChange([...photoUrls, ...importedUrls]);
+    }
+  }
+
+  async function addPhotos(source: PhotoSource): Promise<void> {
+    const remainingCount = limits.MAX_PHOTOS - photoUrls.length;
+    setErrorCode(null);
+    setIsImporting(true);
+    try {
+      const images = await pickImages(source, remainingCount);
+      if (images === 'denied') {
+        setErrorCode(`${source}Denied`);
+        return;
+      }
+      if (images.length > remainingCount) setErrorCode('limitExceeded');
+      await importImages(images.slice(0, remainingCount));
+    } catch {
+      setErrorCode('importFailed');
+    } finally {
+      setIsImporting(false);
+    }
+  }
+
+  return {
+    photoUrls,
+    isImporting,
+    errorCode,
+    addPhotos,
+    removePhoto(photoUrl) {
+      setErrorCode(null);
+      onChange(photoUrls.filter((url) => url !== photoUrl));
+      deleteUnsavedFile(getPhotoId(photoUrl));
+    },
+    commitPhotos() {
+      setErrorCode(null);
+      unsavedPhotoIds.current.clear();
+    },
+  };
+}

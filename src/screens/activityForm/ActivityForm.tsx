@@ -1,0 +1,151 @@
+import { StackActions } from '@react-navigation/native';
+import { useRef, useState, type ReactNode } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { CompostRow } from './sections/CompostRow';
+import { CostsRow } from './sections/CostsRow';
+import { CountField } from './sections/CountField';
+import { CropField } from './sections/CropField';
+import { DateTimeRow } from './sections/DateTimeRow';
+import { LaborRow } from './sections/LaborRow';
+import { PhotosAndNoteRow } from './sections/PhotosAndNoteRow';
+import { PlotField } from './sections/PlotField';
+import { ProductField } from './sections/ProductField';
+import { QuantityField } from './sections/QuantityField';
+import { RejectionBanner } from './sections/RejectionBanner';
+import { RotationHint } from './sections/RotationHint';
+import { ShareRow } from './sections/ShareRow';
+import { TypeGrid } from './sections/TypeGrid';
+import { VarietyRow } from './sections/VarietyRow';
+import { useActivityForm } from './useActivityForm';
+import { useSaveActivity, type SaveTarget } from './useSaveActivity';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { FormScreen } from '../../components/form/FormScreen';
+import { useDiscardGuard } from '../../components/form/useDiscardGuard';
+import { usePhotoPicker } from '../../components/photos/usePhotoPicker';
+import { RowGroup } from '../../components/RowGroup';
+import { getActivityRules } from '../../domain/activityRules';
+import type { Activity } from '../../domain/records';
+import { useAppSelector } from '../../store/hooks';
+import { selectActivities } from '../../store/recordSelectors';
+
+type Props = {
+  header: ReactNode;
+  target: SaveTarget;
+  prefill?: Partial<Activity>;
+  focusQuantity: boolean;
+};
+
+export function ActivityForm({ header, target, prefill, focusQuantity }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { initial } = target;
+  const { form, changeSelection, toggleCountMode, startNextEntry } = useActivityForm(
+    initial,
+    prefill,
+  );
+  const { control } = form;
+  const { isDirty, submitCount } = form.formState;
+  const [type, crop, isCounted] = useWatch({ control, name: ['type', 'crop', 'isCounted'] });
+  const rules = getActivityRules(type, initial);
+
+  const { field: photosField } = useController({ control, name: 'photoUrls' });
+  const photoPicker = usePhotoPicker(photosField.value, photosField.onChange);
+  const { discardDialog, closeForm, closeFormWith } = useDiscardGuard(isDirty);
+  const saveActivity = useSaveActivity(target);
+  const isSaving = useRef(false);
+  const [hasSavedEntry, setHasSavedEntry] = useState(false);
+  // Read once, so that chips keep their positions during a series of entries.
+  const [initialHistory] = useState(useAppSelector(selectActivities));
+
+  function leaveForm(): void {
+    if (initial || prefill) closeForm();
+    else closeFormWith(StackActions.popTo('Tabs', { screen: 'Logbook' }));
+  }
+
+  async function submitForm(nextStep: 'leave' | 'addAnother'): Promise<void> {
+    if (isSaving.current) return;
+    isSaving.current = true;
+    let savedActivities: Activity[] = [];
+    await form.handleSubmit(async (output) => {
+      savedActivities = await saveActivity(output);
+    })();
+
+    const isSaved = savedActivities.length > 0;
+    // The buttons can still be pressed during the closing transition.
+    isSaving.current = isSaved && nextStep === 'leave';
+    if (!isSaved) return;
+
+    photoPicker.commitPhotos();
+    if (nextStep === 'leave') {
+      leaveForm();
+    } else {
+      setHasSavedEntry(true);
+      startNextEntry();
+    }
+  }
+
+  // Saving an untouched follow-up entry would only duplicate the previous one.
+  const isUntouchedFollowUp = hasSavedEntry && !isDirty;
+  const footer = (
+    <ButtonRow>
+      {!initial && (
+        <Button
+          variant="secondary"
+          label={t('activityForm.saveAndAddAnother')}
+          disabled={photoPicker.isImporting || isUntouchedFollowUp}
+          onPress={() => void submitForm('addAnother')}
+        />
+      )}
+      <Button
+        label={t(isUntouchedFollowUp ? 'common.done' : 'common.save')}
+        disabled={photoPicker.isImporting}
+        onPress={isUntouchedFollowUp ? leaveForm : () => void submitForm('leave')}
+      />
+    </ButtonRow>
+  );
+
+  return (
+    <FormScreen header={header} footer={footer} submitCount={submitCount}>
+      <RejectionBanner mutationId={target.fixedMutationId} />
+      <TypeGrid value={type} onChange={(value) => changeSelection({ type: value })} />
+      <PlotField
+        control={control}
+        history={initialHistory}
+        allowsMultiple={!initial && !rules.requiresCrop}
+        onChange={(plotIds) => changeSelection({ plotIds })}
+      />
+      <CropField
+        control={control}
+        history={initialHistory}
+        allowsWholePlot={!rules.requiresCrop}
+        onChange={(cropId) => changeSelection({ crop: cropId })}
+      />
+      {type === 'sowing' && <RotationHint control={control} />}
+      {rules.hasProduct && <ProductField control={control} />}
+      {isCounted ? (
+        <CountField control={control} autoFocus={focusQuantity} onToggleMode={toggleCountMode} />
+      ) : (
+        rules.units.length > 0 && (
+          <QuantityField
+            control={control}
+            rules={rules}
+            autoFocus={focusQuantity}
+            onToggleMode={toggleCountMode}
+          />
+        )
+      )}
+      <RowGroup>
+        {rules.hasCompostFlag && <CompostRow control={control} />}
+        {(rules.requiresCrop || crop !== null) && <VarietyRow control={control} />}
+        <DateTimeRow control={control} />
+        <LaborRow control={control} />
+        <CostsRow control={control} hasSalePrice={rules.hasSalePrice} />
+        <PhotosAndNoteRow control={control} photoPicker={photoPicker} />
+        <ShareRow control={control} />
+      </RowGroup>
+      {discardDialog}
+    </FormScreen>
+  );
+}

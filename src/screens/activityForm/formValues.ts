@@ -1,0 +1,111 @@
+import type { ActivityType, Language, QuantityUnit, UnitSystem } from '../../api/generated';
+import { getActivityRules } from '../../domain/activityRules';
+import { getItemWeightG } from '../../domain/countedHarvests';
+import { formatMoneyInput, formatNumberInput } from '../../domain/numbers';
+import type { Activity } from '../../domain/records';
+import { convertFromMetric } from '../../domain/units';
+
+export type InputSettings = { language: Language; unitSystem: UnitSystem };
+
+/** Numbers are the text of their fields, in the user's language and unit system. */
+export type FormValues = {
+  type: ActivityType;
+  plotIds: string[];
+  crop: string | null;
+  variety: string;
+  quantity: string;
+  unit: QuantityUnit;
+  isCounted: boolean;
+  itemCount: string;
+  /** In g or oz. */
+  itemWeight: string;
+  /** Null stands for the time of the save. */
+  at: string | null;
+  laborMin: string;
+  costs: { label: string; amount: string }[];
+  product: string;
+  isCompost: boolean;
+  salePrice: string;
+  note: string;
+  photoUrls: string[];
+  shared: boolean;
+};
+
+export const EMPTY_COST_LINE = { label: '', amount: '' };
+
+export const EMPTY_ACTIVITY: Activity = {
+  id: '',
+  plotId: '',
+  at: '',
+  type: 'harvest',
+  crop: null,
+  variety: null,
+  quantity: null,
+  unit: null,
+  itemCount: null,
+  laborMin: 0,
+  costs: [],
+  product: null,
+  isCompost: false,
+  salePricePerKgEur: null,
+  note: '',
+  photoUrls: [],
+  shared: false,
+  lat: null,
+  lng: null,
+};
+
+export function convertToFormValues(
+  activity: Activity,
+  { language, unitSystem }: InputSettings,
+): FormValues {
+  const { type, crop, isCompost, note, photoUrls, shared, salePricePerKgEur } = activity;
+  const unit = activity.unit ?? getActivityRules(type).units[0] ?? 'kg';
+  const costs = activity.costs.map(({ label, amountEur }) => ({
+    label,
+    amount: formatMoneyInput(amountEur, language),
+  }));
+
+  function formatQuantityInput(value: number | null, valueUnit: QuantityUnit): string {
+    if (value === null || valueUnit === 'unit') return formatNumberInput(value, language);
+    return formatNumberInput(convertFromMetric(value, valueUnit, unitSystem), language);
+  }
+
+  return {
+    type,
+    plotIds: activity.plotId ? [activity.plotId] : [],
+    crop,
+    variety: activity.variety ?? '',
+    quantity: formatQuantityInput(activity.quantity, unit),
+    unit,
+    isCounted: activity.itemCount !== null,
+    itemCount: formatNumberInput(activity.itemCount, language),
+    itemWeight: formatQuantityInput(getItemWeightG(activity), 'g'),
+    at: activity.at || null,
+    laborMin: formatNumberInput(activity.laborMin || null, language),
+    costs: costs.length > 0 ? costs : [EMPTY_COST_LINE],
+    product: activity.product ?? '',
+    isCompost,
+    salePrice:
+      salePricePerKgEur === null
+        ? ''
+        : formatMoneyInput(convertFromMetric(salePricePerKgEur, '€/kg', unitSystem), language),
+    note,
+    photoUrls,
+    shared,
+  };
+}
+
+/** Keeps what a series of entries has in common, and clears what would otherwise count twice. */
+export function buildNextValues(values: FormValues): FormValues {
+  return {
+    ...values,
+    quantity: '',
+    itemCount: '',
+    laborMin: '',
+    costs: [EMPTY_COST_LINE],
+    note: '',
+    photoUrls: [],
+    shared: false,
+  };
+}

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '../../../components/Banner';
+import { findRotationConflict } from '../../../domain/rotation';
+import { useNow } from '../../../hooks/useClock';
+import { useCropCatalog } from '../../../hooks/useCropCatalog';
+import { useAppSelector } from '../../../store/hooks';
+import { selectActivities } from '../../../store/recordSelectors';
+import { selectUser } from '../../../store/sessionSlice';
+import type { FormControl } from '../useActivityForm';
+
+type Props = { control: FormControl };
+
+export function RotationHint({ control }: Props): ReactNode {
+  const { t } = useTranslation();
+  const now = useNow();
+  const catalog = useCropCatalog();
+  const activities = useAppSelector(selectActivities);
+  const { region } = useAppSelector(selectUser);
+  const [[plotId], cropId, at] = useWatch({ control, name: ['plotIds', 'crop', 'at'] });
+  if (!plotId || !cropId) return null;
+
+  const sowing = { plotId, cropId, date: at ? new Date(at) : now };
+  const previousCropId = findRotationConflict(sowing, activities, catalog, region);
+  if (!previousCropId) return null;
+
+  const relation = previousCropId === cropId ? 'sameCrop' : 'sameFamily';
+  const crop = catalog.getCropName(previousCropId);
+  return (
+    <Banner tone="warning" icon="sync" message={t(`activityForm.rotation.${relation}`, { crop })} />
+  );
+}

@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { ActivityType } from '../../../api/generated';
+import { ActivityIcon } from '../../../components/activity/ActivityIcon';
+import { AppText } from '../../../components/AppText';
+import { Touchable } from '../../../components/Touchable';
+import { ACTIVITY_TYPES } from '../../../domain/records';
+import { createThemedStyles, useTheme } from '../../../theme/ThemeContext';
+import { radii, spacing } from '../../../theme/tokens';
+
+type Props = { value: ActivityType; onChange: (type: ActivityType) => void };
+
+export function TypeGrid({ value, onChange }: Props): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { tones } = useTheme();
+  const selectedStyle = {
+    backgroundColor: tones[value].background,
+    borderColor: tones[value].foreground,
+    boxShadow: `inset 0 0 0 1px ${tones[value].foreground}`,
+  };
+
+  return (
+    <View role="radiogroup" aria-label={t('activityForm.type')} style={styles.grid}>
+      {ACTIVITY_TYPES.map((type) => (
+        <Touchable
+          key={type}
+          role="radio"
+          aria-checked={type === value}
+          onPress={() => onChange(type)}
+          style={[styles.tile, type === value && selectedStyle]}
+        >
+          <ActivityIcon type={type} size={26} />
+          <AppText
+            variant="captionStrong"
+            tone={type === value ? type : undefined}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
+            {t(`common.activityTypes.${type}`)}
+          </AppText>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  tile: {
+    flexBasis: '30%',
+    flexGrow: 1,
+    minHeight: 68,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.field,
+    borderWidth: 1,
+    borderColor: colors.cardBorder,
+    backgroundColor: colors.card,
+  },
+}));
