@@ -20,7 +20,7 @@ export default defineConfig<{ fontScale: number }>({
     timezoneId: 'Europe/Paris',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium(), args: ['--disable-quic'] },
+    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] },
   },
   projects: [
     { name: 'e2e', testDir: 'e2e/tests' },
