@@ -2,9 +2,11 @@ import { createContext, useContext } from 'react';
 
 import type { AuthResponse } from '../api/generated';
 
+export type ExpiredAccount = { email: string | null };
+
 export type SessionControls = {
   /** The account whose session the server has ended, for the sign-in screen to explain. */
-  expiredAccount: { email: string | null } | null;
+  expiredAccount: ExpiredAccount | null;
   startSession(session: AuthResponse): Promise<void>;
   signOut(): Promise<void>;
 };

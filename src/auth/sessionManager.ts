@@ -2,7 +2,9 @@ import type { SessionControls } from './SessionContext';
 import {
   deleteAccountCaches,
   deleteCredentials,
+  readExpiredAccount,
   readSession,
+  writeExpiredAccount,
   writeSession,
 } from './sessionStorage';
 import { buildAuthHeaders } from '../api/apiClient';
@@ -30,8 +32,10 @@ export async function restoreSession(
 
     async function expireSession(): Promise<void> {
       store.abortRequests();
+      const account = { email: session?.user.email ?? null };
+      await writeExpiredAccount(services, account);
       await deleteCredentials(services);
-      await openSession(null, { email: session?.user.email ?? null });
+      await openSession(null, account);
     }
 
     async function signOut(): Promise<void> {
@@ -50,5 +54,5 @@ export async function restoreSession(
     onChange({ key: session?.token ?? 'anonymous', store, expiredAccount, startSession, signOut });
   }
 
-  await openSession(await readSession(services));
+  await openSession(await readSession(services), await readExpiredAccount(services));
 }

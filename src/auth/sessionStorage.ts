@@ -1,10 +1,12 @@
+import type { ExpiredAccount } from './SessionContext';
 import type { AuthResponse, UserResponse } from '../api/generated';
 import type { Services } from '../services/types';
-import { createAccountStorage } from '../store/jsonStorage';
+import { createAccountStorage, createDeviceStorage } from '../store/jsonStorage';
 import { USER_KEY } from '../store/persistence';
 import { QUEUE_KEY_PREFIX } from '../store/queueStorage';
 
 const CREDENTIALS_KEY = 'v1.credentials';
+const EXPIRED_ACCOUNT_KEY = 'expiredAccount';
 
 type Credentials = { token: string; userId: string };
 
@@ -28,6 +30,7 @@ export async function writeSession(
 ): Promise<void> {
   const credentials: Credentials = { token, userId: user.id };
   await createAccountStorage(services.storage, user.id).writeValue(USER_KEY, user);
+  await createDeviceStorage(services.storage).removeValues([EXPIRED_ACCOUNT_KEY]);
   await services.secureStore.setItemAsync(CREDENTIALS_KEY, JSON.stringify(credentials));
 }
 
@@ -40,4 +43,15 @@ export async function deleteAccountCaches({ storage }: Services, userId: string)
   const accountStorage = createAccountStorage(storage, userId);
   const keys = await accountStorage.listKeys('');
   await accountStorage.removeValues(keys.filter((key) => !key.startsWith(QUEUE_KEY_PREFIX)));
+}
+
+export function readExpiredAccount({ storage }: Services): Promise<ExpiredAccount | undefined> {
+  return createDeviceStorage(storage).readValue(EXPIRED_ACCOUNT_KEY);
+}
+
+/** A failed write is ignored: the next launch then opens on the welcome screen. */
+export function writeExpiredAccount({ storage }: Services, account: ExpiredAccount): Promise<void> {
+  return createDeviceStorage(storage)
+    .writeValue(EXPIRED_ACCOUNT_KEY, account)
+    .catch(() => undefined);
 }

@@ -1,1 +1,79 @@
-export const onboarding = {};
+export const onboarding = {
+  step: 'Step {{number}} of {{total}}',
+  switchAccount: 'Switch account',
+  welcome: {
+    appName: 'Cropkin',
+    tagline:
+      'Log your garden in seconds. See what it yields, costs and saves, next to growers like you.',
+    features: {
+      offline: 'Works with\nno signal',
+      harvests: 'Counts your\nharvests',
+      planning: 'Plans your\nseason',
+    },
+    continueWithEmail: 'Continue with e-mail',
+  },
+  signUp: {
+    title: 'Create your account',
+    subtitle: 'It keeps your logbook safe, and brings it to any phone you use.',
+    submit: 'Create account',
+    switchMode: 'I already have an account',
+  },
+  signIn: {
+    title: 'Welcome back',
+    subtitle: 'Sign in to open your logbook.',
+    submit: 'Sign in',
+    switchMode: 'Create a new account',
+    sessionExpired:
+      'You have been signed out. Entries waiting on this phone will sync after you sign in to the same account.',
+  },
+  credentials: {
+    email: 'E-mail',
+    password: 'Password',
+    passwordHint: 'At least {{minLength}} characters.',
+    showPassword: 'Show password',
+    hidePassword: 'Hide password',
+    invalidEmail: 'Enter an address such as name@example.com.',
+    passwordRequired: 'Enter your password.',
+    passwordTooShort: 'Use at least 8 characters.',
+  },
+  profile: {
+    title: 'Tell us about you',
+    subtitle: 'You can change all of this later.',
+    signedInAs: 'Signed in as {{email}}',
+    submit: 'Continue',
+    name: 'Display name',
+    nameHint: 'Yours or your farm’s. Other growers see it.',
+    nameRequired: 'Enter a name.',
+    skillLevel: 'Skill level',
+    skillDescriptions: {
+      amateur: 'A home garden or an allotment',
+      pro: 'A farm or a market garden',
+    },
+    region: 'Region',
+    regionHint: 'To compare your results with growers nearby.',
+    regionRequired: 'Choose the region where you grow.',
+    chooseRegion: 'Choose your region',
+    searchRegions: 'Region or country',
+    crops: 'Main crops',
+    moreCrops: 'More crops',
+    tooManyCrops: 'Choose fewer crops.',
+    loadFailed: {
+      regions: 'The regions could not be loaded.',
+      crops: 'The crops could not be loaded.',
+    },
+  },
+  location: {
+    title: 'Where do you grow?',
+    subtitle: 'This is optional. Without it, Cropkin uses the centre of your region.',
+    benefits: {
+      weather: { title: 'Local weather', description: 'Rain and frost for your own ground' },
+      plots: { title: 'Quicker plots', description: 'New plots start in the right place' },
+      privacy: { title: 'Private', description: 'Never shown to other growers' },
+    },
+    allow: 'Use my location',
+    skip: 'Skip for now',
+    continueWithout: 'Continue without location',
+    denied: 'Location access is off. Cropkin works without it.',
+    unavailable: 'Your position could not be found. Check that location is on, or try outdoors.',
+  },
+};

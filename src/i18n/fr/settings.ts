@@ -1,3 +1,61 @@
 import type { settings as english } from '../en/settings';
 
-export const settings: typeof english = {};
+export const settings: typeof english = {
+  title: 'Réglages',
+  editProfile: 'Modifier le profil',
+  profileSaved: 'Profil enregistré',
+  preferences: 'Préférences',
+  account: 'Compte',
+  version: 'Cropkin, version {{version}}',
+  homeLocation: {
+    title: 'Lieu principal',
+    description:
+      'Vos nouvelles parcelles s’y placent et en reçoivent la météo, tant que vous ne les déplacez pas. Sinon, elles se placent au centre de votre région. Ce lieu reste privé.',
+    notSet: 'Non défini',
+    remove: 'Retirer le lieu principal',
+    saved: 'Lieu principal enregistré',
+    removed: 'Lieu principal retiré',
+    degrees: {
+      north: '{{degrees}}° N',
+      south: '{{degrees}}° S',
+      east: '{{degrees}}° E',
+      west: '{{degrees}}° O',
+    },
+  },
+  units: {
+    title: 'Unités',
+    metric: 'Métriques',
+    imperial: 'Impériales',
+    examples: { metric: 'kg, g, L, m², ha, °C', imperial: 'lb, oz, gal US, ft², acre, °F' },
+  },
+  language: { title: 'Langue', system: 'Automatique', en: 'English', fr: 'Français' },
+  theme: { title: 'Thème', system: 'Automatique', light: 'Clair', dark: 'Sombre' },
+  sync: {
+    title: 'Synchronisation',
+    statuses: {
+      offline: 'Hors ligne',
+      delayed: 'Synchronisation retardée',
+      syncing: 'Synchronisation en cours',
+      synced: 'À jour',
+    },
+    pendingCount_one: '{{count}} saisie en attente d’envoi',
+    pendingCount_other: '{{count}} saisies en attente d’envoi',
+    nothingPending: 'Rien en attente sur ce téléphone',
+    notSaved: 'Non enregistré',
+    none: 'Rien',
+    syncNow: 'Synchroniser maintenant',
+    finished: 'Tout est synchronisé',
+  },
+  signOut: {
+    action: 'Se déconnecter',
+    title: 'Se déconnecter de Cropkin ?',
+    message:
+      'Votre journal reste dans votre compte. Il vous faudra du réseau pour vous reconnecter.',
+    pendingAction: 'Se déconnecter quand même',
+    pendingTitle: 'Se déconnecter sans synchroniser ?',
+    pendingMessage_one:
+      '{{count}} saisie n’existe que sur ce téléphone. Elle ne sera envoyée qu’à votre prochaine connexion ici.',
+    pendingMessage_other:
+      '{{count}} saisies n’existent que sur ce téléphone. Elles ne seront envoyées qu’à votre prochaine connexion ici.',
+  },
+};

@@ -1,12 +1,58 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { Screen } from '../../components/Screen';
-import { StackHeader } from '../../components/StackHeader';
+import { StepHeader } from './StepHeader';
+import { StepTitle } from './StepTitle';
+import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { FormScreen } from '../../components/form/FormScreen';
+import { ProfileFields } from '../../components/profile/ProfileFields';
+import { useProfileForm } from '../../components/profile/useProfileForm';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { preferencesChanged } from '../../store/preferencesSlice';
+import { selectUser } from '../../store/sessionSlice';
 
 export function ProfileSetupScreen(): ReactNode {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { id: userId, email } = useAppSelector(selectUser);
+  const { form, saveError, saveProfile } = useProfileForm();
+  const { isSubmitting, submitCount } = form.formState;
+
+  const submitForm = form.handleSubmit((values) => {
+    // Set first: a saved region without this preference would end onboarding.
+    dispatch(preferencesChanged({ locationStepUserId: userId }));
+    return saveProfile(values);
+  });
+
   return (
-    <Screen>
-      <StackHeader title="ProfileSetup" />
-    </Screen>
+    <FormScreen
+      submitCount={submitCount}
+      header={<StepHeader step="profile" />}
+      footer={
+        <>
+          {saveError ? (
+            <Banner tone="error" icon="alert-circle-outline" message={saveError} />
+          ) : null}
+          <Button
+            label={t('onboarding.profile.submit')}
+            isLoading={isSubmitting}
+            onPress={submitForm}
+          />
+        </>
+      }
+    >
+      <StepTitle
+        title={t('onboarding.profile.title')}
+        subtitle={t('onboarding.profile.subtitle')}
+      />
+      <ProfileFields control={form.control} />
+      {email ? (
+        <AppText variant="caption" color="muted">
+          {t('onboarding.profile.signedInAs', { email })}
+        </AppText>
+      ) : null}
+    </FormScreen>
   );
 }

@@ -1,9 +1,11 @@
+import { EmailAuthScreen } from './EmailAuthScreen';
 import { LocationSetupScreen } from './LocationSetupScreen';
 import { ProfileSetupScreen } from './ProfileSetupScreen';
 import { WelcomeScreen } from './WelcomeScreen';
 
 export const signInScreens = {
   Welcome: WelcomeScreen,
+  EmailAuth: EmailAuthScreen,
 };
 
 export const profileStepScreens = {

@@ -1,12 +1,29 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { AccountSection } from './AccountSection';
+import { AppVersion } from './AppVersion';
+import { PreferencesSection } from './PreferencesSection';
+import { ProfileHeader } from './ProfileHeader';
+import { ProfileSection } from './ProfileSection';
+import { SyncSection } from './SyncSection';
 import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
 import { StackHeader } from '../../components/StackHeader';
 
 export function SettingsScreen(): ReactNode {
+  const { t } = useTranslation();
   return (
     <Screen>
-      <StackHeader title="Settings" />
+      <StackHeader title={t('settings.title')} />
+      <ScrollContent>
+        <ProfileHeader />
+        <ProfileSection />
+        <PreferencesSection />
+        <SyncSection />
+        <AccountSection />
+        <AppVersion />
+      </ScrollContent>
     </Screen>
   );
 }

@@ -1,5 +1,7 @@
+import { EditProfileScreen } from './EditProfileScreen';
 import { SettingsScreen } from './SettingsScreen';
 
 export const settingsScreens = {
   Settings: SettingsScreen,
+  EditProfile: EditProfileScreen,
 };

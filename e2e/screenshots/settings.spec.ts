@@ -1,0 +1,37 @@
+import { Account } from '../support/Account';
+import { expect, test } from '../support/fixtures';
+
+test('settings', async ({ phone, capture }) => {
+  const { t } = phone;
+  await phone.launch(
+    await Account.signUp({ homeLat: 48.117, homeLng: -1.678, cropTypes: ['leek', 'tomato'] }),
+  );
+  await phone.press(t('common.profileButton'));
+  await expect(phone.getText(t('settings.sync.statuses.synced'))).toBeVisible();
+  await capture('settings-overview');
+
+  await phone.press(new RegExp(t('settings.homeLocation.title')));
+  await capture('settings-home-location');
+  await phone.press(t('common.close'));
+  await phone.press(new RegExp(t('settings.units.title')));
+  await capture('settings-units');
+  await phone.press(t('common.close'));
+
+  await phone.press(t('settings.editProfile'));
+  await expect(phone.getText(/, France$/)).toBeVisible();
+  await capture('settings-edit-profile');
+  await phone.fill(
+    t('onboarding.profile.name'),
+    'Community Orchard and Market Garden of the Upper Mill Valley',
+  );
+  await phone.press(t('common.save'));
+  await expect(phone.getText(t('settings.profileSaved'))).toBeVisible();
+  await capture('settings-long-name');
+  await expect(phone.getText(t('settings.profileSaved'))).toBeHidden();
+
+  await phone.setAirplaneMode(true);
+  await phone.press(t('settings.signOut.action'));
+  await capture('settings-sign-out');
+  await phone.press(t('common.cancel'));
+  await capture('settings-offline');
+});

@@ -1,0 +1,62 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import isEqual from 'lodash/isEqual';
+import omitBy from 'lodash/omitBy';
+import { useState } from 'react';
+import { useForm, type Control, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { api, type Region, type UserUpdate } from '../../api/generated';
+import { limits } from '../../domain/limits.generated';
+import { describeError } from '../../i18n/describeError';
+import { useAppSelector } from '../../store/hooks';
+import { selectUser } from '../../store/sessionSlice';
+
+const profileSchema = z.object({
+  displayName: z
+    .string()
+    .trim()
+    .min(1, 'onboarding.profile.nameRequired')
+    .max(limits.MAX_NAME_LENGTH, 'validation.tooLong'),
+  skillLevel: z.enum(['amateur', 'pro']),
+  region: z.custom<Region | null>(Boolean, 'onboarding.profile.regionRequired'),
+  cropTypes: z.array(z.string()).max(limits.MAX_CROPS, 'onboarding.profile.tooManyCrops'),
+});
+
+type ProfileValues = z.infer<typeof profileSchema>;
+
+export type ProfileControl = Control<ProfileValues>;
+
+type ProfileForm = {
+  form: UseFormReturn<ProfileValues>;
+  /** The user's text for the last failed save. */
+  saveError?: string;
+  /** Sends the changed fields only. Resolves to false when the request fails. */
+  saveProfile(values: ProfileValues): Promise<boolean>;
+};
+
+export function useProfileForm(): ProfileForm {
+  const { t } = useTranslation();
+  // Read once, so that an edit on another device cannot make untouched fields look changed.
+  const [initialUser] = useState(useAppSelector(selectUser));
+  const { displayName, skillLevel, region, cropTypes } = initialUser;
+  const [updateUser, { error }] = api.useUpdateCurrentUserMutation();
+  const form = useForm<ProfileValues>({
+    resolver: zodResolver(profileSchema),
+    defaultValues: { displayName, skillLevel, region, cropTypes },
+  });
+
+  async function saveProfile({ region, ...fields }: ProfileValues): Promise<boolean> {
+    const userUpdate: UserUpdate = omitBy({ ...fields, regionCode: region?.code }, (value, name) =>
+      isEqual(value, initialUser[name as keyof UserUpdate]),
+    );
+    const result = await updateUser({ userUpdate });
+    if (result.error) return false;
+
+    void notificationAsync(NotificationFeedbackType.Success);
+    return true;
+  }
+
+  return { form, saveError: error && describeError(t, error), saveProfile };
+}

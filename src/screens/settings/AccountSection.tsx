@@ -1,0 +1,47 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useSessionControls } from '../../auth/SessionContext';
+import { AlertDialog } from '../../components/AlertDialog';
+import { ListRow } from '../../components/ListRow';
+import { RowGroup } from '../../components/RowGroup';
+import { Section } from '../../components/Section';
+import { useAppSelector } from '../../store/hooks';
+import { selectPendingCount } from '../../store/queueSlice';
+
+export function AccountSection(): ReactNode {
+  const { t } = useTranslation();
+  const { signOut } = useSessionControls();
+  const pendingCount = useAppSelector(selectPendingCount);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const hasPending = pendingCount > 0;
+
+  return (
+    <Section title={t('settings.account')}>
+      <RowGroup>
+        <ListRow
+          icon="log-out-outline"
+          title={t('settings.signOut.action')}
+          titleColor="error"
+          trailing={null}
+          onPress={() => setIsDialogOpen(true)}
+        />
+      </RowGroup>
+      {isDialogOpen && (
+        <AlertDialog
+          isDestructive={hasPending}
+          icon={hasPending ? 'cloud-upload-outline' : 'log-out-outline'}
+          title={t(`settings.signOut.${hasPending ? 'pendingTitle' : 'title'}`)}
+          message={
+            hasPending
+              ? t('settings.signOut.pendingMessage', { count: pendingCount })
+              : t('settings.signOut.message')
+          }
+          confirmLabel={t(`settings.signOut.${hasPending ? 'pendingAction' : 'action'}`)}
+          onConfirm={signOut}
+          onClose={() => setIsDialogOpen(false)}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { HomeLocationBanner } from '../../components/profile/HomeLocationBanner';
+import { useHomeLocation } from '../../components/profile/useHomeLocation';
+import { Sheet } from '../../components/Sheet';
+import { useToast } from '../../hooks/useToast';
+
+type Props = { hasLocation: boolean; onClose: () => void };
+
+export function HomeLocationSheet({ hasLocation, onClose }: Props): ReactNode {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const { isSaving, error, saveDeviceLocation, removeLocation } = useHomeLocation();
+
+  async function runCommand(command: () => Promise<boolean>, message: string): Promise<void> {
+    if (!(await command())) return;
+    onClose();
+    showToast({ message });
+  }
+
+  return (
+    <Sheet
+      title={t('settings.homeLocation.title')}
+      onClose={onClose}
+      footer={
+        <>
+          <Button
+            icon="navigate-outline"
+            label={t('onboarding.location.allow')}
+            isLoading={isSaving}
+            onPress={() => runCommand(saveDeviceLocation, t('settings.homeLocation.saved'))}
+          />
+          {hasLocation && (
+            <Button
+              variant="plainDanger"
+              label={t('settings.homeLocation.remove')}
+              disabled={isSaving}
+              onPress={() => runCommand(removeLocation, t('settings.homeLocation.removed'))}
+            />
+          )}
+        </>
+      }
+    >
+      <AppText color="secondary">{t('settings.homeLocation.description')}</AppText>
+      {error && <HomeLocationBanner error={error} />}
+    </Sheet>
+  );
+}
