@@ -105,3 +105,13 @@ async def other_grower(create_grower):
 @pytest.fixture
 async def plot(grower):
     return await grower.create_plot()
+
+
+@pytest.fixture
+async def moderator(create_grower):
+    return await create_grower(is_moderator=True)
+
+
+@pytest.fixture
+async def post(grower):
+    return await grower.create_post()

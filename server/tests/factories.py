@@ -5,6 +5,10 @@ from httpx import AsyncClient
 from PIL import Image
 
 from cropkin.accounts.models import User
+from cropkin.community.group_catalog import get_group_id
+
+TOMATO_GROUP_ID = str(get_group_id("crop", "tomato"))
+BRITTANY_GROUP_ID = str(get_group_id("region", "FR-BRE"))
 
 
 def build_user(**columns):
@@ -44,6 +48,14 @@ def build_activity_body(plot, **fields):
     } | fields
 
 
+def build_post_body(**fields):
+    return {"id": str(uuid4()), "text": "First crate.", "groupIds": [TOMATO_GROUP_ID]} | fields
+
+
+def build_comment_body(post, **fields):
+    return {"id": str(uuid4()), "postId": post["id"], "text": "Which variety?"} | fields
+
+
 def build_jpeg(size=(400, 300), **save_options):
     buffer = BytesIO()
     Image.new("RGB", size, "green").save(buffer, "JPEG", **save_options)
@@ -72,6 +84,47 @@ class Grower(AsyncClient):
         response = await self.patch(path, json=body)
         assert response.is_success, response.text
         return response.json()
+
+    async def list_items(self, path, **params):
+        return (await self.get_json(path, **params))["items"]
+
+    async def send_command(self, method, path, body=None):
+        response = await self.request(method, path, json=body)
+        assert response.is_success, response.text
+
+    async def join_group(self, group_id=TOMATO_GROUP_ID):
+        await self.send_command("PUT", f"/groups/{group_id}/membership")
+
+    async def create_post(self, **fields):
+        """Also joins the groups of the post."""
+        body = build_post_body(**fields)
+        for group_id in body["groupIds"]:
+            await self.join_group(group_id)
+        return await self.post_json("/posts", body)
+
+    async def create_comment(self, post, **fields):
+        return await self.post_json("/comments", build_comment_body(post, **fields))
+
+    async def get_post(self, post):
+        return await self.get_json(f"/posts/{post['id']}")
+
+    async def like_post(self, post):
+        await self.send_command("PUT", f"/posts/{post['id']}/like")
+
+    async def report_post(self, post, reason="spam"):
+        await self.send_command("POST", f"/posts/{post['id']}/report", {"reason": reason})
+
+    async def moderate_post(self, post, action):
+        await self.send_command("POST", f"/moderation/{post['id']}", {"action": action})
+
+    async def suspend_user(self, grower):
+        await self.send_command("PUT", f"/moderation/suspensions/{grower.user.id}")
+
+    async def follow_user(self, grower):
+        await self.send_command("PUT", f"/users/{grower.user.id}/follow")
+
+    async def block_user(self, grower):
+        await self.send_command("PUT", f"/users/{grower.user.id}/block")
 
     async def create_plot(self, **fields):
         return await self.post_json("/plots", build_plot_body(**fields))

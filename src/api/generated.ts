@@ -13,6 +13,12 @@ export const addTagTypes = [
   "media",
   "sync",
   "analytics",
+  "groups",
+  "posts",
+  "comments",
+  "users",
+  "moderation",
+  "live",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -350,6 +356,315 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["analytics"],
       }),
+      listGroups: build.query<ListGroupsApiResponse, ListGroupsApiArg>({
+        query: (queryArg) => ({
+          url: `/groups`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            kind: queryArg.kind,
+            key: queryArg.key,
+            search: queryArg.search,
+            isMember: queryArg.isMember,
+          },
+        }),
+        providesTags: ["groups"],
+      }),
+      listSuggestedGroups: build.query<
+        ListSuggestedGroupsApiResponse,
+        ListSuggestedGroupsApiArg
+      >({
+        query: () => ({ url: `/groups/suggestions` }),
+        providesTags: ["groups"],
+      }),
+      getGroup: build.query<GetGroupApiResponse, GetGroupApiArg>({
+        query: (queryArg) => ({
+          url: `/groups/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["groups"],
+      }),
+      joinGroup: build.mutation<JoinGroupApiResponse, JoinGroupApiArg>({
+        query: (queryArg) => ({
+          url: `/groups/${encodeURIComponent(String(queryArg.id))}/membership`,
+          method: "PUT",
+        }),
+        invalidatesTags: ["groups"],
+      }),
+      leaveGroup: build.mutation<LeaveGroupApiResponse, LeaveGroupApiArg>({
+        query: (queryArg) => ({
+          url: `/groups/${encodeURIComponent(String(queryArg.id))}/membership`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["groups"],
+      }),
+      listPosts: build.query<ListPostsApiResponse, ListPostsApiArg>({
+        query: (queryArg) => ({
+          url: `/posts`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            groupId: queryArg.groupId,
+            authorId: queryArg.authorId,
+          },
+        }),
+        providesTags: ["posts"],
+      }),
+      createPost: build.mutation<CreatePostApiResponse, CreatePostApiArg>({
+        query: (queryArg) => ({
+          url: `/posts`,
+          method: "POST",
+          body: queryArg.postCreate,
+        }),
+        invalidatesTags: ["posts"],
+      }),
+      getPost: build.query<GetPostApiResponse, GetPostApiArg>({
+        query: (queryArg) => ({
+          url: `/posts/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["posts"],
+      }),
+      deletePost: build.mutation<DeletePostApiResponse, DeletePostApiArg>({
+        query: (queryArg) => ({
+          url: `/posts/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["posts"],
+      }),
+      likePost: build.mutation<LikePostApiResponse, LikePostApiArg>({
+        query: (queryArg) => ({
+          url: `/posts/${encodeURIComponent(String(queryArg.id))}/like`,
+          method: "PUT",
+        }),
+        invalidatesTags: ["posts"],
+      }),
+      unlikePost: build.mutation<UnlikePostApiResponse, UnlikePostApiArg>({
+        query: (queryArg) => ({
+          url: `/posts/${encodeURIComponent(String(queryArg.id))}/like`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["posts"],
+      }),
+      reportPost: build.mutation<ReportPostApiResponse, ReportPostApiArg>({
+        query: (queryArg) => ({
+          url: `/posts/${encodeURIComponent(String(queryArg.id))}/report`,
+          method: "POST",
+          body: queryArg.reportCreate,
+        }),
+        invalidatesTags: ["posts"],
+      }),
+      listComments: build.query<ListCommentsApiResponse, ListCommentsApiArg>({
+        query: (queryArg) => ({
+          url: `/comments`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            postId: queryArg.postId,
+          },
+        }),
+        providesTags: ["comments"],
+      }),
+      createComment: build.mutation<
+        CreateCommentApiResponse,
+        CreateCommentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/comments`,
+          method: "POST",
+          body: queryArg.commentCreate,
+        }),
+        invalidatesTags: ["comments"],
+      }),
+      deleteComment: build.mutation<
+        DeleteCommentApiResponse,
+        DeleteCommentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/comments/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["comments"],
+      }),
+      reportComment: build.mutation<
+        ReportCommentApiResponse,
+        ReportCommentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/comments/${encodeURIComponent(String(queryArg.id))}/report`,
+          method: "POST",
+          body: queryArg.reportCreate,
+        }),
+        invalidatesTags: ["comments"],
+      }),
+      getPublicProfile: build.query<
+        GetPublicProfileApiResponse,
+        GetPublicProfileApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/users/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["users"],
+      }),
+      followUser: build.mutation<FollowUserApiResponse, FollowUserApiArg>({
+        query: (queryArg) => ({
+          url: `/users/${encodeURIComponent(String(queryArg.id))}/follow`,
+          method: "PUT",
+        }),
+        invalidatesTags: ["users"],
+      }),
+      unfollowUser: build.mutation<UnfollowUserApiResponse, UnfollowUserApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/users/${encodeURIComponent(String(queryArg.id))}/follow`,
+            method: "DELETE",
+          }),
+          invalidatesTags: ["users"],
+        },
+      ),
+      blockUser: build.mutation<BlockUserApiResponse, BlockUserApiArg>({
+        query: (queryArg) => ({
+          url: `/users/${encodeURIComponent(String(queryArg.id))}/block`,
+          method: "PUT",
+        }),
+        invalidatesTags: ["users"],
+      }),
+      unblockUser: build.mutation<UnblockUserApiResponse, UnblockUserApiArg>({
+        query: (queryArg) => ({
+          url: `/users/${encodeURIComponent(String(queryArg.id))}/block`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["users"],
+      }),
+      listFollowedUsers: build.query<
+        ListFollowedUsersApiResponse,
+        ListFollowedUsersApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/following`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["users"],
+      }),
+      listFollowers: build.query<ListFollowersApiResponse, ListFollowersApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/me/followers`,
+            params: {
+              cursor: queryArg.cursor,
+              limit: queryArg.limit,
+            },
+          }),
+          providesTags: ["users"],
+        },
+      ),
+      listBlockedUsers: build.query<
+        ListBlockedUsersApiResponse,
+        ListBlockedUsersApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/blocks`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["users"],
+      }),
+      listModeratedPosts: build.query<
+        ListModeratedPostsApiResponse,
+        ListModeratedPostsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/moderation`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            status: queryArg.status,
+          },
+        }),
+        providesTags: ["moderation"],
+      }),
+      countReportedContent: build.query<
+        CountReportedContentApiResponse,
+        CountReportedContentApiArg
+      >({
+        query: () => ({ url: `/moderation/counts` }),
+        providesTags: ["moderation"],
+      }),
+      listModeratedComments: build.query<
+        ListModeratedCommentsApiResponse,
+        ListModeratedCommentsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/moderation/comments`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            status: queryArg.status,
+          },
+        }),
+        providesTags: ["moderation"],
+      }),
+      moderateComment: build.mutation<
+        ModerateCommentApiResponse,
+        ModerateCommentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/moderation/comments/${encodeURIComponent(String(queryArg.id))}`,
+          method: "POST",
+          body: queryArg.moderationRequest,
+        }),
+        invalidatesTags: ["moderation"],
+      }),
+      listSuspendedUsers: build.query<
+        ListSuspendedUsersApiResponse,
+        ListSuspendedUsersApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/moderation/suspensions`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["moderation"],
+      }),
+      suspendUser: build.mutation<SuspendUserApiResponse, SuspendUserApiArg>({
+        query: (queryArg) => ({
+          url: `/moderation/suspensions/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PUT",
+        }),
+        invalidatesTags: ["moderation"],
+      }),
+      liftSuspension: build.mutation<
+        LiftSuspensionApiResponse,
+        LiftSuspensionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/moderation/suspensions/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["moderation"],
+      }),
+      moderatePost: build.mutation<ModeratePostApiResponse, ModeratePostApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/moderation/${encodeURIComponent(String(queryArg.postId))}`,
+            method: "POST",
+            body: queryArg.moderationRequest,
+          }),
+          invalidatesTags: ["moderation"],
+        },
+      ),
+      requireLiveUpgrade: build.query<
+        RequireLiveUpgradeApiResponse,
+        RequireLiveUpgradeApiArg
+      >({
+        query: () => ({ url: `/live` }),
+        providesTags: ["live"],
+      }),
     }),
     overrideExisting: false,
   });
@@ -421,7 +736,7 @@ export type ListActivitiesApiArg = {
   to?: string | null;
 };
 export type CreateActivityApiResponse =
-  /** status 201 Successful Response */ ActivityResponse;
+  /** status 201 Successful Response */ ActivityWriteResponse;
 export type CreateActivityApiArg = {
   activityCreate: ActivityCreate;
 };
@@ -431,7 +746,7 @@ export type GetActivityApiArg = {
   id: string;
 };
 export type UpdateActivityApiResponse =
-  /** status 200 Successful Response */ ActivityResponse;
+  /** status 200 Successful Response */ ActivityWriteResponse;
 export type UpdateActivityApiArg = {
   id: string;
   activityUpdate: ActivityUpdate;
@@ -536,6 +851,173 @@ export type ResetBaselineApiResponse = unknown;
 export type ResetBaselineApiArg = {
   crop: string;
 };
+export type ListGroupsApiResponse =
+  /** status 200 Successful Response */ PageGroupResponse;
+export type ListGroupsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  kind?: GroupKind | null;
+  key?: string | null;
+  search?: string;
+  isMember?: boolean | null;
+};
+export type ListSuggestedGroupsApiResponse =
+  /** status 200 Successful Response */ PageGroupResponse;
+export type ListSuggestedGroupsApiArg = void;
+export type GetGroupApiResponse =
+  /** status 200 Successful Response */ GroupResponse;
+export type GetGroupApiArg = {
+  id: string;
+};
+export type JoinGroupApiResponse = unknown;
+export type JoinGroupApiArg = {
+  id: string;
+};
+export type LeaveGroupApiResponse = unknown;
+export type LeaveGroupApiArg = {
+  id: string;
+};
+export type ListPostsApiResponse =
+  /** status 200 Successful Response */ PagePostResponse;
+export type ListPostsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  groupId?: string | null;
+  authorId?: string | null;
+};
+export type CreatePostApiResponse =
+  /** status 201 Successful Response */ PostResponse;
+export type CreatePostApiArg = {
+  postCreate: PostCreate;
+};
+export type GetPostApiResponse =
+  /** status 200 Successful Response */ PostResponse;
+export type GetPostApiArg = {
+  id: string;
+};
+export type DeletePostApiResponse = unknown;
+export type DeletePostApiArg = {
+  id: string;
+};
+export type LikePostApiResponse =
+  /** status 200 Successful Response */ LikeResponse;
+export type LikePostApiArg = {
+  id: string;
+};
+export type UnlikePostApiResponse =
+  /** status 200 Successful Response */ LikeResponse;
+export type UnlikePostApiArg = {
+  id: string;
+};
+export type ReportPostApiResponse = unknown;
+export type ReportPostApiArg = {
+  id: string;
+  reportCreate: ReportCreate;
+};
+export type ListCommentsApiResponse =
+  /** status 200 Successful Response */ PageCommentResponse;
+export type ListCommentsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  postId: string;
+};
+export type CreateCommentApiResponse =
+  /** status 201 Successful Response */ CommentResponse;
+export type CreateCommentApiArg = {
+  commentCreate: CommentCreate;
+};
+export type DeleteCommentApiResponse = unknown;
+export type DeleteCommentApiArg = {
+  id: string;
+};
+export type ReportCommentApiResponse = unknown;
+export type ReportCommentApiArg = {
+  id: string;
+  reportCreate: ReportCreate;
+};
+export type GetPublicProfileApiResponse =
+  /** status 200 Successful Response */ PublicProfile;
+export type GetPublicProfileApiArg = {
+  id: string;
+};
+export type FollowUserApiResponse = unknown;
+export type FollowUserApiArg = {
+  id: string;
+};
+export type UnfollowUserApiResponse = unknown;
+export type UnfollowUserApiArg = {
+  id: string;
+};
+export type BlockUserApiResponse = unknown;
+export type BlockUserApiArg = {
+  id: string;
+};
+export type UnblockUserApiResponse = unknown;
+export type UnblockUserApiArg = {
+  id: string;
+};
+export type ListFollowedUsersApiResponse =
+  /** status 200 Successful Response */ PagePublicUser;
+export type ListFollowedUsersApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type ListFollowersApiResponse =
+  /** status 200 Successful Response */ PagePublicUser;
+export type ListFollowersApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type ListBlockedUsersApiResponse =
+  /** status 200 Successful Response */ PagePublicUser;
+export type ListBlockedUsersApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type ListModeratedPostsApiResponse =
+  /** status 200 Successful Response */ PageModeratedPost;
+export type ListModeratedPostsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  status?: "reported" | "hidden";
+};
+export type CountReportedContentApiResponse =
+  /** status 200 Successful Response */ ModerationCounts;
+export type CountReportedContentApiArg = void;
+export type ListModeratedCommentsApiResponse =
+  /** status 200 Successful Response */ PageModeratedComment;
+export type ListModeratedCommentsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  status?: "reported" | "hidden";
+};
+export type ModerateCommentApiResponse = unknown;
+export type ModerateCommentApiArg = {
+  id: string;
+  moderationRequest: ModerationRequest;
+};
+export type ListSuspendedUsersApiResponse =
+  /** status 200 Successful Response */ PagePublicUser;
+export type ListSuspendedUsersApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type SuspendUserApiResponse = unknown;
+export type SuspendUserApiArg = {
+  id: string;
+};
+export type LiftSuspensionApiResponse = unknown;
+export type LiftSuspensionApiArg = {
+  id: string;
+};
+export type ModeratePostApiResponse = unknown;
+export type ModeratePostApiArg = {
+  postId: string;
+  moderationRequest: ModerationRequest;
+};
+export type RequireLiveUpgradeApiResponse =
+  /** status 200 Each message of the socket */ LiveEvent;
+export type RequireLiveUpgradeApiArg = void;
 export type HealthResponse = {
   status: "ok";
 };
@@ -730,6 +1212,32 @@ export type PageActivityResponse = {
   items: ActivityResponse[];
   nextCursor: string | null;
 };
+export type ShareRefusal = "posting_suspended" | "rate_limited";
+export type ActivityWriteResponse = {
+  id: string;
+  ownerId: string;
+  revision: number;
+  plotId: string;
+  crop: string | null;
+  variety: string | null;
+  type: ActivityType;
+  at: string;
+  quantity: number | null;
+  unit: QuantityUnit | null;
+  itemCount: number | null;
+  laborMin: number;
+  costs: CostLine[];
+  product: string | null;
+  isCompost: boolean;
+  salePricePerKgEur: number | null;
+  note: string;
+  photoUrls: string[];
+  shared: boolean;
+  lat: number | null;
+  lng: number | null;
+  /** Why the activity was saved with shared=false */
+  shareRefusal?: ShareRefusal;
+};
 export type ActivityCreate = {
   crop?: string | null;
   variety?: string | null;
@@ -888,9 +1396,26 @@ export type TaskDigest = {
   dueCount: number;
   overdueCount: number;
 };
+export type NewComment = {
+  actorId: string;
+  actorName: string;
+  kind: "new_comment";
+  postId: string;
+  commentId: string;
+  text: string;
+};
+export type NewFollower = {
+  actorId: string;
+  actorName: string;
+  kind: "new_follower";
+};
+export type PostHidden = {
+  kind: "post_hidden";
+  postId: string;
+};
 export type NotificationResponse = {
   id: string;
-  content: FrostWarning | TaskDigest;
+  content: FrostWarning | TaskDigest | NewComment | NewFollower | PostHidden;
   createdAt: string;
   readAt: string | null;
 };
@@ -901,7 +1426,12 @@ export type PageNotificationResponse = {
 export type UnreadCountResponse = {
   unreadCount: number;
 };
-export type NotificationKind = "frost_warning" | "task_digest";
+export type NotificationKind =
+  | "frost_warning"
+  | "task_digest"
+  | "new_comment"
+  | "new_follower"
+  | "post_hidden";
 export type NotificationPreferences = {
   mutedKinds: NotificationKind[];
 };
@@ -1293,3 +1823,223 @@ export type BaselineUpdate = {
   conventionalCostPerKgEur?: number | null;
   conventionalWaterLPerM2?: number | null;
 };
+export type GroupKind = "region" | "crop" | "skill";
+export type GroupResponse = {
+  id: string;
+  kind: GroupKind;
+  /** A region code, a crop id or a skill level */
+  key: string;
+  /** In the language of the viewer's profile */
+  name: string;
+  countryName: string | null;
+  memberCount: number;
+  isMember: boolean;
+};
+export type PageGroupResponse = {
+  items: GroupResponse[];
+  nextCursor: string | null;
+};
+export type PublicUser = {
+  id: string;
+  displayName: string;
+  /** Null when isDeleted */
+  skillLevel: SkillLevel | null;
+  isDeleted: boolean;
+};
+export type ContentStatus = "visible" | "reported" | "hidden";
+export type GroupSummary = {
+  id: string;
+  kind: GroupKind;
+  /** A region code, a crop id or a skill level */
+  key: string;
+  /** In the language of the viewer's profile */
+  name: string;
+};
+export type PublicActivity = {
+  id: string;
+  type: ActivityType;
+  crop: string | null;
+  variety: string | null;
+  at: string;
+  quantity: number | null;
+  unit: QuantityUnit | null;
+  note: string;
+  photoUrls: string[];
+};
+export type PublicLocation = {
+  lat: number;
+  lng: number;
+  /** From the viewer's home, else their region */
+  distanceKm: number | null;
+};
+export type PostResponse = {
+  id: string;
+  author: PublicUser;
+  text: string;
+  createdAt: string;
+  isOwn: boolean;
+  isReportedByViewer: boolean;
+  /** Null except for the author and moderators */
+  status: ContentStatus | null;
+  groups: GroupSummary[];
+  photoUrls: string[];
+  activity: PublicActivity | null;
+  /** When true, text (possibly empty) and photoUrls repeat those of activity */
+  isSharedActivity: boolean;
+  location: PublicLocation | null;
+  likeCount: number;
+  commentCount: number;
+  isLiked: boolean;
+};
+export type PagePostResponse = {
+  items: PostResponse[];
+  nextCursor: string | null;
+};
+export type PostCreate = {
+  id: string;
+  text: string;
+  groupIds: string[];
+  photoUrls?: string[];
+  activityId?: string | null;
+};
+export type LikeResponse = {
+  likeCount: number;
+  isLiked: boolean;
+};
+export type ReportCreate = {
+  reason: string;
+};
+export type CommentResponse = {
+  id: string;
+  author: PublicUser;
+  text: string;
+  createdAt: string;
+  isOwn: boolean;
+  isReportedByViewer: boolean;
+  /** Null except for the author and moderators */
+  status: ContentStatus | null;
+  postId: string;
+};
+export type PageCommentResponse = {
+  items: CommentResponse[];
+  nextCursor: string | null;
+};
+export type CommentCreate = {
+  id: string;
+  postId: string;
+  text: string;
+};
+export type PublicProfile = {
+  id: string;
+  displayName: string;
+  /** Null when isDeleted */
+  skillLevel: SkillLevel | null;
+  isDeleted: boolean;
+  regionCode: string | null;
+  regionName: string | null;
+  postCount: number;
+  followerCount: number;
+  followingCount: number;
+  isOwn: boolean;
+  isFollowed: boolean;
+  isBlocked: boolean;
+  /** Null except for that user and moderators */
+  isSuspended: boolean | null;
+};
+export type PagePublicUser = {
+  items: PublicUser[];
+  nextCursor: string | null;
+};
+export type ReportResponse = {
+  id: string;
+  reason: string;
+  createdAt: string;
+};
+export type ModeratedPost = {
+  id: string;
+  author: PublicUser;
+  text: string;
+  createdAt: string;
+  isOwn: boolean;
+  isReportedByViewer: boolean;
+  /** Null except for the author and moderators */
+  status: ContentStatus | null;
+  groups: GroupSummary[];
+  photoUrls: string[];
+  activity: PublicActivity | null;
+  /** When true, text (possibly empty) and photoUrls repeat those of activity */
+  isSharedActivity: boolean;
+  location: PublicLocation | null;
+  likeCount: number;
+  commentCount: number;
+  isLiked: boolean;
+  reports: ReportResponse[];
+  isAuthorSuspended: boolean;
+};
+export type PageModeratedPost = {
+  items: ModeratedPost[];
+  nextCursor: string | null;
+};
+export type ModerationCounts = {
+  reportedPostCount: number;
+  reportedCommentCount: number;
+};
+export type ModeratedComment = {
+  id: string;
+  author: PublicUser;
+  text: string;
+  createdAt: string;
+  isOwn: boolean;
+  isReportedByViewer: boolean;
+  /** Null except for the author and moderators */
+  status: ContentStatus | null;
+  postId: string;
+  reports: ReportResponse[];
+  isAuthorSuspended: boolean;
+};
+export type PageModeratedComment = {
+  items: ModeratedComment[];
+  nextCursor: string | null;
+};
+export type ModerationAction = "hide" | "restore";
+export type ModerationRequest = {
+  action: ModerationAction;
+};
+export type ReadyEvent = {
+  kind: "ready";
+};
+export type RecordsChangedEvent = {
+  kind: "records_changed";
+  revision: number;
+};
+export type NotificationEvent = {
+  kind: "notification";
+  id: string;
+};
+export type PostCreatedEvent = {
+  kind: "post_created";
+  postId: string;
+  authorId: string;
+  groupIds: string[];
+};
+export type PostChangedEvent = {
+  kind:
+    | "post_updated"
+    | "post_removed"
+    | "post_hidden"
+    | "post_restored"
+    | "likes_changed";
+  postId: string;
+};
+export type CommentChangedEvent = {
+  kind: "comment_added" | "comment_removed";
+  postId: string;
+  commentId: string;
+};
+export type LiveEvent =
+  | ReadyEvent
+  | RecordsChangedEvent
+  | NotificationEvent
+  | PostCreatedEvent
+  | PostChangedEvent
+  | CommentChangedEvent;

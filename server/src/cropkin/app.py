@@ -1,3 +1,4 @@
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -11,6 +12,8 @@ from cropkin.core.database import create_database_engine, create_session_factory
 from cropkin.core.error_handlers import register_error_handlers
 from cropkin.core.errors import ErrorResponse
 from cropkin.core.settings import Settings
+from cropkin.live.hub import EventHub
+from cropkin.live.listener import run_listener
 from cropkin.routers.registry import ROUTERS
 from cropkin.services import Services
 from cropkin.weather.refresh import ForecastRefresher
@@ -20,10 +23,15 @@ MAX_UPLOAD_BYTES = limits.MAX_PHOTOS * limits.MAX_PHOTO_BYTES + limits.MAX_JSON_
 
 def create_app(settings: Settings, services: Services) -> FastAPI:
     engine = create_database_engine(settings.database_url, pool_size=settings.database_pool_size)
+    session_factory = create_session_factory(engine)
+    event_hub = EventHub(session_factory)
 
     @asynccontextmanager
     async def manage_lifespan(_app: FastAPI) -> AsyncIterator[None]:
+        listener_task = asyncio.create_task(run_listener(engine, event_hub))
         yield
+        listener_task.cancel()
+        await asyncio.wait([listener_task])
         await engine.dispose()
 
     app = FastAPI(
@@ -40,8 +48,9 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     )
     app.state.settings = settings
     app.state.services = services
-    app.state.session_factory = create_session_factory(engine)
-    app.state.forecast_refresher = ForecastRefresher(app.state.session_factory)
+    app.state.session_factory = session_factory
+    app.state.event_hub = event_hub
+    app.state.forecast_refresher = ForecastRefresher(session_factory)
 
     register_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware, max_bytes_by_path={"/media": MAX_UPLOAD_BYTES})

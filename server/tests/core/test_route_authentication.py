@@ -5,9 +5,11 @@ from fastapi.routing import iter_route_contexts
 
 PUBLIC_ROUTES = {
     "GET /health",
+    "GET /live",
     "GET /openapi.json",
     "POST /auth/login",
     "POST /auth/signup",
+    "WS /live",
 }
 
 

@@ -54,7 +54,10 @@ async def test_the_live_event_holds_only_ids(grower, settings, notify_grower):
         events = [event async for event in listener.notifies(timeout=5, stop_after=1)]
     [notification] = (await grower.get_json("/notifications"))["items"]
     assert [json.loads(event.payload) for event in events] == [
-        {"kind": "notification", "id": notification["id"], "recipientId": str(grower.user.id)}
+        {
+            "event": {"kind": "notification", "id": notification["id"]},
+            "recipientId": str(grower.user.id),
+        }
     ]
 
 

@@ -8,6 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 from cropkin.catalog.schemas import Language, Region
 from cropkin.catalog.service import load_regions
 from cropkin.core.database import Base
+from cropkin.core.schemas import Coordinate
 
 
 class SkillLevel(StrEnum):
@@ -50,6 +51,13 @@ class User(Base):
     @property
     def region(self) -> Region | None:
         return load_regions().get(self.region_code) if self.region_code else None
+
+    @property
+    def default_position(self) -> Coordinate | None:
+        """The home location, else the region's centroid."""
+        if self.home_lat is not None and self.home_lng is not None:
+            return Coordinate(lat=self.home_lat, lng=self.home_lng)
+        return self.region.position if self.region else None
 
 
 class AuthSession(Base):

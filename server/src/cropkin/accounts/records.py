@@ -15,6 +15,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 from cropkin.accounts.models import RecordKind, Tombstone, User
 from cropkin.core.database import Base
 from cropkin.core.errors import ConflictError, NotFoundError
+from cropkin.core.events import RecordsChangedEvent, UserMessage, publish_message
 
 
 class SyncedRecord(Base):
@@ -32,14 +33,17 @@ RecordT = TypeVar("RecordT", bound=SyncedRecord)
 
 
 async def allocate_revision(session: AsyncSession, *, owner_id: UUID, count: int = 1) -> int:
-    """Reserve count consecutive revisions and return the last one."""
+    """Reserve count consecutive revisions, then publish and return the last one."""
     result = await session.execute(
         update(User)
         .where(User.id == owner_id)
         .values(last_revision=User.last_revision + count)
         .returning(User.last_revision)
     )
-    return result.scalar_one()
+    revision = result.scalar_one()
+    event = RecordsChangedEvent(kind="records_changed", revision=revision)
+    await publish_message(session, UserMessage(event=event, recipient_id=owner_id))
+    return revision
 
 
 async def get_owned_record(

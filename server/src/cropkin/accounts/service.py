@@ -32,9 +32,14 @@ async def authenticate_password(session: AsyncSession, *, email: str, password: 
     return user
 
 
+async def lock_user(session: AsyncSession, user: User) -> None:
+    """Take the row lock that serializes the writes of user, and reload its columns."""
+    await session.refresh(user, with_for_update={"key_share": True})
+
+
 async def update_user(session: AsyncSession, *, user: User, changes: UserUpdate) -> User:
     # Like a plot or activity write, lock the user before any custom crop; the reverse deadlocks.
-    await session.refresh(user, with_for_update={"key_share": True})
+    await lock_user(session, user)
     assign_columns(user, changes.model_dump(exclude_unset=True, exclude={"crop_types"}))
     if (user.home_lat is None) != (user.home_lng is None):
         raise InvalidFieldError(

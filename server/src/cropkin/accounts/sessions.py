@@ -5,11 +5,12 @@ from datetime import UTC, datetime, timedelta
 from hashlib import sha256
 from uuid import UUID
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import ColumnElement, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from cropkin.accounts.models import AuthSession, User
 from cropkin.core.errors import UnauthorizedError
+from cropkin.core.events import SessionEndedMessage, publish_message
 
 # Longer than a winter without opening the app.
 SESSION_LIFETIME = timedelta(days=270)
@@ -47,5 +48,16 @@ async def authenticate_token(session: AsyncSession, *, token: str) -> User:
     return user
 
 
+async def revoke_sessions(session: AsyncSession, condition: ColumnElement[bool]) -> None:
+    """Delete the AuthSession rows that match condition, and close their sockets on commit."""
+    result = await session.execute(
+        delete(AuthSession).where(condition).returning(AuthSession.user_id, AuthSession.token_hash)
+    )
+    for user_id, token_hash in result:
+        await publish_message(
+            session, SessionEndedMessage(user_id=user_id, token_hash_hex=token_hash.hex())
+        )
+
+
 async def revoke_token(session: AsyncSession, *, token: str) -> None:
-    await session.execute(delete(AuthSession).where(AuthSession.token_hash == hash_token(token)))
+    await revoke_sessions(session, AuthSession.token_hash == hash_token(token))

@@ -3,7 +3,7 @@ from typing import Annotated, Literal
 
 from pydantic import BeforeValidator
 
-from cropkin.core.schemas import JsonDecimal, Schema
+from cropkin.core.schemas import Coordinate, JsonDecimal, Schema
 
 
 class Language(StrEnum):
@@ -48,3 +48,7 @@ class Region(Schema):
     country_fr: str
     lat: float
     lng: float
+
+    @property
+    def position(self) -> Coordinate:
+        return Coordinate(lat=self.lat, lng=self.lng)

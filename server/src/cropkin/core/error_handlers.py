@@ -18,6 +18,7 @@ ERROR_CODES_BY_STATUS: dict[int, str] = {
     HTTPStatus.NOT_FOUND: "route_not_found",
     HTTPStatus.METHOD_NOT_ALLOWED: "method_not_allowed",
     HTTPStatus.REQUEST_ENTITY_TOO_LARGE: "body_too_large",
+    HTTPStatus.UPGRADE_REQUIRED: "upgrade_required",
 }
 
 

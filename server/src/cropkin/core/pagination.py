@@ -4,7 +4,7 @@ from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
-from typing import Generic, TypeVar
+from typing import Annotated, Generic, TypeVar
 from uuid import UUID
 
 from pydantic import Field, TypeAdapter
@@ -16,13 +16,19 @@ from cropkin.core.errors import InvalidFieldError
 from cropkin.core.schemas import Schema, Timestamp
 
 ItemT = TypeVar("ItemT")
+PageSize = Annotated[int, Field(ge=1, le=200)]
 
 cursor_adapter = TypeAdapter(tuple[Timestamp, UUID])
 
 
+class InvalidCursorError(InvalidFieldError):
+    def __init__(self) -> None:
+        super().__init__("invalid_cursor", "cursor is not a nextCursor value", field="cursor")
+
+
 class PageQuery(Schema):
     cursor: str | None = None
-    limit: int = Field(default=50, ge=1, le=200)
+    limit: PageSize = 50
 
 
 class Page(Schema, Generic[ItemT]):
@@ -46,9 +52,7 @@ def decode_cursor(cursor: str) -> tuple[datetime, UUID]:
     try:
         return cursor_adapter.validate_json(urlsafe_b64decode(cursor))
     except ValueError as error:
-        raise InvalidFieldError(
-            "invalid_cursor", "cursor is not a nextCursor value", field="cursor"
-        ) from error
+        raise InvalidCursorError from error
 
 
 async def fetch_page(

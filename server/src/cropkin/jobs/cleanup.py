@@ -4,6 +4,7 @@ from sqlalchemy import delete, exists, func, select, union_all
 
 from cropkin.accounts.models import AuthSession
 from cropkin.activities.models import Activity
+from cropkin.community.models import Post
 from cropkin.core.rate_limits import RateLimitCounter
 from cropkin.jobs.context import JobContext
 from cropkin.media.models import Photo
@@ -19,7 +20,7 @@ NOTIFICATION_RETENTION = timedelta(days=180)
 FORECAST_RETENTION = timedelta(days=14)
 
 # Every column that refers to photos. A photo that none of them lists is deleted.
-PHOTO_URL_COLUMNS = [Activity.photo_urls]
+PHOTO_URL_COLUMNS = [Activity.photo_urls, Post.photo_urls]
 
 
 async def delete_expired_rows(context: JobContext) -> None:

@@ -1,12 +1,20 @@
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import func, select, update
+from sqlalchemy import ColumnElement, delete, exists, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from cropkin.accounts.models import User
 from cropkin.core.errors import NotFoundError
 from cropkin.core.pagination import PageQuery, RecordPage, fetch_page
 from cropkin.notifications.models import Notification
+
+
+def is_in_inbox(user_id: UUID) -> ColumnElement[bool]:
+    is_actor_deleted = exists().where(
+        User.id == Notification.actor_id, User.deletion_requested_at.is_not(None)
+    )
+    return (Notification.user_id == user_id) & ~is_actor_deleted
 
 
 async def list_notifications(
@@ -14,7 +22,7 @@ async def list_notifications(
 ) -> RecordPage[Notification]:
     return await fetch_page(
         session,
-        select(Notification).where(Notification.user_id == user_id),
+        select(Notification).where(is_in_inbox(user_id)),
         timestamp_column=Notification.created_at,
         id_column=Notification.id,
         query=query,
@@ -23,7 +31,7 @@ async def list_notifications(
 
 async def count_unread_notifications(session: AsyncSession, *, user_id: UUID) -> int:
     result = await session.execute(
-        select(func.count()).where(Notification.user_id == user_id, Notification.read_at.is_(None))
+        select(func.count()).where(is_in_inbox(user_id), Notification.read_at.is_(None))
     )
     return result.scalar_one()
 
@@ -42,4 +50,15 @@ async def mark_all_notifications_read(session: AsyncSession, *, user_id: UUID) -
         update(Notification)
         .where(Notification.user_id == user_id, Notification.read_at.is_(None))
         .values(read_at=func.now())
+    )
+
+
+async def delete_notifications(
+    session: AsyncSession, *, user_id: UUID, field: str, value: UUID
+) -> None:
+    """Delete the notifications of user_id whose JSON content has value in field."""
+    await session.execute(
+        delete(Notification).where(
+            Notification.user_id == user_id, Notification.content.contains({field: str(value)})
+        )
     )

@@ -18,6 +18,9 @@ from cropkin.notifications.notifier import PushMessage
 class NotificationKind(StrEnum):
     FROST_WARNING = "frost_warning"
     TASK_DIGEST = "task_digest"
+    NEW_COMMENT = "new_comment"
+    NEW_FOLLOWER = "new_follower"
+    POST_HIDDEN = "post_hidden"
 
 
 def format_temperature(temp_c: float, *, unit_system: UnitSystem) -> str:
@@ -66,4 +69,48 @@ class TaskDigest(Schema):
         )
 
 
-AnyNotification = FrostWarning | TaskDigest
+class ActorNotification(Schema):
+    """Caused by another user. It leaves the inbox when that user deletes their account."""
+
+    actor_id: UUID
+    actor_name: str
+
+
+class NewComment(ActorNotification):
+    kind: Literal[NotificationKind.NEW_COMMENT]
+    post_id: UUID
+    comment_id: UUID
+    text: str
+
+    def build_push_message(self, recipient: User) -> PushMessage:
+        if recipient.language is Language.FRENCH:
+            return PushMessage(f"{self.actor_name} a commenté votre publication", self.text)
+        return PushMessage(f"{self.actor_name} commented on your post", self.text)
+
+
+class NewFollower(ActorNotification):
+    kind: Literal[NotificationKind.NEW_FOLLOWER]
+
+    def build_push_message(self, recipient: User) -> PushMessage:
+        if recipient.language is Language.FRENCH:
+            return PushMessage("Nouvel abonné", f"{self.actor_name} vous suit.")
+        return PushMessage("New follower", f"{self.actor_name} now follows you.")
+
+
+class PostHidden(Schema):
+    kind: Literal[NotificationKind.POST_HIDDEN]
+    post_id: UUID
+
+    def build_push_message(self, recipient: User) -> PushMessage:
+        if recipient.language is Language.FRENCH:
+            return PushMessage(
+                "Publication masquée", "La modération a masqué une de vos publications."
+            )
+        return PushMessage("Post hidden", "A moderator has hidden one of your posts.")
+
+
+AnyNotification = FrostWarning | TaskDigest | NewComment | NewFollower | PostHidden
+
+
+def get_actor_id(content: AnyNotification) -> UUID | None:
+    return content.actor_id if isinstance(content, ActorNotification) else None

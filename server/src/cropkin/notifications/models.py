@@ -19,6 +19,10 @@ class Notification(Base):
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"))
+    # The other user whom content names. Purging that user deletes the row.
+    actor_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey(User.id, ondelete="CASCADE"), index=True
+    )
     # A kind with its parameters. As JSON, a new kind needs no migration.
     content: Mapped[dict[str, JsonValue]] = mapped_column(JSONB)
     deduplication_key: Mapped[str | None]

@@ -6,9 +6,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from cropkin.accounts.models import User
 from cropkin.accounts.sessions import hash_token
-from cropkin.core.events import LiveEvent, LiveEventKind, publish_event
+from cropkin.core.events import NotificationEvent, UserMessage, publish_message
 from cropkin.notifications.delivery import defer_notifier_call
-from cropkin.notifications.kinds import AnyNotification, NotificationKind
+from cropkin.notifications.kinds import AnyNotification, NotificationKind, get_actor_id
 from cropkin.notifications.models import Notification, NotificationPreference, PushToken
 
 
@@ -52,6 +52,7 @@ async def send_notification(
         insert(Notification)
         .values(
             user_id=recipient_id,
+            actor_id=get_actor_id(content),
             content=content.model_dump(mode="json", by_alias=True),
             deduplication_key=f"{content.kind}:{deduplication_key}" if deduplication_key else None,
         )
@@ -61,10 +62,8 @@ async def send_notification(
     if notification_id is None:
         return
 
-    await publish_event(
-        session,
-        LiveEvent(kind=LiveEventKind.NOTIFICATION, id=notification_id, recipient_id=recipient_id),
-    )
+    event = NotificationEvent(kind="notification", id=notification_id)
+    await publish_message(session, UserMessage(event=event, recipient_id=recipient_id))
     message = content.build_push_message(recipient)
     defer_notifier_call(session, lambda notifier: notifier.send(recipient_id, message))
 

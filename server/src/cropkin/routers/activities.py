@@ -16,6 +16,8 @@ from cropkin.activities.schemas import (
 from cropkin.core.pagination import Page, RecordPage
 from cropkin.routers.dependencies import CurrentUser, DatabaseSession
 from cropkin.routers.responses import DELETED_ON_REPLAY
+from cropkin.use_cases import activity_writes
+from cropkin.use_cases.activity_writes import ActivityWriteResponse
 
 router = APIRouter(prefix="/activities", tags=["activities"])
 
@@ -28,12 +30,15 @@ async def list_activities(
 
 
 @router.post(
-    "", response_model=ActivityResponse, status_code=HTTPStatus.CREATED, responses=DELETED_ON_REPLAY
+    "",
+    response_model=ActivityWriteResponse,
+    status_code=HTTPStatus.CREATED,
+    responses=DELETED_ON_REPLAY,
 )
 async def create_activity(
     body: ActivityCreate, session: DatabaseSession, user: CurrentUser
-) -> Activity | Response:
-    activity = await service.create_activity(session, owner=user, fields=body)
+) -> ActivityWriteResponse | Response:
+    activity = await activity_writes.create_activity(session, owner=user, fields=body)
     return activity or Response(status_code=HTTPStatus.NO_CONTENT)
 
 
@@ -42,13 +47,13 @@ async def get_activity(id: UUID, session: DatabaseSession, user: CurrentUser) ->
     return await get_owned_record(session, Activity, owner_id=user.id, record_id=id)
 
 
-@router.patch("/{id}", response_model=ActivityResponse)
+@router.patch("/{id}")
 async def update_activity(
     id: UUID, body: ActivityUpdate, session: DatabaseSession, user: CurrentUser
-) -> Activity:
-    return await service.update_activity(session, owner=user, activity_id=id, changes=body)
+) -> ActivityWriteResponse:
+    return await activity_writes.update_activity(session, owner=user, activity_id=id, changes=body)
 
 
 @router.delete("/{id}", status_code=HTTPStatus.NO_CONTENT)
 async def delete_activity(id: UUID, session: DatabaseSession, user: CurrentUser) -> None:
-    await service.delete_activity(session, owner_id=user.id, activity_id=id)
+    await activity_writes.delete_activity(session, owner=user, activity_id=id)

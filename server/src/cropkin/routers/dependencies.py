@@ -11,6 +11,7 @@ from cropkin.accounts.sessions import authenticate_token
 from cropkin.core.database import SessionFactory
 from cropkin.core.errors import UnauthorizedError
 from cropkin.core.settings import Settings
+from cropkin.live.hub import EventHub
 from cropkin.notifications.delivery import begin_notifying_transaction
 from cropkin.services import Services
 from cropkin.weather.refresh import ForecastRefresher
@@ -38,9 +39,15 @@ async def get_forecast_refresher(connection: HTTPConnection) -> ForecastRefreshe
     return refresher
 
 
+async def get_event_hub(connection: HTTPConnection) -> EventHub:
+    event_hub: EventHub = connection.app.state.event_hub
+    return event_hub
+
+
 AppSettings = Annotated[Settings, Depends(get_settings)]
 AppSessionFactory = Annotated[SessionFactory, Depends(get_session_factory)]
 AppServices = Annotated[Services, Depends(get_services)]
+AppEventHub = Annotated[EventHub, Depends(get_event_hub)]
 AppForecastRefresher = Annotated[ForecastRefresher, Depends(get_forecast_refresher)]
 
 

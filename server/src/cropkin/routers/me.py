@@ -2,8 +2,8 @@ from fastapi import APIRouter
 
 from cropkin.accounts.models import User
 from cropkin.accounts.schemas import UserResponse, UserUpdate
-from cropkin.accounts.service import update_user
 from cropkin.routers.dependencies import CurrentUser, DatabaseSession
+from cropkin.use_cases.profile_update import update_profile
 
 router = APIRouter(prefix="/me", tags=["me"])
 
@@ -17,4 +17,4 @@ async def get_current_user(user: CurrentUser) -> User:
 async def update_current_user(
     body: UserUpdate, session: DatabaseSession, user: CurrentUser
 ) -> User:
-    return await update_user(session, user=user, changes=body)
+    return await update_profile(session, user=user, changes=body)

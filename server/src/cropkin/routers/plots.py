@@ -6,6 +6,7 @@ from uuid import UUID
 from fastapi import APIRouter, BackgroundTasks, Depends, Query, Response
 
 from cropkin.accounts.records import get_owned_record
+from cropkin.community.sharing import relocate_shared_posts
 from cropkin.core.pagination import Page, PageQuery, RecordPage
 from cropkin.plots import service
 from cropkin.plots.models import Plot
@@ -73,6 +74,7 @@ async def update_plot(
 ) -> Plot:
     plot = await service.update_plot(session, owner=user, plot_id=id, changes=body)
     if "centroid" in body.model_fields_set:
+        await relocate_shared_posts(session, plot=plot)
         schedule_forecast(plot)
     return plot
 

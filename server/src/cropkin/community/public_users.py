@@ -1,0 +1,38 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import case, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import Bundle
+
+from cropkin.accounts.models import User
+from cropkin.community.schemas import PublicUser
+from cropkin.core.errors import NotFoundError
+from cropkin.core.pagination import Page
+
+DELETED_USER_NAME = "deleted user"
+
+IS_ACTIVE_USER = User.deletion_requested_at.is_(None)
+# The fields of PublicUser.
+PUBLIC_USER_COLUMNS: Bundle[object] = Bundle(
+    "public_user",
+    User.id,
+    case((IS_ACTIVE_USER, User.display_name), else_=DELETED_USER_NAME).label("display_name"),
+    case((IS_ACTIVE_USER, User.skill_level)).label("skill_level"),
+    (~IS_ACTIVE_USER).label("is_deleted"),
+)
+
+
+async def get_active_user(session: AsyncSession, *, user_id: UUID) -> User:
+    user = await session.scalar(select(User).where(User.id == user_id, IS_ACTIVE_USER))
+    if user is None:
+        raise NotFoundError("user", user_id)
+    return user
+
+
+async def build_user_page(
+    session: AsyncSession, *, user_ids: Sequence[UUID], next_cursor: str | None
+) -> Page[PublicUser]:
+    rows = await session.scalars(select(PUBLIC_USER_COLUMNS).where(User.id.in_(user_ids)))
+    users = sorted(map(PublicUser.model_validate, rows), key=lambda user: user_ids.index(user.id))
+    return Page[PublicUser](items=users, next_cursor=next_cursor)

@@ -1,0 +1,98 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from cropkin.accounts.models import User
+from cropkin.community.comments import build_comment_responses
+from cropkin.community.content import ContentT
+from cropkin.community.models import (
+    AuthoredContent,
+    Comment,
+    ContentStatus,
+    Post,
+    Report,
+    Suspension,
+)
+from cropkin.community.post_responses import build_post_responses
+from cropkin.core.pagination import Page, RecordPage, fetch_page
+from cropkin.moderation.reports import REPORT_TARGETS
+from cropkin.moderation.schemas import (
+    ModeratedComment,
+    ModeratedPost,
+    ModerationCounts,
+    ModerationDetails,
+    ModerationQuery,
+    ReportResponse,
+)
+
+
+def has_status(model: type[AuthoredContent], status: ContentStatus) -> ColumnElement[bool]:
+    return and_(model.status == status, ~model.is_withdrawn)
+
+
+async def fetch_queue_page(
+    session: AsyncSession, model: type[ContentT], *, query: ModerationQuery
+) -> RecordPage[ContentT]:
+    return await fetch_page(
+        session,
+        select(model).where(has_status(model, ContentStatus(query.status))),
+        timestamp_column=model.status_changed_at,
+        id_column=model.id,
+        query=query,
+    )
+
+
+async def load_details(
+    session: AsyncSession, model: type[ContentT], contents: Sequence[ContentT]
+) -> dict[UUID, ModerationDetails]:
+    """Return the undismissed reports and the author's suspension, by content id."""
+    author_ids = [content.author_id for content in contents]
+    suspended_ids = set(
+        await session.scalars(select(Suspension.user_id).where(Suspension.user_id.in_(author_ids)))
+    )
+    details = {
+        item.id: ModerationDetails(reports=[], is_author_suspended=item.author_id in suspended_ids)
+        for item in contents
+    }
+    result = await session.execute(
+        select(model.id, Report)
+        .join(Report, REPORT_TARGETS[model].id_column == model.id)
+        .where(model.id.in_(list(details)), ~Report.is_dismissed)
+        .order_by(Report.created_at)
+    )
+    for content_id, report in result:
+        details[content_id].reports.append(ReportResponse.model_validate(report))
+    return details
+
+
+async def list_moderated_posts(
+    session: AsyncSession, *, moderator: User, query: ModerationQuery
+) -> Page[ModeratedPost]:
+    page = await fetch_queue_page(session, Post, query=query)
+    details = await load_details(session, Post, page.items)
+    posts = await build_post_responses(session, page.items, viewer=moderator)
+    items = [ModeratedPost(**dict(post), **dict(details[post.id])) for post in posts]
+    return Page[ModeratedPost](items=items, next_cursor=page.next_cursor)
+
+
+async def list_moderated_comments(
+    session: AsyncSession, *, moderator: User, query: ModerationQuery
+) -> Page[ModeratedComment]:
+    page = await fetch_queue_page(session, Comment, query=query)
+    details = await load_details(session, Comment, page.items)
+    comments = await build_comment_responses(session, page.items, viewer=moderator)
+    items = [ModeratedComment(**dict(item), **dict(details[item.id])) for item in comments]
+    return Page[ModeratedComment](items=items, next_cursor=page.next_cursor)
+
+
+async def count_reported_content(session: AsyncSession) -> ModerationCounts:
+    async def count_reported(model: type[AuthoredContent]) -> int:
+        statement = select(func.count()).where(has_status(model, ContentStatus.REPORTED))
+        return (await session.execute(statement)).scalar_one()
+
+    return ModerationCounts(
+        reported_post_count=await count_reported(Post),
+        reported_comment_count=await count_reported(Comment),
+    )

@@ -1,0 +1,77 @@
+from dataclasses import dataclass
+from datetime import UTC, datetime, timedelta
+from uuid import UUID, uuid4
+
+from sqlalchemy import func, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import InstrumentedAttribute
+
+from cropkin.accounts.models import User
+from cropkin.community.content import ContentT, get_accessible_content
+from cropkin.community.models import AuthoredContent, Comment, ContentStatus, Post, Report
+from cropkin.core.errors import ConflictError
+from cropkin.core.rate_limits import enforce_rate_limit
+
+MAX_REPORTS_PER_DAY = 100
+
+
+@dataclass(frozen=True)
+class ReportTarget:
+    id_column: InstrumentedAttribute[UUID | None]
+    # The number of undismissed reports that puts the content in the queue.
+    threshold: int
+
+
+REPORT_TARGETS: dict[type[AuthoredContent], ReportTarget] = {
+    Post: ReportTarget(Report.post_id, threshold=3),
+    # Few users read a given comment, so it would seldom get three reports.
+    Comment: ReportTarget(Report.comment_id, threshold=1),
+}
+
+
+async def lock_content(
+    session: AsyncSession, model: type[ContentT], *, viewer: User, content_id: UUID
+) -> ContentT:
+    """Serialize reports and decisions on the content, so that each sees the previous ones."""
+    content = await get_accessible_content(session, model, viewer=viewer, content_id=content_id)
+    await session.refresh(content, with_for_update={"key_share": True})
+    return content
+
+
+def set_status(content: AuthoredContent, status: ContentStatus) -> None:
+    content.status, content.status_changed_at = status, datetime.now(UTC)
+
+
+async def report_content(
+    session: AsyncSession,
+    model: type[AuthoredContent],
+    *,
+    reporter: User,
+    content_id: UUID,
+    reason: str,
+) -> None:
+    """A second report by reporter changes nothing, even after the first was dismissed."""
+    content = await lock_content(session, model, viewer=reporter, content_id=content_id)
+    if content.author_id == reporter.id:
+        raise ConflictError("own_content", f"{model.content_kind} {content_id} is the caller's")
+
+    target = REPORT_TARGETS[model]
+    report_id = await session.scalar(
+        insert(Report)
+        .values(id=uuid4(), reporter_id=reporter.id, reason=reason)
+        .values({target.id_column: content.id})
+        .on_conflict_do_nothing()
+        .returning(Report.id)
+    )
+    if report_id is None:
+        return
+    await enforce_rate_limit(
+        session, key=f"report:{reporter.id}", limit=MAX_REPORTS_PER_DAY, window=timedelta(days=1)
+    )
+
+    result = await session.execute(
+        select(func.count()).where(target.id_column == content.id, ~Report.is_dismissed)
+    )
+    if content.status is ContentStatus.VISIBLE and result.scalar_one() >= target.threshold:
+        set_status(content, ContentStatus.REPORTED)

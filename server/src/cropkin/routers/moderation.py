@@ -1,0 +1,81 @@
+from http import HTTPStatus
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Depends, Path, Query
+
+from cropkin.community.schemas import PublicUser
+from cropkin.core.errors import ForbiddenError
+from cropkin.core.pagination import Page, PageQuery
+from cropkin.moderation import decisions, queue, users
+from cropkin.moderation.schemas import (
+    ModeratedComment,
+    ModeratedPost,
+    ModerationCounts,
+    ModerationQuery,
+    ModerationRequest,
+)
+from cropkin.routers.dependencies import CurrentUser, DatabaseSession
+
+
+async def require_moderator(user: CurrentUser) -> None:
+    if not user.is_moderator:
+        raise ForbiddenError("not_moderator", "route requires the moderator role")
+
+
+router = APIRouter(
+    prefix="/moderation", tags=["moderation"], dependencies=[Depends(require_moderator)]
+)
+
+
+@router.get("")
+async def list_moderated_posts(
+    query: Annotated[ModerationQuery, Query()], session: DatabaseSession, user: CurrentUser
+) -> Page[ModeratedPost]:
+    return await queue.list_moderated_posts(session, moderator=user, query=query)
+
+
+@router.get("/counts")
+async def count_reported_content(session: DatabaseSession) -> ModerationCounts:
+    return await queue.count_reported_content(session)
+
+
+@router.get("/comments")
+async def list_moderated_comments(
+    query: Annotated[ModerationQuery, Query()], session: DatabaseSession, user: CurrentUser
+) -> Page[ModeratedComment]:
+    return await queue.list_moderated_comments(session, moderator=user, query=query)
+
+
+@router.post("/comments/{id}", status_code=HTTPStatus.NO_CONTENT)
+async def moderate_comment(
+    id: UUID, body: ModerationRequest, session: DatabaseSession, user: CurrentUser
+) -> None:
+    await decisions.moderate_comment(session, moderator=user, comment_id=id, action=body.action)
+
+
+@router.get("/suspensions")
+async def list_suspended_users(
+    query: Annotated[PageQuery, Query()], session: DatabaseSession
+) -> Page[PublicUser]:
+    return await users.list_suspended_users(session, query=query)
+
+
+@router.put("/suspensions/{id}", status_code=HTTPStatus.NO_CONTENT)
+async def suspend_user(id: UUID, session: DatabaseSession) -> None:
+    await users.suspend_user(session, user_id=id)
+
+
+@router.delete("/suspensions/{id}", status_code=HTTPStatus.NO_CONTENT)
+async def lift_suspension(id: UUID, session: DatabaseSession) -> None:
+    await users.lift_suspension(session, user_id=id)
+
+
+@router.post("/{postId}", status_code=HTTPStatus.NO_CONTENT)
+async def moderate_post(
+    post_id: Annotated[UUID, Path(alias="postId")],
+    body: ModerationRequest,
+    session: DatabaseSession,
+    user: CurrentUser,
+) -> None:
+    await decisions.moderate_post(session, moderator=user, post_id=post_id, action=body.action)

@@ -1,0 +1,65 @@
+"""Activity writes, with their effects on the community."""
+
+from uuid import UUID
+
+from pydantic import MISSING, Field
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from cropkin.accounts.models import User
+from cropkin.accounts.service import lock_user
+from cropkin.activities import service
+from cropkin.activities.models import Activity
+from cropkin.activities.schemas import ActivityCreate, ActivityResponse, ActivityUpdate
+from cropkin.community.content import is_suspended
+from cropkin.community.posts import erase_post
+from cropkin.community.schemas import ShareRefusal
+from cropkin.community.sharing import apply_sharing, find_shared_post
+
+
+class ActivityWriteResponse(ActivityResponse):
+    # Absent rather than null, so that an accepted write equals the row that GET /sync returns.
+    share_refusal: ShareRefusal | MISSING = Field(
+        default=MISSING, description="Why the activity was saved with shared=false"
+    )
+
+
+def build_write_response(
+    activity: Activity, *, share_refusal: ShareRefusal | None
+) -> ActivityWriteResponse:
+    fields = dict(ActivityResponse.model_validate(activity))
+    return ActivityWriteResponse(**fields, share_refusal=share_refusal or MISSING)
+
+
+async def create_activity(
+    session: AsyncSession, *, owner: User, fields: ActivityCreate
+) -> ActivityWriteResponse | None:
+    """Return None on the replay of an activity that has since been deleted."""
+    activity = await service.create_activity(session, owner=owner, fields=fields)
+    if activity is None:
+        return None
+    refusal = None
+    if activity.shared:
+        # On a replay the post exists, and must stay as it is.
+        if not await find_shared_post(session, owner_id=owner.id, activity_id=activity.id):
+            refusal = await apply_sharing(session, owner=owner, activity=activity)
+    elif fields.shared and await is_suspended(session, user_id=owner.id):
+        # A replay: the response that carried the refusal was lost.
+        refusal = ShareRefusal.POSTING_SUSPENDED
+    return build_write_response(activity, share_refusal=refusal)
+
+
+async def update_activity(
+    session: AsyncSession, *, owner: User, activity_id: UUID, changes: ActivityUpdate
+) -> ActivityWriteResponse:
+    activity = await service.update_activity(
+        session, owner=owner, activity_id=activity_id, changes=changes
+    )
+    refusal = await apply_sharing(session, owner=owner, activity=activity)
+    return build_write_response(activity, share_refusal=refusal)
+
+
+async def delete_activity(session: AsyncSession, *, owner: User, activity_id: UUID) -> None:
+    await lock_user(session, owner)
+    if post := await find_shared_post(session, owner_id=owner.id, activity_id=activity_id):
+        await erase_post(session, post)
+    await service.delete_activity(session, owner_id=owner.id, activity_id=activity_id)
