@@ -23,6 +23,11 @@ class SeedAccounts:
     # They have no password, so nobody can sign in as one.
     peers: list[User]
 
+    @property
+    def users_by_name(self) -> dict[str, User]:
+        users = [self.amateur, self.pro, self.empty, self.moderator, *self.peers]
+        return {user.display_name: user for user in users}
+
 
 @dataclass(frozen=True)
 class SeedContext:

@@ -9,12 +9,23 @@ from cropkin.core.database import create_database_engine, create_session_factory
 from cropkin.core.settings import Settings
 from dev.seed.accounts import has_seed_accounts, seed_accounts
 from dev.seed.activities import seed_activities
+from dev.seed.community import seed_follows, seed_memberships, seed_posts, seed_shared_activities
 from dev.seed.context import TIME_ZONE, SeedContext
 from dev.seed.photos import seed_photos
 from dev.seed.plots import seed_plots
+from dev.seed.tasks import seed_tasks
 
 # Each step can use the records that earlier steps put in the context.
-SEED_STEPS = [seed_plots, seed_activities, seed_photos]
+SEED_STEPS = [
+    seed_plots,
+    seed_activities,
+    seed_photos,
+    seed_tasks,
+    seed_memberships,
+    seed_follows,
+    seed_posts,
+    seed_shared_activities,
+]
 
 
 async def seed_database(settings: Settings, *, now: datetime) -> bool:

@@ -98,6 +98,37 @@ async def test_tomato_cost_of_the_amateur_is_above_the_peers(growers):
     ]
 
 
+@pytest.mark.parametrize("name", ["amateur", "pro"])
+async def test_grower_has_open_and_done_tasks(growers, name):
+    tasks = await growers[name].list_items("/tasks")
+
+    assert {"open", "done"} <= {task["status"] for task in tasks}
+
+
+@pytest.mark.parametrize("name", ["amateur", "pro"])
+async def test_inbox_has_several_kinds(growers, name):
+    kinds = {item["content"]["kind"] for item in await growers[name].list_items("/notifications")}
+
+    assert kinds == {"task_digest", "new_comment", "new_follower"}
+
+
+async def test_feed_photos_can_be_downloaded(growers):
+    posts = await growers["empty"].list_items("/posts")
+
+    urls = [url for post in posts for url in post["photoUrls"]]
+
+    assert {(await growers["empty"].get(url)).status_code for url in urls} == {200}
+
+
+@pytest.mark.parametrize(
+    "path", ["", "?status=hidden", "/comments", "/comments?status=hidden", "/suspensions"]
+)
+async def test_each_moderation_list_has_an_item(growers, path):
+    response = await growers["moderator"].get(f"/moderation{path}")
+
+    assert len(response.json()["items"]) == 1
+
+
 @pytest.mark.parametrize("month", range(1, 13))
 def test_first_minute_of_any_month_has_past_harvests_today_and_yesterday(month):
     now, random = datetime(2026, month, 1, 0, 1, tzinfo=TIME_ZONE), Random(month)
