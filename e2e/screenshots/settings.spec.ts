@@ -35,3 +35,21 @@ test('settings', async ({ phone, capture }) => {
   await phone.press(t('common.cancel'));
   await capture('settings-offline');
 });
+
+test('settings with a pending entry', async ({ phone, capture }) => {
+  const { t } = phone;
+  const account = await Account.signUp();
+  await account.createActivity(await account.createPlot());
+  await phone.launch(account);
+  await phone.press(/^(Harvest|Récolte).*tomat/i);
+  await phone.setAirplaneMode(true);
+  await phone.fill(/^Quantit/, '2');
+  await phone.press(t('common.save'));
+
+  await phone.press(t('common.profileButton'));
+  await phone.press(t('settings.signOut.action'));
+  await expect(phone.getText(t('settings.signOut.pendingTitle'))).toBeVisible();
+  await capture('settings-sign-out-pending');
+  await phone.press(t('common.cancel'));
+  await capture('settings-pending');
+});
