@@ -40,3 +40,13 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: jest.fn(() => null),
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+
+// Host components, on which a test reads the props and fires the events.
+jest.mock('react-native-maps', () => ({
+  __esModule: true,
+  default: 'MapView',
+  Marker: 'MapMarker',
+  Polygon: 'MapPolygon',
+  Polyline: 'MapPolyline',
+  PROVIDER_GOOGLE: 'google',
+}));

@@ -6,6 +6,7 @@ import { App } from '../../src/App';
 import { writeSession } from '../../src/auth/sessionStorage';
 import type { Services } from '../../src/services/types';
 import { FakeDateTimeDialog } from '../fakes/FakeDateTimeDialog';
+import { FakeMapView } from '../fakes/FakeMapView';
 import { createFakePhotoFiles } from '../fakes/fakePhotoFiles';
 import { fakeSecureStore, fakeStorage } from '../fakes/fakeStorage';
 
@@ -21,6 +22,7 @@ async function startPreview(): Promise<void> {
     secureStore: fakeSecureStore,
     photoFiles: await createFakePhotoFiles(),
     DateTimeDialog: FakeDateTimeDialog,
+    MapView: FakeMapView,
   };
 
   const sessionJson = parameters.get('session');

@@ -1,6 +1,10 @@
 import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage';
 import type { AxiosInstance } from 'axios';
-import type { ComponentType } from 'react';
+import type { ComponentType, ReactElement, Ref } from 'react';
+
+import type { Coordinate } from '../api/generated';
+import type { MapRegion } from '../domain/projection';
+import type { ToneName } from '../theme/themes';
 
 export type KeyValueStorage = Pick<
   AsyncStorageStatic,
@@ -37,6 +41,46 @@ export type DateTimeDialogProps = {
   onClose: () => void;
 };
 
+export type MapPolygon = {
+  id: string;
+  /** Two points are drawn as a line, and fewer are not drawn. */
+  points: Coordinate[];
+  tone: ToneName;
+  onPress?: () => void;
+};
+
+export type MapMarker = {
+  id: string;
+  coordinate: Coordinate;
+  /** Read by screen readers. */
+  label: string;
+  /** Centered on `coordinate`. Android draws it as a bitmap, so it cannot hold controls. */
+  children: ReactElement;
+  onPress?: () => void;
+  /** Makes the marker draggable. On a phone, a drag starts with a long press. */
+  onDragEnd?: (coordinate: Coordinate) => void;
+};
+
+export type MapViewHandle = { moveCamera(region: MapRegion): void };
+
+/** The map fills its parent. */
+export type MapViewProps = {
+  ref?: Ref<MapViewHandle>;
+  /** Read by screen readers. */
+  label: string;
+  initialRegion: MapRegion;
+  isSatellite?: boolean;
+  /** When false, touches pass through to the parent. Defaults to true. */
+  isInteractive?: boolean;
+  polygons?: MapPolygon[];
+  markers?: MapMarker[];
+  /** Not called for a press on a marker. */
+  onPress?: (coordinate: Coordinate) => void;
+  onLongPress?: (coordinate: Coordinate) => void;
+  /** Called with the visible region once the camera has stopped. */
+  onRegionChange?: (region: MapRegion) => void;
+};
+
 /** What the entry point provides to the app. */
 export type Services = {
   httpClient: AxiosInstance;
@@ -44,4 +88,5 @@ export type Services = {
   secureStore: SecureStore;
   photoFiles: PhotoFiles;
   DateTimeDialog: ComponentType<DateTimeDialogProps>;
+  MapView: ComponentType<MapViewProps>;
 };

@@ -5,6 +5,7 @@ import { createHttpClient } from '../../api/httpClient';
 import type { Services } from '../types';
 import { getApiUrl } from './getApiUrl';
 import { NativeDateTimeDialog } from './NativeDateTimeDialog';
+import { NativeMapView } from './NativeMapView';
 import { nativePhotoFiles } from './nativePhotoFiles';
 
 export function createNativeServices(): Services {
@@ -14,5 +15,6 @@ export function createNativeServices(): Services {
     secureStore: SecureStore,
     photoFiles: nativePhotoFiles,
     DateTimeDialog: NativeDateTimeDialog,
+    MapView: NativeMapView,
   };
 }
