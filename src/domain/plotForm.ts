@@ -1,0 +1,137 @@
+/** The plot editor's values and their conversion to a plot. Error messages are i18n keys. */
+import round from 'lodash/round';
+import { z } from 'zod';
+
+import { limits } from './limits.generated';
+import { formatNumberInput } from './numbers';
+import { createNumberSchema, createOptionalNumberSchema } from './numberSchemas';
+import {
+  findCropAreaError,
+  getDefaultLocation,
+  PLOT_KINDS,
+  setCropArea,
+  type CropSeason,
+  type PlotLocation,
+} from './plots';
+import type { Plot } from './records';
+import { convertFromMetric, convertToMetric } from './units';
+import type { Language, UnitSystem, UserResponse } from '../api/generated';
+
+export const AREA_UNITS = ['m²', 'ha'] as const;
+
+type AreaUnit = (typeof AREA_UNITS)[number];
+
+type InputSettings = { language: Language; unitSystem: UnitSystem };
+
+type AreaInput = { area: string; areaUnit: AreaUnit };
+
+export type PlotFormValues = Pick<Plot, 'name' | 'kind' | 'covered' | 'crops'> &
+  AreaInput & {
+    location: PlotLocation;
+    /** Only the fields that were typed in, so that the others keep their stored values. */
+    cropAreaEdits: (CropSeason & { area: string })[];
+  };
+
+const M2_PER_UNIT = { 'm²': 1, ha: 10_000 };
+/** The 6 decimals of a stored area, in hectares. */
+const MAX_INPUT_DECIMALS = 10;
+
+/** Returns the plot that an empty form starts from. Its `areaM2` of 0 shows as an empty field. */
+export function createBlankPlot(user: UserResponse, id: string, now: Date): Plot {
+  return {
+    id,
+    createdAt: now.toISOString(),
+    name: '',
+    kind: user.skillLevel === 'pro' ? 'market_garden' : 'vegetable_garden',
+    areaM2: 0,
+    ...getDefaultLocation(user),
+    crops: [],
+    cropAreas: [],
+    covered: false,
+    archived: false,
+    madeDefaultAt: null,
+  };
+}
+
+function convertFromM2(areaM2: number, unit: AreaUnit, unitSystem: UnitSystem): number {
+  return round(convertFromMetric(areaM2 / M2_PER_UNIT[unit], unit, unitSystem), MAX_INPUT_DECIMALS);
+}
+
+/** Uses hectares or acres from one upward. */
+export function formatAreaInput(
+  areaM2: number,
+  { language, unitSystem }: InputSettings,
+  maxDecimals = MAX_INPUT_DECIMALS,
+): AreaInput {
+  const areaUnit = convertFromM2(areaM2, 'ha', unitSystem) >= 1 ? 'ha' : 'm²';
+  const value = round(convertFromM2(areaM2, areaUnit, unitSystem), maxDecimals);
+  return { area: formatNumberInput(areaM2 > 0 ? value : null, language), areaUnit };
+}
+
+export function buildPlotFormValues(plot: Plot, settings: InputSettings): PlotFormValues {
+  const { name, kind, covered, crops, centroid, polygon, isLocationDefaulted } = plot;
+  return {
+    name,
+    kind,
+    covered,
+    crops,
+    ...formatAreaInput(plot.areaM2, settings),
+    location: { centroid, polygon, isLocationDefaulted },
+    cropAreaEdits: [],
+  };
+}
+
+/** The output is `initialPlot` with the form's values applied. */
+export function createPlotFormSchema(
+  initialPlot: Plot,
+  { language, unitSystem }: InputSettings,
+): z.ZodType<Plot, PlotFormValues> {
+  function convertToM2(area: number, unit: AreaUnit): number {
+    // The stored area is kept exactly, since a round trip through imperial units would alter it.
+    return area === convertFromM2(initialPlot.areaM2, unit, unitSystem)
+      ? initialPlot.areaM2
+      : convertToMetric(area * M2_PER_UNIT[unit], unit, unitSystem);
+  }
+
+  return z
+    .object({
+      name: z
+        .string()
+        .trim()
+        .min(1, 'plots.errors.nameRequired')
+        .max(limits.MAX_NAME_LENGTH, 'validation.tooLong'),
+      kind: z.enum(PLOT_KINDS),
+      covered: z.boolean(),
+      crops: z.array(z.string()).max(limits.MAX_CROPS, 'plots.errors.tooManyCrops'),
+      area: createNumberSchema('quantity', language),
+      areaUnit: z.enum(AREA_UNITS),
+      location: z.custom<PlotLocation>(),
+      cropAreaEdits: z.array(
+        z.object({
+          crop: z.string(),
+          season: z.number(),
+          area: createOptionalNumberSchema('quantity', language),
+        }),
+      ),
+    })
+    .transform(({ area, areaUnit, location, cropAreaEdits, ...fields }, context) => {
+      let plot: Plot = {
+        ...initialPlot,
+        ...fields,
+        ...location,
+        areaM2: convertToM2(area, areaUnit),
+      };
+      if (plot.areaM2 > limits.MAX_NUMBER) {
+        context.addIssue({ code: 'custom', path: ['area'], message: 'validation.tooLarge' });
+      }
+      for (const [index, edit] of cropAreaEdits.entries()) {
+        const areaM2 = edit.area === null ? null : convertToM2(edit.area, 'm²');
+        const message = findCropAreaError(plot, areaM2);
+        if (message) {
+          context.addIssue({ code: 'custom', path: ['cropAreaEdits', index, 'area'], message });
+        }
+        plot = setCropArea(plot, edit, areaM2);
+      }
+      return plot;
+    });
+}

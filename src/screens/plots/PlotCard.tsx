@@ -1,0 +1,111 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { PlotTags } from './PlotTags';
+import { usePlotActivities } from './usePlotActivities';
+import { AppText } from '../../components/AppText';
+import { CropImage } from '../../components/art/CropImage';
+import { Card } from '../../components/Card';
+import { Divider } from '../../components/Divider';
+import { Icon } from '../../components/Icon';
+import { PlotThumbnail } from '../../components/plots/PlotThumbnail';
+import { Touchable } from '../../components/Touchable';
+import type { Plot } from '../../domain/records';
+import { joinDetails } from '../../domain/text';
+import { useNow } from '../../hooks/useClock';
+import { useFormat } from '../../hooks/useFormat';
+import { spacing } from '../../theme/tokens';
+
+type Props = { plot: Plot; season: number; onPress: () => void };
+
+const MAX_CROP_IMAGES = 5;
+const MAX_RELATIVE_DAYS = 30;
+
+export function PlotCard({ plot, season, onPress }: Props): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const now = useNow();
+  const { harvestKg, lastWateredAt } = usePlotActivities(plot.id, season).summary;
+  const hiddenCropCount = plot.crops.length - MAX_CROP_IMAGES;
+
+  function describeLastWatering(): string {
+    if (!lastWateredAt) return t('plots.list.neverWatered');
+    const date = new Date(lastWateredAt);
+    const dayCount = differenceInCalendarDays(now, date);
+    if (dayCount <= 0) return t('plots.list.wateredToday');
+    if (dayCount === 1) return t('plots.list.wateredYesterday');
+    return dayCount <= MAX_RELATIVE_DAYS
+      ? t('plots.list.wateredDaysAgo', { dayCount })
+      : t('plots.list.wateredOn', { date: format.formatDate(date) });
+  }
+
+  return (
+    <Touchable onPress={onPress} style={styles.item}>
+      <Card isPadded={false}>
+        <View style={styles.body}>
+          <PlotThumbnail polygon={plot.polygon} kind={plot.kind} size={80} />
+          <View style={styles.texts}>
+            <View style={styles.titleRow}>
+              <AppText variant="section" style={styles.name}>
+                {plot.name}
+              </AppText>
+              <PlotTags plotId={plot.id} />
+            </View>
+            <AppText variant="caption" color="muted">
+              {joinDetails([t(`common.plotKinds.${plot.kind}`), format.formatArea(plot.areaM2)])}
+            </AppText>
+            {plot.crops.length > 0 && (
+              <View aria-hidden style={styles.crops}>
+                {plot.crops.slice(0, MAX_CROP_IMAGES).map((cropId) => (
+                  <CropImage key={cropId} cropId={cropId} size={26} />
+                ))}
+                {hiddenCropCount > 0 && (
+                  <AppText variant="captionStrong" color="muted">
+                    +{hiddenCropCount}
+                  </AppText>
+                )}
+              </View>
+            )}
+          </View>
+          <Icon name="chevron-forward" size={18} color="muted" />
+        </View>
+        <Divider />
+        <View style={styles.footer}>
+          <AppText variant="caption" color="secondary">
+            {harvestKg > 0 && (
+              <AppText variant="captionStrong">{format.formatWeight(harvestKg)} </AppText>
+            )}
+            {t(harvestKg > 0 ? 'plots.list.picked' : 'plots.list.nothingPicked')}
+          </AppText>
+          <AppText variant="caption" color="secondary">
+            {describeLastWatering()}
+          </AppText>
+        </View>
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { marginBottom: spacing.md },
+  body: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
+  texts: { flex: 1, gap: 2 },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: 2,
+  },
+  name: { flexShrink: 1 },
+  crops: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginTop: spacing.xs },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+    padding: spacing.md,
+  },
+});

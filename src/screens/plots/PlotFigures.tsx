@@ -1,0 +1,65 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import type { PlotSummary } from '../../domain/plotSummary';
+import { useFormat } from '../../hooks/useFormat';
+import { useTheme } from '../../theme/ThemeContext';
+import { spacing } from '../../theme/tokens';
+
+type Props = { summary: PlotSummary };
+
+export function PlotFigures({
+  summary: { harvestKg, waterL, costEur, laborMin },
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const { formatWeight, formatMeasure, formatMoney, formatDuration } = useFormat();
+  const { colors, tones } = useTheme();
+  const figures = [
+    { name: 'picked', icon: 'basket-outline', tone: 'harvest', value: formatWeight(harvestKg) },
+    {
+      name: 'water',
+      icon: 'water-outline',
+      tone: 'watering',
+      value: formatMeasure(waterL, 'L', 1),
+    },
+    { name: 'costs', icon: 'pricetag-outline', tone: 'treatment', value: formatMoney(costEur) },
+    { name: 'labor', icon: 'time-outline', tone: 'fertilizing', value: formatDuration(laborMin) },
+  ] as const;
+  return (
+    <View style={styles.grid}>
+      {figures.map(({ name, icon, tone, value }) => (
+        <Card key={name} accessible isPadded={false} style={styles.card}>
+          <LinearGradient
+            colors={[tones[tone].background, colors.card]}
+            start={{ x: 0, y: 0 }}
+            end={{ x: 1, y: 1 }}
+            style={styles.content}
+          >
+            <View style={styles.labelRow}>
+              <Icon name={icon} size={18} tone={tone} />
+              <AppText variant="caption" color="secondary">
+                {t(`plots.detail.${name}`)}
+              </AppText>
+            </View>
+            <AppText variant="figure" tone={tone}>
+              {value}
+            </AppText>
+          </LinearGradient>
+        </Card>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  // A figure that is wider than half a row takes a row of its own.
+  card: { flexGrow: 1, minWidth: '48.5%' },
+  content: { flexGrow: 1, gap: spacing.xs, padding: spacing.md },
+  labelRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+});

@@ -1,0 +1,47 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useEffectEvent } from 'react';
+import { useForm, type Control, type UseFormReturn } from 'react-hook-form';
+
+import {
+  buildPlotFormValues,
+  createPlotFormSchema,
+  formatAreaInput,
+  type PlotFormValues,
+} from '../../domain/plotForm';
+import type { PlotLocation } from '../../domain/plots';
+import { calculateAreaM2 } from '../../domain/polygons';
+import type { Plot } from '../../domain/records';
+import { useLanguage } from '../../hooks/useLanguage';
+import { useAppSelector } from '../../store/hooks';
+import { selectUnitSystem } from '../../store/sessionSlice';
+
+export type PlotFormControl = Control<PlotFormValues, unknown, Plot>;
+
+const MEASURED_AREA_DECIMALS = 2;
+
+/** Each new `pickedLocation` replaces the location. If it has a polygon, it also fills the area. */
+export function usePlotForm(
+  initialPlot: Plot,
+  pickedLocation: PlotLocation | undefined,
+): UseFormReturn<PlotFormValues, unknown, Plot> {
+  const settings = { language: useLanguage(), unitSystem: useAppSelector(selectUnitSystem) };
+  const form = useForm<PlotFormValues, unknown, Plot>({
+    defaultValues: buildPlotFormValues(initialPlot, settings),
+    resolver: zodResolver(createPlotFormSchema(initialPlot, settings)),
+  });
+
+  const applyLocation = useEffectEvent((location: PlotLocation) => {
+    form.setValue('location', location, { shouldDirty: true });
+    if (!location.polygon) return;
+    const areaM2 = calculateAreaM2(location.polygon);
+    const { area, areaUnit } = formatAreaInput(areaM2, settings, MEASURED_AREA_DECIMALS);
+    form.setValue('areaUnit', areaUnit, { shouldDirty: true });
+    form.setValue('area', area, { shouldDirty: true, shouldValidate: true });
+  });
+
+  useEffect(() => {
+    if (pickedLocation) applyLocation(pickedLocation);
+  }, [pickedLocation]);
+
+  return form;
+}
