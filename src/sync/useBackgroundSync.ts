@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import throttle from 'lodash/throttle';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
@@ -9,6 +10,10 @@ import { startSyncScheduler } from './syncScheduler';
 import { baseApi } from '../api/baseApi';
 import { connectionLost, selectIsOffline } from '../store/connectionSlice';
 import { useAppStore } from '../store/hooks';
+
+// When one request keeps failing while others succeed, the connection state alternates. Without this
+// interval, each change would send them all again at once.
+const RECONNECTION_INTERVAL_MS = 15_000;
 
 // The default reachability probe calls a third-party host. Our own requests tell more.
 NetInfo.configure({ reachabilityShouldRun: () => false });
@@ -29,14 +34,21 @@ export function useBackgroundSync(): void {
       store.dispatch(syncRequested());
       store.dispatch(baseApi.internalActions.onFocus());
     });
+    // Offline, the retries of this sync are what notices that the server is back.
+    const handleDisconnection = throttle(
+      () => store.dispatch(syncRequested()),
+      RECONNECTION_INTERVAL_MS,
+    );
+    const handleReconnection = throttle(() => {
+      store.dispatch(syncRequested());
+      store.dispatch(baseApi.internalActions.onOnline());
+      catalogJob.requestRun();
+    }, RECONNECTION_INTERVAL_MS);
     const stopConnectionListener = store.startListening({
       predicate: (_action, state, previous) => selectIsOffline(state) !== selectIsOffline(previous),
       effect() {
-        // Offline, the retries of this sync are what notices that the server is back.
-        store.dispatch(syncRequested());
-        if (selectIsOffline(store.getState())) return;
-        store.dispatch(baseApi.internalActions.onOnline());
-        catalogJob.requestRun();
+        if (selectIsOffline(store.getState())) handleDisconnection();
+        else handleReconnection();
       },
     });
 
@@ -49,6 +61,8 @@ export function useBackgroundSync(): void {
       stopNetworkListener();
       appStateSubscription.remove();
       stopConnectionListener();
+      handleDisconnection.cancel();
+      handleReconnection.cancel();
     };
   }, [store]);
 }
