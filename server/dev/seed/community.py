@@ -1,5 +1,4 @@
 from datetime import datetime, timedelta
-from itertools import cycle
 
 from cropkin.activities.models import ActivityType
 from cropkin.community.comments import build_comment_notification
@@ -115,16 +114,17 @@ async def seed_posts(context: SeedContext) -> None:
 async def seed_shared_activities(context: SeedContext) -> None:
     """Each grower shares a recent harvest or sowing. Among the peers, no picture repeats."""
     used_painters = set()
-    notes = cycle(SHARED_HARVEST_NOTES)
+    notes = iter(SHARED_HARVEST_NOTES)
     for index, (owner, activities) in enumerate(context.activities_by_owner.items()):
         if owner.display_name == SUSPENDED_NAME:
             continue
         candidates = [(item, painter) for item in activities if (painter := find_painter(item))]
-        activity, painter = candidates[-1 - index % 3]
+        # Everyone's newest is today's harvest of one crop, which would fill the top of the feed.
+        activity, painter = candidates[-2 - index % 3]
         activity.shared = True
         if owner in context.accounts.peers:
             if activity.type is ActivityType.HARVEST:
-                activity.note = next(notes)
+                activity.note = next(notes, "")
             if painter not in used_painters:
                 activity.photo_urls = [add_photo(context, painter, owner=owner)]
                 used_painters.add(painter)

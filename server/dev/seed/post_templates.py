@@ -147,5 +147,6 @@ SHARED_HARVEST_NOTES = [
     "Our best row so far. Compost and nothing else.",
     "Belle récolte malgré le vent de la semaine.",
     "Wider spacing paid off: fewer plants, the same weight.",
-    "",
+    "Smaller than last year, but much tastier.",
+    "De quoi remplir les paniers de samedi.",
 ]
