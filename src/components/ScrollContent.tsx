@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 
 import { useContentPadding } from '../hooks/useContentPadding';
@@ -9,8 +10,12 @@ type Props = Pick<ScrollViewProps, 'refreshControl' | 'children'> & { hasFloatin
 /** The scrolling body of a screen, with its blocks evenly spaced. */
 export function ScrollContent({ hasFloatingButton, ...scrollViewProps }: Props): ReactNode {
   const padding = useContentPadding({ hasFloatingButton });
+  const scrollRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollRef);
+
   return (
     <ScrollView
+      ref={scrollRef}
       {...scrollViewProps}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, padding]}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 
 import { sumCostsEur } from '../../domain/money';
 import type { Activity } from '../../domain/records';
@@ -9,45 +9,53 @@ import { useCropCatalog } from '../../hooks/useCropCatalog';
 import { useFormat } from '../../hooks/useFormat';
 import { useAppSelector } from '../../store/hooks';
 import { selectPlotsById } from '../../store/recordSelectors';
+import { spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
+import { Icon } from '../Icon';
 import { IconTile } from '../IconTile';
 import { ListRow } from '../ListRow';
 import { PendingTag } from '../PendingTag';
 import { ActivityIcon } from './ActivityIcon';
 
-type Props = {
+type Props = AccessibilityProps & {
   activity: Activity;
   /** `time` suits a list that is grouped by day. */
   dateStyle: 'time' | 'day';
   onPress?: () => void;
 };
 
-export function ActivityRow({ activity, dateStyle, onPress }: Props): ReactNode {
+export function ActivityRow({ activity, dateStyle, ...rowProps }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { getCropName } = useCropCatalog();
   const plotName = useAppSelector((state) => selectPlotsById(state)[activity.plotId]?.name);
 
-  const { type, crop, quantity, unit, laborMin, costs } = activity;
+  const { type, crop, variety, quantity, unit, laborMin, costs, note, photoUrls } = activity;
   const date = new Date(activity.at);
   const laborText = laborMin > 0 && format.formatDuration(laborMin);
   const amountText = quantity !== null && unit ? format.formatQuantity(quantity, unit) : laborText;
-  const costText = costs.length > 0 && (
-    <AppText variant="caption" color="muted">
-      {format.formatMoney(sumCostsEur(costs))}
-    </AppText>
+  const indicators = (
+    <View style={styles.indicators}>
+      {note !== '' && <Icon name="document-text-outline" size={14} color="muted" />}
+      {photoUrls.length > 0 && <Icon name="camera-outline" size={14} color="muted" />}
+      {costs.length > 0 && (
+        <AppText variant="caption" color="muted">
+          {format.formatMoney(sumCostsEur(costs))}
+        </AppText>
+      )}
+    </View>
   );
 
   return (
     <ListRow
-      title={crop ? getCropName(crop) : t('common.wholePlot')}
+      {...rowProps}
+      title={joinDetails([crop ? getCropName(crop) : t('common.wholePlot'), variety])}
       subtitle={joinDetails([
         t(`common.activityTypes.${type}`),
         plotName,
         dateStyle === 'time' ? format.formatTime(date) : format.formatShortDay(date),
       ])}
       numberOfLines={2}
-      onPress={onPress}
       leading={
         <IconTile tone={type}>
           <ActivityIcon type={type} />
@@ -56,7 +64,7 @@ export function ActivityRow({ activity, dateStyle, onPress }: Props): ReactNode 
       trailing={
         <View style={styles.amounts}>
           {amountText && <AppText variant="bodyStrong">{amountText}</AppText>}
-          <PendingTag recordId={activity.id} fallback={costText} />
+          <PendingTag recordId={activity.id} fallback={indicators} />
         </View>
       }
     />
@@ -65,4 +73,5 @@ export function ActivityRow({ activity, dateStyle, onPress }: Props): ReactNode 
 
 const styles = StyleSheet.create({
   amounts: { alignItems: 'flex-end', maxWidth: '40%' },
+  indicators: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

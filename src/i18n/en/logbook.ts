@@ -4,6 +4,7 @@ export const logbook = {
   deleted: 'Activity deleted',
   searchLabel: 'Crop, product, plot or note',
   closeSearch: 'Close search',
+  labeledValue: '{{label}}: {{value}}',
   activityCount_one: '{{number}} activity',
   activityCount_other: '{{number}} activities',
   empty: {
@@ -16,7 +17,6 @@ export const logbook = {
     plot: 'Plot',
     crop: 'Crop',
     dates: 'Dates',
-    selection: '{{filter}}: {{value}}',
     clear: 'Clear filters',
   },
   dates: {
@@ -37,10 +37,7 @@ export const logbook = {
   },
   fields: {
     plot: 'Plot',
-    when: 'When',
-    variety: 'Variety',
-    quantity: 'Quantity',
-    undilutedQuantity: 'Quantity before dilution',
+    beforeDilution: 'before dilution',
     count: 'Count × weight',
     product: 'Product',
     compost: 'Compost or manure',

@@ -6,6 +6,7 @@ export const logbook: typeof english = {
   deleted: 'Activité supprimée',
   searchLabel: 'Culture, produit, parcelle, note',
   closeSearch: 'Fermer la recherche',
+  labeledValue: '{{label}} : {{value}}',
   activityCount_one: '{{number}} activité',
   activityCount_other: '{{number}} activités',
   empty: {
@@ -21,7 +22,6 @@ export const logbook: typeof english = {
     plot: 'Parcelle',
     crop: 'Culture',
     dates: 'Dates',
-    selection: '{{filter}} : {{value}}',
     clear: 'Effacer les filtres',
   },
   dates: {
@@ -42,10 +42,7 @@ export const logbook: typeof english = {
   },
   fields: {
     plot: 'Parcelle',
-    when: 'Date',
-    variety: 'Variété',
-    quantity: 'Quantité',
-    undilutedQuantity: 'Quantité avant dilution',
+    beforeDilution: 'avant dilution',
     count: 'Nombre × poids',
     product: 'Produit',
     compost: 'Compost ou fumier',

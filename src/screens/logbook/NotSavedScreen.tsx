@@ -1,12 +1,68 @@
-import type { ReactNode } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { NotSavedCard } from './NotSavedCard';
+import BasketImage from '../../../assets/illustrations/basket.svg';
+import { AlertDialog } from '../../components/AlertDialog';
+import { AppText } from '../../components/AppText';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
+import { StateMessage } from '../../components/StateMessage';
+import { useContentPadding } from '../../hooks/useContentPadding';
+import { useToast } from '../../hooks/useToast';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectRejectedMutations } from '../../store/queueSlice';
+import { removeMutation } from '../../sync/updateQueue';
 
 export function NotSavedScreen(): ReactNode {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const showToast = useToast();
+  const padding = useContentPadding();
+  const mutations = useAppSelector(selectRejectedMutations);
+  const [discardedId, setDiscardedId] = useState<number>();
+
+  function discardMutation(mutationId: number): void {
+    dispatch(removeMutation(mutationId)).catch(() =>
+      showToast({ kind: 'error', message: t('common.sync.storageFailed') }),
+    );
+  }
+
   return (
     <Screen>
-      <StackHeader title="NotSaved" />
+      <StackHeader title={t('logbook.notSaved.title')} />
+      <FlashList
+        data={mutations}
+        keyExtractor={({ id }) => String(id)}
+        renderItem={({ item }) => (
+          <NotSavedCard mutation={item} onDiscard={() => setDiscardedId(item.id)} />
+        )}
+        ListHeaderComponent={
+          mutations.length > 0 ? (
+            <AppText color="secondary">{t('logbook.notSaved.introduction')}</AppText>
+          ) : null
+        }
+        ListEmptyComponent={
+          <StateMessage
+            illustration={BasketImage}
+            title={t('logbook.notSaved.emptyTitle')}
+            message={t('logbook.notSaved.emptyMessage')}
+          />
+        }
+        contentContainerStyle={padding}
+      />
+      {discardedId !== undefined && (
+        <AlertDialog
+          isDestructive
+          icon="trash-outline"
+          title={t('logbook.notSaved.discardTitle')}
+          message={t('logbook.notSaved.discardMessage')}
+          confirmLabel={t('logbook.notSaved.discard')}
+          onConfirm={() => discardMutation(discardedId)}
+          onClose={() => setDiscardedId(undefined)}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { RectButton } from 'react-native-gesture-handler';
+
+import { AppText } from '../../components/AppText';
+import { Icon, type Glyph } from '../../components/Icon';
+import { useTheme } from '../../theme/ThemeContext';
+import { spacing } from '../../theme/tokens';
+
+type Props = { icon: Glyph; label: string; fill: 'primaryFill' | 'errorFill'; onPress: () => void };
+
+/** A RectButton, because a Pressable can lose its touch to the surrounding pan gesture. */
+export function SwipeAction({ icon, label, fill, onPress }: Props): ReactNode {
+  const backgroundColor = useTheme().colors[fill];
+  return (
+    <RectButton
+      accessible
+      accessibilityRole="button"
+      accessibilityLabel={label}
+      onPress={() => onPress()}
+      style={[styles.action, { backgroundColor }]}
+    >
+      <Icon name={icon} size={22} color="onFill" />
+      <AppText variant="tag" color="onFill" maxFontSizeMultiplier={1.2}>
+        {label}
+      </AppText>
+    </RectButton>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
+});

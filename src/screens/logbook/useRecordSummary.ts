@@ -1,0 +1,68 @@
+import { parseISO } from 'date-fns/parseISO';
+import { useTranslation } from 'react-i18next';
+
+import { listActivityFields } from './listActivityFields';
+import type { TaggedRecord } from '../../domain/mutations';
+import { joinDetails } from '../../domain/text';
+import { useCropCatalog } from '../../hooks/useCropCatalog';
+import { useFormat } from '../../hooks/useFormat';
+import { useAppSelector } from '../../store/hooks';
+import { selectPlotsById } from '../../store/recordSelectors';
+
+type RecordSummary = { title: string; subtitle: string; details: string; note?: string };
+
+/** Returns the values that the user entered for a record of any kind, as text. */
+export function useRecordSummary({ kind, record }: TaggedRecord): RecordSummary {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { getCropName } = useCropCatalog();
+  const plotsById = useAppSelector(selectPlotsById);
+
+  if (kind === 'plot') {
+    return {
+      title: record.name,
+      subtitle: joinDetails([
+        t(`common.plotKinds.${record.kind}`),
+        format.formatArea(record.areaM2),
+      ]),
+      details: joinDetails(record.crops.map(getCropName)),
+    };
+  }
+
+  const plotName = record.plotId && plotsById[record.plotId]?.name;
+  const cropName = record.crop && getCropName(record.crop);
+  if (kind === 'task') {
+    return {
+      title: record.title,
+      subtitle: joinDetails([
+        t('logbook.notSaved.task'),
+        plotName,
+        format.formatShortDay(parseISO(record.dueDate)),
+      ]),
+      details: joinDetails([cropName, record.estMin > 0 && format.formatDuration(record.estMin)]),
+      note: record.note,
+    };
+  }
+
+  const { type, variety, at, quantity, unit, costs, note } = record;
+  const labeledValues = [
+    ...listActivityFields(record, t, format),
+    ...costs.map(({ label, amountEur }) => ({
+      label: label || t('logbook.fields.unnamedCost'),
+      value: format.formatMoney(amountEur),
+    })),
+  ];
+  return {
+    title: joinDetails([cropName ?? t('common.wholePlot'), variety]),
+    subtitle: joinDetails([
+      t(`common.activityTypes.${type}`),
+      plotName,
+      format.formatDateTime(new Date(at)),
+    ]),
+    details: joinDetails([
+      quantity !== null && unit && format.formatQuantity(quantity, unit),
+      ...labeledValues.map(({ label, value }) => t('logbook.labeledValue', { label, value })),
+    ]),
+    note,
+  };
+}
