@@ -5,11 +5,13 @@ import { AppText } from './AppText';
 import { Icon, type Glyph } from './Icon';
 import { Touchable } from './Touchable';
 import type { ColorName } from '../theme/themes';
-import { sizes, spacing } from '../theme/tokens';
+import { sizes, spacing, textVariants } from '../theme/tokens';
 
 type Props = AccessibilityProps & {
   title: string;
   titleColor?: ColorName;
+  /** Muted text that continues the title's line. */
+  titleDetail?: string | null;
   subtitle?: string;
   /** Muted text at the end of the row. */
   value?: string;
@@ -24,6 +26,7 @@ type Props = AccessibilityProps & {
 export function ListRow({
   title,
   titleColor,
+  titleDetail,
   subtitle,
   value,
   icon,
@@ -40,6 +43,7 @@ export function ListRow({
       <View style={styles.texts}>
         <AppText variant="bodyStrong" color={titleColor} numberOfLines={numberOfLines}>
           {title}
+{titleDetail ? <AppText variant="caption" color="secondary" style={styles.titleDetail}>{` · ${titleDetail}`}</AppText> : null}
         </AppText>
         {subtitle ? (
           <AppText variant="caption" color="muted" numberOfLines={numberOfLines}>
@@ -77,5 +81,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   texts: { flex: 1 },
+  titleDetail: { fontWeight: '400', lineHeight: textVariants.bodyStrong.lineHeight },
   value: { maxWidth: '45%' },
 });

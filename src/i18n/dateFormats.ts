@@ -11,9 +11,10 @@ import upperFirst from 'lodash/upperFirst';
 const MINUTE_MS = 60_000;
 
 const LOCALES = {
-  'en-GB': { dateLocale: enGB, dayPattern: 'd MMMM', datePattern: 'd MMM yyyy' },
-  'en-US': { dateLocale: enUS, dayPattern: 'MMMM d', datePattern: 'MMM d, yyyy' },
-  'fr-FR': { dateLocale: fr, dayPattern: 'd MMMM', datePattern: 'd MMM yyyy' },
+  'en-GB': { dateLocale: enGB, weekdayPattern: 'EEEE', dayPattern: 'd MMMM', datePattern: 'd MMM yyyy' },
+  'en-US': { dateLocale: enUS, weekdayPattern: 'EEEE,', dayPattern: 'MMMM d', datePattern: 'MMM d, yyyy' },
+  // Before a month name, the French locale applies the ordinal token to day 1 only.
+  'fr-FR': { dateLocale: fr, weekdayPattern: 'EEEE', dayPattern: 'do MMMM', datePattern: 'd MMM yyyy' },
 };
 
 export type LocaleTag = keyof typeof LOCALES;
@@ -43,7 +44,7 @@ export function createDateFormats(
   locale: LocaleTag,
   getNow: () => Date,
 ): DateFormats {
-  const { dateLocale, dayPattern, datePattern } = LOCALES[locale];
+  const { dateLocale, weekdayPattern, dayPattern, datePattern } = LOCALES[locale];
 
   function findRelativeDay(date: Date): string | undefined {
     const dayOffset = differenceInCalendarDays(date, getNow());
@@ -61,7 +62,7 @@ export function createDateFormats(
       return formats.formatPattern(date, isCurrentYear ? dayPattern : datePattern);
     },
     formatWeekdayDate: (date) =>
-      `${upperFirst(formats.formatPattern(date, 'EEEE'))} ${formats.formatDate(date)}`,
+      `${upperFirst(formats.formatPattern(date, weekdayPattern))} ${formats.formatDate(date)}`,
     formatDay: (date) => findRelativeDay(date) ?? formats.formatWeekdayDate(date),
     formatShortDay: (date) => findRelativeDay(date) ?? formats.formatDate(date),
     formatDateTime: (date) => `${formats.formatShortDay(date)}, ${formats.formatTime(date)}`,

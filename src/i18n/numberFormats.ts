@@ -69,8 +69,9 @@ export function createNumberFormats(
         ? formats.formatMeasure(areaM2 / M2_PER_HECTARE, 'ha')
         : formats.formatMeasure(areaM2, 'm²', areaM2 < 100 ? 2 : 0),
     formatDuration(totalMinutes) {
-      const hours = Math.floor(totalMinutes / 60);
-      const minutes = totalMinutes % 60;
+      const roundedMinutes = Math.round(totalMinutes);
+      const hours = Math.floor(roundedMinutes / 60);
+      const minutes = roundedMinutes % 60;
       const parts = hours === 0 ? [minutes, 'min'] : [formats.formatNumber(hours), 'h'];
       if (hours > 0 && minutes > 0) parts.push(String(minutes).padStart(2, '0'));
       return parts.join(NO_BREAK_SPACE);

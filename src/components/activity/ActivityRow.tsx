@@ -49,7 +49,8 @@ export function ActivityRow({ activity, dateStyle, ...rowProps }: Props): ReactN
   return (
     <ListRow
       {...rowProps}
-      title={joinDetails([crop ? getCropName(crop) : t('common.wholePlot'), variety])}
+      title={crop ? getCropName(crop) : t('common.wholePlot')}
+      titleDetail={variety}
       subtitle={joinDetails([
         t(`common.activityTypes.${type}`),
         plotName,

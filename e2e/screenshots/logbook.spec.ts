@@ -1,0 +1,97 @@
+import { Account } from '../support/Account';
+import { test } from '../support/fixtures';
+import { swipeLeft } from '../support/swipeLeft';
+
+const ROW_NAME = / · \d\d:\d\d/;
+
+test('logbook list, filters and photos', async ({ phone, capture }) => {
+  const { t } = phone;
+  const account = await Account.signInSeeded('amateur');
+  await phone.launch(account);
+  await phone.openTab('Logbook');
+  const rows = phone.getControl('button', ROW_NAME);
+  await rows.nth(1).waitFor();
+  await capture('logbook-list');
+
+  await swipeLeft(rows.nth(1));
+  await phone.getControl('button', t('common.edit')).click({ trial: true });
+  await capture('logbook-swipe');
+
+  await phone.press(t('logbook.filters.type'));
+  await phone.press(t('common.activityTypes.harvest'), 'checkbox');
+  await capture('logbook-type-filter');
+
+  await phone.press(t('common.apply'));
+  await phone.press(t('logbook.filters.dates'));
+  await phone.press(t('logbook.dates.presets.lastYear'), 'radio');
+  await capture('logbook-date-filter');
+
+  await phone.press(t('common.apply'));
+  await capture('logbook-filtered');
+
+  await phone.press(t('common.search'));
+  await phone.fill(t('logbook.searchLabel'), 'banana', 'searchbox');
+  await capture('logbook-no-results');
+
+  const [{ note }] = (await account.listActivities())
+    .filter((activity) => activity.note)
+    .sort((first, second) => second.photoUrls.length - first.photoUrls.length);
+  await phone.press(t('logbook.filters.clear'));
+  await phone.press(t('common.search'));
+  await phone.fill(t('logbook.searchLabel'), note, 'searchbox');
+  await rows.first().click();
+  await phone.getControl('button', /^Photo 1 /).locator('img').waitFor();
+  await capture('logbook-detail-photos');
+
+  await phone.press(/^Photo 1 /);
+  await phone.page.locator('[aria-modal] img').first().waitFor();
+  await capture('logbook-photo-viewer');
+});
+
+test('activity detail and Not saved', async ({ phone, capture }) => {
+  const { t } = phone;
+  const account = await Account.signUp();
+  const plot = await account.createPlot({
+    name: 'The long raised beds behind the old barn, by the east hedges',
+  });
+  const activity = await account.createActivity(plot, {
+    type: 'treatment',
+    variety: 'Noire de Crimée',
+    quantity: 60,
+    unit: 'g',
+    product: 'Bordeaux mixture',
+    laborMin: 80,
+    note: 'First signs of blight on the lower leaves.',
+    costs: [
+      { label: 'Copper', amountEur: 12.5 },
+      { label: 'Gloves', amountEur: 3.9 },
+    ],
+  });
+  await phone.launch(account);
+  await phone.press(/Noire de Crimée/);
+  await phone.getText('Bordeaux mixture').waitFor();
+  await capture('logbook-detail');
+
+  await phone.setAirplaneMode(true);
+  await phone.press(t('common.edit'));
+  await phone.fill(t('activityForm.quantity.undilutedLabel'), '75');
+  await phone.press(t('common.save'));
+  await phone.getText(t('common.sync.pending')).waitFor();
+  await capture('logbook-detail-pending');
+
+  await account.http.delete(`/activities/${activity.id}`);
+  await phone.setAirplaneMode(false);
+  await phone.getText(t('logbook.detail.missingTitle')).waitFor();
+  await capture('logbook-detail-deleted');
+
+  await phone.restart();
+  await phone.press(t('common.sync.review'));
+  await capture('logbook-not-saved');
+
+  await phone.press(t('logbook.notSaved.discard'));
+  await capture('logbook-not-saved-discard');
+
+  await phone.press(t('logbook.notSaved.discard'));
+  await phone.getText(t('logbook.notSaved.emptyTitle')).waitFor();
+  await capture('logbook-not-saved-empty');
+});

@@ -1,0 +1,89 @@
+import { subDays } from 'date-fns/subDays';
+
+import { Account } from '../support/Account';
+import { expect, test } from '../support/fixtures';
+import type { Phone } from '../support/Phone';
+import { swipeLeft } from '../support/swipeLeft';
+
+/** Creates one harvest on each of the `harvestCount` previous days. */
+async function openLogbook(phone: Phone, harvestCount = 0) {
+  const account = await Account.signUp();
+  const plot = await account.createPlot();
+  for (let dayCount = 1; dayCount <= harvestCount; dayCount++) {
+    await account.createActivity(plot, { at: subDays(new Date(), dayCount).toISOString(), quantity: dayCount });
+  }
+  await phone.launch(account);
+  await phone.getControl('button', 'Add activity').waitFor();
+  await phone.openTab('Logbook');
+  return account;
+}
+
+async function logWatering(phone: Phone) {
+  await phone.press('Add activity');
+  await phone.press('Watering', 'radio');
+  await phone.fill('Quantity', '120');
+  await phone.press('Save');
+}
+
+test('acceptance check 5: a watering logged in airplane mode is pending until it syncs', async ({ phone }) => {
+  const account = await openLogbook(phone);
+  const row = phone.getControl('button', /Watering · Kitchen garden/);
+  await phone.setAirplaneMode(true);
+
+  await logWatering(phone);
+
+  await expect(row).toContainText('Pending');
+  expect(await account.listActivities()).toEqual([]);
+
+  await phone.setAirplaneMode(false);
+
+  await expect(row).not.toContainText('Pending');
+  expect(await account.listActivities()).toMatchObject([{ type: 'watering', quantity: 120 }]);
+});
+
+test('an offline activity with two photos reaches a second phone after a restart', async ({ phone, secondPhone }) => {
+  const account = await openLogbook(phone);
+  await phone.setAirplaneMode(true);
+  await phone.press('Add activity');
+  await phone.fill('Quantity', '2');
+  await phone.press(/^Photos and note/);
+  const fileChooser = phone.page.waitForEvent('filechooser');
+  await phone.press('Library');
+  await (await fileChooser).setFiles(Array(2).fill('assets/brand/icon.png'));
+  await expect(phone.getControl('button', 'Remove photo 2')).toBeEnabled();
+  await phone.press('Save');
+  await expect(phone.getText('Pending')).toBeVisible();
+
+  await phone.restart();
+  await expect(phone.getText('Pending')).toBeVisible();
+  await phone.setAirplaneMode(false);
+  await expect(phone.getText('Pending')).toBeHidden();
+  await secondPhone.launch(await account.signInAgain());
+  await secondPhone.press(/Harvest · Kitchen garden/);
+
+  for (const name of ['Photo 1 of 2', 'Photo 2 of 2']) {
+    const image = secondPhone.getControl('button', name).locator('img');
+    await expect(image).not.toHaveJSProperty('naturalWidth', 0);
+  }
+});
+
+test('a swipe deletes only its own row', async ({ phone }) => {
+  const account = await openLogbook(phone, 2);
+  await swipeLeft(phone.getControl('button', /Harvest · /).first());
+
+  await phone.press('Delete');
+
+  await expect(phone.getControl('button', 'Delete')).toBeHidden();
+  await expect.poll(() => account.listActivities()).toMatchObject([{ quantity: 2 }]);
+});
+
+test('a saved activity is scrolled into the viewport', async ({ phone }) => {
+  await openLogbook(phone, 20);
+  await phone.getText('Yesterday').hover();
+  await phone.page.mouse.wheel(0, 1500);
+  await expect(phone.getText('Yesterday')).not.toBeInViewport();
+
+  await logWatering(phone);
+
+  await expect(phone.getControl('button', /Watering · /)).toBeInViewport({ ratio: 1 });
+});

@@ -1,0 +1,35 @@
+import { groupActivitiesByDay } from './activityDays';
+import { calculateTotals } from './activityTotals';
+import type { Activity } from './records';
+import { buildActivity, buildPlot } from '../../tests/factories';
+
+function sumActivities(...activities: Partial<Activity>[]) {
+  const plot = buildPlot();
+  return calculateTotals(groupActivitiesByDay(activities.map((fields) => buildActivity(plot, fields))));
+}
+
+it('adds harvests in g and kg', () => {
+  expect(sumActivities({ quantity: 750, unit: 'g' }, { quantity: 2 }).harvestKg).toBe(2.75);
+});
+
+it('excludes fertilizer from the harvest weight', () => {
+  expect(sumActivities({ type: 'fertilizing', quantity: 5 }).harvestKg).toBe(0);
+});
+
+it('counts only the liters of waterings as water', () => {
+  const totals = sumActivities(
+    { type: 'watering', quantity: 120, unit: 'L' },
+    { type: 'treatment', quantity: 2, unit: 'L' },
+  );
+
+  expect(totals.waterL).toBe(120);
+});
+
+it('adds costs without a floating-point error', () => {
+  const totals = sumActivities(
+    { costs: [{ label: 'Twine', amountEur: 0.1 }] },
+    { costs: [{ label: 'Labels', amountEur: 0.2 }] },
+  );
+
+  expect(totals.costEur).toBe(0.3);
+});

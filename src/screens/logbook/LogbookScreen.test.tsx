@@ -1,0 +1,191 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
+
+import { buildActivity, buildPlot } from '../../../tests/factories';
+import { pickDateTime } from '../../../tests/pickDateTime';
+import { renderApp, type AppOptions } from '../../../tests/renderApp';
+
+const tunnel = buildPlot({ name: 'Tunnel' });
+const field = buildPlot({ name: 'Lower field' });
+const activities = [
+  buildActivity(tunnel, { at: '2026-07-14T07:00:00Z', quantity: 4.2, laborMin: 35 }),
+  buildActivity(tunnel, { at: '2026-07-13T06:00:00Z', type: 'watering', crop: null, quantity: 120, unit: 'L' }),
+  buildActivity(field, { at: '2026-06-30T16:00:00Z', crop: 'courgette', quantity: 750, unit: 'g' }),
+];
+const TOMATO_ROW = 'Harvest · Tunnel · 09:00';
+const WATERING_ROW = 'Watering · Tunnel · 08:00';
+const COURGETTE_ROW = 'Harvest · Lower field · 18:00';
+
+async function openLogbook(options: AppOptions = {}) {
+  const app = await renderApp({ plots: [tunnel, field], activities, ...options });
+  await app.user.press(screen.getByRole('tab', { name: 'Logbook' }));
+
+  async function pressButton(name: string) {
+    await app.user.press(await screen.findByRole('button', { name }));
+  }
+
+  return {
+    ...app,
+    pressButton,
+    async applyFilter(filterName: string, name: string, role = 'checkbox') {
+      await pressButton(filterName);
+      await app.user.press(screen.getByRole(role, { name }));
+      await pressButton('Apply');
+    },
+    async enterQuery(query: string) {
+      await pressButton('Search');
+      await app.user.paste(screen.getByRole('searchbox'), query);
+    },
+  };
+}
+
+/** FlashList recycles rows, so the order of the result is not always the order on screen. */
+function listRows() {
+  return screen.queryAllByText(/ · \d\d:\d\d$/).map(({ props }) => props.children);
+}
+
+async function deleteRow(name: string) {
+  fireEvent(await screen.findByRole('button', { name }), 'accessibilityAction', {
+    nativeEvent: { actionName: 'delete' },
+  });
+  await screen.findByText('Activity deleted');
+}
+
+it('shows a heading for each day', async () => {
+  await openLogbook();
+
+  expect(screen.getAllByRole('heading').map(({ props }) => props.children)).toEqual([
+    'Logbook', 'Today', 'Yesterday', 'Tuesday 30 June',
+  ]);
+});
+
+it('shows the totals of a day', async () => {
+  await openLogbook();
+
+  expect(screen.getByText('4.2 kg · 35 min')).toBeOnTheScreen();
+});
+
+it.each([
+  ['Type', 'Watering', WATERING_ROW],
+  ['Plot', 'Lower field', COURGETTE_ROW],
+  ['Crop', 'Tomato', TOMATO_ROW],
+])('filters by %s', async (filterName, optionName, expectedRow) => {
+  const { applyFilter } = await openLogbook();
+
+  await applyFilter(filterName, optionName);
+
+  expect(listRows()).toEqual([expectedRow]);
+});
+
+it('filters by a date preset', async () => {
+  const { applyFilter } = await openLogbook();
+
+  await applyFilter('Dates', 'Last 7 days', 'radio');
+
+  expect(listRows()).toEqual([TOMATO_ROW, WATERING_ROW]);
+});
+
+it('includes the whole day of a picked end date', async () => {
+  const { pressButton } = await openLogbook();
+  await pressButton('Dates');
+  await pressButton('To');
+
+  pickDateTime(new Date('2026-06-30T09:40'));
+  await pressButton('Apply');
+
+  expect(listRows()).toEqual([COURGETTE_ROW]);
+});
+
+it('shows the totals of the filtered activities', async () => {
+  const { applyFilter } = await openLogbook();
+
+  await applyFilter('Type', 'Harvest');
+
+  expect(screen.getByText('2 activities')).toBeOnTheScreen();
+  expect(screen.getByText('4.95 kg · 35 min')).toBeOnTheScreen();
+});
+
+it('filters by a search query', async () => {
+  const { enterQuery } = await openLogbook();
+
+  await enterQuery('Zucchini');
+
+  expect(listRows()).toEqual([COURGETTE_ROW]);
+});
+
+it('removes the query when the search is closed', async () => {
+  const { enterQuery, pressButton } = await openLogbook();
+  await enterQuery('zucchini');
+
+  await pressButton('Close search');
+
+  expect(listRows()).toHaveLength(3);
+});
+
+it('clears the filter from the no-results state', async () => {
+  const { applyFilter, pressButton } = await openLogbook();
+  await applyFilter('Type', 'Sowing');
+
+  await pressButton('Clear filters');
+
+  expect(listRows()).toHaveLength(3);
+});
+
+it('shows the no-records state without activities', async () => {
+  await openLogbook({ activities: [] });
+
+  expect(await screen.findByText('Nothing logged yet')).toBeOnTheScreen();
+});
+
+it('shows a skeleton during the first sync', async () => {
+  await openLogbook({ configureApi: (api) => api.setHandler('GET /sync', () => new Promise(() => {})) });
+
+  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+});
+
+it('sends a delete after the undo timeout', async () => {
+  const { api } = await openLogbook();
+
+  await deleteRow(WATERING_ROW);
+
+  await waitFor(() => expect(api.getRecords('activity').map(({ type }) => type)).toEqual(['harvest', 'harvest']));
+});
+
+it('restores a deleted activity on undo', async () => {
+  const { pressButton } = await openLogbook();
+  await deleteRow(WATERING_ROW);
+
+  await pressButton('Undo');
+
+  expect(await screen.findByText(WATERING_ROW)).toBeOnTheScreen();
+});
+
+it('loads the changes of another device on pull to refresh', async () => {
+  const { api } = await openLogbook();
+  api.putRecord('activity', buildActivity(field, { type: 'sowing' }));
+
+  await act(() => screen.UNSAFE_getAllByType(RefreshControl).at(-1)!.props.onRefresh());
+
+  expect(listRows()).toContain('Sowing · Lower field · 09:40');
+});
+
+it('mounts fewer than 60 rows of 1,000', async () => {
+  await openLogbook({ activities: Array.from({ length: 1000 }, () => buildActivity(tunnel)) });
+
+  expect(listRows().length).toBeGreaterThan(0);
+  expect(listRows().length).toBeLessThan(60);
+});
+
+it.each([
+  ['Sowing', 4],
+  ['Harvest', 3],
+])('shows a harvest saved under the %s filter, among %d rows', async (typeName, rowCount) => {
+  const { applyFilter, pressButton, user } = await openLogbook();
+  await applyFilter('Type', typeName);
+  await pressButton('Add activity');
+  await user.paste(screen.getByLabelText('Quantity'), '3');
+
+  await pressButton('Save');
+
+  await waitFor(() => expect(listRows()).toHaveLength(rowCount));
+});
