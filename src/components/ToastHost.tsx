@@ -37,7 +37,9 @@ export function ToastHost({ children }: Props): ReactNode {
   const width = useWindowDimensions().width - 2 * spacing.lg;
   const [queue, setQueue] = useState<ToastContent[]>([]);
   const [toastHeight, setToastHeight] = useState<number>(sizes.control);
+  const [actionWidth, setActionWidth] = useState<number>(sizes.touchTarget);
   const [toast] = queue;
+  const bottom = Math.max(bottomInset, keyboardHeight) + TOAST_BOTTOM_OFFSET;
 
   const showToast = useCallback(
     (content: ToastContent) => setQueue((current) => enqueueToast(current, content)),
@@ -64,13 +66,13 @@ export function ToastHost({ children }: Props): ReactNode {
           shadow={false}
           hideOnPress={false}
           keyboardAvoiding={false}
-          position={-(Math.max(bottomInset, keyboardHeight) + TOAST_BOTTOM_OFFSET)}
+          position={-bottom}
           onPress={dismissToast}
           containerStyle={[styles.container, toast.kind === 'error' && styles.error, { width }]}
         >
           <View
             onLayout={(event) => setToastHeight(event.nativeEvent.layout.height)}
-            style={styles.content}
+            style={[styles.content, toast.action && { paddingRight: actionWidth }]}
           >
             {toast.image ?? (
               <Icon
@@ -81,24 +83,23 @@ export function ToastHost({ children }: Props): ReactNode {
             <AppText variant="label" color="onFill" style={styles.message}>
               {toast.message}
             </AppText>
-            {toast.action && (
-              <Touchable
-                onPress={() => {
-                  dismissToast();
-                  toast.action?.onPress();
-                }}
-                style={styles.action}
-              >
-                <AppText
-                  variant="bodyStrong"
-                  color={toast.kind === 'error' ? 'onFill' : 'toastAction'}
-                >
-                  {toast.action.label}
-                </AppText>
-              </Touchable>
-            )}
           </View>
         </ToastContainer>
+      )}
+      {/* ToastContainer is one accessible element: VoiceOver cannot focus a button inside it. */}
+      {toast?.action && (
+        <Touchable
+          onPress={() => {
+            dismissToast();
+            toast.action?.onPress();
+          }}
+          onLayout={(event) => setActionWidth(event.nativeEvent.layout.width)}
+          style={[styles.action, { bottom, height: toastHeight }]}
+        >
+          <AppText variant="bodyStrong" color={toast.kind === 'error' ? 'onFill' : 'toastAction'}>
+            {toast.action.label}
+          </AppText>
+        </Touchable>
       )}
     </ShowToastContext>
   );
@@ -121,5 +122,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: spacing.lg,
   },
   message: { flex: 1, paddingVertical: spacing.md },
-  action: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: 'center' },
+  action: {
+    position: 'absolute',
+    right: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    justifyContent: 'center',
+  },
 }));

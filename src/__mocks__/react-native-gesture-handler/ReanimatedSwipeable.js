@@ -1,3 +1,6 @@
+/* global jest */
 // Metro resolves this entry through its `react-native` field. Jest would use `main`, a CommonJS
 // build whose gesture callbacks Babel cannot convert to worklets.
-export { default } from 'react-native-gesture-handler/src/components/ReanimatedSwipeable';
+module.exports = jest.requireActual(
+  'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+);
