@@ -1,9 +1,12 @@
+import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
 
-export function PlannerScreen(): ReactNode {
+type Props = StaticScreenProps<{ date?: string } | undefined>;
+
+export function PlannerScreen(_props: Props): ReactNode {
   return (
     <Screen>
       <TabHeader title="Planner" />
