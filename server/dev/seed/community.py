@@ -4,7 +4,6 @@ from cropkin.activities.models import ActivityType
 from cropkin.community.comments import build_comment_notification
 from cropkin.community.group_catalog import load_groups
 from cropkin.community.models import (
-    AuthoredContent,
     Comment,
     Follow,
     Like,
@@ -64,7 +63,7 @@ def add_likes(context: SeedContext, post: Post) -> None:
 
 
 async def add_content(
-    context: SeedContext, content: AuthoredContent, template: ContentTemplate, *, at: datetime
+    context: SeedContext, content: Post | Comment, template: ContentTemplate, *, at: datetime
 ) -> None:
     content.id = generate_id(context.random)
     content.author_id = context.accounts.users_by_name[template.author_name].id

@@ -77,3 +77,5 @@ class Activity(SyncedRecord):
     shared: Mapped[bool]
     lat: Mapped[float | None]
     lng: Mapped[float | None]
+    # Shared by the rows of one file import, which do not score on leaderboards.
+    import_id: Mapped[UUID | None]

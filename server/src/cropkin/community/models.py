@@ -20,6 +20,12 @@ class ContentStatus(StrEnum):
     HIDDEN = "hidden"
 
 
+class PlaceKind(StrEnum):
+    FARM = "farm"
+    MARKET = "market"
+    GARDEN = "garden"
+
+
 class Membership(Base):
     __tablename__ = "memberships"
 
@@ -36,7 +42,6 @@ class AuthoredContent(Base):
 
     id: Mapped[UUID] = mapped_column(primary_key=True, sort_order=-1)
     author_id: Mapped[UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"), sort_order=-1)
-    text: Mapped[str]
     status: Mapped[ContentStatus] = mapped_column(default=ContentStatus.VISIBLE)
     status_changed_at: Mapped[datetime] = mapped_column(server_default=func.now())
     created_at: Mapped[datetime] = mapped_column(server_default=func.now())
@@ -63,6 +68,7 @@ class Post(AuthoredContent):
 
     content_kind = "post"
 
+    text: Mapped[str]
     group_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid))
     photo_urls: Mapped[list[str]]
     activity_id: Mapped[UUID | None] = mapped_column(
@@ -85,7 +91,25 @@ class Comment(AuthoredContent):
 
     content_kind = "comment"
 
+    text: Mapped[str]
     post_id: Mapped[UUID] = mapped_column(ForeignKey(Post.id, ondelete="CASCADE"))
+
+
+class Place(AuthoredContent):
+    __tablename__ = "places"
+    __table_args__ = (
+        Index(None, "lat", "lng"),
+        Index(None, "author_id"),
+        Index(None, "status", "status_changed_at", "id"),
+    )
+
+    content_kind = "place"
+
+    kind: Mapped[PlaceKind]
+    name: Mapped[str]
+    lat: Mapped[float]
+    lng: Mapped[float]
+    opening_note: Mapped[str | None]
 
 
 class Like(Base):
@@ -126,20 +150,22 @@ class Report(Base):
     __table_args__ = (
         Index(None, "post_id", "reporter_id", unique=True),
         Index(None, "comment_id", "reporter_id", unique=True),
-        CheckConstraint("num_nonnulls(post_id, comment_id) = 1", name="single_target"),
+        Index(None, "place_id", "reporter_id", unique=True),
+        CheckConstraint("num_nonnulls(post_id, comment_id, place_id) = 1", name="single_target"),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
     reporter_id: Mapped[UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"), index=True)
     post_id: Mapped[UUID | None] = mapped_column(ForeignKey(Post.id, ondelete="CASCADE"))
     comment_id: Mapped[UUID | None] = mapped_column(ForeignKey(Comment.id, ondelete="CASCADE"))
+    place_id: Mapped[UUID | None] = mapped_column(ForeignKey(Place.id, ondelete="CASCADE"))
     reason: Mapped[str]
     created_at: Mapped[datetime] = mapped_column(server_default=func.now())
     is_dismissed: Mapped[bool] = mapped_column(default=False)
 
 
 class Suspension(Base):
-    """The user may not post, comment or share an activity."""
+    """The user may not post, comment, share an activity, or add or edit a place."""
 
     __tablename__ = "suspensions"
 

@@ -1,0 +1,5 @@
+from fastapi import APIRouter
+
+from cropkin.gamification import models  # noqa: F401
+
+router = APIRouter(tags=["gamification"])
