@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../theme/tokens';
+import { RowDetails } from './RowDetails';
 import { Icon, type Glyph } from '../Icon';
 import { ListRow } from '../ListRow';
 
@@ -21,7 +20,7 @@ export function ExpandableRow({ icon, title, summary, hasError, children }: Prop
   if (hasError && !isExpanded) setIsExpanded(true);
 
   return (
-    <View>
+    <>
       <ListRow
         icon={icon}
         title={title}
@@ -32,11 +31,7 @@ export function ExpandableRow({ icon, title, summary, hasError, children }: Prop
           <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="muted" />
         }
       />
-      {isExpanded && <View style={styles.content}>{children}</View>}
-    </View>
+      {isExpanded && <RowDetails scrollsIntoView={!hasError}>{children}</RowDetails>}
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-});

@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useContext, useMemo, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -7,10 +7,12 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ToastHeightContext } from '../../hooks/useToast';
 import { createThemedStyles } from '../../theme/ThemeContext';
-import { spacing } from '../../theme/tokens';
+import { sizes, spacing } from '../../theme/tokens';
 import { Screen } from '../Screen';
 import { ErrorScrollContext } from './ErrorScrollContext';
+import { ScrollIntoViewContext } from './ScrollIntoViewContext';
 
 type Props = {
   header: ReactNode;
@@ -30,7 +32,19 @@ export function FormScreen({ header, footer, submitCount, children }: Props): Re
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<View>(null);
   const scrolledSubmitCount = useRef(0);
+  const scrollOffset = useRef(0);
+  const viewportHeight = useRef(0);
   const [footerHeight, setFooterHeight] = useState(0);
+  const toastHeight = useContext(ToastHeightContext);
+
+  const scrollIntoView = useCallback((view: View): void => {
+    if (!contentRef.current) return;
+    view.measureLayout(contentRef.current, (_left, top, _width, height) => {
+      // The upper bound keeps the row above a tall view on screen.
+      const y = Math.min(top + height + spacing.sm - viewportHeight.current, top - sizes.control);
+      if (y > scrollOffset.current) scrollViewRef.current?.scrollTo({ y });
+    });
+  }, []);
 
   const errorScroll = useMemo(
     () => ({
@@ -51,12 +65,20 @@ export function FormScreen({ header, footer, submitCount, children }: Props): Re
       {header}
       <KeyboardAwareScrollView
         ref={scrollViewRef}
-        bottomOffset={footerHeight - bottomInset + spacing.xl}
+        bottomOffset={footerHeight - bottomInset + spacing.xl + toastHeight}
+        onLayout={({ nativeEvent }) => {
+          viewportHeight.current = nativeEvent.layout.height;
+        }}
+        onScroll={({ nativeEvent }) => {
+          scrollOffset.current = nativeEvent.contentOffset.y;
+        }}
         keyboardShouldPersistTaps="handled"
         style={styles.scrollView}
       >
         <View ref={contentRef} collapsable={false} style={styles.content}>
-          <ErrorScrollContext value={errorScroll}>{children}</ErrorScrollContext>
+          <ErrorScrollContext value={errorScroll}>
+            <ScrollIntoViewContext value={scrollIntoView}>{children}</ScrollIntoViewContext>
+          </ErrorScrollContext>
         </View>
       </KeyboardAwareScrollView>
       <KeyboardStickyView offset={{ opened: bottomInset }}>

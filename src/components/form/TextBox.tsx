@@ -50,7 +50,12 @@ export function TextBox({
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, isLarge && styles.large, inputProps.multiline && styles.multiline]}
+        style={[
+          styles.input,
+          isLarge && styles.large,
+          isLarge && !inputProps.value && styles.largePlaceholder,
+          inputProps.multiline && styles.multiline,
+        ]}
       />
       {suffix ? <AppText color="muted">{suffix}</AppText> : null}
       {trailing}
@@ -83,5 +88,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     outlineStyle: 'solid',
   },
   large: { minHeight: 68, fontSize: 34, fontWeight: '700' },
+  // In bold, a placeholder of 0 would look like an entered value.
+  largePlaceholder: { fontWeight: '200' },
   multiline: { minHeight: 104, paddingVertical: spacing.md, textAlignVertical: 'top' },
 }));

@@ -76,8 +76,8 @@ export const activityForm = {
   note: { label: 'Note', placeholder: 'Anything worth remembering' },
   share: {
     title: 'Share to community',
-    disabledHint: 'Costs and exact location stay private',
-    enabledHint:
+    hint: 'Costs and exact location stay private',
+    disclosure:
       'Public: your name, the type, crop, variety, date, quantity, note, photos and the location to within 1 km. Costs, prices, labor and plot name stay private.',
   },
   errors: {

@@ -86,8 +86,8 @@ export const activityForm: typeof english = {
   note: { label: 'Note', placeholder: 'Ce que vous voulez retenir' },
   share: {
     title: 'Partager avec la communauté',
-    disabledHint: 'Les coûts et le lieu exact restent privés',
-    enabledHint:
+    hint: 'Les coûts et le lieu exact restent privés',
+    disclosure:
       'Sont publics : votre nom, le type, la culture, la variété, la date, la quantité, la note, les photos et le lieu à 1 km près. Coûts, prix, temps de travail et nom de la parcelle restent privés.',
   },
   errors: {

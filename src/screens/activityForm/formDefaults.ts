@@ -101,8 +101,14 @@ export function applySelection(
   if (isCropChanged && previous.crop !== null) {
     Object.assign(values, { variety: '', salePrice: '' });
   }
-  if ((isCropChanged || isTypeChanged) && values.quantity === '' && values.itemCount === '') {
-    Object.assign(values, getQuantityDefaults(values, environment));
+  if (!isCropChanged && !isTypeChanged) return values;
+
+  // A typed number keeps its unit and mode, but not the previous crop's remembered weight.
+  const defaults = getQuantityDefaults(values, environment);
+  if ((values.isCounted ? values.itemCount : values.quantity) === '') {
+    Object.assign(values, defaults);
+  } else if (values.itemWeight === getQuantityDefaults(previous, environment).itemWeight) {
+    values.itemWeight = defaults.itemWeight;
   }
   return constrainToType(values, environment);
 }

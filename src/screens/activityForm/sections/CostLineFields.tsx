@@ -61,7 +61,7 @@ export function CostLineFields({ control, index, suggestions, onRemove }: Props)
 const styles = StyleSheet.create({
   line: { gap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  label: { flex: 4 },
-  amount: { flex: 3 },
+  label: { flex: 8 },
+  amount: { flex: 7 },
   removeButton: { marginLeft: -spacing.sm, marginRight: -spacing.md },
 });

@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import { useMemo, type ReactNode } from 'react';
 import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +12,6 @@ import { listCostLabels } from '../../../domain/activityHistory';
 import { limits } from '../../../domain/limits.generated';
 import { sumCostsEur } from '../../../domain/money';
 import { parseNumber } from '../../../domain/numbers';
-import { joinDetails } from '../../../domain/text';
 import { convertToMetric, getUnitSymbol } from '../../../domain/units';
 import { useFormat } from '../../../hooks/useFormat';
 import { useLanguage } from '../../../hooks/useLanguage';
@@ -39,10 +39,10 @@ export function CostsRow({ control, hasSalePrice }: Props): ReactNode {
     return amountEur === null ? [] : [{ label, amountEur }];
   });
   const salePrice = hasSalePrice ? parseNumber(priceText, language) : null;
-  const summary = joinDetails([
+  const summary = compact([
     costLines.length > 0 && formatMoney(sumCostsEur(costLines)),
     salePrice !== null && formatUnitPrice(convertToMetric(salePrice, '€/kg', unitSystem), 'kg'),
-  ]);
+  ]).join('\n');
 
   return (
     <ExpandableRow

@@ -51,7 +51,6 @@ export function CountField({ control, autoFocus, onToggleMode }: Props): ReactNo
             inputMode="numeric"
             placeholder="0"
             autoFocus={autoFocus}
-            selectTextOnFocus
           />
           <AppText variant="caption" color="muted">
             {t('activityForm.quantity.itemCount')}
@@ -68,7 +67,6 @@ export function CountField({ control, autoFocus, onToggleMode }: Props): ReactNo
             isLarge
             inputMode="decimal"
             placeholder="0"
-            selectTextOnFocus
             suffix={getUnitSymbol('g', unitSystem)}
           />
           <AppText variant="caption" color="muted">

@@ -2,14 +2,13 @@ import { min } from 'date-fns/min';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { InlineError } from '../../../components/form/InlineError';
+import { RowDetails } from '../../../components/form/RowDetails';
 import { ListRow } from '../../../components/ListRow';
 import { useClock, useNow } from '../../../hooks/useClock';
 import { useFormat } from '../../../hooks/useFormat';
 import { useServices } from '../../../services/ServicesContext';
-import { spacing } from '../../../theme/tokens';
 import type { FormControl } from '../useActivityForm';
 
 type Props = { control: FormControl };
@@ -25,7 +24,7 @@ export function DateTimeRow({ control }: Props): ReactNode {
   const title = t('activityForm.dateTime');
 
   return (
-    <View>
+    <>
       <ListRow
         icon="calendar-outline"
         title={title}
@@ -33,9 +32,9 @@ export function DateTimeRow({ control }: Props): ReactNode {
         onPress={() => setDialogOpenedAt(getNow())}
       />
       {fieldState.error && (
-        <View style={styles.error}>
+        <RowDetails scrollsIntoView={false}>
           <InlineError errorKey={fieldState.error.message} />
-        </View>
+        </RowDetails>
       )}
       {dialogOpenedAt && (
         <DateTimeDialog
@@ -47,10 +46,6 @@ export function DateTimeRow({ control }: Props): ReactNode {
           onClose={() => setDialogOpenedAt(undefined)}
         />
       )}
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  error: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-});

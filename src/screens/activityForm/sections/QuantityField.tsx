@@ -41,7 +41,6 @@ export function QuantityField({ control, rules, autoFocus, onToggleMode }: Props
       inputMode="decimal"
       placeholder="0"
       autoFocus={autoFocus}
-      selectTextOnFocus
       suffix={hasUnitChoice ? undefined : getUnitLabel(unitField.value)}
       trailing={
         hasUnitChoice && (

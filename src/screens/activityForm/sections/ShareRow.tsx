@@ -1,7 +1,9 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { Banner } from '../../../components/Banner';
+import { RowDetails } from '../../../components/form/RowDetails';
 import { SwitchRow } from '../../../components/SwitchRow';
 import type { FormControl } from '../useActivityForm';
 
@@ -10,13 +12,27 @@ type Props = { control: FormControl };
 export function ShareRow({ control }: Props): ReactNode {
   const { t } = useTranslation();
   const { field } = useController({ control, name: 'shared' });
+  const [hasToggled, setHasToggled] = useState(false);
+
+  function changeShared(shared: boolean): void {
+    setHasToggled(true);
+    field.onChange(shared);
+  }
+
   return (
-    <SwitchRow
-      icon="people-outline"
-      title={t('activityForm.share.title')}
-      subtitle={t(`activityForm.share.${field.value ? 'enabledHint' : 'disabledHint'}`)}
-      value={field.value}
-      onChange={field.onChange}
-    />
+    <>
+      <SwitchRow
+        icon="people-outline"
+        title={t('activityForm.share.title')}
+        subtitle={t('activityForm.share.hint')}
+        value={field.value}
+        onChange={changeShared}
+      />
+      {field.value && (
+        <RowDetails scrollsIntoView={hasToggled}>
+          <Banner tone="primary" icon="eye-outline" message={t('activityForm.share.disclosure')} />
+        </RowDetails>
+      )}
+    </>
   );
 }

@@ -1,3 +1,4 @@
+import chunk from 'lodash/chunk';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,6 +13,8 @@ import { radii, spacing } from '../../../theme/tokens';
 
 type Props = { value: ActivityType; onChange: (type: ActivityType) => void };
 
+const TYPE_ROWS = chunk(ACTIVITY_TYPES, 3);
+
 export function TypeGrid({ value, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -24,34 +27,40 @@ export function TypeGrid({ value, onChange }: Props): ReactNode {
 
   return (
     <View role="radiogroup" aria-label={t('activityForm.type')} style={styles.grid}>
-      {ACTIVITY_TYPES.map((type) => (
-        <Touchable
-          key={type}
-          role="radio"
-          aria-checked={type === value}
-          onPress={() => onChange(type)}
-          style={[styles.tile, type === value && selectedStyle]}
-        >
-          <ActivityIcon type={type} size={26} />
-          <AppText
-            variant="captionStrong"
-            tone={type === value ? type : undefined}
-            numberOfLines={1}
-            adjustsFontSizeToFit
-          >
-            {t(`common.activityTypes.${type}`)}
-          </AppText>
-        </Touchable>
+      {TYPE_ROWS.map((types) => (
+        <View key={types.join()} style={styles.row}>
+          {types.map((type) => (
+            <Touchable
+              key={type}
+              role="radio"
+              aria-checked={type === value}
+              onPress={() => onChange(type)}
+              style={[styles.tile, type === value && selectedStyle]}
+            >
+              <ActivityIcon type={type} size={26} />
+              <AppText
+                variant="captionStrong"
+                tone={type === value ? type : undefined}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+              >
+                {t(`common.activityTypes.${type}`)}
+              </AppText>
+            </Touchable>
+          ))}
+        </View>
       ))}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  grid: { gap: spacing.sm },
+  row: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.xs },
   tile: {
-    flexBasis: '30%',
-    flexGrow: 1,
+    // With large text, a long label widens its tile into the gaps.
+    minWidth: '31.6%',
+    flexShrink: 1,
     minHeight: 68,
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,0 +1,29 @@
+import { convertFromMetric, convertToMetric, getHarvestKg, getUnitSymbol } from './units';
+import { buildActivity, buildPlot } from '../../tests/factories';
+
+describe.each([
+  ['kg', 'lb', 0.453592],
+  ['g', 'oz', 28.349523],
+  ['L', 'gal', 3.785412],
+  ['m²', 'ft²', 0.092903],
+  ['ha', 'ac', 0.404686],
+] as const)('%s', (unit, symbol, metricValue) => {
+  it(`converts from ${symbol}`, () => {
+    expect(getUnitSymbol(unit, 'imperial')).toBe(symbol);
+    expect(convertToMetric(1, unit, 'imperial')).toBe(metricValue);
+  });
+
+  it('reads an imperial value back as it was typed', () => {
+    const stored = convertToMetric(12.35, unit, 'imperial');
+
+    expect(convertFromMetric(stored, unit, 'imperial')).toBe(12.35);
+  });
+});
+
+it.each([
+  [{ quantity: 750, unit: 'g' }, 0.75],
+  [{ quantity: 2, unit: 'kg' }, 2],
+  [{ type: 'fertilizing', quantity: 2, unit: 'kg' }, 0],
+] as const)('gives %j a harvest weight of %d kg', (fields, expected) => {
+  expect(getHarvestKg(buildActivity(buildPlot(), fields))).toBe(expected);
+});

@@ -1,0 +1,38 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { buildPlot } from './factories';
+import { renderApp, type AppOptions } from './renderApp';
+
+/** Renders the app, and adds the actions of the activity form. */
+export async function renderFormApp(options: AppOptions = {}) {
+  const app = await renderApp({ plots: [buildPlot()], ...options });
+
+  async function pressControl(name: string | RegExp, role = 'button') {
+    await app.user.press((await screen.findAllByRole(role, { name })).at(-1)!);
+  }
+
+  async function waitForActivities(expectedCount: number) {
+    const getRequests = () => app.api.getRequests('POST /activities');
+    await waitFor(() => expect(getRequests()).toHaveLength(expectedCount));
+    return getRequests().map(({ body }) => body);
+  }
+
+  return {
+    ...app,
+    pressControl,
+    /** Resolves to the bodies of the create requests. */
+    waitForActivities,
+    fillField: (label: string, text: string) =>
+      act(async () => fireEvent.changeText(screen.getByLabelText(label), text)),
+    async saveActivity() {
+      await pressControl('Save');
+      return (await waitForActivities(1))[0];
+    },
+  };
+}
+
+export async function openNewActivity(options?: AppOptions) {
+  const app = await renderFormApp(options);
+  await app.pressControl('Add activity');
+  return app;
+}
