@@ -3,9 +3,13 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { TabNavigator } from './TabNavigator';
 import { selectOnboardingStep, type OnboardingStep } from '../auth/selectOnboardingStep';
+import { achievementScreens } from '../screens/achievements/routes';
 import { activityFormScreens } from '../screens/activityForm/routes';
 import { analyticsScreens } from '../screens/analytics/routes';
+import { communityScreens } from '../screens/community/routes';
 import { logbookScreens } from '../screens/logbook/routes';
+import { mapScreens } from '../screens/map/routes';
+import { moderationScreens } from '../screens/moderation/routes';
 import { notificationScreens } from '../screens/notifications/routes';
 import {
   locationStepScreens,
@@ -42,6 +46,10 @@ export const RootStack = createNativeStackNavigator({
         ...analyticsScreens,
         ...weatherScreens,
         ...notificationScreens,
+        ...communityScreens,
+        ...moderationScreens,
+        ...mapScreens,
+        ...achievementScreens,
         ...settingsScreens,
       },
     },

@@ -17,6 +17,7 @@ const TAB_ICONS = {
   Logbook: 'book',
   Planner: 'calendar',
   Analytics: 'stats-chart',
+  Community: 'people',
 } as const;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { TabBar } from './TabBar';
 import { AnalyticsScreen } from '../screens/analytics/AnalyticsScreen';
+import { CommunityScreen } from '../screens/community/CommunityScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { LogbookScreen } from '../screens/logbook/LogbookScreen';
 import { PlannerScreen } from '../screens/planner/PlannerScreen';
@@ -14,5 +15,6 @@ export const TabNavigator = createBottomTabNavigator({
     Logbook: LogbookScreen,
     Planner: PlannerScreen,
     Analytics: AnalyticsScreen,
+    Community: CommunityScreen,
   },
 });

@@ -32,6 +32,7 @@ export const common = {
     Logbook: 'Logbook',
     Planner: 'Planner',
     Analytics: 'Analytics',
+    Community: 'Community',
   },
   activityTypes: {
     sowing: 'Sowing',

@@ -1,9 +1,13 @@
+import { achievements } from './achievements';
 import { activityForm } from './activityForm';
 import { analytics } from './analytics';
 import { common } from './common';
+import { community } from './community';
 import { errors } from './errors';
 import { home } from './home';
 import { logbook } from './logbook';
+import { map } from './map';
+import { moderation } from './moderation';
 import { notifications } from './notifications';
 import { onboarding } from './onboarding';
 import { planner } from './planner';
@@ -13,12 +17,16 @@ import { validation } from './validation';
 import { weather } from './weather';
 
 export const en = {
+  achievements,
   activityForm,
   analytics,
   common,
+  community,
   errors,
   home,
   logbook,
+  map,
+  moderation,
   notifications,
   onboarding,
   planner,

@@ -34,6 +34,7 @@ export const common: typeof english = {
     Logbook: 'Journal',
     Planner: 'Agenda',
     Analytics: 'Analyses',
+    Community: 'Entraide',
   },
   activityTypes: {
     sowing: 'Semis',

@@ -1,0 +1,3 @@
+import type { achievements as english } from '../en/achievements';
+
+export const achievements: typeof english = {};

@@ -1,0 +1,3 @@
+import type { moderation as english } from '../en/moderation';
+
+export const moderation: typeof english = {};

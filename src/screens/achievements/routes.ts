@@ -1,0 +1,5 @@
+import { AchievementsScreen } from './AchievementsScreen';
+
+export const achievementScreens = {
+  Achievements: AchievementsScreen,
+};

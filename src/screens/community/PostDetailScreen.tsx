@@ -1,0 +1,15 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { Screen } from '../../components/Screen';
+import { StackHeader } from '../../components/StackHeader';
+
+type Props = StaticScreenProps<{ postId: string }>;
+
+export function PostDetailScreen(_props: Props): ReactNode {
+  return (
+    <Screen>
+      <StackHeader title="PostDetail" />
+    </Screen>
+  );
+}

@@ -1,0 +1,5 @@
+import { NearbyMapScreen } from './NearbyMapScreen';
+
+export const mapScreens = {
+  NearbyMap: NearbyMapScreen,
+};

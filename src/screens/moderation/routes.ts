@@ -1,0 +1,5 @@
+import { ModerationScreen } from './ModerationScreen';
+
+export const moderationScreens = {
+  Moderation: ModerationScreen,
+};
