@@ -24,7 +24,15 @@ it.each<[string, Partial<Activity>]>([
   ['before dilution', { type: 'treatment' }],
   ['Split skins', { note: 'Split skins' }],
   ['Shared to community', { shared: true }],
-  ['€15.60', { costs: [{ label: 'Crates', amountEur: 12.5 }, { label: 'Twine', amountEur: 3.1 }] }],
+  [
+    '€15.60',
+    {
+      costs: [
+        { label: 'Crates', amountEur: 12.5 },
+        { label: 'Twine', amountEur: 3.1 },
+      ],
+    },
+  ],
 ])('shows "%s" for %j', async (expected, fields) => {
   await openDetail(fields);
 

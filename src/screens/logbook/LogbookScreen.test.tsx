@@ -9,7 +9,13 @@ const tunnel = buildPlot({ name: 'Tunnel' });
 const field = buildPlot({ name: 'Lower field' });
 const activities = [
   buildActivity(tunnel, { at: '2026-07-14T07:00:00Z', quantity: 4.2, laborMin: 35 }),
-  buildActivity(tunnel, { at: '2026-07-13T06:00:00Z', type: 'watering', crop: null, quantity: 120, unit: 'L' }),
+  buildActivity(tunnel, {
+    at: '2026-07-13T06:00:00Z',
+    type: 'watering',
+    crop: null,
+    quantity: 120,
+    unit: 'L',
+  }),
   buildActivity(field, { at: '2026-06-30T16:00:00Z', crop: 'courgette', quantity: 750, unit: 'g' }),
 ];
 const TOMATO_ROW = 'Harvest · Tunnel · 09:00';
@@ -55,7 +61,10 @@ it('shows a heading for each day', async () => {
   await openLogbook();
 
   expect(screen.getAllByRole('heading').map(({ props }) => props.children)).toEqual([
-    'Logbook', 'Today', 'Yesterday', 'Tuesday 30 June',
+    'Logbook',
+    'Today',
+    'Yesterday',
+    'Tuesday 30 June',
   ]);
 });
 
@@ -138,7 +147,9 @@ it('shows the no-records state without activities', async () => {
 });
 
 it('shows a skeleton during the first sync', async () => {
-  await openLogbook({ configureApi: (api) => api.setHandler('GET /sync', () => new Promise(() => {})) });
+  await openLogbook({
+    configureApi: (api) => api.setHandler('GET /sync', () => new Promise(() => {})),
+  });
 
   expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
 });
@@ -148,7 +159,9 @@ it('sends a delete after the undo timeout', async () => {
 
   await deleteRow(WATERING_ROW);
 
-  await waitFor(() => expect(api.getRecords('activity').map(({ type }) => type)).toEqual(['harvest', 'harvest']));
+  await waitFor(() =>
+    expect(api.getRecords('activity').map(({ type }) => type)).toEqual(['harvest', 'harvest']),
+  );
 });
 
 it('restores a deleted activity on undo', async () => {
@@ -188,4 +201,30 @@ it.each([
   await pressButton('Save');
 
   await waitFor(() => expect(listRows()).toHaveLength(rowCount));
+});
+
+describe('opened from a plot', () => {
+  async function openPlotHistory() {
+    const app = await openLogbook();
+    await app.user.press(screen.getByRole('tab', { name: 'Home' }));
+    await app.pressButton('Plots');
+    await app.pressButton('Lower field');
+    await app.pressButton('See all');
+    return app;
+  }
+
+  it('filters by the plotId param', async () => {
+    await openPlotHistory();
+
+    await waitFor(() => expect(listRows()).toEqual([COURGETTE_ROW]));
+  });
+
+  it('does not restore a cleared filter on a tab press', async () => {
+    const { pressButton, user } = await openPlotHistory();
+    await pressButton('Clear');
+
+    await user.press(screen.getByRole('tab', { name: 'Logbook' }));
+
+    expect(listRows()).toHaveLength(3);
+  });
 });

@@ -43,7 +43,7 @@ export function NotSavedCard({ mutation, onDiscard }: Props): ReactNode {
           </AppText>
         </View>
       </View>
-      {details ? <AppText variant="label">{details}</AppText> : null}
+      {details.length > 0 && <AppText>{details.join('\n')}</AppText>}
       {note ? (
         <AppText color="secondary" numberOfLines={6}>
           {note}

@@ -1,4 +1,5 @@
 import { parseISO } from 'date-fns/parseISO';
+import compact from 'lodash/compact';
 import { useTranslation } from 'react-i18next';
 
 import { listActivityFields } from './listActivityFields';
@@ -9,7 +10,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useAppSelector } from '../../store/hooks';
 import { selectPlotsById } from '../../store/recordSelectors';
 
-type RecordSummary = { title: string; subtitle: string; details: string; note?: string };
+type RecordSummary = { title: string; subtitle: string; details: string[]; note?: string };
 
 /** Returns the values that the user entered for a record of any kind, as text. */
 export function useRecordSummary({ kind, record }: TaggedRecord): RecordSummary {
@@ -25,7 +26,7 @@ export function useRecordSummary({ kind, record }: TaggedRecord): RecordSummary 
         t(`common.plotKinds.${record.kind}`),
         format.formatArea(record.areaM2),
       ]),
-      details: joinDetails(record.crops.map(getCropName)),
+      details: compact([joinDetails(record.crops.map(getCropName))]),
     };
   }
 
@@ -39,7 +40,7 @@ export function useRecordSummary({ kind, record }: TaggedRecord): RecordSummary 
         plotName,
         format.formatShortDay(parseISO(record.dueDate)),
       ]),
-      details: joinDetails([cropName, record.estMin > 0 && format.formatDuration(record.estMin)]),
+      details: compact([cropName, record.estMin > 0 && format.formatDuration(record.estMin)]),
       note: record.note,
     };
   }
@@ -59,7 +60,7 @@ export function useRecordSummary({ kind, record }: TaggedRecord): RecordSummary 
       plotName,
       format.formatDateTime(new Date(at)),
     ]),
-    details: joinDetails([
+    details: compact([
       quantity !== null && unit && format.formatQuantity(quantity, unit),
       ...labeledValues.map(({ label, value }) => t('logbook.labeledValue', { label, value })),
     ]),
