@@ -2,6 +2,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 
 import { AppProviders } from './AppProviders';
+import { ErrorBoundary } from './components/ErrorBoundary';
 import { AppNavigation } from './navigation/AppNavigation';
 import type { Services } from './services/types';
 
@@ -13,7 +14,9 @@ void preventAutoHideAsync();
 export function App({ services }: Props): ReactNode {
   return (
     <AppProviders services={services}>
-      <AppNavigation />
+      <ErrorBoundary>
+        <AppNavigation />
+      </ErrorBoundary>
     </AppProviders>
   );
 }

@@ -2,7 +2,9 @@ import type { Page } from '@playwright/test';
 
 /** A browser ignores the system text size, so the capture enlarges the text itself. */
 function scaleText(fontScale: number) {
-  const elements = [...document.querySelectorAll<HTMLElement>('[dir="auto"], input, textarea')]
+  const elements = [
+    ...document.querySelectorAll<HTMLElement>('[dir="auto"], [dir="auto"] span, input, textarea'),
+  ]
     .filter((element) => !element.dataset.scaled)
     .filter((element) => !element.closest('[aria-hidden="true"], [role="tablist"]'));
   const styles = elements.map((element) => {

@@ -1,13 +1,10 @@
-import { useContext, type ReactNode } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { ReactNode } from 'react';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { PrimaryGradient } from './PrimaryGradient';
-import { TOAST_BOTTOM_OFFSET } from './ToastHost';
 import { Touchable } from './Touchable';
-import { useTabBarHeight } from '../hooks/useBottomInset';
-import { ToastHeightContext } from '../hooks/useToast';
+import { useBottomInset, useToastInset } from '../hooks/useBottomInset';
 import { createThemedStyles } from '../theme/ThemeContext';
 import { radii, sizes, spacing } from '../theme/tokens';
 
@@ -16,12 +13,7 @@ type Props = { label: string; accessibilityLabel: string; onPress: () => void };
 /** The "+ label" button of a screen. It moves up while a toast shows. */
 export function FloatingButton({ label, accessibilityLabel, onPress }: Props): ReactNode {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const tabBarHeight = useTabBarHeight();
-  const toastHeight = useContext(ToastHeightContext);
-
-  const toastTop = toastHeight > 0 ? TOAST_BOTTOM_OFFSET + toastHeight : 0;
-  const bottom = Math.max(insets.bottom + toastTop - tabBarHeight, 0) + spacing.lg;
+  const bottom = Math.max(useBottomInset(), useToastInset()) + spacing.lg;
 
   return (
     <Touchable

@@ -13,9 +13,6 @@ import { radii, sizes, spacing } from '../theme/tokens';
 
 type Props = { children: ReactNode };
 
-/** Clears both the tab bar and a form's footer. */
-export const TOAST_BOTTOM_OFFSET = 84;
-
 const CONFIRMATION_DURATION_MS = 2_500;
 const NOTICE_DURATION_MS = 6_000;
 
@@ -39,7 +36,7 @@ export function ToastHost({ children }: Props): ReactNode {
   const [toastHeight, setToastHeight] = useState<number>(sizes.control);
   const [actionWidth, setActionWidth] = useState<number>(sizes.touchTarget);
   const [toast] = queue;
-  const bottom = Math.max(bottomInset, keyboardHeight) + TOAST_BOTTOM_OFFSET;
+  const bottom = Math.max(bottomInset, keyboardHeight) + sizes.toastOffset;
 
   const showToast = useCallback(
     (content: ToastContent) => setQueue((current) => enqueueToast(current, content)),

@@ -2,12 +2,22 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ToastHeightContext } from './useToast';
+import { sizes } from '../theme/tokens';
+
 /** Returns 0 on a screen outside the tabs. */
-export function useTabBarHeight(): number {
+function useTabBarHeight(): number {
   return useContext(BottomTabBarHeightContext) ?? 0;
 }
 
 /** Returns the part of the system's bottom bar that overlaps this screen. */
 export function useBottomInset(): number {
   return Math.max(useSafeAreaInsets().bottom - useTabBarHeight(), 0);
+}
+
+/** Returns the distance from this screen's bottom edge to the top of the visible toast, or 0. */
+export function useToastInset(): number {
+  const toastHeight = useContext(ToastHeightContext);
+  const toastBottom = useSafeAreaInsets().bottom + sizes.toastOffset - useTabBarHeight();
+  return toastHeight > 0 ? toastBottom + toastHeight : 0;
 }

@@ -8,6 +8,8 @@ export const sizes = {
   touchTarget: 44,
   control: 52,
   tabBar: 64,
+  /** Puts a toast above both the tab bar and a form's footer. */
+  toastOffset: 84,
   /** Bottom padding that lets the end of a list scroll clear of the floating button. */
   floatingButtonInset: 96,
 } as const;

@@ -50,6 +50,11 @@ export const common = {
   skillLevels: { amateur: 'Amateur', pro: 'Professional' },
   cropPicker: { search: 'Search crops', addCustom: 'Add “{{name}}” as your own crop' },
   plotPicker: { search: 'Search plots', archived: 'Archived' },
+  recovery: {
+    title: 'Something went wrong',
+    message: 'Everything you saved is safe on this phone.',
+    action: 'Back to Home',
+  },
   discard: {
     title: 'Discard your changes?',
     message: 'What you entered here has not been saved.',

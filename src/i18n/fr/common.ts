@@ -55,6 +55,11 @@ export const common: typeof english = {
     addCustom: 'Ajouter « {{name}} » à vos cultures',
   },
   plotPicker: { search: 'Rechercher une parcelle', archived: 'Archivée' },
+  recovery: {
+    title: 'Un problème est survenu',
+    message: 'Tout ce que vous avez enregistré est conservé sur ce téléphone.',
+    action: 'Revenir à l’accueil',
+  },
   discard: {
     title: 'Abandonner vos modifications ?',
     message: 'Ce que vous avez saisi ici n’est pas enregistré.',
