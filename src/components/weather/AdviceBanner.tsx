@@ -1,0 +1,78 @@
+import { parseISO } from 'date-fns/parseISO';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { countDaysBetween } from '../../domain/calendarDates';
+import type { WeatherAdvice } from '../../domain/weather';
+import { useFormat } from '../../hooks/useFormat';
+import { useToday } from '../../hooks/useToday';
+import { useWeatherFormat } from '../../hooks/useWeatherFormat';
+import { useTheme } from '../../theme/ThemeContext';
+import { radii, spacing } from '../../theme/tokens';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+
+type Props = {
+  advice: WeatherAdvice;
+  /** Square corners, for a banner that spans the width of a card. */
+  isFullWidth?: boolean;
+  isMuted?: boolean;
+};
+
+const RELATIVE_DAYS = ['today', 'tomorrow'] as const;
+
+const APPEARANCES = {
+  skip_watering: { icon: 'water', tone: 'watering' },
+  frost: { icon: 'snow', tone: 'maintenance' },
+} as const;
+
+export function AdviceBanner({ advice, isFullWidth = false, isMuted = false }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { tones } = useTheme();
+  const { formatCropList, formatPrecipitation, formatTemperature } = useWeatherFormat();
+  const date = useFormat().formatDate(parseISO(advice.date));
+  const day = RELATIVE_DAYS[countDaysBetween(useToday(), advice.date)] ?? 'later';
+  const tone = isMuted ? 'neutral' : APPEARANCES[advice.code].tone;
+
+  const [forecast, action] =
+    advice.code === 'frost'
+      ? [
+          t(`weather.frost.${day}`, { date, temperature: formatTemperature(advice.minTempC) }),
+          t('weather.frost.action', { crops: formatCropList(advice.crops) }),
+        ]
+      : [
+          t(`weather.rain.${day}`, { date, amount: formatPrecipitation(advice.precipMm) }),
+          t(day === 'today' ? 'weather.rain.action' : 'weather.rain.laterAction'),
+        ];
+
+  return (
+    <View
+      style={[
+        styles.banner,
+        !isFullWidth && styles.rounded,
+        { backgroundColor: tones[tone].background },
+      ]}
+    >
+      <Icon name={APPEARANCES[advice.code].icon} size={18} tone={tone} />
+      <AppText variant="caption" tone={tone} style={styles.message}>
+        <AppText variant="captionStrong" tone={tone}>
+          {forecast}
+        </AppText>
+        {` ${action}`}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  rounded: { borderRadius: radii.field, paddingHorizontal: spacing.md },
+  message: { flex: 1 },
+});

@@ -1,0 +1,75 @@
+import groupBy from 'lodash/groupBy';
+
+import { addCalendarDays, formatCalendarDate } from './calendarDates';
+import type { ForecastDay, ForecastHour, WeatherResponse } from '../api/generated';
+
+const HOUR_MS = 3_600_000;
+const STALE_AGE_MS = 6 * HOUR_MS;
+/** The server applies the same limit, but a stored copy keeps aging offline. */
+const MAX_ADVICE_AGE_MS = 48 * HOUR_MS;
+
+export type WeatherAdvice = WeatherResponse['advice'][number];
+
+/** Keyed by calendar date. */
+export type AdviceByDate = Partial<Record<string, WeatherAdvice[]>>;
+
+export type Forecast = {
+  fetchedAt: Date;
+  isStale: boolean;
+  currentHour: ForecastHour;
+  nextHours: ForecastHour[];
+  today?: ForecastDay;
+  /** From today onward. */
+  days: ForecastDay[];
+};
+
+/** Removes the part of `weather` that is before `now`. Returns null when no period remains. */
+export function buildForecast(weather: WeatherResponse, now: Date): Forecast | null {
+  const [currentHour, ...nextHours] = weather.hours.filter(
+    ({ time, periodHours }) =>
+      periodHours > 0 && Date.parse(time) + periodHours * HOUR_MS > now.getTime(),
+  );
+  if (!currentHour || !weather.fetchedAt) return null;
+
+  const todayDate = formatCalendarDate(now);
+  const fetchedAt = new Date(weather.fetchedAt);
+  return {
+    fetchedAt,
+    isStale: now.getTime() - fetchedAt.getTime() > STALE_AGE_MS,
+    currentHour,
+    nextHours,
+    today: weather.days.find(({ date }) => date === todayDate),
+    days: weather.days.filter(({ date }) => date >= todayDate),
+  };
+}
+
+/** Returns the items of `hours` that are at least `intervalHours` apart. */
+export function sampleHours(hours: ForecastHour[], intervalHours: number): ForecastHour[] {
+  const samples: ForecastHour[] = [];
+  let earliestTime = -Infinity;
+  for (const hour of hours) {
+    const time = Date.parse(hour.time);
+    if (time < earliestTime) continue;
+    samples.push(hour);
+    earliestTime = time + intervalHours * HOUR_MS;
+  }
+  return samples;
+}
+
+export function groupAdviceByDate(weather: WeatherResponse | undefined, now: Date): AdviceByDate {
+  if (!weather?.fetchedAt) return {};
+  if (now.getTime() - Date.parse(weather.fetchedAt) > MAX_ADVICE_AGE_MS) return {};
+  const today = formatCalendarDate(now);
+  return groupBy(
+    weather.advice.filter(({ date }) => date >= today),
+    ({ date }) => date,
+  );
+}
+
+/** Returns today's advice, and the first frost of the next two nights, which takes preparation. */
+export function listUrgentAdvice(adviceByDate: AdviceByDate, today: string): WeatherAdvice[] {
+  const todayAdvice = adviceByDate[today] ?? [];
+  if (todayAdvice.some(({ code }) => code === 'frost')) return todayAdvice;
+  const tomorrowAdvice = adviceByDate[addCalendarDays(today, 1)] ?? [];
+  return [...todayAdvice, ...tomorrowAdvice.filter(({ code }) => code === 'frost')];
+}
