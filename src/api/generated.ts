@@ -17,6 +17,10 @@ export const addTagTypes = [
   "posts",
   "comments",
   "users",
+  "places",
+  "badges",
+  "challenges",
+  "leaderboards",
   "moderation",
   "live",
 ] as const;
@@ -572,6 +576,144 @@ const injectedRtkApi = api
         }),
         providesTags: ["users"],
       }),
+      listNearbyActivities: build.query<
+        ListNearbyActivitiesApiResponse,
+        ListNearbyActivitiesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/nearby/activities`,
+          params: {
+            lat: queryArg.lat,
+            lng: queryArg.lng,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["places"],
+      }),
+      listNearbyPlaces: build.query<
+        ListNearbyPlacesApiResponse,
+        ListNearbyPlacesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/places`,
+          params: {
+            lat: queryArg.lat,
+            lng: queryArg.lng,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["places"],
+      }),
+      createPlace: build.mutation<CreatePlaceApiResponse, CreatePlaceApiArg>({
+        query: (queryArg) => ({
+          url: `/places`,
+          method: "POST",
+          body: queryArg.placeCreate,
+        }),
+        invalidatesTags: ["places"],
+      }),
+      updatePlace: build.mutation<UpdatePlaceApiResponse, UpdatePlaceApiArg>({
+        query: (queryArg) => ({
+          url: `/places/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PATCH",
+          body: queryArg.placeUpdate,
+        }),
+        invalidatesTags: ["places"],
+      }),
+      deletePlace: build.mutation<DeletePlaceApiResponse, DeletePlaceApiArg>({
+        query: (queryArg) => ({
+          url: `/places/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["places"],
+      }),
+      reportPlace: build.mutation<ReportPlaceApiResponse, ReportPlaceApiArg>({
+        query: (queryArg) => ({
+          url: `/places/${encodeURIComponent(String(queryArg.id))}/report`,
+          method: "POST",
+          body: queryArg.reportCreate,
+        }),
+        invalidatesTags: ["places"],
+      }),
+      listBadges: build.query<ListBadgesApiResponse, ListBadgesApiArg>({
+        query: () => ({ url: `/badges` }),
+        providesTags: ["badges"],
+      }),
+      listChallenges: build.query<
+        ListChallengesApiResponse,
+        ListChallengesApiArg
+      >({
+        query: () => ({ url: `/challenges` }),
+        providesTags: ["challenges"],
+      }),
+      getFeaturedChallenge: build.query<
+        GetFeaturedChallengeApiResponse,
+        GetFeaturedChallengeApiArg
+      >({
+        query: () => ({ url: `/challenges/featured` }),
+        providesTags: ["challenges"],
+      }),
+      joinChallenge: build.mutation<
+        JoinChallengeApiResponse,
+        JoinChallengeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/challenges/${encodeURIComponent(String(queryArg.id))}/membership`,
+          method: "PUT",
+        }),
+        invalidatesTags: ["challenges"],
+      }),
+      leaveChallenge: build.mutation<
+        LeaveChallengeApiResponse,
+        LeaveChallengeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/challenges/${encodeURIComponent(String(queryArg.id))}/membership`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["challenges"],
+      }),
+      getLeaderboard: build.query<
+        GetLeaderboardApiResponse,
+        GetLeaderboardApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/leaderboards`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            boardKey: queryArg.boardKey,
+          },
+        }),
+        providesTags: ["leaderboards"],
+      }),
+      getLeaderboardOptions: build.query<
+        GetLeaderboardOptionsApiResponse,
+        GetLeaderboardOptionsApiArg
+      >({
+        query: () => ({ url: `/leaderboards/options` }),
+        providesTags: ["leaderboards"],
+      }),
+      getLeaderboardPreferences: build.query<
+        GetLeaderboardPreferencesApiResponse,
+        GetLeaderboardPreferencesApiArg
+      >({
+        query: () => ({ url: `/leaderboards/preferences` }),
+        providesTags: ["leaderboards"],
+      }),
+      setLeaderboardPreferences: build.mutation<
+        SetLeaderboardPreferencesApiResponse,
+        SetLeaderboardPreferencesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/leaderboards/preferences`,
+          method: "PUT",
+          body: queryArg.leaderboardPreferences,
+        }),
+        invalidatesTags: ["leaderboards"],
+      }),
       listModeratedPosts: build.query<
         ListModeratedPostsApiResponse,
         ListModeratedPostsApiArg
@@ -613,6 +755,31 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/moderation/comments/${encodeURIComponent(String(queryArg.id))}`,
+          method: "POST",
+          body: queryArg.moderationRequest,
+        }),
+        invalidatesTags: ["moderation"],
+      }),
+      listModeratedPlaces: build.query<
+        ListModeratedPlacesApiResponse,
+        ListModeratedPlacesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/moderation/places`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            status: queryArg.status,
+          },
+        }),
+        providesTags: ["moderation"],
+      }),
+      moderatePlace: build.mutation<
+        ModeratePlaceApiResponse,
+        ModeratePlaceApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/moderation/places/${encodeURIComponent(String(queryArg.id))}`,
           method: "POST",
           body: queryArg.moderationRequest,
         }),
@@ -974,6 +1141,78 @@ export type ListBlockedUsersApiArg = {
   cursor?: string | null;
   limit?: number;
 };
+export type ListNearbyActivitiesApiResponse =
+  /** status 200 Successful Response */ PageNearbyActivity;
+export type ListNearbyActivitiesApiArg = {
+  lat: number;
+  lng: number;
+  cursor?: string | null;
+  limit?: number;
+};
+export type ListNearbyPlacesApiResponse =
+  /** status 200 Successful Response */ PageNearbyPlace;
+export type ListNearbyPlacesApiArg = {
+  lat: number;
+  lng: number;
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreatePlaceApiResponse =
+  /** status 201 Successful Response */ PlaceResponse;
+export type CreatePlaceApiArg = {
+  placeCreate: PlaceCreate;
+};
+export type UpdatePlaceApiResponse =
+  /** status 200 Successful Response */ PlaceResponse;
+export type UpdatePlaceApiArg = {
+  id: string;
+  placeUpdate: PlaceUpdate;
+};
+export type DeletePlaceApiResponse = unknown;
+export type DeletePlaceApiArg = {
+  id: string;
+};
+export type ReportPlaceApiResponse = unknown;
+export type ReportPlaceApiArg = {
+  id: string;
+  reportCreate: ReportCreate;
+};
+export type ListBadgesApiResponse =
+  /** status 200 Successful Response */ PageBadgeResponse;
+export type ListBadgesApiArg = void;
+export type ListChallengesApiResponse =
+  /** status 200 Successful Response */ PageChallengeResponse;
+export type ListChallengesApiArg = void;
+export type GetFeaturedChallengeApiResponse =
+  /** status 200 Successful Response */ FeaturedChallenge;
+export type GetFeaturedChallengeApiArg = void;
+export type JoinChallengeApiResponse = unknown;
+export type JoinChallengeApiArg = {
+  id: string;
+};
+export type LeaveChallengeApiResponse = unknown;
+export type LeaveChallengeApiArg = {
+  id: string;
+};
+export type GetLeaderboardApiResponse =
+  /** status 200 Successful Response */ LeaderboardResponse;
+export type GetLeaderboardApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  /** kind:key:month. The default is the user's region in the current month */
+  boardKey?: string | null;
+};
+export type GetLeaderboardOptionsApiResponse =
+  /** status 200 Successful Response */ LeaderboardOptions;
+export type GetLeaderboardOptionsApiArg = void;
+export type GetLeaderboardPreferencesApiResponse =
+  /** status 200 Successful Response */ LeaderboardPreferences;
+export type GetLeaderboardPreferencesApiArg = void;
+export type SetLeaderboardPreferencesApiResponse =
+  /** status 200 Successful Response */ LeaderboardPreferences;
+export type SetLeaderboardPreferencesApiArg = {
+  leaderboardPreferences: LeaderboardPreferences;
+};
 export type ListModeratedPostsApiResponse =
   /** status 200 Successful Response */ PageModeratedPost;
 export type ListModeratedPostsApiArg = {
@@ -993,6 +1232,18 @@ export type ListModeratedCommentsApiArg = {
 };
 export type ModerateCommentApiResponse = unknown;
 export type ModerateCommentApiArg = {
+  id: string;
+  moderationRequest: ModerationRequest;
+};
+export type ListModeratedPlacesApiResponse =
+  /** status 200 Successful Response */ PageModeratedPlace;
+export type ListModeratedPlacesApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  status?: "reported" | "hidden";
+};
+export type ModeratePlaceApiResponse = unknown;
+export type ModeratePlaceApiArg = {
   id: string;
   moderationRequest: ModerationRequest;
 };
@@ -1212,6 +1463,10 @@ export type PageActivityResponse = {
   items: ActivityResponse[];
   nextCursor: string | null;
 };
+export type EarnedBadge = {
+  code: string;
+  title: string;
+};
 export type ShareRefusal = "posting_suspended" | "rate_limited";
 export type ActivityWriteResponse = {
   id: string;
@@ -1235,6 +1490,7 @@ export type ActivityWriteResponse = {
   shared: boolean;
   lat: number | null;
   lng: number | null;
+  earnedBadges: EarnedBadge[];
   /** Why the activity was saved with shared=false */
   shareRefusal?: ShareRefusal;
 };
@@ -1413,9 +1669,20 @@ export type PostHidden = {
   kind: "post_hidden";
   postId: string;
 };
+export type ChallengeCompleted = {
+  kind: "challenge_completed";
+  challengeId: string;
+  title: string;
+};
 export type NotificationResponse = {
   id: string;
-  content: FrostWarning | TaskDigest | NewComment | NewFollower | PostHidden;
+  content:
+    | FrostWarning
+    | TaskDigest
+    | NewComment
+    | NewFollower
+    | PostHidden
+    | ChallengeCompleted;
   createdAt: string;
   readAt: string | null;
 };
@@ -1431,7 +1698,8 @@ export type NotificationKind =
   | "task_digest"
   | "new_comment"
   | "new_follower"
-  | "post_hidden";
+  | "post_hidden"
+  | "challenge_completed";
 export type NotificationPreferences = {
   mutedKinds: NotificationKind[];
 };
@@ -1929,12 +2197,18 @@ export type CommentCreate = {
   postId: string;
   text: string;
 };
+export type PublicBadge = {
+  code: string;
+  title: string;
+  rule: string;
+};
 export type PublicProfile = {
   id: string;
   displayName: string;
   /** Null when isDeleted */
   skillLevel: SkillLevel | null;
   isDeleted: boolean;
+  badges: PublicBadge[];
   regionCode: string | null;
   regionName: string | null;
   postCount: number;
@@ -1949,6 +2223,166 @@ export type PublicProfile = {
 export type PagePublicUser = {
   items: PublicUser[];
   nextCursor: string | null;
+};
+export type NearbyActivity = {
+  id: string;
+  type: ActivityType;
+  crop: string | null;
+  variety: string | null;
+  at: string;
+  quantity: number | null;
+  unit: QuantityUnit | null;
+  note: string;
+  photoUrls: string[];
+  postId: string;
+  author: PublicUser;
+  isOwn: boolean;
+  lat: number;
+  lng: number;
+  distanceKm: number;
+};
+export type PageNearbyActivity = {
+  items: NearbyActivity[];
+  nextCursor: string | null;
+};
+export type PlaceKind = "farm" | "market" | "garden";
+export type NearbyPlace = {
+  id: string;
+  kind: PlaceKind;
+  name: string;
+  lat: number;
+  lng: number;
+  openingNote: string | null;
+  /** Null except for the author, because a place can be that user's home */
+  addedBy: string | null;
+  isOwn: boolean;
+  distanceKm: number;
+  isReportedByViewer: boolean;
+};
+export type PageNearbyPlace = {
+  items: NearbyPlace[];
+  nextCursor: string | null;
+};
+export type PlaceResponse = {
+  id: string;
+  kind: PlaceKind;
+  name: string;
+  lat: number;
+  lng: number;
+  openingNote: string | null;
+  /** Null except for the author, because a place can be that user's home */
+  addedBy: string | null;
+  isOwn: boolean;
+};
+export type PlaceCreate = {
+  lat: number;
+  lng: number;
+  id: string;
+  kind: PlaceKind;
+  name: string;
+  openingNote?: string | null;
+};
+export type PlaceUpdate = {
+  kind?: PlaceKind;
+  name?: string;
+  lat?: number;
+  lng?: number;
+  openingNote?: string | null;
+};
+export type BadgeMetric =
+  | "activity_count"
+  | "sowing_count"
+  | "harvest_count"
+  | "watering_count"
+  | "maintenance_count"
+  | "compost_count"
+  | "cost_count"
+  | "photo_count"
+  | "shared_count"
+  | "crop_count"
+  | "harvest_kg"
+  | "labor_hours";
+export type BadgeResponse = {
+  code: string;
+  title: string;
+  rule: string;
+  metric: BadgeMetric;
+  target: number;
+  /** From 0 to target */
+  progress: number;
+  /** Null while the badge is locked */
+  earnedAt: string | null;
+};
+export type PageBadgeResponse = {
+  items: BadgeResponse[];
+  nextCursor: string | null;
+};
+export type ChallengeMetric =
+  "activities_count" | "water_saved_L" | "harvest_kg" | "co2_saved_kg";
+export type ChallengeProgress = {
+  /** At least 0, in the unit of the metric */
+  value: number;
+  completed: boolean;
+};
+export type ChallengeResponse = {
+  id: string;
+  /** In the language of the user's profile, without quantities */
+  title: string;
+  metric: ChallengeMetric;
+  target: number;
+  skillLevel: SkillLevel | null;
+  /** When set, only these crops count */
+  cropTypes: string[] | null;
+  start: string;
+  end: string;
+  /** Days after today; 0 on the last day and after it */
+  daysLeft: number;
+  hasEnded: boolean;
+  participantCount: number;
+  isJoined: boolean;
+  /** Null unless isJoined */
+  progress: ChallengeProgress | null;
+};
+export type PageChallengeResponse = {
+  items: ChallengeResponse[];
+  nextCursor: string | null;
+};
+export type FeaturedChallenge = {
+  challenge: ChallengeResponse | null;
+};
+export type LeaderboardRow = {
+  userId: string;
+  displayName: string;
+  skillLevel: SkillLevel;
+  score: number;
+  rank: number;
+};
+export type LeaderboardResponse = {
+  isOptedOut: boolean;
+  /** Null when the default needs a missing region */
+  boardKey: string | null;
+  items: LeaderboardRow[];
+  nextCursor: string | null;
+  /** Null without points, or if isOptedOut */
+  ownEntry: LeaderboardRow | null;
+  /** Null until the month's first nightly run */
+  updatedAt: string | null;
+};
+export type Board = {
+  kind: "region" | "crop";
+  /** A region code or a crop id */
+  key: string;
+  /** In the language of the user's profile */
+  name: string;
+};
+export type LeaderboardOptions = {
+  /** The user's region, main crops, then other boards */
+  boards: Board[];
+  /** Like 2026-07, from the current month backwards */
+  months: string[];
+};
+export type LeaderboardPreferences = {
+  isOptedOut: boolean;
 };
 export type ReportResponse = {
   id: string;
@@ -1983,6 +2417,7 @@ export type PageModeratedPost = {
 export type ModerationCounts = {
   reportedPostCount: number;
   reportedCommentCount: number;
+  reportedPlaceCount: number;
 };
 export type ModeratedComment = {
   id: string;
@@ -2004,6 +2439,23 @@ export type PageModeratedComment = {
 export type ModerationAction = "hide" | "restore";
 export type ModerationRequest = {
   action: ModerationAction;
+};
+export type ModeratedPlace = {
+  id: string;
+  kind: PlaceKind;
+  name: string;
+  lat: number;
+  lng: number;
+  openingNote: string | null;
+  reports: ReportResponse[];
+  isAuthorSuspended: boolean;
+  author: PublicUser;
+  status: ContentStatus;
+  createdAt: string;
+};
+export type PageModeratedPlace = {
+  items: ModeratedPlace[];
+  nextCursor: string | null;
 };
 export type ReadyEvent = {
   kind: "ready";

@@ -1,10 +1,11 @@
 import type { AxiosRequestConfig } from 'axios';
+import omit from 'lodash/omit';
 
 import { classifyError, type FailureKind } from './classifyError';
 import { mutationRejected, mutationSynced } from './events';
 import { removeMutation, updateQueue } from './updateQueue';
 import { storeServerChanges } from './updateSnapshot';
-import type { RecordKind } from '../api/generated';
+import type { ActivityWriteResponse, RecordKind } from '../api/generated';
 import { buildRequestBody, type Mutation } from '../domain/mutations';
 import { findSendableMutation, rejectMutation } from '../domain/queueOrder';
 import type { Row } from '../domain/snapshot';
@@ -18,6 +19,9 @@ const COLLECTION_PATHS: Record<RecordKind, string> = {
 };
 
 const HTTP_METHODS = { create: 'POST', update: 'PATCH', delete: 'DELETE' };
+
+/** They describe one write, so they reach the listeners of `mutationSynced` but not the snapshot. */
+const WRITE_ONLY_FIELDS: (keyof ActivityWriteResponse)[] = ['earnedBadges', 'shareRefusal'];
 
 function buildRequest(mutation: Mutation): AxiosRequestConfig {
   const collectionPath = COLLECTION_PATHS[mutation.kind];
@@ -37,7 +41,7 @@ function completeMutation(mutation: Mutation, row: Row | undefined): AppThunk<Pr
     await dispatch(
       storeServerChanges(
         row
-          ? { rows: { [kind]: [row] }, deleted: [] }
+          ? { rows: { [kind]: [omit(row, WRITE_ONLY_FIELDS)] }, deleted: [] }
           : { rows: {}, deleted: [{ kind, id: record.id }] },
       ),
     );

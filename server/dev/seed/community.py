@@ -1,6 +1,7 @@
 from datetime import datetime, timedelta
 
-from cropkin.activities.models import ActivityType
+from cropkin.accounts.models import User
+from cropkin.activities.models import Activity, ActivityType
 from cropkin.community.comments import build_comment_notification
 from cropkin.community.group_catalog import load_groups
 from cropkin.community.models import (
@@ -110,6 +111,15 @@ async def seed_posts(context: SeedContext) -> None:
     context.session.add(Suspension(user_id=context.accounts.users_by_name[SUSPENDED_NAME].id))
 
 
+async def share_activity(context: SeedContext, activity: Activity, *, owner: User) -> None:
+    activity.shared = True
+    post = Post(id=generate_id(context.random), author_id=owner.id, created_at=activity.at)
+    await copy_activity_to_post(context.session, owner=owner, activity=activity, post=post)
+    context.session.add(post)
+    await context.session.flush()
+    add_likes(context, post)
+
+
 async def seed_shared_activities(context: SeedContext) -> None:
     """Each grower shares a recent harvest or sowing. Among the peers, no picture repeats."""
     used_painters = set()
@@ -120,7 +130,6 @@ async def seed_shared_activities(context: SeedContext) -> None:
         candidates = [(item, painter) for item in activities if (painter := find_painter(item))]
         # Everyone's newest is today's harvest of one crop, which would fill the top of the feed.
         activity, painter = candidates[-2 - index % 3]
-        activity.shared = True
         if owner in context.accounts.peers:
             if activity.type is ActivityType.HARVEST:
                 activity.note = next(notes, "")
@@ -128,8 +137,4 @@ async def seed_shared_activities(context: SeedContext) -> None:
                 activity.photo_urls = [add_photo(context, painter, owner=owner)]
                 used_painters.add(painter)
 
-        post = Post(id=generate_id(context.random), author_id=owner.id, created_at=activity.at)
-        await copy_activity_to_post(context.session, owner=owner, activity=activity, post=post)
-        context.session.add(post)
-        await context.session.flush()
-        add_likes(context, post)
+        await share_activity(context, activity, owner=owner)

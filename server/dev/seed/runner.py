@@ -11,6 +11,8 @@ from dev.seed.accounts import has_seed_accounts, seed_accounts
 from dev.seed.activities import seed_activities
 from dev.seed.community import seed_follows, seed_memberships, seed_posts, seed_shared_activities
 from dev.seed.context import TIME_ZONE, SeedContext
+from dev.seed.gamification import seed_badges, seed_challenges, seed_leaderboards
+from dev.seed.map_markers import seed_nearby_activities, seed_places
 from dev.seed.photos import seed_photos
 from dev.seed.plots import seed_plots
 from dev.seed.tasks import seed_tasks
@@ -25,6 +27,11 @@ SEED_STEPS = [
     seed_follows,
     seed_posts,
     seed_shared_activities,
+    seed_nearby_activities,
+    seed_places,
+    seed_badges,
+    seed_leaderboards,
+    seed_challenges,
 ]
 
 

@@ -13,6 +13,7 @@ async def test_a_profile_has_only_public_fields(grower, other_grower, post):
         "skillLevel": "amateur",
         "isDeleted": False,
         "regionCode": "FR-BRE",
+        "badges": [],
         "regionName": "Brittany",
         "postCount": 1,
         "followerCount": 1,

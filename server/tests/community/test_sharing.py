@@ -44,10 +44,11 @@ async def test_without_a_group_the_post_reaches_followers(grower, other_grower, 
     assert (post["activity"]["id"], post["groups"]) == (activity["id"], [])
 
 
-async def test_an_accepted_share_returns_the_synced_row(grower, plot):
+async def test_an_accepted_share_returns_the_synced_row_with_its_badges(grower, plot):
     activity = await grower.create_activity(plot, shared=True)
 
-    assert (await grower.get_json("/sync"))["activities"] == [activity]
+    [row] = (await grower.get_json("/sync"))["activities"]
+    assert activity == row | {"earnedBadges": activity["earnedBadges"]}
 
 
 async def test_a_replay_adds_no_post(grower, plot, shared_post):

@@ -9,6 +9,7 @@ from cropkin.accounts.models import User
 from cropkin.activities.models import Activity, ActivityType
 from cropkin.catalog.service import load_crops
 from cropkin.core.rate_limits import RateLimitCounter
+from cropkin.gamification.models import Challenge, LeaderboardMonth
 from dev.seed.accounts import TEST_LOGINS
 from dev.seed.activity_factory import ActivityFactory
 from dev.seed.context import TIME_ZONE
@@ -34,7 +35,7 @@ async def growers(app, settings):
             growers[email.split("@")[0]] = Grower(body["user"], body["token"], **client_options)
     yield growers
     async with app.state.session_factory.begin() as session:
-        for model in (Activity, User, RateLimitCounter):
+        for model in (Activity, User, Challenge, LeaderboardMonth, RateLimitCounter):
             await session.execute(delete(model))
 
 
@@ -121,12 +122,43 @@ async def test_feed_photos_can_be_downloaded(growers):
 
 
 @pytest.mark.parametrize(
-    "path", ["", "?status=hidden", "/comments", "/comments?status=hidden", "/suspensions"]
+    "path",
+    ["", "?status=hidden", "/comments", "/comments?status=hidden", "/places", "/suspensions"],
 )
 async def test_each_moderation_list_has_an_item(growers, path):
     response = await growers["moderator"].get(f"/moderation{path}")
 
     assert len(response.json()["items"]) == 1
+
+
+@pytest.mark.parametrize("path", ["/places", "/nearby/activities"])
+@pytest.mark.parametrize(("lat", "lng"), [(48.1618, -1.7064), (48.198, -2.851)])
+async def test_map_has_markers_near_the_home_and_the_region_centroid(growers, path, lat, lng):
+    assert len(await growers["amateur"].list_items(path, lat=lat, lng=lng)) > 5
+
+
+async def test_amateur_has_earned_and_locked_badges(growers):
+    badges = await growers["amateur"].list_items("/badges")
+
+    assert {badge["earnedAt"] is None for badge in badges} == {True, False}
+
+
+async def test_amateur_is_ranked_in_three_months(growers):
+    months = (await growers["amateur"].get_json("/leaderboards/options"))["months"]
+
+    boards = [
+        await growers["amateur"].get_json("/leaderboards", boardKey=f"region:FR-BRE:{month}")
+        for month in months
+    ]
+
+    assert [board["ownEntry"] is not None for board in boards] == [True] * 3
+
+
+@pytest.mark.parametrize("name", ["amateur", "pro"])
+async def test_grower_has_a_challenge_in_progress(growers, name):
+    challenge = (await growers[name].get_json("/challenges/featured"))["challenge"]
+
+    assert 0 < challenge["progress"]["value"] < challenge["target"]
 
 
 @pytest.mark.parametrize("month", range(1, 13))

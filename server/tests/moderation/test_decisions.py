@@ -99,4 +99,4 @@ async def test_a_hidden_comment_leaves_the_post(grower, moderator, post, reporte
 async def test_counts_cover_only_reported_content(moderator, reported_comment):
     counts = await moderator.get_json("/moderation/counts")
 
-    assert counts == {"reportedPostCount": 0, "reportedCommentCount": 1}
+    assert counts == {"reportedPostCount": 0, "reportedCommentCount": 1, "reportedPlaceCount": 0}

@@ -1,4 +1,4 @@
-"""Lookups and rules that posts and comments share."""
+"""Lookups and rules that posts, comments and places share."""
 
 from datetime import timedelta
 from typing import TypeVar
@@ -59,11 +59,15 @@ async def is_suspended(session: AsyncSession, *, user_id: UUID) -> bool:
     return await session.get(Suspension, user_id) is not None
 
 
+async def check_not_suspended(session: AsyncSession, *, user_id: UUID) -> None:
+    if await is_suspended(session, user_id=user_id):
+        raise ForbiddenError("posting_suspended", f"user {user_id} is suspended from posting")
+
+
 async def authorize_create(
     session: AsyncSession, model: type[AuthoredContent], *, author_id: UUID
 ) -> None:
-    if await is_suspended(session, user_id=author_id):
-        raise ForbiddenError("posting_suspended", f"user {author_id} is suspended from posting")
+    await check_not_suspended(session, user_id=author_id)
     await enforce_rate_limit(
         session,
         key=f"{model.content_kind}:{author_id}",

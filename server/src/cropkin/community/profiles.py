@@ -7,13 +7,13 @@ from cropkin.accounts.models import User
 from cropkin.community.group_catalog import find_group
 from cropkin.community.models import Block, Follow, Post, Suspension
 from cropkin.community.public_users import get_active_user
-from cropkin.community.schemas import GroupKind, PublicProfile
+from cropkin.community.schemas import GroupKind, PublicBadge, PublicProfile
 from cropkin.community.visibility import is_listed
 from cropkin.core.errors import NotFoundError
 
 
 async def get_public_profile(
-    session: AsyncSession, *, viewer: User, user_id: UUID
+    session: AsyncSession, *, viewer: User, user_id: UUID, badges: list[PublicBadge]
 ) -> PublicProfile:
     """A user whom viewer has blocked keeps a profile without posts, from which to unblock."""
     user = await get_active_user(session, user_id=user_id)
@@ -44,6 +44,7 @@ async def get_public_profile(
         display_name=user.display_name,
         skill_level=user.skill_level,
         is_deleted=False,
+        badges=badges,
         region_code=user.region_code,
         region_name=region_group.get_name(viewer.language) if region_group else None,
         post_count=row.post_count,

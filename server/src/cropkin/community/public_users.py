@@ -13,6 +13,7 @@ from cropkin.core.pagination import Page
 DELETED_USER_NAME = "deleted user"
 
 IS_ACTIVE_USER = User.deletion_requested_at.is_(None)
+DELETED_USER_IDS = select(User.id).where(~IS_ACTIVE_USER).correlate(None)
 # The fields of PublicUser.
 PUBLIC_USER_COLUMNS: Bundle[object] = Bundle(
     "public_user",
@@ -30,9 +31,16 @@ async def get_active_user(session: AsyncSession, *, user_id: UUID) -> User:
     return user
 
 
+async def fetch_public_users(
+    session: AsyncSession, *, user_ids: Sequence[UUID]
+) -> dict[UUID, PublicUser]:
+    rows = await session.scalars(select(PUBLIC_USER_COLUMNS).where(User.id.in_(user_ids)))
+    return {user.id: user for user in map(PublicUser.model_validate, rows)}
+
+
 async def build_user_page(
     session: AsyncSession, *, user_ids: Sequence[UUID], next_cursor: str | None
 ) -> Page[PublicUser]:
-    rows = await session.scalars(select(PUBLIC_USER_COLUMNS).where(User.id.in_(user_ids)))
-    users = sorted(map(PublicUser.model_validate, rows), key=lambda user: user_ids.index(user.id))
+    users_by_id = await fetch_public_users(session, user_ids=user_ids)
+    users = sorted(users_by_id.values(), key=lambda user: user_ids.index(user.id))
     return Page[PublicUser](items=users, next_cursor=next_cursor)

@@ -54,7 +54,14 @@ class PublicUser(Schema):
     is_deleted: bool
 
 
+class PublicBadge(Schema):
+    code: str
+    title: str
+    rule: str
+
+
 class PublicProfile(PublicUser):
+    badges: list[PublicBadge]
     region_code: str | None
     region_name: str | None
     post_count: int

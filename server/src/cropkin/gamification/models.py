@@ -8,6 +8,7 @@ from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Index, func
 from sqlalchemy.orm import Mapped, mapped_column
 
 from cropkin.accounts.models import SkillLevel, User
+from cropkin.catalog.schemas import Language
 from cropkin.core.database import Base
 
 
@@ -46,6 +47,9 @@ class Challenge(Base):
     # Both are included, in the time zone of each member.
     start_date: Mapped[date]
     end_date: Mapped[date] = mapped_column(index=True)
+
+    def get_title(self, language: Language) -> str:
+        return self.title_fr if language is Language.FRENCH else self.title_en
 
 
 class ChallengeMembership(Base):

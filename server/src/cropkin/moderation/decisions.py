@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from cropkin.accounts.models import User
 from cropkin.community.comments import retract_comment
 from cropkin.community.events import publish_comment_change, publish_post_change
-from cropkin.community.models import AuthoredContent, Comment, ContentStatus, Post, Report
+from cropkin.community.models import AuthoredContent, Comment, ContentStatus, Place, Post, Report
 from cropkin.moderation.reports import REPORT_TARGETS, lock_content, set_status
 from cropkin.moderation.schemas import ModerationAction
 from cropkin.notifications.kinds import NotificationKind, PostHidden
@@ -52,3 +52,10 @@ async def moderate_comment(
         await retract_comment(session, comment)
     else:
         await publish_comment_change(session, comment, kind="comment_added")
+
+
+async def moderate_place(
+    session: AsyncSession, *, moderator: User, place_id: UUID, action: ModerationAction
+) -> None:
+    place = await lock_content(session, Place, viewer=moderator, content_id=place_id)
+    await apply_action(session, place, action=action)

@@ -7,19 +7,23 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from cropkin.accounts.models import User
 from cropkin.community.comments import build_comment_responses
 from cropkin.community.content import ContentT
+from cropkin.community.map_schemas import PlaceSummary
 from cropkin.community.models import (
     AuthoredContent,
     Comment,
     ContentStatus,
+    Place,
     Post,
     Report,
     Suspension,
 )
 from cropkin.community.post_responses import build_post_responses
+from cropkin.community.public_users import fetch_public_users
 from cropkin.core.pagination import Page, RecordPage, fetch_page
 from cropkin.moderation.reports import REPORT_TARGETS
 from cropkin.moderation.schemas import (
     ModeratedComment,
+    ModeratedPlace,
     ModeratedPost,
     ModerationCounts,
     ModerationDetails,
@@ -87,6 +91,27 @@ async def list_moderated_comments(
     return Page[ModeratedComment](items=items, next_cursor=page.next_cursor)
 
 
+async def list_moderated_places(
+    session: AsyncSession, *, query: ModerationQuery
+) -> Page[ModeratedPlace]:
+    page = await fetch_queue_page(session, Place, query=query)
+    details = await load_details(session, Place, page.items)
+    authors = await fetch_public_users(session, user_ids=[place.author_id for place in page.items])
+    items = [
+        ModeratedPlace(
+            **dict(PlaceSummary.model_validate(place)),
+            **dict(details[place.id]),
+            author=authors[place.author_id],
+            status=place.status,
+            created_at=place.created_at,
+        )
+        for place in page.items
+        # An author is missing when purged after the page was read.
+        if place.author_id in authors
+    ]
+    return Page[ModeratedPlace](items=items, next_cursor=page.next_cursor)
+
+
 async def count_reported_content(session: AsyncSession) -> ModerationCounts:
     async def count_reported(model: type[AuthoredContent]) -> int:
         statement = select(func.count()).where(has_status(model, ContentStatus.REPORTED))
@@ -95,4 +120,5 @@ async def count_reported_content(session: AsyncSession) -> ModerationCounts:
     return ModerationCounts(
         reported_post_count=await count_reported(Post),
         reported_comment_count=await count_reported(Comment),
+        reported_place_count=await count_reported(Place),
     )

@@ -9,7 +9,7 @@ from sqlalchemy.orm import InstrumentedAttribute
 
 from cropkin.accounts.models import User
 from cropkin.community.content import ContentT, get_accessible_content
-from cropkin.community.models import AuthoredContent, Comment, ContentStatus, Post, Report
+from cropkin.community.models import AuthoredContent, Comment, ContentStatus, Place, Post, Report
 from cropkin.core.errors import ConflictError
 from cropkin.core.rate_limits import enforce_rate_limit
 
@@ -25,8 +25,9 @@ class ReportTarget:
 
 REPORT_TARGETS: dict[type[AuthoredContent], ReportTarget] = {
     Post: ReportTarget(Report.post_id, threshold=3),
-    # Few users read a given comment, so it would seldom get three reports.
+    # Few users see a given comment or place, so it would seldom get three reports.
     Comment: ReportTarget(Report.comment_id, threshold=1),
+    Place: ReportTarget(Report.place_id, threshold=1),
 }
 
 

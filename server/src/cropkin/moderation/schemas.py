@@ -3,7 +3,9 @@ from enum import StrEnum
 from typing import Annotated, Literal
 from uuid import UUID
 
-from cropkin.community.schemas import CommentResponse, PostResponse
+from cropkin.community.map_schemas import PlaceSummary
+from cropkin.community.models import ContentStatus
+from cropkin.community.schemas import CommentResponse, PostResponse, PublicUser
 from cropkin.core import limits
 from cropkin.core.pagination import PageQuery
 from cropkin.core.schemas import Schema, constrain_text
@@ -45,6 +47,13 @@ class ModeratedComment(ModerationDetails, CommentResponse):
     pass
 
 
+class ModeratedPlace(ModerationDetails, PlaceSummary):
+    author: PublicUser
+    status: ContentStatus
+    created_at: datetime
+
+
 class ModerationCounts(Schema):
     reported_post_count: int
     reported_comment_count: int
+    reported_place_count: int

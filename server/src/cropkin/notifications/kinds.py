@@ -21,6 +21,7 @@ class NotificationKind(StrEnum):
     NEW_COMMENT = "new_comment"
     NEW_FOLLOWER = "new_follower"
     POST_HIDDEN = "post_hidden"
+    CHALLENGE_COMPLETED = "challenge_completed"
 
 
 def format_temperature(temp_c: float, *, unit_system: UnitSystem) -> str:
@@ -109,7 +110,22 @@ class PostHidden(Schema):
         return PushMessage("Post hidden", "A moderator has hidden one of your posts.")
 
 
-AnyNotification = FrostWarning | TaskDigest | NewComment | NewFollower | PostHidden
+class ChallengeCompleted(Schema):
+    """title is in the language that the recipient had at the time."""
+
+    kind: Literal[NotificationKind.CHALLENGE_COMPLETED]
+    challenge_id: UUID
+    title: str
+
+    def build_push_message(self, recipient: User) -> PushMessage:
+        if recipient.language is Language.FRENCH:
+            return PushMessage("Défi réussi", self.title)
+        return PushMessage("Challenge completed", self.title)
+
+
+AnyNotification = (
+    FrostWarning | TaskDigest | NewComment | NewFollower | PostHidden | ChallengeCompleted
+)
 
 
 def get_actor_id(content: AnyNotification) -> UUID | None:

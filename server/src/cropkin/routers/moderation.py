@@ -10,6 +10,7 @@ from cropkin.core.pagination import Page, PageQuery
 from cropkin.moderation import decisions, queue, users
 from cropkin.moderation.schemas import (
     ModeratedComment,
+    ModeratedPlace,
     ModeratedPost,
     ModerationCounts,
     ModerationQuery,
@@ -52,6 +53,21 @@ async def moderate_comment(
     id: UUID, body: ModerationRequest, session: DatabaseSession, user: CurrentUser
 ) -> None:
     await decisions.moderate_comment(session, moderator=user, comment_id=id, action=body.action)
+
+
+@router.get("/places")
+async def list_moderated_places(
+    query: Annotated[ModerationQuery, Query()], session: DatabaseSession
+) -> Page[ModeratedPlace]:
+    return await queue.list_moderated_places(session, query=query)
+
+
+@router.post("/places/{id}", status_code=HTTPStatus.NO_CONTENT)
+async def moderate_place(
+    id: UUID, body: ModerationRequest, session: DatabaseSession, user: CurrentUser
+) -> None:
+    """hide removes the place from the map. restore keeps it there and dismisses its reports."""
+    await decisions.moderate_place(session, moderator=user, place_id=id, action=body.action)
 
 
 @router.get("/suspensions")

@@ -8,6 +8,7 @@ from cropkin.community import profiles, relations
 from cropkin.community.models import Block, Follow
 from cropkin.community.schemas import PublicProfile, PublicUser
 from cropkin.core.pagination import Page, PageQuery
+from cropkin.gamification.badges import list_public_badges
 from cropkin.routers.dependencies import CurrentUser, DatabaseSession
 
 router = APIRouter(tags=["users"])
@@ -17,7 +18,8 @@ router = APIRouter(tags=["users"])
 async def get_public_profile(
     id: UUID, session: DatabaseSession, user: CurrentUser
 ) -> PublicProfile:
-    return await profiles.get_public_profile(session, viewer=user, user_id=id)
+    badges = await list_public_badges(session, viewer=user, user_id=id)
+    return await profiles.get_public_profile(session, viewer=user, user_id=id, badges=badges)
 
 
 @router.put("/users/{id}/follow", status_code=HTTPStatus.NO_CONTENT)

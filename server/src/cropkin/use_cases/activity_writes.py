@@ -1,4 +1,4 @@
-"""Activity writes, with their effects on the community."""
+"""Activity writes, with their effects on the community and on badges."""
 
 from uuid import UUID
 
@@ -14,20 +14,24 @@ from cropkin.community.content import is_suspended
 from cropkin.community.posts import erase_post
 from cropkin.community.schemas import ShareRefusal
 from cropkin.community.sharing import apply_sharing, find_shared_post
+from cropkin.gamification.badges import award_badges
+from cropkin.gamification.schemas import EarnedBadge
 
 
 class ActivityWriteResponse(ActivityResponse):
-    # Absent rather than null, so that an accepted write equals the row that GET /sync returns.
+    earned_badges: list[EarnedBadge]
     share_refusal: ShareRefusal | MISSING = Field(
         default=MISSING, description="Why the activity was saved with shared=false"
     )
 
 
 def build_write_response(
-    activity: Activity, *, share_refusal: ShareRefusal | None
+    activity: Activity, *, earned_badges: list[EarnedBadge], share_refusal: ShareRefusal | None
 ) -> ActivityWriteResponse:
     fields = dict(ActivityResponse.model_validate(activity))
-    return ActivityWriteResponse(**fields, share_refusal=share_refusal or MISSING)
+    return ActivityWriteResponse(
+        **fields, earned_badges=earned_badges, share_refusal=share_refusal or MISSING
+    )
 
 
 async def create_activity(
@@ -45,7 +49,8 @@ async def create_activity(
     elif fields.shared and await is_suspended(session, user_id=owner.id):
         # A replay: the response that carried the refusal was lost.
         refusal = ShareRefusal.POSTING_SUSPENDED
-    return build_write_response(activity, share_refusal=refusal)
+    badges = await award_badges(session, user=owner, activity_id=activity.id, is_create=True)
+    return build_write_response(activity, earned_badges=badges, share_refusal=refusal)
 
 
 async def update_activity(
@@ -55,7 +60,8 @@ async def update_activity(
         session, owner=owner, activity_id=activity_id, changes=changes
     )
     refusal = await apply_sharing(session, owner=owner, activity=activity)
-    return build_write_response(activity, share_refusal=refusal)
+    badges = await award_badges(session, user=owner, activity_id=activity.id)
+    return build_write_response(activity, earned_badges=badges, share_refusal=refusal)
 
 
 async def delete_activity(session: AsyncSession, *, owner: User, activity_id: UUID) -> None:

@@ -1,0 +1,122 @@
+"""Progress is computed from activities on each read, so a write has nothing to update."""
+
+from collections.abc import Sequence
+from datetime import datetime, timedelta
+from decimal import Decimal
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, func, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from cropkin.accounts.models import User
+from cropkin.activities.models import Activity
+from cropkin.analytics.formulas import ZERO
+from cropkin.analytics.periods import Period, build_calendar
+from cropkin.analytics.range_totals import calculate_range_totals
+from cropkin.analytics.reports import Scope
+from cropkin.analytics.sums import IS_HARVEST, QUANTITY_KG
+from cropkin.gamification.models import Challenge, ChallengeMembership, ChallengeMetric
+from cropkin.gamification.schemas import ChallengeProgress
+from cropkin.notifications.kinds import ChallengeCompleted, NotificationKind
+from cropkin.notifications.service import send_notification
+
+# For this long after its end, a joined challenge is listed, and work synced late completes it.
+ENDED_CHALLENGE_RETENTION = timedelta(days=31)
+SAVING_METRICS = {ChallengeMetric.WATER_SAVED_L, ChallengeMetric.CO2_SAVED_KG}
+
+
+async def aggregate_activities(
+    session: AsyncSession, *, user: User, challenge: Challenge
+) -> Decimal:
+    """Return the activity count or the harvest weight, for the crops of challenge."""
+    scope = Scope(user, Period(build_calendar(user), challenge.start_date, challenge.end_date))
+    statement = select(func.count(), func.sum(QUANTITY_KG).filter(IS_HARVEST)).where(
+        *scope.conditions
+    )
+    if challenge.crop_types:
+        statement = statement.where(Activity.crop.in_(challenge.crop_types))
+    activity_count, harvest_kg = (await session.execute(statement)).one()
+    if challenge.metric is ChallengeMetric.HARVEST_KG:
+        return harvest_kg or ZERO
+    return Decimal(activity_count)
+
+
+async def calculate_progress(
+    session: AsyncSession, *, user: User, challenges: Sequence[Challenge]
+) -> dict[UUID, ChallengeProgress]:
+    """Return the progress by challenge id. A missing or negative saving counts as 0."""
+    saving_ranges = {
+        (item.start_date, item.end_date) for item in challenges if item.metric in SAVING_METRICS
+    }
+    totals_by_range = {
+        (start, end): await calculate_range_totals(
+            session, owner=user, from_date=start, to_date=end
+        )
+        for start, end in saving_ranges
+    }
+    progress_by_id = {}
+    for challenge in challenges:
+        if challenge.metric in SAVING_METRICS:
+            totals = totals_by_range[challenge.start_date, challenge.end_date]
+            is_water = challenge.metric is ChallengeMetric.WATER_SAVED_L
+            saving = totals.water_saved_l if is_water else totals.co2_saved_kg
+            value = max(saving or ZERO, ZERO)
+        else:
+            value = await aggregate_activities(session, user=user, challenge=challenge)
+        progress_by_id[challenge.id] = ChallengeProgress(
+            value=value, completed=value >= challenge.target
+        )
+    return progress_by_id
+
+
+def is_awaiting_completion(now: datetime) -> ColumnElement[bool]:
+    return and_(
+        ~ChallengeMembership.is_completion_notified,
+        Challenge.end_date >= now.date() - ENDED_CHALLENGE_RETENTION,
+    )
+
+
+async def list_unchecked_user_ids(session: AsyncSession, *, now: datetime) -> Sequence[UUID]:
+    """Return the members who have written a record since their last completion check."""
+    user_ids = await session.scalars(
+        select(ChallengeMembership.user_id)
+        .distinct()
+        .join(Challenge)
+        .join(User)
+        .where(
+            is_awaiting_completion(now), ChallengeMembership.checked_revision != User.last_revision
+        )
+    )
+    return user_ids.all()
+
+
+async def notify_completions(session: AsyncSession, *, user: User, now: datetime) -> None:
+    """Notify user of each completed challenge once, even after leaving and rejoining it."""
+    # Read before the activities, so that a concurrent write is left for the next check.
+    revision = user.last_revision
+    is_member = ChallengeMembership.user_id == user.id
+    statement = (
+        select(Challenge)
+        .join(ChallengeMembership)
+        .where(is_member, is_awaiting_completion(now))
+        # Concurrent checks lock the memberships in the same order.
+        .order_by(Challenge.id)
+    )
+    challenges = (await session.scalars(statement)).all()
+    progress_by_id = await calculate_progress(session, user=user, challenges=challenges)
+    for challenge in challenges:
+        is_completed = progress_by_id[challenge.id].completed
+        await session.execute(
+            update(ChallengeMembership)
+            .where(is_member, ChallengeMembership.challenge_id == challenge.id)
+            .values(checked_revision=revision, is_completion_notified=is_completed)
+        )
+        if is_completed:
+            content = ChallengeCompleted(
+                kind=NotificationKind.CHALLENGE_COMPLETED,
+                challenge_id=challenge.id,
+                title=challenge.get_title(user.language),
+            )
+            await send_notification(
+                session, recipient_id=user.id, content=content, deduplication_key=str(challenge.id)
+            )
