@@ -18,6 +18,7 @@ export function buildUser(fields: Partial<UserResponse> = {}): UserResponse {
   return {
     id: randomUUID(),
     email: 'grower@example.com',
+    hasPassword: true,
     displayName: 'Hillside Garden',
     skillLevel: 'amateur',
     regionCode: BRITTANY.code,

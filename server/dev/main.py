@@ -4,6 +4,7 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
 from cropkin.app import create_app
+from dev import routes
 from dev.services import create_dev_services
 from dev.settings import DevSettings
 
@@ -11,6 +12,7 @@ from dev.settings import DevSettings
 def create_dev_app() -> FastAPI:
     settings = DevSettings()
     app = create_app(settings, create_dev_services(settings))
+    app.include_router(routes.router)
     # Only the browser preview needs CORS.
     app.add_middleware(
         CORSMiddleware,

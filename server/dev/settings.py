@@ -20,4 +20,8 @@ class DevSettings(Settings):
     celery_broker_url: str = Field(
         default_factory=lambda values: build_database_broker_url(values["database_url"])
     )
+    contact_email: str = "contact@example.com"
+    # Unused: the dev entry's mail sender only prints.
+    mail_from: str = "cropkin@example.com"
+    smtp_host: str = "localhost"
     auth_requests_per_ip_per_hour: int = 1_000_000

@@ -3,7 +3,9 @@
 from contextlib import AsyncExitStack
 from dataclasses import replace
 from datetime import UTC, datetime
+from functools import partial
 
+import bcrypt
 import pytest
 from httpx import ASGITransport, AsyncClient
 
@@ -17,6 +19,11 @@ from dev.settings import DevSettings
 from tests.factories import Grower, build_user
 
 BASE_URL = "http://api.test"
+
+
+@pytest.fixture(autouse=True)
+def reduce_bcrypt_cost(monkeypatch):
+    monkeypatch.setattr(bcrypt, "gensalt", partial(bcrypt.gensalt, rounds=4))
 
 
 @pytest.fixture(scope="session")

@@ -4,11 +4,19 @@ from uuid import uuid4
 from fastapi.routing import iter_route_contexts
 
 PUBLIC_ROUTES = {
+    "GET /config",
+    "GET /confirm-deletion",
+    "GET /delete-account",
     "GET /health",
     "GET /live",
     "GET /openapi.json",
+    "POST /auth/code",
+    "POST /auth/code/verify",
     "POST /auth/login",
+    "POST /auth/oauth",
     "POST /auth/signup",
+    "POST /confirm-deletion",
+    "POST /delete-account",
     "WS /live",
 }
 

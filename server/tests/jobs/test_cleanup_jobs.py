@@ -3,7 +3,7 @@ from datetime import UTC, datetime, timedelta
 import pytest
 from sqlalchemy import func, select
 
-from cropkin.accounts.models import AuthSession
+from cropkin.accounts.models import AuthSession, MailCode
 from cropkin.core.database import Base
 from cropkin.core.rate_limits import RateLimitCounter, enforce_rate_limit
 from cropkin.jobs.cleanup import PHOTO_URL_COLUMNS, delete_expired_rows, delete_orphaned_photos
@@ -73,3 +73,15 @@ async def test_a_row_is_deleted_only_after_its_lifetime(
 
     async with session_factory() as session:
         assert await session.scalar(select(func.count()).select_from(model)) == expected_count
+
+
+@pytest.mark.parametrize(("minutes", "expected_count"), [(9, 1), (11, 0)])
+async def test_a_mail_code_is_deleted_only_after_its_expiry(
+    anonymous_client, session_factory, run_job, minutes, expected_count
+):
+    await anonymous_client.post("/auth/code", json={"email": "grower@example.com"})
+
+    await run_job(delete_expired_rows, datetime.now(UTC) + timedelta(minutes=minutes))
+
+    async with session_factory() as session:
+        assert await session.scalar(select(func.count()).select_from(MailCode)) == expected_count

@@ -15,6 +15,7 @@ from sqlalchemy import select
 from cropkin.core.rate_limits import RateLimitCounter, enforce_rate_limit
 from dev.database import derive_database_url, prepare_database
 from dev.settings import build_database_broker_url
+from tests.environment import build_required_environment
 
 CELERY_COMMAND = [sys.executable, "-m", "celery", "--app", "cropkin.worker"]
 TIMEOUT_SECONDS = 90
@@ -43,11 +44,9 @@ def delete_queue(broker_url, queue_name):
 def enqueue_job(settings, broker_url):
     """Publishes a job to a queue of its own, and starts a worker on that queue."""
     queue_name = f"cropkin-test-{uuid4()}"
-    environment = os.environ | {
-        "DATABASE_URL": settings.database_url,
-        "MEDIA_DIRECTORY": str(settings.media_directory),
-        "CELERY_BROKER_URL": broker_url,
-    }
+    environment = (
+        os.environ | build_required_environment(settings) | {"CELERY_BROKER_URL": broker_url}
+    )
 
     worker_options = ["--concurrency=1", "--without-mingle", "--without-gossip"]
     worker_command = [

@@ -27,11 +27,23 @@ class RecordKind(StrEnum):
     TASK = "task"
 
 
+class Provider(StrEnum):
+    APPLE = "apple"
+    GOOGLE = "google"
+
+
+class CodePurpose(StrEnum):
+    SIGN_IN = "sign_in"
+    DELETION = "deletion"
+
+
 class User(Base):
     __tablename__ = "users"
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     email: Mapped[str | None] = mapped_column(unique=True)
+    # Set when a code or a provider first proves the address. Sign-up does not.
+    email_verified_at: Mapped[datetime | None]
     password_hash: Mapped[str | None]
     display_name: Mapped[str] = mapped_column(default="")
     skill_level: Mapped[SkillLevel] = mapped_column(default=SkillLevel.AMATEUR)
@@ -47,6 +59,10 @@ class User(Base):
     last_revision: Mapped[int] = mapped_column(BigInteger, default=0)
     created_at: Mapped[datetime] = mapped_column(server_default=func.now())
     deletion_requested_at: Mapped[datetime | None]
+
+    @property
+    def has_password(self) -> bool:
+        return self.password_hash is not None
 
     @property
     def region(self) -> Region | None:
@@ -65,6 +81,39 @@ class AuthSession(Base):
 
     token_hash: Mapped[bytes] = mapped_column(primary_key=True)
     user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"), index=True)
+    expires_at: Mapped[datetime]
+    # Set when the session started with a mailed code, until it changes the password.
+    code_verified_at: Mapped[datetime | None]
+
+
+class Identity(Base):
+    __tablename__ = "identities"
+
+    provider: Mapped[Provider] = mapped_column(primary_key=True)
+    subject: Mapped[str] = mapped_column(primary_key=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"), index=True)
+    created_at: Mapped[datetime] = mapped_column(server_default=func.now())
+
+
+class AppleToken(Base):
+    """Kept only to be revoked. It outlives its Identity until Apple accepts the revocation."""
+
+    __tablename__ = "apple_tokens"
+
+    subject: Mapped[str] = mapped_column(primary_key=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"), index=True)
+    refresh_token: Mapped[str]
+
+
+class MailCode(Base):
+    """The latest code sent to an address, which need not have an account."""
+
+    __tablename__ = "mail_codes"
+
+    email_hash: Mapped[bytes] = mapped_column(primary_key=True)
+    purpose: Mapped[CodePurpose] = mapped_column(primary_key=True)
+    code_hash: Mapped[str]
+    attempt_count: Mapped[int]
     expires_at: Mapped[datetime]
 
 

@@ -1,17 +1,20 @@
+import re
 from datetime import datetime
 from functools import cache
 from typing import Annotated
 from uuid import UUID
 from zoneinfo import available_timezones
 
-from pydantic import MISSING, AfterValidator, EmailStr, Field
+from pydantic import MISSING, AfterValidator, BeforeValidator, EmailStr, Field
 from pydantic_core import PydanticCustomError
 
-from cropkin.accounts.models import SkillLevel, UnitSystem
+from cropkin.accounts.models import Provider, SkillLevel, UnitSystem
 from cropkin.catalog.schemas import Language, Region
 from cropkin.catalog.service import load_regions
 from cropkin.core import limits
-from cropkin.core.schemas import Latitude, Longitude, Name, Schema
+from cropkin.core.schemas import Latitude, Longitude, Name, Note, Schema
+
+MAX_CREDENTIAL_LENGTH = 8_192
 
 load_time_zones = cache(available_timezones)
 
@@ -39,7 +42,24 @@ def validate_time_zone(time_zone: str) -> str:
     return time_zone
 
 
-Email = Annotated[EmailStr, AfterValidator(str.lower)]
+def normalize_email(email: str) -> str:
+    # A mail header would decode it to another address, or to line breaks.
+    if "=?" in email:
+        raise ValueError("email contains an RFC 2047 encoded word")
+    return email.lower()
+
+
+def remove_code_separators(code: object) -> object:
+    return re.sub(r"[\s-]", "", code) if isinstance(code, str) else code
+
+
+Email = Annotated[EmailStr, AfterValidator(normalize_email)]
+Code = Annotated[
+    str,
+    Field(pattern=rf"^[0-9]{{{limits.CODE_LENGTH}}}$"),
+    BeforeValidator(remove_code_separators),
+]
+ProviderCredential = Annotated[str, Field(min_length=1, max_length=MAX_CREDENTIAL_LENGTH)]
 NewPassword = Annotated[
     str, Field(min_length=limits.MIN_PASSWORD_LENGTH), AfterValidator(validate_password_size)
 ]
@@ -55,6 +75,53 @@ class SignUpRequest(Schema):
 class SignInRequest(Schema):
     email: Email
     password: str = Field(min_length=1)
+
+
+class CodeRequest(Schema):
+    email: Email
+    language: Language | None = Field(default=None, description="Defaults to the account's.")
+
+
+class CodeSubmission(Schema):
+    email: Email
+    code: Code
+
+
+class CodeSignInRequest(CodeSubmission):
+    language: Language = Field(default=Language.ENGLISH, description="Used for a new account.")
+
+
+class ProviderSignInRequest(Schema):
+    provider: Provider
+    identity_token: ProviderCredential
+    nonce: ProviderCredential | None = Field(
+        default=None, description="The value whose SHA-256 hex digest the app passed to Apple."
+    )
+    authorization_code: ProviderCredential | None = Field(
+        default=None, description="Apple's code, needed to revoke access on account deletion."
+    )
+    display_name: Note | None = Field(
+        default=None, description="The name that Apple gives the app on the first sign-in only."
+    )
+    language: Language = Field(default=Language.ENGLISH, description="Used for a new account.")
+
+
+class PasswordChange(Schema):
+    current_password: str | None = Field(default=None, max_length=MAX_CREDENTIAL_LENGTH)
+    new_password: NewPassword
+
+
+class AccountSecurity(Schema):
+    providers: list[Provider]
+    other_session_count: int
+    is_current_password_required: bool
+
+
+class AppConfig(Schema):
+    providers: list[Provider]
+    google_web_client_id: str | None
+    google_ios_client_id: str | None
+    contact_email: str
 
 
 class UserUpdate(Schema):
@@ -73,6 +140,7 @@ class UserUpdate(Schema):
 class UserResponse(Schema):
     id: UUID
     email: str | None
+    has_password: bool
     display_name: str
     skill_level: SkillLevel
     region_code: str | None

@@ -26,15 +26,23 @@ async def register_user(session: AsyncSession, *, email: str, password: str) -> 
 
 async def authenticate_password(session: AsyncSession, *, email: str, password: str) -> User:
     user = await session.scalar(select(User).where(User.email == email))
-    is_valid = await verify_password(password, user.password_hash if user else None)
-    if user is None or not is_valid:
-        raise UnauthorizedError("invalid_credentials", "email or password is incorrect")
-    return user
+    password_hash = user.password_hash if user else None
+    if await verify_password(password, password_hash) and user is not None:
+        # The password may have been revoked while bcrypt ran.
+        await lock_user(session, user)
+        if user.password_hash == password_hash:
+            return user
+    raise UnauthorizedError("invalid_credentials", "email or password is incorrect")
 
 
 async def lock_user(session: AsyncSession, user: User) -> None:
     """Take the row lock that serializes the writes of user, and reload its columns."""
     await session.refresh(user, with_for_update={"key_share": True})
+
+
+async def lock_user_by_email(session: AsyncSession, *, email: str) -> User | None:
+    statement = select(User).where(User.email == email).with_for_update(key_share=True)
+    return (await session.scalars(statement)).one_or_none()
 
 
 async def update_user(session: AsyncSession, *, user: User, changes: UserUpdate) -> User:

@@ -17,14 +17,28 @@ SESSION_LIFETIME = timedelta(days=270)
 RENEWAL_INTERVAL = timedelta(days=1)
 
 
+class SessionExpiredError(UnauthorizedError):
+    def __init__(self) -> None:
+        super().__init__("session_expired", "bearer token is unknown or expired")
+
+
 def hash_token(token: str) -> bytes:
     return sha256(token.encode()).digest()
 
 
-def issue_token(session: AsyncSession, *, user_id: UUID) -> str:
+def issue_token(
+    session: AsyncSession, *, user_id: UUID, code_verified_at: datetime | None = None
+) -> str:
     token = secrets.token_urlsafe(32)
     expires_at = datetime.now(UTC) + SESSION_LIFETIME
-    session.add(AuthSession(token_hash=hash_token(token), user_id=user_id, expires_at=expires_at))
+    session.add(
+        AuthSession(
+            token_hash=hash_token(token),
+            user_id=user_id,
+            expires_at=expires_at,
+            code_verified_at=code_verified_at,
+        )
+    )
     return token
 
 
@@ -38,7 +52,7 @@ async def authenticate_token(session: AsyncSession, *, token: str) -> User:
     )
     row = result.one_or_none()
     if row is None:
-        raise UnauthorizedError("session_expired", "bearer token is unknown or expired")
+        raise SessionExpiredError
 
     user, expires_at = row
     if expires_at < now + SESSION_LIFETIME - RENEWAL_INTERVAL:

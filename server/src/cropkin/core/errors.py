@@ -54,6 +54,10 @@ class InvalidFieldError(ApiError):
         self.fields = [FieldError(field=field, code=code, message=message)]
 
 
+class ServiceUnavailableError(ApiError):
+    status_code = HTTPStatus.SERVICE_UNAVAILABLE
+
+
 class RateLimitError(ApiError):
     status_code = HTTPStatus.TOO_MANY_REQUESTS
 

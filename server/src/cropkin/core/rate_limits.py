@@ -4,7 +4,7 @@ import math
 from datetime import UTC, datetime, timedelta
 from hashlib import sha256
 
-from sqlalchemy import case, delete
+from sqlalchemy import case, delete, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Mapped, mapped_column
@@ -29,6 +29,14 @@ def hash_key(key: str) -> bytes:
 async def reset_rate_limit(session: AsyncSession, *, key: str) -> None:
     await session.execute(
         delete(RateLimitCounter).where(RateLimitCounter.key_hash == hash_key(key))
+    )
+
+
+async def decrement_rate_limit(session: AsyncSession, *, key: str) -> None:
+    await session.execute(
+        update(RateLimitCounter)
+        .where(RateLimitCounter.key_hash == hash_key(key))
+        .values(request_count=RateLimitCounter.request_count - 1)
     )
 
 

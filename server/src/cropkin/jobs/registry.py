@@ -2,7 +2,7 @@
 
 from celery.schedules import crontab
 
-from cropkin.jobs import cleanup, gamification, planner, weather
+from cropkin.jobs import accounts, cleanup, gamification, planner, weather
 from cropkin.jobs.context import Job
 
 SCHEDULES_BY_JOB: dict[Job, crontab] = {
@@ -11,6 +11,7 @@ SCHEDULES_BY_JOB: dict[Job, crontab] = {
     gamification.recompute_leaderboards: crontab(hour=2, minute=10),
     gamification.create_challenges: crontab(hour=0, minute=5),
     gamification.notify_challenge_completions: crontab(minute="*"),
+    accounts.purge_deleted_accounts: crontab(minute=25),
     cleanup.delete_expired_rows: crontab(minute=40),
     cleanup.delete_orphaned_photos: crontab(hour=3, minute=50),
 }

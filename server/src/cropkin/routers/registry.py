@@ -4,6 +4,7 @@ from cropkin.routers import (
     auth,
     catalog,
     comments,
+    config,
     gamification,
     groups,
     health,
@@ -20,11 +21,14 @@ from cropkin.routers import (
     users,
     weather,
 )
+from cropkin.routers.deletion_page import routes as deletion_page
 
 ROUTERS = [
     health.router,
+    config.router,
     auth.router,
     me.router,
+    deletion_page.router,
     catalog.router,
     plots.router,
     activities.router,

@@ -1,0 +1,45 @@
+import asyncio
+import logging
+import shutil
+from uuid import UUID
+
+from sqlalchemy import delete, select
+from sqlalchemy.exc import DBAPIError
+
+from cropkin.accounts.models import User
+from cropkin.jobs.context import JobContext
+from cropkin.use_cases.account_deletion import PURGE_DELAY, revoke_apple_tokens
+
+logger = logging.getLogger(__name__)
+
+
+async def purge_account(context: JobContext, *, user_id: UUID) -> None:
+    """Every table of user data cascades from users."""
+    # The whole directory goes, because a rolled-back upload leaves files without a row.
+    photo_directory = context.settings.media_directory / str(user_id)
+    async with context.begin_transaction() as session:
+        await session.execute(delete(User).where(User.id == user_id))
+        # Files go before the commit, so that an interrupted run leaves the user for the next.
+        if photo_directory.exists():
+            await asyncio.to_thread(shutil.rmtree, photo_directory)
+
+
+async def purge_deleted_accounts(context: JobContext) -> None:
+    """Retry failed Apple revocations, and purge each account deleted over PURGE_DELAY ago."""
+    is_purge_due = User.deletion_requested_at <= context.started_at - PURGE_DELAY
+    async with context.begin_transaction() as session:
+        result = await session.execute(
+            select(User.id, is_purge_due)
+            .where(User.deletion_requested_at.is_not(None))
+            .order_by(User.deletion_requested_at)
+        )
+    for user_id, is_due in result:
+        await revoke_apple_tokens(
+            context.session_factory, context.services.apple_client, user_id=user_id
+        )
+        if not is_due:
+            continue
+        try:
+            await purge_account(context, user_id=user_id)
+        except (OSError, DBAPIError):
+            logger.exception("purge of user %s failed; the next run retries it", user_id)
