@@ -2,6 +2,7 @@
 import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
   "health",
+  "config",
   "auth",
   "me",
   "catalog",
@@ -34,6 +35,10 @@ const injectedRtkApi = api
         query: () => ({ url: `/health` }),
         providesTags: ["health"],
       }),
+      getAppConfig: build.query<GetAppConfigApiResponse, GetAppConfigApiArg>({
+        query: () => ({ url: `/config` }),
+        providesTags: ["config"],
+      }),
       signUp: build.mutation<SignUpApiResponse, SignUpApiArg>({
         query: (queryArg) => ({
           url: `/auth/signup`,
@@ -50,6 +55,39 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["auth"],
       }),
+      requestSignInCode: build.mutation<
+        RequestSignInCodeApiResponse,
+        RequestSignInCodeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/code`,
+          method: "POST",
+          body: queryArg.codeRequest,
+        }),
+        invalidatesTags: ["auth"],
+      }),
+      signInWithCode: build.mutation<
+        SignInWithCodeApiResponse,
+        SignInWithCodeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/code/verify`,
+          method: "POST",
+          body: queryArg.codeSignInRequest,
+        }),
+        invalidatesTags: ["auth"],
+      }),
+      signInWithProvider: build.mutation<
+        SignInWithProviderApiResponse,
+        SignInWithProviderApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/oauth`,
+          method: "POST",
+          body: queryArg.providerSignInRequest,
+        }),
+        invalidatesTags: ["auth"],
+      }),
       signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
         query: () => ({ url: `/auth/logout`, method: "POST" }),
         invalidatesTags: ["auth"],
@@ -60,6 +98,13 @@ const injectedRtkApi = api
       >({
         query: () => ({ url: `/me` }),
         providesTags: ["me"],
+      }),
+      deleteCurrentUser: build.mutation<
+        DeleteCurrentUserApiResponse,
+        DeleteCurrentUserApiArg
+      >({
+        query: () => ({ url: `/me`, method: "DELETE" }),
+        invalidatesTags: ["me"],
       }),
       updateCurrentUser: build.mutation<
         UpdateCurrentUserApiResponse,
@@ -72,6 +117,37 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["me"],
       }),
+      getAccountSecurity: build.query<
+        GetAccountSecurityApiResponse,
+        GetAccountSecurityApiArg
+      >({
+        query: () => ({ url: `/me/security` }),
+        providesTags: ["me"],
+      }),
+      changePassword: build.mutation<
+        ChangePasswordApiResponse,
+        ChangePasswordApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/password`,
+          method: "PUT",
+          body: queryArg.passwordChange,
+        }),
+        invalidatesTags: ["me"],
+      }),
+      signOutOtherDevices: build.mutation<
+        SignOutOtherDevicesApiResponse,
+        SignOutOtherDevicesApiArg
+      >({
+        query: () => ({ url: `/me/sessions/others`, method: "DELETE" }),
+        invalidatesTags: ["me"],
+      }),
+      exportAccount: build.query<ExportAccountApiResponse, ExportAccountApiArg>(
+        {
+          query: () => ({ url: `/me/export` }),
+          providesTags: ["me"],
+        },
+      ),
       listCrops: build.query<ListCropsApiResponse, ListCropsApiArg>({
         query: () => ({ url: `/catalog/crops` }),
         providesTags: ["catalog"],
@@ -839,6 +915,9 @@ export { injectedRtkApi as api };
 export type CheckHealthApiResponse =
   /** status 200 Successful Response */ HealthResponse;
 export type CheckHealthApiArg = void;
+export type GetAppConfigApiResponse =
+  /** status 200 Successful Response */ AppConfig;
+export type GetAppConfigApiArg = void;
 export type SignUpApiResponse =
   /** status 201 Successful Response */ AuthResponse;
 export type SignUpApiArg = {
@@ -849,16 +928,45 @@ export type SignInApiResponse =
 export type SignInApiArg = {
   signInRequest: SignInRequest;
 };
+export type RequestSignInCodeApiResponse = unknown;
+export type RequestSignInCodeApiArg = {
+  codeRequest: CodeRequest;
+};
+export type SignInWithCodeApiResponse =
+  /** status 200 Successful Response */ AuthResponse;
+export type SignInWithCodeApiArg = {
+  codeSignInRequest: CodeSignInRequest;
+};
+export type SignInWithProviderApiResponse =
+  /** status 200 Successful Response */ AuthResponse;
+export type SignInWithProviderApiArg = {
+  providerSignInRequest: ProviderSignInRequest;
+};
 export type SignOutApiResponse = unknown;
 export type SignOutApiArg = void;
 export type GetCurrentUserApiResponse =
   /** status 200 Successful Response */ UserResponse;
 export type GetCurrentUserApiArg = void;
+export type DeleteCurrentUserApiResponse =
+  /** status 200 Successful Response */ UserResponse;
+export type DeleteCurrentUserApiArg = void;
 export type UpdateCurrentUserApiResponse =
   /** status 200 Successful Response */ UserResponse;
 export type UpdateCurrentUserApiArg = {
   userUpdate: UserUpdate;
 };
+export type GetAccountSecurityApiResponse =
+  /** status 200 Successful Response */ AccountSecurity;
+export type GetAccountSecurityApiArg = void;
+export type ChangePasswordApiResponse =
+  /** status 200 Successful Response */ UserResponse;
+export type ChangePasswordApiArg = {
+  passwordChange: PasswordChange;
+};
+export type SignOutOtherDevicesApiResponse = unknown;
+export type SignOutOtherDevicesApiArg = void;
+export type ExportAccountApiResponse = unknown;
+export type ExportAccountApiArg = void;
 export type ListCropsApiResponse =
   /** status 200 Successful Response */ PageCrop;
 export type ListCropsApiArg = void;
@@ -1282,6 +1390,13 @@ export type ErrorResponse = {
   message: string;
   fields: FieldError[];
 };
+export type Provider = "apple" | "google";
+export type AppConfig = {
+  providers: Provider[];
+  googleWebClientId: string | null;
+  googleIosClientId: string | null;
+  contactEmail: string;
+};
 export type SkillLevel = "pro" | "amateur";
 export type Region = {
   code: string;
@@ -1298,6 +1413,7 @@ export type UnitSystem = "metric" | "imperial";
 export type UserResponse = {
   id: string;
   email: string | null;
+  hasPassword: boolean;
   displayName: string;
   skillLevel: SkillLevel;
   regionCode: string | null;
@@ -1325,6 +1441,29 @@ export type SignInRequest = {
   email: string;
   password: string;
 };
+export type CodeRequest = {
+  email: string;
+  /** Defaults to the account's. */
+  language?: Language | null;
+};
+export type CodeSignInRequest = {
+  email: string;
+  code: string;
+  /** Used for a new account. */
+  language?: Language;
+};
+export type ProviderSignInRequest = {
+  provider: Provider;
+  identityToken: string;
+  /** The value whose SHA-256 hex digest the app passed to Apple. */
+  nonce?: string | null;
+  /** Apple's code, needed to revoke access on account deletion. */
+  authorizationCode?: string | null;
+  /** The name that Apple gives the app on the first sign-in only. */
+  displayName?: string | null;
+  /** Used for a new account. */
+  language?: Language;
+};
 export type UserUpdate = {
   displayName?: string;
   skillLevel?: SkillLevel;
@@ -1336,6 +1475,15 @@ export type UserUpdate = {
   language?: Language;
   unitSystem?: UnitSystem;
   peerComparisonOptIn?: boolean;
+};
+export type AccountSecurity = {
+  providers: Provider[];
+  otherSessionCount: number;
+  isCurrentPasswordRequired: boolean;
+};
+export type PasswordChange = {
+  currentPassword?: string | null;
+  newPassword: string;
 };
 export type Crop = {
   id: string;
