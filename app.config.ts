@@ -44,6 +44,7 @@ export default withLargerAsyncStorage({
   plugins: [
     '@react-native-community/datetimepicker',
     ['expo-localization', { supportedLocales: ['en', 'fr'] }],
+    ['expo-notifications', { icon: './assets/brand/notification-icon.png', color: '#1F7A1F' }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',

@@ -25,6 +25,19 @@ jest.mock('expo-localization', () => ({
   useLocales: jest.fn(() => [{ languageCode: 'en', regionCode: 'GB' }]),
   useCalendars: jest.fn(() => [{ timeZone: 'Europe/Paris' }]),
 }));
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { DEFAULT: 5 },
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  getPermissionsAsync: jest.fn(async () => ({ status: 'undetermined', canAskAgain: true })),
+  requestPermissionsAsync: jest.fn(async () => ({ status: 'granted', canAskAgain: true })),
+  setNotificationChannelAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  cancelAllScheduledNotificationsAsync: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(() => null),
+  clearLastNotificationResponse: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
+}));
 
 // FlashList renders no row until it has measured itself. Its own jestSetup is broken in 2.0.2.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
@@ -50,3 +63,6 @@ jest.mock('react-native-maps', () => ({
   Polyline: 'MapPolyline',
   PROVIDER_GOOGLE: 'google',
 }));
+
+// uuid is published only as an ES module, which Node's own loader can require.
+jest.mock('uuid', () => process.getBuiltinModule('node:module').createRequire(__filename)('uuid'));

@@ -8,6 +8,7 @@ import type { Services } from '../../src/services/types';
 import { FakeDateTimeDialog } from '../fakes/FakeDateTimeDialog';
 import { FakeMapView } from '../fakes/FakeMapView';
 import { createFakePhotoFiles } from '../fakes/fakePhotoFiles';
+import { FakeReminders } from '../fakes/FakeReminders';
 import { fakeSecureStore, fakeStorage } from '../fakes/fakeStorage';
 
 const DEFAULT_API_PORT = '8000';
@@ -21,6 +22,7 @@ async function startPreview(): Promise<void> {
     storage: fakeStorage,
     secureStore: fakeSecureStore,
     photoFiles: await createFakePhotoFiles(),
+    reminders: new FakeReminders(),
     DateTimeDialog: FakeDateTimeDialog,
     MapView: FakeMapView,
   };

@@ -1,5 +1,7 @@
+import { useReminderCleanup } from '../auth/useReminderCleanup';
 import { useUserSync } from '../auth/useUserSync';
 import { useSyncToasts } from '../hooks/useSyncToasts';
+import { useTaskReminders } from '../hooks/useTaskReminders';
 import { useBackgroundSync } from '../sync/useBackgroundSync';
 
 /** The work that runs for as long as a user is signed in, whichever screen is open. */
@@ -7,5 +9,7 @@ export function SessionEffects(): null {
   useBackgroundSync();
   useUserSync();
   useSyncToasts();
+  useTaskReminders();
+  useReminderCleanup();
   return null;
 }

@@ -81,12 +81,30 @@ export type MapViewProps = {
   onRegionChange?: (region: MapRegion) => void;
 };
 
+/** `undetermined` means that the system can still show its prompt. */
+export type ReminderPermission = 'granted' | 'undetermined' | 'denied';
+
+export type Reminder = { date: Date; title: string; body: string };
+
+/** Local notifications. Android shows `channelName` in the app's notification settings. */
+export type Reminders = {
+  getPermission(): Promise<ReminderPermission>;
+  requestPermission(channelName: string): Promise<ReminderPermission>;
+  /** `reminders` is ordered earliest first. Those beyond the system's limit are left out. */
+  replaceReminders(reminders: Reminder[], channelName: string): Promise<void>;
+  /** Removes both scheduled and delivered reminders. */
+  clearReminders(): Promise<void>;
+  /** Also calls `listener` for a press that launched the app. Returns the unsubscribe function. */
+  addPressListener(listener: () => void): () => void;
+};
+
 /** What the entry point provides to the app. */
 export type Services = {
   httpClient: AxiosInstance;
   storage: KeyValueStorage;
   secureStore: SecureStore;
   photoFiles: PhotoFiles;
+  reminders: Reminders;
   DateTimeDialog: ComponentType<DateTimeDialogProps>;
   MapView: ComponentType<MapViewProps>;
 };

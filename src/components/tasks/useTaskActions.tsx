@@ -40,7 +40,7 @@ export function useTaskActions(): TaskActions {
   }
 
   function openActivityForm(task: Task): void {
-    navigation.navigate('ActivityForm', { prefill: buildActivityPrefill(task) });
+    navigation.navigate('ActivityForm', { prefill: buildActivityPrefill(task), taskId: task.id });
   }
 
   function renderOverlay(kind: OverlayState['kind'], task: Task): ReactNode {

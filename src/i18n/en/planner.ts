@@ -82,6 +82,7 @@ export const planner = {
     titlePlaceholder: 'What needs doing?',
     type: 'Type (optional)',
     dueDate: 'Due date',
+    otherDate: 'Other',
     plot: 'Plot',
     noPlot: 'No plot',
     crop: 'Crop',

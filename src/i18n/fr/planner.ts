@@ -85,6 +85,7 @@ export const planner: typeof english = {
     titlePlaceholder: 'Qu’y a-t-il à faire ?',
     type: 'Type (facultatif)',
     dueDate: 'Échéance',
+    otherDate: 'Autre',
     plot: 'Parcelle',
     noPlot: 'Aucune parcelle',
     crop: 'Culture',

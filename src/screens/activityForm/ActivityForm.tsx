@@ -8,21 +8,21 @@ import { CostsRow } from './sections/CostsRow';
 import { CountField } from './sections/CountField';
 import { CropField } from './sections/CropField';
 import { DateTimeRow } from './sections/DateTimeRow';
-import { LaborRow } from './sections/LaborRow';
 import { PhotosAndNoteRow } from './sections/PhotosAndNoteRow';
 import { PlotField } from './sections/PlotField';
 import { ProductField } from './sections/ProductField';
 import { QuantityField } from './sections/QuantityField';
-import { RejectionBanner } from './sections/RejectionBanner';
 import { RotationHint } from './sections/RotationHint';
 import { ShareRow } from './sections/ShareRow';
-import { TypeGrid } from './sections/TypeGrid';
 import { VarietyRow } from './sections/VarietyRow';
 import { useActivityForm } from './useActivityForm';
 import { useSaveActivity, type SaveTarget } from './useSaveActivity';
+import { TypeGrid } from '../../components/activity/TypeGrid';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
+import { DurationRow } from '../../components/form/DurationRow';
 import { FormScreen } from '../../components/form/FormScreen';
+import { RejectionBanner } from '../../components/form/RejectionBanner';
 import { useDiscardGuard } from '../../components/form/useDiscardGuard';
 import { usePhotoPicker } from '../../components/photos/usePhotoPicker';
 import { RowGroup } from '../../components/RowGroup';
@@ -140,7 +140,12 @@ export function ActivityForm({ header, target, prefill, focusQuantity }: Props):
         {rules.hasCompostFlag && <CompostRow control={control} />}
         {(rules.requiresCrop || crop !== null) && <VarietyRow control={control} />}
         <DateTimeRow control={control} />
-        <LaborRow control={control} />
+        <DurationRow
+          control={control}
+          name="laborMin"
+          title={t('activityForm.labor.title')}
+          inputLabel={t('activityForm.labor.minutes')}
+        />
         <CostsRow control={control} hasSalePrice={rules.hasSalePrice} />
         <PhotosAndNoteRow control={control} photoPicker={photoPicker} />
         <ShareRow control={control} />

@@ -19,12 +19,13 @@ import {
 } from '../../store/recordSelectors';
 
 type Props = StaticScreenProps<
-  (EditorParams & { prefill?: Partial<Activity>; focusQuantity?: boolean }) | undefined
+  | (EditorParams & { prefill?: Partial<Activity>; focusQuantity?: boolean; taskId?: string })
+  | undefined
 >;
 
 export function ActivityFormScreen({ route: { params = {} } }: Props): ReactNode {
   const { t } = useTranslation();
-  const { recordId, fixedMutationId, prefill, focusQuantity = false } = params;
+  const { recordId, fixedMutationId, prefill, taskId, focusQuantity = false } = params;
   const { initial, original } = useEditedRecord(selectActivitiesById, params);
   const isEdit = recordId !== undefined || fixedMutationId !== undefined;
   const isRecordMissing = isEdit && !initial;
@@ -48,7 +49,7 @@ export function ActivityFormScreen({ route: { params = {} } }: Props): ReactNode
     return (
       <ActivityForm
         header={header}
-        target={{ initial, original, fixedMutationId }}
+        target={{ initial, original, fixedMutationId, taskId }}
         prefill={prefill}
         focusQuantity={focusQuantity}
       />

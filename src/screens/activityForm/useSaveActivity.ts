@@ -5,22 +5,32 @@ import { useTranslation } from 'react-i18next';
 import type { FormOutput } from './formSchema';
 import { EMPTY_ACTIVITY } from './formValues';
 import { splitActivity } from '../../domain/activitySplit';
+import type { RecordChange } from '../../domain/mutations';
 import type { Activity } from '../../domain/records';
 import { joinDetails } from '../../domain/text';
 import { useCropCatalog } from '../../hooks/useCropCatalog';
 import { useFormat } from '../../hooks/useFormat';
+import { useHarvestOffer } from '../../hooks/useHarvestOffer';
 import { useRecordCommands } from '../../hooks/useRecordCommands';
 import { useToast } from '../../hooks/useToast';
 import { useAppSelector } from '../../store/hooks';
-import { selectPlotsById } from '../../store/recordSelectors';
+import { selectPlotsById, selectTasksById } from '../../store/recordSelectors';
+import { selectLinkedActivity } from '../../store/taskSelectors';
 
-export type SaveTarget = { initial?: Activity; original?: Activity; fixedMutationId?: number };
+export type SaveTarget = {
+  initial?: Activity;
+  original?: Activity;
+  fixedMutationId?: number;
+  /** The completed task to which the first saved activity is linked. */
+  taskId?: string;
+};
 
 /** The function resolves to the saved activities, or to none when the phone cannot store them. */
 export function useSaveActivity({
   initial,
   original,
   fixedMutationId,
+  taskId = '',
 }: SaveTarget): (output: FormOutput) => Promise<Activity[]> {
   const { t } = useTranslation();
   const { formatQuantity } = useFormat();
@@ -28,6 +38,11 @@ export function useSaveActivity({
   const { saveChanges } = useRecordCommands();
   const showToast = useToast();
   const plotsById = useAppSelector(selectPlotsById);
+  const addHarvestOffer = useHarvestOffer();
+  const unlinkedTask = useAppSelector((state) => {
+    const task = selectTasksById(state)[taskId];
+    return task && !selectLinkedActivity(state, task) ? task : undefined;
+  });
 
   function describeActivity({ type, crop, quantity, unit }: Activity, plotCount: number): string {
     return joinDetails([
@@ -43,14 +58,18 @@ export function useSaveActivity({
     const plots = compact(plotIds.map((plotId) => plotsById[plotId]));
     const records = splitActivity(activity, plots, randomUUID);
 
-    const isStored = await saveChanges(
-      records.map((record) => ({ kind: 'activity', record, original })),
-      fixedMutationId,
-    );
+    const changes = records.map((record): RecordChange => ({ kind: 'activity', record, original }));
+    if (unlinkedTask && records[0]) {
+      const record = { ...unlinkedTask, activityId: records[0].id };
+      changes.push({ kind: 'task', record, original: unlinkedTask });
+    }
+
+    const isStored = await saveChanges(changes, fixedMutationId);
     if (!isStored) return [];
 
     const summary = describeActivity(activity, plots.length);
-    showToast({ message: t('activityForm.saved', { summary }) });
+    const message = t('activityForm.saved', { summary });
+    showToast(original || !records[0] ? { message } : addHarvestOffer(records[0], message));
     return records;
   };
 }

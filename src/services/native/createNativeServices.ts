@@ -7,6 +7,7 @@ import { getApiUrl } from './getApiUrl';
 import { NativeDateTimeDialog } from './NativeDateTimeDialog';
 import { NativeMapView } from './NativeMapView';
 import { nativePhotoFiles } from './nativePhotoFiles';
+import { nativeReminders } from './nativeReminders';
 
 export function createNativeServices(): Services {
   return {
@@ -14,6 +15,7 @@ export function createNativeServices(): Services {
     storage: AsyncStorage,
     secureStore: SecureStore,
     photoFiles: nativePhotoFiles,
+    reminders: nativeReminders,
     DateTimeDialog: NativeDateTimeDialog,
     MapView: NativeMapView,
   };

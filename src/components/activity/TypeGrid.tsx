@@ -3,15 +3,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { ActivityType } from '../../../api/generated';
-import { ActivityIcon } from '../../../components/activity/ActivityIcon';
-import { AppText } from '../../../components/AppText';
-import { Touchable } from '../../../components/Touchable';
-import { ACTIVITY_TYPES } from '../../../domain/records';
-import { createThemedStyles, useTheme } from '../../../theme/ThemeContext';
-import { radii, spacing } from '../../../theme/tokens';
+import { ActivityIcon } from './ActivityIcon';
+import type { ActivityType } from '../../api/generated';
+import { ACTIVITY_TYPES } from '../../domain/records';
+import { createThemedStyles, useTheme } from '../../theme/ThemeContext';
+import { radii, spacing } from '../../theme/tokens';
+import { AppText } from '../AppText';
+import { Touchable } from '../Touchable';
 
-type Props = { value: ActivityType; onChange: (type: ActivityType) => void };
+type Props = { value: ActivityType | null; onChange: (type: ActivityType) => void };
 
 const TYPE_ROWS = chunk(ACTIVITY_TYPES, 3);
 
@@ -19,7 +19,7 @@ export function TypeGrid({ value, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { tones } = useTheme();
-  const selectedStyle = {
+  const selectedStyle = value && {
     backgroundColor: tones[value].background,
     borderColor: tones[value].foreground,
     boxShadow: `inset 0 0 0 1px ${tones[value].foreground}`,

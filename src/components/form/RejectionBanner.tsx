@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '../../../components/Banner';
-import { describeError } from '../../../i18n/describeError';
-import { useAppSelector } from '../../../store/hooks';
-import { selectRejectedMutations } from '../../../store/queueSlice';
+import { describeError } from '../../i18n/describeError';
+import { useAppSelector } from '../../store/hooks';
+import { selectRejectedMutations } from '../../store/queueSlice';
+import { Banner } from '../Banner';
 
 type Props = { mutationId?: number };
 

@@ -1,0 +1,144 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { buildPlot, buildTask } from '../../../tests/factories';
+import type { FakeApi } from '../../../tests/FakeApi';
+import { openPlanner, pressControl } from '../../../tests/openPlanner';
+import { pickDateTime } from '../../../tests/pickDateTime';
+import type { Task } from '../../domain/records';
+
+const TUNNEL = buildPlot({ name: 'Tunnel', createdAt: '2026-02-01T00:00:00Z' });
+
+function openWithTask(fields?: Partial<Task>) {
+  return openPlanner({
+    plots: [buildPlot({ createdAt: '2026-01-01T00:00:00Z' }), TUNNEL],
+    tasks: [buildTask({ title: 'Pick', plotId: TUNNEL.id, ...fields })],
+  });
+}
+
+function waitForTasks(api: FakeApi, expectedTasks: Partial<Task>[]) {
+  return waitFor(() => expect(api.getRecords('task')).toMatchObject(expectedTasks));
+}
+
+describe('completing', () => {
+  async function completeWithHarvest() {
+    const app = await openWithTask({ activityType: 'harvest', crop: 'carrot', estMin: 25 });
+    await pressControl('Pick', 'checkbox');
+    await pressControl('Log the activity');
+    fireEvent.changeText(await screen.findByLabelText(/^Quantity/), '4.2');
+    await pressControl('Save');
+    return app;
+  }
+
+  it('changes only the status when the activity is declined', async () => {
+    const { api } = await openWithTask();
+
+    await pressControl('Pick', 'checkbox');
+    await pressControl('Not now');
+
+    await waitForTasks(api, [{ status: 'done', activityId: null }]);
+    expect(api.getRecords('activity')).toEqual([]);
+  });
+
+  it('prefills the activity with the plot, minutes, type and crop', async () => {
+    const { api } = await completeWithHarvest();
+
+    await waitFor(() =>
+      expect(api.getRecords('activity')).toMatchObject([
+        { plotId: TUNNEL.id, laborMin: 25, type: 'harvest', crop: 'carrot' },
+      ]),
+    );
+  });
+
+  it('shows the logged quantity on the task', async () => {
+    await completeWithHarvest();
+
+    expect(await screen.findByText('Tunnel · Logged 4.2 kg')).toBeOnTheScreen();
+  });
+
+  it('creates one next occurrence when reopened and completed again', async () => {
+    const { api } = await openWithTask({ repeatEveryDays: 3 });
+    await pressControl('Pick', 'checkbox');
+    await pressControl('Not now');
+    await pressControl('Pick', 'checkbox');
+
+    await pressControl('Pick', 'checkbox');
+
+    await waitForTasks(api, [{ status: 'done' }, { status: 'open', dueDate: '2026-07-17' }]);
+    expect(api.getRequests('POST /tasks')).toHaveLength(1);
+  });
+
+  it('offers no activity when the phone cannot store the change', async () => {
+    const { device } = await openWithTask();
+    device.storage.isFull = true;
+
+    await pressControl('Pick', 'checkbox');
+
+    expect(await screen.findByText(/Could not save on this phone/)).toBeOnTheScreen();
+    expect(screen.queryByText('Log the activity')).toBeNull();
+  });
+});
+
+it('creates the next occurrence of a skipped task', async () => {
+  const { api } = await openWithTask({ repeatEveryDays: 7 });
+  await pressControl(/^Pick/);
+
+  await pressControl('Skip this time');
+
+  await waitForTasks(api, [{ status: 'skipped' }, { status: 'open', dueDate: '2026-07-21' }]);
+});
+
+describe('postponing', () => {
+  async function openPostponeSheet() {
+    const app = await openWithTask({ dueDate: '2026-07-10' });
+    await pressControl(/^Pick/);
+    await pressControl('Postpone');
+    return app;
+  }
+
+  it('counts from today for an overdue task', async () => {
+    const { api } = await openPostponeSheet();
+
+    await pressControl('Tomorrow');
+
+    await waitForTasks(api, [{ dueDate: '2026-07-15' }]);
+  });
+
+  it('takes the local day from the date picker', async () => {
+    const { api } = await openPostponeSheet();
+    await pressControl('Another date');
+
+    pickDateTime(new Date('2026-09-01T00:00:00+02:00'));
+
+    await waitForTasks(api, [{ dueDate: '2026-09-01' }]);
+  });
+
+  it('can be undone', async () => {
+    await openPostponeSheet();
+    await pressControl('Tomorrow');
+
+    await pressControl('Undo');
+
+    expect(await screen.findByText('10 July')).toBeOnTheScreen();
+  });
+});
+
+describe('deleting', () => {
+  it('removes the task', async () => {
+    const { api } = await openWithTask();
+    await pressControl(/^Pick/);
+
+    await pressControl('Delete');
+
+    await waitForTasks(api, []);
+  });
+
+  it('can be undone', async () => {
+    await openWithTask();
+    await pressControl(/^Pick/);
+    await pressControl('Delete');
+
+    await pressControl('Undo');
+
+    expect(await screen.findByRole('checkbox', { name: 'Pick' })).toBeOnTheScreen();
+  });
+});
