@@ -1,10 +1,10 @@
 from datetime import date
 from uuid import uuid4
 
+import pytest
 from sqlalchemy import select
 
 from cropkin.accounts.models import User
-from cropkin.community.models import Place, Post
 from cropkin.gamification.models import LeaderboardEntry
 from tests.accounts.factories import build_bearer_header, get_user_id
 from tests.factories import TOMATO_GROUP_ID
@@ -83,25 +83,17 @@ async def test_follows_end_in_both_directions(grower, other_grower):
     assert (profile["followerCount"], profile["followingCount"]) == (0, 0)
 
 
-async def test_shared_positions_are_erased(grower, plot, session_factory):
-    await grower.create_activity(plot, shared=True)
+@pytest.mark.parametrize("path", ["/places", "/nearby/activities"])
+async def test_only_the_markers_of_the_deleted_user_leave_the_map(grower, other_grower, path):
+    position = {"lat": 48.1, "lng": -1.7}
+    for author in (grower, other_grower):
+        await author.create_activity(await author.create_plot(centroid=position), shared=True)
+        place = {"id": str(uuid4()), "kind": "farm", "name": "Farm"} | position
+        await author.post_json("/places", place)
 
     await grower.delete("/me")
 
-    async with session_factory() as session:
-        assert (await session.execute(select(Post.lat, Post.lng))).one() == (None, None)
-
-
-async def test_places_are_withdrawn(grower, session_factory):
-    async with session_factory.begin() as session:
-        session.add(
-            Place(id=uuid4(), author_id=grower.user.id, kind="farm", name="Farm", lat=48, lng=-2)
-        )
-
-    await grower.delete("/me")
-
-    async with session_factory() as session:
-        assert await session.scalar(select(Place.is_withdrawn)) is True
+    assert len(await other_grower.list_items(path, **position)) == 1
 
 
 async def test_leaderboard_entries_are_erased(grower, session_factory):
