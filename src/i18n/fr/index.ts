@@ -1,3 +1,5 @@
+import { about } from './about';
+import { account } from './account';
 import { achievements } from './achievements';
 import { activityForm } from './activityForm';
 import { analytics } from './analytics';
@@ -17,6 +19,8 @@ import { validation } from './validation';
 import { weather } from './weather';
 
 export const fr = {
+  about,
+  account,
   achievements,
   activityForm,
   analytics,
