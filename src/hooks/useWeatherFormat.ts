@@ -1,7 +1,7 @@
 import { useCropCatalog } from './useCropCatalog';
 import { useFormat } from './useFormat';
 import { useLanguage } from './useLanguage';
-import { convertFromMetric } from '../domain/units';
+import { convertFromMetric, convertToMetric, getUnitSymbol } from '../domain/units';
 import { useAppSelector } from '../store/hooks';
 import { selectUnitSystem } from '../store/sessionSlice';
 
@@ -19,7 +19,7 @@ type WeatherFormats = {
 };
 
 export function useWeatherFormat(): WeatherFormats {
-  const { formatNumber, formatMeasure } = useFormat();
+  const { formatNumber } = useFormat();
   const { findCrop } = useCropCatalog();
   const pluralField = useLanguage() === 'fr' ? 'pluralFr' : 'pluralEn';
   const system = useAppSelector(selectUnitSystem);
@@ -33,7 +33,11 @@ export function useWeatherFormat(): WeatherFormats {
   return {
     formatDegrees: (tempC) => `${formatDegreeCount(tempC)}°`,
     formatTemperature: (tempC) => `${formatDegreeCount(tempC)}\u00a0${isMetric ? '°C' : '°F'}`,
-    formatPrecipitation: (precipMm) => formatMeasure(precipMm, 'mm', isMetric ? 1 : 2),
+    formatPrecipitation(precipMm) {
+      // convertFromMetric rounds to 4 decimals, which would turn 0.31496 in into 0.32 in.
+      const amount = precipMm / convertToMetric(1, 'mm', system);
+      return `${formatNumber(amount, isMetric ? 1 : 2)}\u00a0${getUnitSymbol('mm', system)}`;
+    },
     formatWindSpeed(speedMPerS) {
       const speed = convertFromMetric(speedMPerS * KM_PER_H_IN_M_PER_S, 'km', system);
       return `${formatNumber(speed, 0)}\u00a0${isMetric ? 'km/h' : 'mph'}`;

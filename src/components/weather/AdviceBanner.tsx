@@ -22,7 +22,7 @@ type Props = {
 
 const RELATIVE_DAYS = ['today', 'tomorrow'] as const;
 
-const APPEARANCES = {
+export const ADVICE_APPEARANCES = {
   skip_watering: { icon: 'water', tone: 'watering' },
   frost: { icon: 'snow', tone: 'maintenance' },
 } as const;
@@ -33,7 +33,7 @@ export function AdviceBanner({ advice, isFullWidth = false, isMuted = false }: P
   const { formatCropList, formatPrecipitation, formatTemperature } = useWeatherFormat();
   const date = useFormat().formatDate(parseISO(advice.date));
   const day = RELATIVE_DAYS[countDaysBetween(useToday(), advice.date)] ?? 'later';
-  const tone = isMuted ? 'neutral' : APPEARANCES[advice.code].tone;
+  const tone = isMuted ? 'neutral' : ADVICE_APPEARANCES[advice.code].tone;
 
   const [forecast, action] =
     advice.code === 'frost'
@@ -54,7 +54,7 @@ export function AdviceBanner({ advice, isFullWidth = false, isMuted = false }: P
         { backgroundColor: tones[tone].background },
       ]}
     >
-      <Icon name={APPEARANCES[advice.code].icon} size={18} tone={tone} />
+      <Icon name={ADVICE_APPEARANCES[advice.code].icon} size={18} tone={tone} />
       <AppText variant="caption" tone={tone} style={styles.message}>
         <AppText variant="captionStrong" tone={tone}>
           {forecast}

@@ -10,7 +10,8 @@ export const home = {
     message: 'A bed, a tunnel or a whole field. A name and an area are enough to start.',
     action: 'Add your first plot',
   },
-  links: { plots: 'Plots' },
+  links: { plots: 'Plots', map: 'Map', achievements: 'Achievements' },
+  community: { title: 'Meet growers in {{region}}', subtitle: 'See what they are sowing now' },
   logAgain: 'Log again',
   shortcuts: {
     sowing: 'Sow {{subject}}',

@@ -1,1 +1,57 @@
-export const notifications = {};
+export const notifications = {
+  title: 'Notifications',
+  unread: 'Unread',
+  unreadButton_one: 'Notifications, {{count}} unread',
+  unreadButton_other: 'Notifications, {{count}} unread',
+  unreadCount_one: '{{count}} unread',
+  unreadCount_other: '{{count}} unread',
+  markAllRead: 'Mark all as read',
+  emptyTitle: 'Nothing new',
+  emptyMessage: 'Frost warnings, the day’s plan and replies from other growers arrive here.',
+  settings: {
+    title: 'Notification settings',
+    open: 'Notification settings',
+    groups: { growing: 'Your growing', community: 'Community' },
+  },
+  kinds: {
+    frost_warning: {
+      title: 'Risk of frost tonight',
+      datedTitle: 'Risk of frost on the night of {{date}}',
+      message: 'Down to {{temperature}}. Protect your {{crops}}.',
+      setting: 'Frost warnings',
+      settingHint: 'When a cold night threatens your tender crops',
+    },
+    task_digest: {
+      title: 'Today’s plan',
+      datedTitle: 'Plan for {{date}}',
+      due_one: '{{count}} task due',
+      due_other: '{{count}} tasks due',
+      overdue_one: '{{count}} overdue',
+      overdue_other: '{{count}} overdue',
+      setting: 'The day’s plan',
+      settingHint: 'A summary on days with tasks due',
+    },
+    challenge_completed: {
+      title: 'Challenge completed',
+      setting: 'Challenges',
+      settingHint: 'When you reach the goal of a challenge',
+    },
+    new_comment: {
+      title: '{{name}} commented on your post',
+      setting: 'Comments',
+      settingHint: 'When someone comments on your post',
+    },
+    new_follower: {
+      title: '{{name}} now follows you',
+      message: 'See what they are growing.',
+      setting: 'New followers',
+      settingHint: 'When a grower starts following you',
+    },
+    post_hidden: {
+      title: 'A moderator has hidden your post',
+      message: 'Other growers can no longer see it.',
+      setting: 'Moderation',
+      settingHint: 'When one of your posts is hidden',
+    },
+  },
+};

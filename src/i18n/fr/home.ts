@@ -12,7 +12,11 @@ export const home: typeof english = {
     message: 'Une planche, un tunnel ou tout un champ. Un nom et une surface suffisent.',
     action: 'Ajouter ma première parcelle',
   },
-  links: { plots: 'Parcelles' },
+  links: { plots: 'Parcelles', map: 'Carte', achievements: 'Trophées' },
+  community: {
+    title: '{{region}} : rencontrez vos voisins',
+    subtitle: 'Voyez ce qu’ils sèment en ce moment',
+  },
   logAgain: 'Noter à nouveau',
   shortcuts: {
     sowing: 'Semis : {{subject}}',

@@ -5,16 +5,17 @@ export const weather: typeof english = {
   openForecast: 'Ouvre les prévisions des prochains jours',
   nextHours: 'Prochaines heures',
   comingDays: 'Prochains jours',
-  now: 'Maint.',
+  loading: 'Chargement des prévisions',
+  reload: 'Recharger les prévisions',
   range: '{{min}} à {{max}}',
   rainToday: 'Pluie du jour',
   wind: 'Vent',
   humidity: 'Humidité',
   outdated: 'Plus à jour',
-  offline: 'Hors ligne',
+  percent: '{{value}} %',
   approximateLocation:
     'Cette parcelle n’est pas encore placée sur la carte : ses prévisions sont celles du secteur.',
-  setLocation: 'Modifier',
+  editPlot: 'Modifier',
   covered: 'Cette parcelle est sous abri : elle ne reçoit pas de conseil lié à la pluie.',
   credit: 'D’après les données de MET Norway',
   license: 'Licence : CC BY 4.0',
@@ -45,6 +46,12 @@ export const weather: typeof english = {
     tomorrow: 'Risque de gel demain dans la nuit, jusqu’à {{temperature}}.',
     later: 'Risque de gel dans la nuit du {{date}}, jusqu’à {{temperature}}.',
     action: 'À protéger : {{crops}}.',
+  },
+  adviceTags: { skip_watering: 'Inutile d’arroser', frost: 'Protéger du gel nocturne' },
+  noPlot: {
+    title: 'La météo suit vos parcelles',
+    message: 'Ajoutez une parcelle pour voir ses prévisions.',
+    action: 'Ajouter une parcelle',
   },
   missing: {
     unsynced: {

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { InboxButton } from '../../components/notifications/InboxButton';
 import { TabHeader } from '../../components/TabHeader';
 import { getDayPeriod } from '../../domain/dayPeriods';
 import { useNow } from '../../hooks/useClock';
@@ -20,6 +21,7 @@ export function HomeHeader({ hasPlots }: Props): ReactNode {
     <TabHeader
       overline={formatWeekdayDate(now)}
       title={t(`home.greetings.${isNewAccount ? 'welcome' : getDayPeriod(now)}`)}
+      actions={<InboxButton />}
     />
   );
 }

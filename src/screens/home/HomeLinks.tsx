@@ -16,6 +16,16 @@ export function HomeLinks(): ReactNode {
         label={t('home.links.plots')}
         onPress={() => navigation.navigate('PlotList')}
       />
+      <LinkTile
+        icon="map-outline"
+        label={t('home.links.map')}
+        onPress={() => navigation.navigate('NearbyMap')}
+      />
+      <LinkTile
+        icon="trophy-outline"
+        label={t('home.links.achievements')}
+        onPress={() => navigation.navigate('Achievements')}
+      />
     </View>
   );
 }

@@ -1,22 +1,29 @@
 import type { ReactNode } from 'react';
 
 import { FirstPlotCard } from './FirstPlotCard';
+import { GettingStartedLinks } from './GettingStartedLinks';
 import { HomeHeader } from './HomeHeader';
 import { HomeLinks } from './HomeLinks';
 import { LogAgainSection } from './LogAgainSection';
 import { RecentActivitySection } from './RecentActivitySection';
+import { api } from '../../api/generated';
 import { AddActivityButton } from '../../components/activity/AddActivityButton';
 import { FirstSyncGate } from '../../components/FirstSyncGate';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SyncBanners } from '../../components/SyncBanners';
+import { WeatherCard } from '../../components/weather/WeatherCard';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
-import { useAppSelector } from '../../store/hooks';
-import { selectPlots } from '../../store/recordSelectors';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectDefaultPlot, selectPlots } from '../../store/recordSelectors';
 
 export function HomeScreen(): ReactNode {
+  const dispatch = useAppDispatch();
+  const defaultPlot = useAppSelector(selectDefaultPlot);
   const hasPlots = useAppSelector((state) => selectPlots(state).length > 0);
-  const refreshControl = useRefreshControl();
+  const refreshControl = useRefreshControl(() =>
+    dispatch(api.util.invalidateTags(['weather', 'notifications'])),
+  );
 
   return (
     <Screen>
@@ -25,6 +32,7 @@ export function HomeScreen(): ReactNode {
         <SyncBanners />
         {hasPlots ? (
           <>
+            {defaultPlot && <WeatherCard plot={defaultPlot} />}
             <HomeLinks />
             <LogAgainSection />
             <RecentActivitySection />
@@ -32,6 +40,7 @@ export function HomeScreen(): ReactNode {
         ) : (
           <FirstSyncGate>
             <FirstPlotCard />
+            <GettingStartedLinks />
           </FirstSyncGate>
         )}
       </ScrollContent>

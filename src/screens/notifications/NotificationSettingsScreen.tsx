@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { listGroupKinds, NOTIFICATION_GROUPS, NOTIFICATION_KINDS } from './notificationKinds';
+import { useMutedKinds } from './useMutedKinds';
+import { LoadError } from '../../components/LoadError';
+import { RowGroup } from '../../components/RowGroup';
+import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import { Section } from '../../components/Section';
+import { SkeletonRows } from '../../components/SkeletonRows';
+import { StackHeader } from '../../components/StackHeader';
+import { SwitchRow } from '../../components/SwitchRow';
+
+export function NotificationSettingsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { mutedKinds, error, refetch, toggleKind } = useMutedKinds();
+  const placeholder = error ? <LoadError error={error} onRetry={refetch} /> : <SkeletonRows />;
+
+  return (
+    <Screen>
+      <StackHeader title={t('notifications.settings.title')} />
+      <ScrollContent>
+        {mutedKinds
+          ? NOTIFICATION_GROUPS.map((group) => (
+              <Section key={group} title={t(`notifications.settings.groups.${group}`)}>
+                <RowGroup>
+                  {listGroupKinds(group).map((kind) => (
+                    <SwitchRow
+                      key={kind}
+                      icon={NOTIFICATION_KINDS[kind].icon}
+                      title={t(`notifications.kinds.${kind}.setting`)}
+                      subtitle={t(`notifications.kinds.${kind}.settingHint`)}
+                      value={!mutedKinds.includes(kind)}
+                      onChange={() => void toggleKind(kind)}
+                    />
+                  ))}
+                </RowGroup>
+              </Section>
+            ))
+          : placeholder}
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import { parseISO } from 'date-fns/parseISO';
+import { useTranslation } from 'react-i18next';
+
+import type { NotificationResponse } from '../../api/generated';
+import { joinDetails } from '../../domain/text';
+import { useFormat } from '../../hooks/useFormat';
+import { useWeatherFormat } from '../../hooks/useWeatherFormat';
+
+type NotificationContent = { title: string; message: string; openScreen: () => void };
+
+export function useNotificationContent(
+  content: NotificationResponse['content'],
+  today: string,
+): NotificationContent {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDate } = useFormat();
+  const { formatCropList, formatTemperature } = useWeatherFormat();
+
+  function formatDatedTitle(kind: 'frost_warning' | 'task_digest', date: string): string {
+    return date === today
+      ? t(`notifications.kinds.${kind}.title`)
+      : t(`notifications.kinds.${kind}.datedTitle`, { date: formatDate(parseISO(date)) });
+  }
+
+  switch (content.kind) {
+    case 'frost_warning': {
+      const [plotId] = content.plotIds;
+      return {
+        title: formatDatedTitle(content.kind, content.date),
+        message: t('notifications.kinds.frost_warning.message', {
+          temperature: formatTemperature(content.minTempC),
+          crops: formatCropList(content.crops),
+        }),
+        openScreen: () => navigation.navigate('Weather', plotId ? { plotId } : undefined),
+      };
+    }
+    case 'task_digest':
+      return {
+        title: formatDatedTitle(content.kind, content.date),
+        message: joinDetails([
+          t('notifications.kinds.task_digest.due', { count: content.dueCount }),
+          content.overdueCount > 0 &&
+            t('notifications.kinds.task_digest.overdue', { count: content.overdueCount }),
+        ]),
+        openScreen: () =>
+          navigation.navigate(
+            'Tabs',
+            { screen: 'Planner', params: { date: content.date } },
+            { pop: true },
+          ),
+      };
+    case 'challenge_completed':
+      return {
+        title: t('notifications.kinds.challenge_completed.title'),
+        message: content.title,
+        openScreen: () => navigation.navigate('Achievements'),
+      };
+    case 'new_comment':
+      return {
+        title: t('notifications.kinds.new_comment.title', { name: content.actorName }),
+        message: content.text,
+        openScreen: () => navigation.navigate('PostDetail', { postId: content.postId }),
+      };
+    case 'new_follower':
+      return {
+        title: t('notifications.kinds.new_follower.title', { name: content.actorName }),
+        message: t('notifications.kinds.new_follower.message'),
+        openScreen: () => navigation.navigate('PublicProfile', { userId: content.actorId }),
+      };
+    case 'post_hidden':
+      return {
+        title: t('notifications.kinds.post_hidden.title'),
+        message: t('notifications.kinds.post_hidden.message'),
+        openScreen: () => navigation.navigate('PostDetail', { postId: content.postId }),
+      };
+  }
+}
