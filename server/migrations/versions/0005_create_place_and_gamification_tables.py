@@ -174,3 +174,10 @@ def upgrade() -> None:
         "reports",
         "num_nonnulls(post_id, comment_id, place_id) = 1",
     )
+    op.create_index(
+        "ix_activities_with_photos",
+        "activities",
+        ["owner_id"],
+        postgresql_where="cardinality(photo_urls) > 0",
+    )
+    op.create_index("ix_activities_shared", "activities", ["owner_id"], postgresql_where="shared")

@@ -116,6 +116,13 @@ async def test_progress_follows_the_metric(grower, plot, code, fields, expected_
     assert (await get_badge(grower, code))["progress"] == expected_progress
 
 
+async def test_photo_progress_counts_activities_with_photos(grower, plot):
+    await grower.create_activity(plot)
+    await grower.create_activity(plot, photoUrls=[await grower.upload_photo()])
+
+    assert (await get_badge(grower, "photos_10"))["progress"] == 1
+
+
 async def test_another_growers_activities_do_not_count(grower, other_grower, plot):
     await grower.create_activity(plot)
 

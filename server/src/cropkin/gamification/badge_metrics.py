@@ -13,6 +13,7 @@ from sqlalchemy.orm import aliased
 from cropkin.activities.models import Activity, ActivityType
 from cropkin.analytics.models import HAS_COSTS
 from cropkin.analytics.sums import IS_FERTILIZING, IS_HARVEST, QUANTITY_KG
+from cropkin.gamification.models import HAS_PHOTOS
 
 
 class BadgeMetric(StrEnum):
@@ -55,8 +56,8 @@ METRIC_DEFINITIONS = {
     BadgeMetric.MAINTENANCE_COUNT: MetricDefinition(Activity.type == ActivityType.MAINTENANCE),
     BadgeMetric.COMPOST_COUNT: MetricDefinition(IS_FERTILIZING & Activity.is_compost),
     BadgeMetric.COST_COUNT: MetricDefinition(HAS_COSTS),
-    BadgeMetric.PHOTO_COUNT: MetricDefinition(func.cardinality(Activity.photo_urls) > 0),
-    BadgeMetric.SHARED_COUNT: MetricDefinition(Activity.shared.is_(True)),
+    BadgeMetric.PHOTO_COUNT: MetricDefinition(HAS_PHOTOS),
+    BadgeMetric.SHARED_COUNT: MetricDefinition(Activity.shared == true()),
     BadgeMetric.CROP_COUNT: MetricDefinition(
         Activity.type.in_(CROP_ACTIVITY_TYPES),
         func.count(Activity.crop.distinct()),

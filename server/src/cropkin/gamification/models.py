@@ -4,12 +4,16 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Index, func
+from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Index, func, literal_column
 from sqlalchemy.orm import Mapped, mapped_column
 
 from cropkin.accounts.models import SkillLevel, User
+from cropkin.activities.models import Activity
 from cropkin.catalog.schemas import Language
 from cropkin.core.database import Base
+
+# The 0 is inline, so that a prepared statement matches ix_activities_with_photos.
+HAS_PHOTOS = func.cardinality(Activity.photo_urls) > literal_column("0")
 
 
 class ChallengeMetric(StrEnum):
@@ -86,3 +90,8 @@ class LeaderboardOptOut(Base):
     __tablename__ = "leaderboard_opt_outs"
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"), primary_key=True)
+
+
+# For the two badge metrics whose columns are not in ix_activities_analytics.
+Index("ix_activities_with_photos", Activity.owner_id, postgresql_where=HAS_PHOTOS)
+Index("ix_activities_shared", Activity.owner_id, postgresql_where=Activity.shared)
