@@ -1941,6 +1941,14 @@ export type CropWaterAboveBaseline = {
   code: "crop_water_above_baseline";
   crop: string;
 };
+export type FrostForecast = {
+  date: string;
+  plotId: string;
+  plotNames: string[];
+  code: "frost_forecast";
+  minTempC: number;
+  crops: string[];
+};
 export type PlotWaterAboveBaseline = {
   waterL: number;
   baselineWaterL: number;
@@ -1950,6 +1958,13 @@ export type PlotWaterAboveBaseline = {
   code: "plot_water_above_baseline";
   plotId: string;
   plotName: string;
+};
+export type RainForecast = {
+  date: string;
+  plotId: string;
+  plotNames: string[];
+  code: "rain_forecast";
+  precipMm: number;
 };
 export type PriceSource = "sale_price" | "latest_price" | "reference_price";
 export type RevenueLine = {
@@ -2134,8 +2149,14 @@ export type AnalyticsResponse = {
         code: "crop_water_above_baseline";
       } & CropWaterAboveBaseline)
     | ({
+        code: "frost_forecast";
+      } & FrostForecast)
+    | ({
         code: "plot_water_above_baseline";
       } & PlotWaterAboveBaseline)
+    | ({
+        code: "rain_forecast";
+      } & RainForecast)
   )[];
   isEmpty: boolean;
   remainingActivityCount: number;
@@ -2221,8 +2242,14 @@ export type CropAnalyticsResponse = {
         code: "crop_water_above_baseline";
       } & CropWaterAboveBaseline)
     | ({
+        code: "frost_forecast";
+      } & FrostForecast)
+    | ({
         code: "plot_water_above_baseline";
       } & PlotWaterAboveBaseline)
+    | ({
+        code: "rain_forecast";
+      } & RainForecast)
   )[];
   crop: string;
   figures: CropFigures;

@@ -48,3 +48,7 @@ async def get_totals(grower, **params):
 async def get_crops(grower, **params):
     crops = (await grower.get_json("/analytics", **params))["crops"]
     return {figures["crop"]: figures for figures in crops}
+
+
+async def get_recommendations(grower, path="/analytics", **params):
+    return (await grower.get_json(path, **params))["recommendations"]

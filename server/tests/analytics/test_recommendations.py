@@ -3,15 +3,12 @@ import pytest
 from tests.analytics.factories import (
     TOMATO_PATH,
     build_costs,
+    get_recommendations,
     log_watering,
     log_work,
     pick_values,
     set_baseline,
 )
-
-
-async def get_recommendations(grower, path="/analytics"):
-    return (await grower.get_json(path))["recommendations"]
 
 
 @pytest.mark.parametrize("path", ["/analytics", TOMATO_PATH])

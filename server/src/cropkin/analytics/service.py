@@ -26,6 +26,7 @@ from cropkin.analytics.schemas.responses import (
     PlotArea,
 )
 from cropkin.analytics.varieties import fetch_variety_sums
+from cropkin.analytics.weather_recommendations import fetch_weather_recommendations
 from cropkin.catalog.service import find_crop_id
 from cropkin.core.errors import NotFoundError
 
@@ -95,6 +96,10 @@ async def get_analytics(
     medians = await fetch_peer_medians(
         session, user=owner, crops=costed_crops, metrics=[ComparisonMetric.COST], period=period
     )
+    forecasts = await fetch_weather_recommendations(session, report=report, now=now)
+    excesses = build_recommendations(
+        report, crops=crops, plot_ids=report.plots, medians=medians, cost_rows=cost_rows
+    )
     return AnalyticsResponse(
         period=describe_period(scope, season=query.season, now=now),
         constants=build_constants(owner),
@@ -117,9 +122,7 @@ async def get_analytics(
         costs_by_label=list(costs.build_label_costs(costs.sum_by_label(cost_rows))),
         labor_by_type=charts.labor_by_type,
         practices=build_practices(report, variety_sums=variety_sums),
-        recommendations=build_recommendations(
-            report, crops=crops, plot_ids=report.plots, medians=medians, cost_rows=cost_rows
-        ),
+        recommendations=[*forecasts, *excesses],
     )
 
 
@@ -144,6 +147,14 @@ async def get_crop_analytics(
         session, user=owner, crops=[crop], metrics=list(ComparisonMetric), period=period
     )
     season_yields = build_season_yields(history, current_season=period.calendar.get_season(now))
+    forecasts = await fetch_weather_recommendations(session, report=report, now=now, crop=crop)
+    excesses = build_recommendations(
+        report,
+        crops=[figures],
+        plot_ids=[planting.plot.id for planting in plantings],
+        medians=medians,
+        cost_rows=cost_rows,
+    )
     return CropAnalyticsResponse(
         period=describe_period(scope, season=query.season, now=now),
         constants=build_constants(owner),
@@ -161,11 +172,5 @@ async def get_crop_analytics(
         prediction=predict_yield(season_yields),
         plot_comparison=compare_plots(plantings, crop=crop, references=references),
         season_comparison=compare_seasons(history, crop=crop, references=references),
-        recommendations=build_recommendations(
-            report,
-            crops=[figures],
-            plot_ids=[planting.plot.id for planting in plantings],
-            medians=medians,
-            cost_rows=cost_rows,
-        ),
+        recommendations=[*forecasts, *excesses],
     )

@@ -1,3 +1,4 @@
+from datetime import date
 from typing import Annotated, Literal
 from uuid import UUID
 
@@ -35,6 +36,28 @@ class PlotWaterAboveBaseline(WaterAboveBaseline):
     plot_name: str
 
 
+class PlotForecast(Schema):
+    """plotId is the most affected of the plots in plotNames, and gives the figure."""
+
+    date: date
+    plot_id: UUID
+    plot_names: list[str]
+
+
+class RainForecast(PlotForecast):
+    code: Literal["rain_forecast"]
+    precip_mm: float
+
+
+class FrostForecast(PlotForecast):
+    """date is the day on which to protect the crops."""
+
+    code: Literal["frost_forecast"]
+    min_temp_c: float
+    crops: list[str]
+
+
 Recommendation = Annotated[
-    CostAbovePeers | CropWaterAboveBaseline | PlotWaterAboveBaseline, Field(discriminator="code")
+    CostAbovePeers | CropWaterAboveBaseline | PlotWaterAboveBaseline | RainForecast | FrostForecast,
+    Field(discriminator="code"),
 ]

@@ -1,0 +1,78 @@
+"""Turns the weather advice of each plot into recommendations."""
+
+from collections.abc import Collection, Iterable
+from datetime import date, datetime
+from typing import TypeVar
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from cropkin.analytics.reports import Report
+from cropkin.analytics.schemas.recommendations import FrostForecast, RainForecast
+from cropkin.weather.schemas import FrostAdvice, SkipWateringAdvice, WeatherAdvice
+from cropkin.weather.service import list_weather_advice
+
+AdviceT = TypeVar("AdviceT", bound=WeatherAdvice)
+
+
+def group_first_advice_by_date(advice: Iterable[AdviceT]) -> list[list[AdviceT]]:
+    """Keep the first item of each plot. advice must be in ascending order of date."""
+    first_by_plot: dict[UUID, AdviceT] = {}
+    for item in advice:
+        first_by_plot.setdefault(item.plot_id, item)
+    groups: dict[date, list[AdviceT]] = {}
+    for item in first_by_plot.values():
+        groups.setdefault(item.date, []).append(item)
+    return list(groups.values())
+
+
+def build_rain_forecast(group: list[SkipWateringAdvice], *, report: Report) -> RainForecast:
+    wettest = max(group, key=lambda item: item.precip_mm)
+    return RainForecast(
+        code="rain_forecast",
+        date=wettest.date,
+        plot_id=wettest.plot_id,
+        plot_names=[report.plots[item.plot_id].name for item in group],
+        precip_mm=wettest.precip_mm,
+    )
+
+
+def build_frost_forecast(
+    group: list[FrostAdvice], *, report: Report, crop: str | None
+) -> FrostForecast:
+    coldest = min(group, key=lambda item: item.min_temp_c)
+    tender_crops = dict.fromkeys(tender_crop for item in group for tender_crop in item.crops)
+    return FrostForecast(
+        code="frost_forecast",
+        date=coldest.date,
+        plot_id=coldest.plot_id,
+        plot_names=[report.plots[item.plot_id].name for item in group],
+        min_temp_c=coldest.min_temp_c,
+        crops=[crop] if crop else list(tender_crops),
+    )
+
+
+async def fetch_weather_recommendations(
+    session: AsyncSession, *, report: Report, now: datetime, crop: str | None = None
+) -> list[FrostForecast | RainForecast]:
+    """Return none for a period that excludes now. crop narrows them to that crop and its plots."""
+    owner, period, plot_id = report.scope.owner, report.scope.period, report.scope.plot_id
+    if not period.from_date <= now.astimezone(ZoneInfo(owner.time_zone)).date() <= period.to_date:
+        return []
+    plot_ids: Collection[UUID] = [plot_id] if plot_id else report.plots
+    advice = await list_weather_advice(session, owner=owner, now=now)
+    advice = [item for item in advice if item.plot_id in plot_ids]
+    frost = [item for item in advice if isinstance(item, FrostAdvice)]
+    rain = [item for item in advice if isinstance(item, SkipWateringAdvice)]
+    if crop:
+        crop_plot_ids = {planting.plot.id for planting in report.plantings_by_crop.get(crop, [])}
+        frost = [item for item in frost if crop in item.crops]
+        rain = [item for item in rain if item.plot_id in crop_plot_ids]
+    return [
+        *(
+            build_frost_forecast(group, report=report, crop=crop)
+            for group in group_first_advice_by_date(frost)
+        ),
+        *(build_rain_forecast(group, report=report) for group in group_first_advice_by_date(rain)),
+    ]
