@@ -1,0 +1,93 @@
+import type { Locator } from '@playwright/test';
+import escapeRegExp from 'lodash/escapeRegExp';
+
+import { Account } from '../support/Account';
+import { expect, test } from '../support/fixtures';
+
+function buildPattern(text: string) {
+  return new RegExp(escapeRegExp(text).replace(/\s/g, '\\s'));
+}
+
+function scrollToTop(locator: Locator) {
+  return locator.last().evaluate((element) => {
+    element.style.scrollMarginTop = '20px';
+    element.scrollIntoView();
+  });
+}
+
+test('overview and crop of an amateur', async ({ phone, capture }) => {
+  const { t } = phone;
+  async function captureFrom(heading: string, name: string) {
+    await scrollToTop(phone.getControl('heading', heading));
+    await capture(name);
+  }
+  await phone.launch(await Account.signInSeeded('amateur'));
+  await phone.openTab('Analytics');
+  await expect(phone.getControl('heading', t('analytics.comparison.title'))).toBeVisible();
+  await capture('analytics-overview');
+  await phone.press(buildPattern(t('analytics.figures.savingsEur')));
+  await capture('analytics-calculation');
+  await phone.press(t('common.close'));
+  await phone.press(t('analytics.chart.waterL.label'), 'radio');
+  await captureFrom(t('analytics.chart.waterL.title'), 'analytics-chart');
+  await captureFrom(t('analytics.gains.title'), 'analytics-gains');
+  await captureFrom(t('analytics.ranking.title'), 'analytics-ranking');
+  await captureFrom(t('analytics.crop.sectionTitle'), 'analytics-selected-crop');
+  await captureFrom(t('analytics.breakdowns.costs'), 'analytics-breakdowns');
+
+  await phone.press(t('analytics.crop.allFigures'));
+  await capture('analytics-crop');
+  await scrollToTop(phone.getText(t('analytics.comparison.median')));
+  await capture('analytics-crop-prediction');
+  await captureFrom(t('analytics.crop.allFigures'), 'analytics-crop-figures');
+  await captureFrom(t('analytics.practices.title'), 'analytics-crop-practices');
+  await phone.press(new RegExp(`^${t('analytics.baseline.title')}`));
+  await expect(phone.getControl('textbox', t('analytics.baseline.cost'))).toBeVisible();
+  await capture('analytics-baseline');
+  await phone.press(t('common.close'));
+  await phone.press(new RegExp(`^${t('analytics.lines.area')}`));
+  await capture('analytics-area');
+});
+
+test('overview of a professional, online and offline', async ({ phone, capture }) => {
+  const { t } = phone;
+  await phone.launch(await Account.signInSeeded('pro'));
+  await phone.openTab('Analytics');
+  await expect(phone.getControl('heading', t('analytics.comparison.title'))).toBeVisible();
+  await capture('analytics-pro');
+  await scrollToTop(phone.getControl('heading', t('analytics.gains.title')));
+  await capture('analytics-pro-gains');
+  await scrollToTop(phone.getControl('heading', t('analytics.practices.title')));
+  await capture('analytics-pro-practices');
+  await phone.press(t('analytics.calculationOf', { name: t('analytics.comparison.title') }));
+  await capture('analytics-comparison-calculation');
+  await phone.press(t('common.close'));
+  await phone.setAirplaneMode(true);
+  await phone.press(t('analytics.chart.showTable'));
+  await scrollToTop(phone.getControl('button', t('common.retry')));
+  await capture('analytics-offline');
+  await phone.press(/^\d{4}$/, 'radio');
+  await expect(phone.getText(t('common.loadFailed'))).toBeVisible();
+  await capture('analytics-error');
+});
+
+test('a new grower', async ({ phone, capture }) => {
+  const { t } = phone;
+  const account = await Account.signUp();
+  await phone.launch(account);
+  await phone.openTab('Analytics');
+  await expect(phone.getText(t('analytics.empty.title'))).toBeVisible();
+  await capture('analytics-empty');
+  await phone.press(buildPattern(t('analytics.resources.title')));
+  await capture('analytics-resources');
+
+  const plot = await account.createPlot();
+  await account.createActivity(plot, { crop: 'Oca', quantity: 12 });
+  await account.createActivity(plot, { costs: [{ label: 'Seedlings', amountEur: 46 }] });
+  await phone.restart();
+  await phone.openTab('Analytics');
+  await expect(phone.getText(t('analytics.comparison.tooFewPeers'))).toBeVisible();
+  await capture('analytics-sparse');
+  await scrollToTop(phone.getControl('heading', t('analytics.crop.sectionTitle')));
+  await capture('analytics-sparse-crop');
+});

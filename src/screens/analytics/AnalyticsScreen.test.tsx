@@ -1,0 +1,120 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { buildFigures } from '../../../tests/analyticsFactories';
+import { buildPlot, CROPS } from '../../../tests/factories';
+import { buildErrorResponse } from '../../../tests/FakeApi';
+import { renderAnalytics } from '../../../tests/renderAnalytics';
+
+it('keeps the Resource optimization tile while loading', async () => {
+  await renderAnalytics({
+    configureApi: (api) => api.setHandler('GET /analytics', () => new Promise(() => {})),
+  });
+
+  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+  expect(screen.getByText('Coming soon')).toBeOnTheScreen();
+});
+
+it('keeps the Resource optimization tile after an error', async () => {
+  await renderAnalytics({
+    configureApi: (api) => api.setHandler('GET /analytics', () => buildErrorResponse(500)),
+  });
+
+  expect(await screen.findByText('This could not be loaded')).toBeOnTheScreen();
+  expect(screen.getByText('Coming soon')).toBeOnTheScreen();
+});
+
+it('shows the stored copy with its age after an offline restart', async () => {
+  const { api, restartApp, pressControl } = await renderAnalytics();
+  await screen.findByText('Too few peers');
+  api.isOffline = true;
+  jest.setSystemTime(Date.now() + 2 * 3_600_000);
+
+  await restartApp();
+  await pressControl('Analytics', 'tab');
+
+  await screen.findByText('Too few peers');
+  expect(screen.getByText('Offline. Updated 2 hours ago.')).toBeOnTheScreen();
+});
+
+it('says "above baseline" when costs exceed the baseline', async () => {
+  const totals = buildFigures({ savingsEur: 0, isAboveBaseline: true });
+  totals.operands.savings.signedSavingsEur = -12.5;
+
+  await renderAnalytics({ report: { totals } });
+
+  expect(await screen.findByText(/^€12.50 above baseline/)).toBeOnTheScreen();
+});
+
+it('says what a missing figure needs', async () => {
+  const totals = buildFigures({ costPerKgEur: null }, { costPerKgEur: 'no_costs' });
+  const { pressControl } = await renderAnalytics({ report: { totals } });
+
+  await pressControl('Cost per kg, No costs logged');
+
+  expect(screen.getByText('Add costs to an activity to get this figure.')).toBeOnTheScreen();
+});
+
+it.each([
+  [/^Money saved/, '10 kg × €3.00/kg'],
+  [/^CO₂ saved/, '10 kg × 0.75'],
+  [/^CO₂e estimate/, 'Compost and manure are left out.'],
+])('explains %s with the numbers of the report', async (name, expected) => {
+  const { pressControl } = await renderAnalytics();
+
+  await pressControl(name);
+
+  expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
+it('shows the value of a pressed month', async () => {
+  const { pressControl } = await renderAnalytics();
+
+  await pressControl(/^June 2026/, 'radio');
+
+  expect(screen.getByText('2.5 kg')).toBeOnTheScreen();
+});
+
+it('lists every month as text', async () => {
+  const { pressControl } = await renderAnalytics();
+
+  await pressControl('Show as a list');
+
+  expect(screen.getAllByText(/^(June|July) 2026$/)).toHaveLength(2);
+});
+
+it('requests the selected season and plot', async () => {
+  const tunnel = buildPlot({ name: 'Tunnel' });
+  const { api, pressControl } = await renderAnalytics({ plots: [buildPlot(), tunnel] });
+
+  await pressControl('2025', 'radio');
+  await pressControl('Filter by plot');
+  await pressControl(/^Tunnel/, 'radio');
+
+  await waitFor(() =>
+    expect(api.getRequests('GET /analytics').at(-1)?.params).toEqual({
+      season: 2025,
+      plotId: tunnel.id,
+    }),
+  );
+});
+
+it('prompts a professional for their own baseline', async () => {
+  const { pressControl } = await renderAnalytics({ profile: { skillLevel: 'pro' } });
+
+  await pressControl('Set baseline');
+
+  expect(await screen.findByLabelText('Conventional cost')).toBeOnTheScreen();
+});
+
+it('shows a crop that is chosen from the full list', async () => {
+  const crops = [
+    ...CROPS.map(({ id }) => buildFigures({ crop: id })),
+    buildFigures({ crop: 'Oca', harvestKg: 3 }),
+  ];
+  const { pressControl } = await renderAnalytics({ report: { crops } });
+
+  await pressControl('All crops');
+  await pressControl(/^Oca/, 'radio');
+
+  expect(await screen.findByText('3 kg on 100 m²')).toBeOnTheScreen();
+});

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+
+import { CropImage } from '../../../components/art/CropImage';
+import { ListRow } from '../../../components/ListRow';
+import { useCropCatalog } from '../../../hooks/useCropCatalog';
+import { sizes } from '../../../theme/tokens';
+import { TintedCard } from '../figures/TintedCard';
+
+type Props = { crop: string; message: string };
+
+export function EditorIntro({ crop, message }: Props): ReactNode {
+  const { getCropName } = useCropCatalog();
+
+  return (
+    <TintedCard tone="primary">
+      <ListRow
+        leading={<CropImage cropId={crop} size={sizes.touchTarget} />}
+        title={getCropName(crop)}
+        subtitle={message}
+      />
+    </TintedCard>
+  );
+}

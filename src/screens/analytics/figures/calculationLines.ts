@@ -1,0 +1,137 @@
+import type { TFunction } from 'i18next';
+
+import type { FigureFormats, FigureName } from './figureFormats';
+import type { AnalyticsResponse, CropAnalyticsResponse, Figures } from '../../../api/generated';
+import { joinDetails } from '../../../domain/text';
+
+export type Report = AnalyticsResponse | CropAnalyticsResponse;
+
+export type CalculationLine = { label: string; detail?: string; value: string };
+
+export type CalculationContext = {
+  t: TFunction;
+  formats: FigureFormats;
+  report: Report;
+  figures: Figures;
+};
+
+export function getFigures(report: Report): Figures {
+  return 'totals' in report ? report.totals : report.figures;
+}
+
+function listHarvest({ t, formats, figures }: CalculationContext): CalculationLine[] {
+  return [{ label: t('analytics.lines.harvest'), value: formats.formatHarvest(figures.harvestKg) }];
+}
+
+function listArea({
+  t,
+  formats: { formatAmount },
+  report,
+  figures,
+}: CalculationContext): CalculationLine[] {
+  if (figures.areaM2 === null) return [];
+  const plots =
+    'totals' in report ? report.areaByPlot : report.areaByPlot.filter((plot) => plot.isCounted);
+  return [
+    {
+      label: t('analytics.lines.area'),
+      detail: joinDetails(
+        plots.map((plot) => `${plot.plotName} ${formatAmount(plot.areaM2, 'm²')}`),
+      ),
+      value: formatAmount(figures.areaM2, 'm²'),
+    },
+  ];
+}
+
+function listCosts({ t, formats, figures }: CalculationContext): CalculationLine[] {
+  return [{ label: t('analytics.lines.costs'), value: formats.formatMoney(figures.costEur) }];
+}
+
+function listRevenue({ t, formats, figures }: CalculationContext): CalculationLine[] {
+  return figures.operands.revenue.lines.map((line) => ({
+    label: t(`analytics.lines.${line.source}`),
+    detail: `${formats.formatHarvest(line.harvestKg)} × ${formats.formatUnitPrice(line.pricePerKgEur, 'kg')}`,
+    value: formats.formatMoney(line.revenueEur),
+  }));
+}
+
+function listBaselineCost({ t, formats, figures }: CalculationContext): CalculationLine[] {
+  const { countedHarvestKg, baselineCostPerKgEur, baselineCostEur } = figures.operands.savings;
+  if (baselineCostEur === null || baselineCostPerKgEur === null) return [];
+  return [
+    {
+      label: t('analytics.lines.baselineCost'),
+      detail: `${formats.formatHarvest(countedHarvestKg)} × ${formats.formatUnitPrice(baselineCostPerKgEur, 'kg')}`,
+      value: formats.formatMoney(baselineCostEur),
+    },
+  ];
+}
+
+function listWater({ t, formats, figures }: CalculationContext): CalculationLine[] {
+  return [{ label: t('analytics.lines.water'), value: formats.formatAmount(figures.waterL, 'L') }];
+}
+
+function listBaselineWater({
+  t,
+  formats: { formatAmount },
+  report,
+}: CalculationContext): CalculationLine[] {
+  return report.waterByPlot.map((plot) => ({
+    label: t('analytics.lines.baselineWater', { plot: plot.plotName }),
+    detail: joinDetails([
+      `${formatAmount(plot.baselineWaterLPerM2, 'L/m²')} × ${formatAmount(plot.areaM2, 'm²')}`,
+      plot.isBaselineEstimate &&
+        t('analytics.lines.wateredWeeks', { count: plot.wateredWeekCount }),
+    ]),
+    value: formatAmount(plot.baselineWaterL, 'L'),
+  }));
+}
+
+function listEmissions({ t, formats, report, figures }: CalculationContext): CalculationLine[] {
+  const { co2 } = figures.operands;
+  return (['fertilizer', 'treatment'] as const).map((input) => ({
+    label: t(`analytics.lines.${input}`),
+    detail: `${formats.formatAmount(co2[`${input}Kg`], 'kg')} × ${formats.formatNumber(report.constants[`${input}Co2eKgPerKg`])}`,
+    value: formats.formatAmount(co2[`${input}Co2eKg`], 'kg'),
+  }));
+}
+
+function listShopFootprint({ t, formats, figures }: CalculationContext): CalculationLine[] {
+  const { countedHarvestKg, shopCo2eKgPerKg, shopCo2eKg } = figures.operands.co2;
+  if (shopCo2eKg === null || shopCo2eKgPerKg === null) return [];
+  return [
+    {
+      label: t('analytics.lines.shopFootprint'),
+      detail: `${formats.formatHarvest(countedHarvestKg)} × ${formats.formatNumber(shopCo2eKgPerKg, 3)}`,
+      value: formats.formatAmount(shopCo2eKg, 'kg'),
+    },
+  ];
+}
+
+function listLabor({ t, formats, report }: CalculationContext): CalculationLine[] {
+  return report.laborByType.map(({ type, laborMin }) => ({
+    label: t(`common.activityTypes.${type}`),
+    value: formats.formatLabor(laborMin),
+  }));
+}
+
+const LINE_BUILDERS = {
+  savingsEur: [listBaselineCost, listCosts],
+  yieldKgPerM2: [listHarvest, listArea],
+  costPerKgEur: [listCosts, listHarvest],
+  revenueEur: [listRevenue],
+  marginEur: [listRevenue, listCosts],
+  waterLPerM2: [listWater, listArea],
+  waterSavedL: [listBaselineWater, listWater],
+  co2eKg: [listEmissions],
+  co2SavedKg: [listShopFootprint, listEmissions],
+  laborMin: [listLabor],
+};
+
+/** Returns the server's operands for a figure, in the order of its formula. */
+export function listCalculationLines(
+  name: FigureName,
+  context: CalculationContext,
+): CalculationLine[] {
+  return LINE_BUILDERS[name].flatMap((listLines) => listLines(context));
+}

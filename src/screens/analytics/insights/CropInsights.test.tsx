@@ -1,0 +1,94 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildCropAnalytics, buildSeasonYield } from '../../../../tests/analyticsFactories';
+import { renderAnalytics } from '../../../../tests/renderAnalytics';
+
+const { comparison, prediction } = buildCropAnalytics();
+
+it('compares the yield with the peer median', async () => {
+  const metric = {
+    metric: 'yieldKgPerM2',
+    status: 'ok',
+    value: 6.4,
+    median: 5.2,
+    differencePercent: 23.08,
+  } as const;
+
+  await renderAnalytics({
+    cropReport: { comparison: { ...comparison, status: 'ok', metrics: [metric] } },
+  });
+
+  expect(await screen.findByText('23% higher')).toBeOnTheScreen();
+  expect(screen.getByLabelText('You 6.4 kg/m², median 5.2 kg/m²')).toBeOnTheScreen();
+});
+
+it('tells an opted-out grower why there is no comparison', async () => {
+  await renderAnalytics({ cropReport: { comparison: { ...comparison, status: 'opted_out' } } });
+
+  expect(await screen.findByText('Comparison is turned off')).toBeOnTheScreen();
+});
+
+it('says "Not enough data" without a prediction', async () => {
+  await renderAnalytics();
+
+  expect(await screen.findByText('Not enough data')).toBeOnTheScreen();
+});
+
+it.each([
+  ['provisional', { isProvisional: true, yieldKgPerM2: 1 }],
+  ['Falling trend', { isFallingTrend: true }],
+])('marks a prediction as "%s" beside the past yields', async (expected, fields) => {
+  const points = [buildSeasonYield(2024, 5), buildSeasonYield(2025, 3)];
+
+  await renderAnalytics({
+    cropReport: { prediction: { ...prediction, status: 'ok', season: 2026, points, ...fields } },
+  });
+
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
+  expect(screen.getByLabelText('2024, 5 kg/m² · 2025, 3 kg/m²')).toBeOnTheScreen();
+});
+
+it('opens the logbook from a cost recommendation on the crop screen', async () => {
+  const { pressControl } = await renderAnalytics({
+    cropReport: {
+      recommendations: [
+        {
+          code: 'cost_above_peers',
+          crop: 'tomato',
+          costPerKgEur: 2,
+          medianCostPerKgEur: 1,
+          differencePercent: 100,
+          costEur: 20,
+          largestCost: { label: 'Mulch', costEur: 12, sharePercent: 60 },
+        },
+      ],
+    },
+  });
+  await pressControl('All figures');
+
+  await pressControl(/^Your largest cost: Mulch/);
+
+  expect(await screen.findByRole('heading', { name: 'Logbook' })).toBeOnTheScreen();
+});
+
+it('gives a frost forecast in the units of the grower', async () => {
+  await renderAnalytics({
+    profile: { unitSystem: 'imperial' },
+    report: {
+      recommendations: [
+        {
+          code: 'frost_forecast',
+          date: '2026-07-15',
+          plotId: 'plot',
+          plotNames: ['Beds'],
+          minTempC: -5,
+          crops: ['tomato'],
+        },
+      ],
+    },
+  });
+
+  expect(
+    await screen.findByText('Tomorrow: down to 23 °F overnight on Beds. At risk: tomatoes.'),
+  ).toBeOnTheScreen();
+});

@@ -1,0 +1,52 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { PracticeComparison } from '../../../api/generated';
+import { CropImage } from '../../../components/art/CropImage';
+import { IconTile } from '../../../components/IconTile';
+import { ListRow } from '../../../components/ListRow';
+import { RowGroup } from '../../../components/RowGroup';
+import { Section } from '../../../components/Section';
+import { Sheet } from '../../../components/Sheet';
+import { useCropCatalog } from '../../../hooks/useCropCatalog';
+import { PracticeCard } from '../insights/PracticeCard';
+import { useCollapsedList } from '../useCollapsedList';
+
+type Props = { comparisons: PracticeComparison[] };
+
+const COLLAPSED_COUNT = 3;
+
+export function PracticeSection({ comparisons }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { getCropName } = useCropCatalog();
+  const [openCrop, setOpenCrop] = useState<string>();
+  const { visibleItems, toggleButton } = useCollapsedList(comparisons, COLLAPSED_COUNT);
+  const openComparison = comparisons.find(({ crop }) => crop === openCrop);
+  if (comparisons.length === 0) return null;
+
+  return (
+    <Section title={t('analytics.practices.title')}>
+      <RowGroup>
+        {visibleItems.map(({ crop, bestPlotName }) => (
+          <ListRow
+            key={crop}
+            leading={
+              <IconTile>
+                <CropImage cropId={crop} size={28} />
+              </IconTile>
+            }
+            title={getCropName(crop)}
+            subtitle={t('analytics.practices.bestPlot', { name: bestPlotName })}
+            onPress={() => setOpenCrop(crop)}
+          />
+        ))}
+        {toggleButton}
+      </RowGroup>
+      {openComparison && (
+        <Sheet title={getCropName(openComparison.crop)} onClose={() => setOpenCrop(undefined)}>
+          <PracticeCard comparison={openComparison} />
+        </Sheet>
+      )}
+    </Section>
+  );
+}
