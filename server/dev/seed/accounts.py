@@ -54,6 +54,7 @@ async def seed_accounts(session: AsyncSession, *, now: datetime) -> SeedAccounts
             # Another date gives other records, which a phone must not merge with its cached ones.
             id=uuid5(NAMESPACE_URL, f"{email}/{now.date()}"),
             email=email,
+            email_verified_at=now,
             password_hash=password_hash if email in TEST_LOGINS else None,
             display_name=display_name,
             skill_level=skill_level,
