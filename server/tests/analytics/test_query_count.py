@@ -1,21 +1,7 @@
 import pytest
-from sqlalchemy import Engine, event
 
 from tests.analytics.factories import TOMATO_PATH, build_costs
-
-
-async def count_queries(grower, path):
-    statements = []
-
-    def record_statement(_connection, _cursor, statement, *_):
-        statements.append(statement)
-
-    event.listen(Engine, "before_cursor_execute", record_statement)
-    try:
-        await grower.get_json(path)
-    finally:
-        event.remove(Engine, "before_cursor_execute", record_statement)
-    return len(statements)
+from tests.queries import count_queries
 
 
 @pytest.mark.parametrize("path", ["/analytics", TOMATO_PATH])
