@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import type { AnalyticsFilter } from './queries';
 import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
+import { useSeasons } from '../../components/plots/useSeasons';
 import { useAppSelector } from '../../store/hooks';
 import { selectPlotsById } from '../../store/recordSelectors';
 import { spacing } from '../../theme/tokens';
@@ -19,6 +20,7 @@ type Props = {
 
 export function FilterBar({ filter, seasons, onChange }: Props): ReactNode {
   const { t } = useTranslation();
+  const { formatSeason } = useSeasons();
   const plot = useAppSelector(selectPlotsById)[filter.plotId ?? ''];
   const [knownSeasons, setKnownSeasons] = useState(seasons);
   if (seasons && seasons !== knownSeasons) setKnownSeasons(seasons);
@@ -42,7 +44,7 @@ export function FilterBar({ filter, seasons, onChange }: Props): ReactNode {
           <Chip
             key={season ?? 'recent'}
             role="radio"
-            label={season ? String(season) : t('analytics.filter.recent')}
+            label={season ? formatSeason(season) : t('analytics.filter.recent')}
             isSelected={season === filter.season}
             onPress={() => onChange({ ...filter, season })}
           />

@@ -6,6 +6,7 @@ import type { CropFigures, YieldChange } from '../../../api/generated';
 import { AppText } from '../../../components/AppText';
 import { CropImage } from '../../../components/art/CropImage';
 import { Icon } from '../../../components/Icon';
+import { useSeasons } from '../../../components/plots/useSeasons';
 import { Tag } from '../../../components/Tag';
 import { Touchable } from '../../../components/Touchable';
 import { radii, spacing } from '../../../theme/tokens';
@@ -23,6 +24,7 @@ type Props = {
 
 export function CropHero({ figures, yieldChange, hint, onPress }: Props): ReactNode {
   const { t } = useTranslation();
+  const { formatSeason } = useSeasons();
   const { formatAmount, formatArea, formatHarvest, formatPercent } = useFigureFormats();
   const { yieldKgPerM2, harvestKg, areaM2 } = figures;
   const changePercent = yieldChange?.differencePercent ?? 0;
@@ -60,8 +62,8 @@ export function CropHero({ figures, yieldChange, hint, onPress }: Props): ReactN
                 icon={changePercent > 0 ? 'trending-up' : 'trending-down'}
                 label={t(`analytics.crop.${changePercent > 0 ? 'increase' : 'decrease'}`, {
                   percent: formatPercent(changePercent),
-                  previous: yieldChange.previous.season,
-                  latest: yieldChange.latest.season,
+                  previous: formatSeason(yieldChange.previous.season),
+                  latest: formatSeason(yieldChange.latest.season),
                 })}
               />
             )}

@@ -12,6 +12,7 @@ import { Button } from '../../../components/Button';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { TextField } from '../../../components/form/TextField';
 import { useDiscardGuard } from '../../../components/form/useDiscardGuard';
+import { useSeasons } from '../../../components/plots/useSeasons';
 import { StackHeader } from '../../../components/StackHeader';
 import type { RecordChange } from '../../../domain/mutations';
 import { findCropAreaError, findCropAreaM2, setCropArea } from '../../../domain/plots';
@@ -29,6 +30,7 @@ type Props = StaticScreenProps<{
 export function CropAreaScreen({ route }: Props): ReactNode {
   const { crop, areaByPlot } = route.params;
   const { t } = useTranslation();
+  const { formatSeason } = useSeasons();
   const showToast = useToast();
   const { formatMeasure } = useFormat();
   const { saveChanges } = useRecordCommands();
@@ -85,7 +87,7 @@ export function CropAreaScreen({ route }: Props): ReactNode {
           key={plot.id}
           control={control}
           name={plot.id}
-          label={t('analytics.area.field', { plot: plot.name, season })}
+          label={t('analytics.area.field', { plot: plot.name, season: formatSeason(season) })}
           hint={t('analytics.area.hint', { area: formatMeasure(plot.areaM2, 'm²') })}
           suffix={areaInput.symbol}
           inputMode="decimal"

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { PracticeComparison, PracticeFigures } from '../../../api/generated';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
+import { useSeasons } from '../../../components/plots/useSeasons';
 import { joinDetails } from '../../../domain/text';
 import { convertToMetric } from '../../../domain/units';
 import { useAppSelector } from '../../../store/hooks';
@@ -29,6 +30,7 @@ const ROW_NAMES = [
 /** The best plot or season of a crop, beside the others. */
 export function PracticeCard({ comparison }: Props): ReactNode {
   const { t } = useTranslation();
+  const { formatSeason } = useSeasons();
   const styles = useStyles();
   const { formatAmount, formatLabor, formatPrice, units } = useFigureFormats();
   const unitAreaM2 = convertToMetric(1, 'm²', useAppSelector(selectUnitSystem));
@@ -62,7 +64,7 @@ export function PracticeCard({ comparison }: Props): ReactNode {
       <View>
         <AppText role="heading" variant="section">
           {bestSeason
-            ? t('analytics.practices.bestSeason', { name: bestSeason })
+            ? t('analytics.practices.bestSeason', { name: formatSeason(bestSeason) })
             : t('analytics.practices.bestPlot', { name: bestPlotName })}
         </AppText>
         <AppText variant="caption" color="muted">

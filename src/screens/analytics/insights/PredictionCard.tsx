@@ -6,6 +6,7 @@ import { CardNotice } from './CardNotice';
 import type { Prediction } from '../../../api/generated';
 import { Card } from '../../../components/Card';
 import { TrendChart, type TrendPoint } from '../../../components/charts/TrendChart';
+import { useSeasons } from '../../../components/plots/useSeasons';
 import { Tag } from '../../../components/Tag';
 import { joinDetails } from '../../../domain/text';
 import { spacing } from '../../../theme/tokens';
@@ -19,19 +20,20 @@ type Props = { prediction: Prediction };
 
 export function PredictionCard({ prediction }: Props): ReactNode {
   const { t } = useTranslation();
+  const { formatSeason } = useSeasons();
   const { formatAmount, formatHarvest, formatFigure } = useFigureFormats();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { season, yieldKgPerM2, isFallingTrend, isProvisional, isAreaApproximate } = prediction;
   const hasTrend = prediction.status === 'ok';
-  const title = hasTrend
-    ? t('analytics.prediction.seasonTitle', { season })
+  const title = season
+    ? t('analytics.prediction.seasonTitle', { season: formatSeason(season) })
     : t('analytics.prediction.title');
   const trendText = isFallingTrend
     ? t('analytics.prediction.falling')
     : formatFigure('yieldKgPerM2', yieldKgPerM2);
   const value = hasTrend ? trendText : t('analytics.prediction.notEnoughData');
   const lines = prediction.points.map((point) => ({
-    label: String(point.season),
+    label: formatSeason(point.season),
     detail: `${formatHarvest(point.harvestKg)} ÷ ${formatAmount(point.areaM2, 'm²')}`,
     value: formatAmount(point.yieldKgPerM2, 'kg/m²'),
   }));
