@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { useAnalyticsInvalidation } from './useAnalyticsInvalidation';
 import { api, type AnalyticsResponse, type CropAnalyticsResponse } from '../../api/generated';
+import { useDerivedDataInvalidation } from '../../hooks/useDerivedDataInvalidation';
 import { useStoredQuery, type StoredQuery } from '../../hooks/useStoredQuery';
 import { useAppSelector } from '../../store/hooks';
 import { selectPlotsById } from '../../store/recordSelectors';
@@ -23,7 +23,7 @@ export function useAnalyticsFilter(
 }
 
 export function useAnalytics(filter: AnalyticsFilter): StoredQuery<AnalyticsResponse> {
-  useAnalyticsInvalidation();
+  useDerivedDataInvalidation();
   return useStoredQuery(buildStorageKey(filter), api.useGetAnalyticsQuery(filter));
 }
 
@@ -31,7 +31,7 @@ export function useCropAnalytics(
   crop: string,
   filter: AnalyticsFilter,
 ): StoredQuery<CropAnalyticsResponse> {
-  useAnalyticsInvalidation();
+  useDerivedDataInvalidation();
   return useStoredQuery(
     `${buildStorageKey(filter)}/${crop}`,
     api.useGetCropAnalyticsQuery({ crop, ...filter }),

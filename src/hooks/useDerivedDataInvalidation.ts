@@ -1,18 +1,21 @@
 import { useEffect } from 'react';
 
-import { api } from '../../api/generated';
-import { syncFinished } from '../../store/connectionSlice';
-import type { AppStore } from '../../store/createSessionStore';
-import { useAppStore } from '../../store/hooks';
+import { api } from '../api/generated';
+import type { ApiTag } from '../api/pagedApi';
+import { syncFinished } from '../store/connectionSlice';
+import type { AppStore } from '../store/createSessionStore';
+import { useAppStore } from '../store/hooks';
 
 /** A stalled sync delays the refresh for the writes before it by at most this long. */
 const SYNC_TIMEOUT_MS = 5_000;
 
+const DERIVED_DATA_TAGS: ApiTag[] = ['analytics', 'badges', 'challenges', 'leaderboards'];
+
 const observedStores = new WeakSet<AppStore>();
 
 function startInvalidation(store: AppStore): void {
-  const invalidateAnalytics = (): void =>
-    void store.dispatch(api.util.invalidateTags(['analytics']));
+  const invalidateDerivedData = (): void =>
+    void store.dispatch(api.util.invalidateTags(DERIVED_DATA_TAGS));
 
   store.startListening({
     predicate: (_action, { snapshot: { tables } }, { snapshot: previous }) =>
@@ -21,21 +24,22 @@ function startInvalidation(store: AppStore): void {
       // Each change cancels the wait of the one before it, so a long replay causes one request.
       cancelActiveListeners();
       await condition(syncFinished.match, SYNC_TIMEOUT_MS);
-      invalidateAnalytics();
+      invalidateDerivedData();
     },
   });
-  // The region, skill level, time zone and peer opt-in all change the figures.
+  // The responses depend on the profile: region, skill level, time zone, language and units.
   store.startListening({
     predicate: (_action, state, previous) => state.session?.user !== previous.session?.user,
-    effect: invalidateAnalytics,
+    effect: invalidateDerivedData,
   });
 }
 
 /**
- * Refetches analytics when its inputs change on the server. The listeners live as long as the store,
- * because a blurred tab does not render and a cached response outlives its screen.
+ * Refetches what the server computes from the records and the profile when those change. The
+ * listeners live as long as the store, because a blurred tab does not render and a cached response
+ * outlives its screen.
  */
-export function useAnalyticsInvalidation(): void {
+export function useDerivedDataInvalidation(): void {
   const store = useAppStore();
 
   useEffect(() => {
