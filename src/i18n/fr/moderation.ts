@@ -1,3 +1,39 @@
 import type { moderation as english } from '../en/moderation';
 
-export const moderation: typeof english = {};
+export const moderation: typeof english = {
+  title: 'File de modération',
+  sections: { reported: 'Signalés', hidden: 'Masqués', suspended: 'Suspendus' },
+  kinds: { posts: 'Publications', comments: 'Commentaires', places: 'Lieux' },
+  placeKinds: { farm: 'Ferme', market: 'Marché', garden: 'Jardin' },
+  reportCount_one: '{{count}} signalement',
+  reportCount_other: '{{count}} signalements',
+  hide: 'Masquer',
+  restore: 'Rétablir',
+  openPost: 'Voir la publication',
+  suspension: {
+    action: 'Suspendre l’auteur',
+    title: 'Suspendre {{name}} ?',
+    message:
+      'Cette personne pourra encore lire et tenir son journal, mais plus publier, commenter ni partager jusqu’à sa réintégration.',
+    confirm: 'Suspendre',
+    tag: 'Auteur suspendu',
+    lift: 'Réintégrer',
+  },
+  toasts: {
+    hide: 'Contenu masqué',
+    restore: 'Contenu rétabli, signalements classés',
+    suspended: '{{name}} ne peut plus publier',
+    lifted: '{{name}} peut de nouveau publier',
+  },
+  emptyTitles: {
+    reported: 'Rien à examiner',
+    hidden: 'Rien n’est masqué',
+    suspended: 'Personne n’est suspendu',
+  },
+  emptyMessages: {
+    reported:
+      'Les contenus signalés arrivent ici. Il faut trois signalements pour une publication.',
+    hidden: 'Ce que vous masquez reste ici, où vous pouvez le rétablir.',
+    suspended: 'Vous pouvez suspendre l’auteur de tout contenu signalé ou masqué.',
+  },
+};
