@@ -24,7 +24,7 @@ function createProject(platform, testMatch) {
     testMatch,
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/tests/setup.ts'],
+    setupFilesAfterEnv: ['<rootDir>/tests/setup.ts', '<rootDir>/tests/setupWebSocket.ts'],
     moduleNameMapper: { '\\.svg$': '<rootDir>/tests/FakeSvg.ts' },
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
     clearMocks: true,

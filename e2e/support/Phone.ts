@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Page, WebSocketRoute } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import type { Account } from './Account';
@@ -12,6 +12,8 @@ type Role = Parameters<Page['getByRole']>[0];
 /** The app in one browser context. Its locators skip the screens that lie behind the open one. */
 export class Phone {
   readonly t: TFunction;
+  private isInAirplaneMode = false;
+  private readonly sockets: WebSocketRoute[] = [];
 
   constructor(
     readonly page: Page,
@@ -24,6 +26,10 @@ export class Phone {
   async launch(account?: Account) {
     const parameters = new URLSearchParams({ apiPort: String(API_PORT) });
     if (account) parameters.set('session', JSON.stringify(account.session));
+    await this.page.routeWebSocket(`ws://localhost:${API_PORT}/live`, async (socket) => {
+      if (this.isInAirplaneMode) await socket.close();
+      else this.sockets.push(socket, socket.connectToServer());
+    });
     await this.page.goto(`/#${parameters}`);
   }
 
@@ -31,8 +37,10 @@ export class Phone {
     await this.page.reload();
   }
 
-  /** Cuts the API only, so that the preview itself can still be reloaded. */
+  /** Cuts only the API and its socket, so that the preview itself can still be reloaded. */
   async setAirplaneMode(isEnabled: boolean) {
+    this.isInAirplaneMode = isEnabled;
+    if (isEnabled) await Promise.all(this.sockets.splice(0).map((socket) => socket.close()));
     const apiPattern = `http://localhost:${API_PORT}/**`;
     if (isEnabled)
       await this.page.route(apiPattern, (route) => route.abort('internetdisconnected'));

@@ -1,22 +1,27 @@
+import compact from 'lodash/compact';
 import difference from 'lodash/difference';
 import isEqual from 'lodash/isEqual';
 import pick from 'lodash/pick';
 import union from 'lodash/union';
 
-import type { RecordOf } from './records';
-import type { RecordKind } from '../api/generated';
+import type { QueuedKind, QueuedPost, RecordOf } from './records';
+import type { PostCreate } from '../api/generated';
 
-type AnyRecord = RecordOf<RecordKind>;
+type AnyRecord = RecordOf<QueuedKind>;
 
 /** A record with its kind, which narrows the record's type. */
 export type TaggedRecord = {
-  [Kind in RecordKind]: { kind: Kind; record: RecordOf<Kind> };
-}[RecordKind];
+  [Kind in QueuedKind]: { kind: Kind; record: RecordOf<Kind> };
+}[QueuedKind];
 
 /** A record to save. `original` is what the form opened with, and is absent for a new record. */
 export type RecordChange = {
-  [Kind in RecordKind]: { kind: Kind; record: RecordOf<Kind>; original?: RecordOf<Kind> };
-}[RecordKind];
+  [Kind in QueuedKind]: {
+    kind: Kind;
+    record: RecordOf<Kind>;
+    original?: Kind extends 'post' ? never : RecordOf<Kind>;
+  };
+}[QueuedKind];
 
 /** `record` is the whole record as the grower saved it, whatever the operation sends. */
 export type MutationDraft = TaggedRecord & {
@@ -38,13 +43,14 @@ export type MutationDraft = TaggedRecord & {
 export type Mutation = MutationDraft & { id: number };
 
 /** Fields that mean something only together: 750 from one device and kg from another is wrong. */
-const COUPLED_FIELDS: Record<RecordKind, string[][]> = {
+const COUPLED_FIELDS: Record<QueuedKind, string[][]> = {
   plot: [['centroid', 'polygon', 'isLocationDefaulted']],
   activity: [
     ['type', 'quantity', 'unit', 'itemCount'],
     ['lat', 'lng'],
   ],
   task: [],
+  post: [],
 };
 
 function getPhotoUrls(record: AnyRecord | undefined): string[] {
@@ -52,10 +58,11 @@ function getPhotoUrls(record: AnyRecord | undefined): string[] {
 }
 
 function getParentIds(record: AnyRecord | undefined): string[] {
-  return record && 'plotId' in record && record.plotId ? [record.plotId] : [];
+  if (record && 'plotId' in record) return compact([record.plotId]);
+  return record && 'groups' in record ? compact([record.activityId]) : [];
 }
 
-function findChangedFields(kind: RecordKind, record: AnyRecord, original: AnyRecord): string[] {
+function findChangedFields(kind: QueuedKind, record: AnyRecord, original: AnyRecord): string[] {
   const changedFields = (Object.keys(record) as (keyof AnyRecord)[]).filter(
     (field) => !isEqual(record[field], original[field]),
   );
@@ -103,7 +110,13 @@ export function buildDeleteMutation(
   };
 }
 
+function buildPostBody({ id, text, photoUrls, activityId, groups }: QueuedPost): PostCreate {
+  return { id, text, photoUrls, activityId, groupIds: groups.map((group) => group.id) };
+}
+
 export function buildRequestBody(mutation: Mutation): object | undefined {
+  if (mutation.kind === 'post') return buildPostBody(mutation.record);
+
   const { operation, record, changedFields, addedPhotoUrls, removedPhotoUrls } = mutation;
   if (operation === 'delete') return undefined;
   if (operation === 'create') return record;

@@ -2,7 +2,7 @@ import union from 'lodash/union';
 
 import { applyMutation, type Mutation } from './mutations';
 
-export const PARENT_REJECTED_CODE = 'parent_rejected';
+const PARENT_REJECTED_CODE = 'parent_rejected';
 
 function dependsOn(mutation: Mutation, earlier: Mutation): boolean {
   return (
@@ -24,6 +24,17 @@ export function findSendableMutation(
       (mutation.undoDeadline ?? 0) <= now &&
       !queue.slice(0, index).some((earlier) => dependsOn(mutation, earlier)),
   );
+}
+
+/** Returns the mutations refused only because of `recordIds`, directly or through one another. */
+export function findRejectedDependents(mutations: Mutation[], recordIds: string[]): Mutation[] {
+  const children = mutations.filter(
+    ({ rejectionCode, parentIds }) =>
+      rejectionCode === PARENT_REJECTED_CODE && parentIds.some((id) => recordIds.includes(id)),
+  );
+  if (children.length === 0) return [];
+  const childIds = children.map(({ record }) => record.id);
+  return union(children, findRejectedDependents(mutations, childIds));
 }
 
 /**

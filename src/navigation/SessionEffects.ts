@@ -1,5 +1,6 @@
 import { useReminderCleanup } from '../auth/useReminderCleanup';
 import { useUserSync } from '../auth/useUserSync';
+import { useShareRefusalToast } from '../hooks/useShareRefusalToast';
 import { useSyncToasts } from '../hooks/useSyncToasts';
 import { useTaskReminders } from '../hooks/useTaskReminders';
 import { useBackgroundSync } from '../sync/useBackgroundSync';
@@ -9,6 +10,7 @@ export function SessionEffects(): null {
   useBackgroundSync();
   useUserSync();
   useSyncToasts();
+  useShareRefusalToast();
   useTaskReminders();
   useReminderCleanup();
   return null;

@@ -64,6 +64,7 @@ export async function createSessionStore(options: StoreOptions): Promise<AppStor
       pull: new Mutex(),
       replay: new Mutex(),
       upload: new Mutex(),
+      like: new Mutex(),
     },
     deletedRecordIds: new Set(),
   };

@@ -25,6 +25,11 @@ export const selectRejectedMutations = createSelector([selectMutations], (mutati
   mutations.filter(({ rejectionCode }) => rejectionCode),
 );
 
+/** Newest first. */
+export const selectQueuedPosts = createSelector([selectPendingMutations], (mutations) =>
+  mutations.flatMap(({ kind, record }) => (kind === 'post' ? [record] : [])).reverse(),
+);
+
 export const selectPendingRecordIds = createSelector(
   [selectPendingMutations],
   (mutations) => new Set(mutations.map(({ record }) => record.id)),

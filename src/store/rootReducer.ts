@@ -2,6 +2,7 @@ import { combineSlices } from '@reduxjs/toolkit';
 
 import { catalogSlice } from './catalogSlice';
 import { connectionSlice } from './connectionSlice';
+import { postsSlice } from './postsSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { queueSlice } from './queueSlice';
 import { sessionSlice } from './sessionSlice';
@@ -12,6 +13,7 @@ export const rootReducer = combineSlices(
   baseApi,
   catalogSlice,
   connectionSlice,
+  postsSlice,
   preferencesSlice,
   queueSlice,
   sessionSlice,

@@ -14,7 +14,7 @@ export type SessionResources = {
   apiClient: ApiClient;
   accountStorage: JsonStorage;
   deviceStorage: JsonStorage;
-  locks: Record<'queue' | 'snapshot' | 'pull' | 'replay' | 'upload', Mutex>;
+  locks: Record<'queue' | 'snapshot' | 'pull' | 'replay' | 'upload' | 'like', Mutex>;
   /** Ids seen deleted since launch. A response that was already in flight must not restore one. */
   deletedRecordIds: Set<string>;
 };

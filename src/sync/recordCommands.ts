@@ -1,6 +1,6 @@
 /** What screens dispatch to change records. Each promise resolves once the phone has stored it. */
 import compact from 'lodash/compact';
-import partition from 'lodash/partition';
+import difference from 'lodash/difference';
 
 import { syncRequested } from './events';
 import { updateQueue } from './updateQueue';
@@ -12,7 +12,7 @@ import {
   type RecordChange,
   type TaggedRecord,
 } from '../domain/mutations';
-import { PARENT_REJECTED_CODE } from '../domain/queueOrder';
+import { findRejectedDependents } from '../domain/queueOrder';
 import type { AppThunk } from '../store/types';
 
 /** Longer than the toast that offers the undo. */
@@ -33,14 +33,11 @@ export function saveRecords(
   return async (dispatch) => {
     await dispatch(
       updateQueue((mutations) => {
-        const [unblocked, others] = partition(
-          mutations.filter(({ id }) => id !== fixedMutationId),
-          ({ rejectionCode, parentIds }) =>
-            rejectionCode === PARENT_REJECTED_CODE &&
-            changes.some(({ record }) => parentIds.includes(record.id)),
-        );
+        const remaining = mutations.filter(({ id }) => id !== fixedMutationId);
+        const savedIds = changes.map(({ record }) => record.id);
+        const unblocked = findRejectedDependents(remaining, savedIds);
         return [
-          ...others,
+          ...difference(remaining, unblocked),
           ...compact(changes.map(buildSaveMutation)),
           ...unblocked.map(convertToDraft),
         ];

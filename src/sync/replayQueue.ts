@@ -5,17 +5,20 @@ import { classifyError, type FailureKind } from './classifyError';
 import { mutationRejected, mutationSynced } from './events';
 import { removeMutation, updateQueue } from './updateQueue';
 import { storeServerChanges } from './updateSnapshot';
-import type { ActivityWriteResponse, RecordKind } from '../api/generated';
+import type { ActivityWriteResponse, PostResponse } from '../api/generated';
 import { buildRequestBody, type Mutation } from '../domain/mutations';
 import { findSendableMutation, rejectMutation } from '../domain/queueOrder';
+import type { QueuedKind } from '../domain/records';
 import type { Row } from '../domain/snapshot';
+import { postPublished } from '../store/postsSlice';
 import { selectPendingMutations } from '../store/queueSlice';
 import type { AppThunk } from '../store/types';
 
-const COLLECTION_PATHS: Record<RecordKind, string> = {
+const COLLECTION_PATHS: Record<QueuedKind, string> = {
   plot: '/plots',
   activity: '/activities',
   task: '/tasks',
+  post: '/posts',
 };
 
 const HTTP_METHODS = { create: 'POST', update: 'PATCH', delete: 'DELETE' };
@@ -34,17 +37,24 @@ function buildRequest(mutation: Mutation): AxiosRequestConfig {
 }
 
 /** `row` is absent after a delete, and after a create whose record has since been deleted. */
-function completeMutation(mutation: Mutation, row: Row | undefined): AppThunk<Promise<void>> {
+function completeMutation(
+  mutation: Mutation,
+  row: Row | PostResponse | undefined,
+): AppThunk<Promise<void>> {
   return async (dispatch) => {
     const { kind, record } = mutation;
     // The row is stored before the mutation is dequeued, so the record never leaves the screen.
-    await dispatch(
-      storeServerChanges(
-        row
-          ? { rows: { [kind]: [omit(row, WRITE_ONLY_FIELDS)] }, deleted: [] }
-          : { rows: {}, deleted: [{ kind, id: record.id }] },
-      ),
-    );
+    if (kind !== 'post') {
+      await dispatch(
+        storeServerChanges(
+          row
+            ? { rows: { [kind]: [omit(row, WRITE_ONLY_FIELDS)] }, deleted: [] }
+            : { rows: {}, deleted: [{ kind, id: record.id }] },
+        ),
+      );
+    } else if (row) {
+      dispatch(postPublished(row as PostResponse));
+    }
     await dispatch(removeMutation(mutation.id));
     dispatch(mutationSynced({ mutation, response: row }));
   };
@@ -52,7 +62,9 @@ function completeMutation(mutation: Mutation, row: Row | undefined): AppThunk<Pr
 
 function sendMutation(mutation: Mutation): AppThunk<Promise<'done' | FailureKind>> {
   return async (dispatch, _getState, { apiClient }) => {
-    const { data, error } = await apiClient.sendRequest<Row | ''>(buildRequest(mutation));
+    const { data, error } = await apiClient.sendRequest<Row | PostResponse | ''>(
+      buildRequest(mutation),
+    );
     const isAlreadyDeleted =
       mutation.operation === 'delete' && error?.code === `${mutation.kind}_not_found`;
     if (!error || isAlreadyDeleted) {

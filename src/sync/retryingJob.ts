@@ -8,7 +8,7 @@ export type RetryingJob = {
 };
 
 /** Exponential backoff. The jitter spreads out the phones that an outage made fail together. */
-function calculateRetryDelayMs(failureCount: number): number {
+export function calculateRetryDelayMs(failureCount: number): number {
   const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
   return delayMs * (0.5 + Math.random() / 2);
 }

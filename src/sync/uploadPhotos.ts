@@ -1,5 +1,5 @@
 import { classifyError, type FailureKind } from './classifyError';
-import { photoSettled } from './events';
+import { photoSettled, photoUploadProgressed } from './events';
 import { updateQueue } from './updateQueue';
 import { markPhotoUploaded, removePhoto } from '../domain/mutations';
 import { getPhotoId } from '../domain/photos';
@@ -11,6 +11,7 @@ const UPLOAD_TIMEOUT_MS = 180_000;
 async function uploadPhoto(
   photoUrl: string,
   { apiClient, services: { photoFiles } }: SessionResources,
+  onProgress: (fraction: number) => void,
 ): Promise<'done' | FailureKind> {
   const photoId = getPhotoId(photoUrl);
   if (!photoFiles.findPhotoUri(photoId)) {
@@ -29,6 +30,7 @@ async function uploadPhoto(
     // Without it, axios labels the body as URL-encoded, which Android's HTTP stack refuses.
     headers: { 'Content-Type': 'multipart/form-data' },
     timeout: UPLOAD_TIMEOUT_MS,
+    onUploadProgress: ({ progress = 0 }) => onProgress(progress),
   });
   return error ? classifyError(error) : 'done';
 }
@@ -47,7 +49,9 @@ export function uploadPhotos(): AppThunk<Promise<boolean>> {
           .find((url) => !skippedUrls.has(url));
         if (!photoUrl) return skippedUrls.size === 0;
 
-        const outcome = await uploadPhoto(photoUrl, resources);
+        const outcome = await uploadPhoto(photoUrl, resources, (fraction) =>
+          dispatch(photoUploadProgressed({ photoUrl, fraction })),
+        );
         if (outcome === 'offline' || outcome === 'unauthorized') return false;
         if (outcome === 'retry') {
           skippedUrls.add(photoUrl);

@@ -4,10 +4,12 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { syncRequested } from './events';
+import { startLiveUpdates } from './liveUpdates';
 import { refreshCatalog } from './refreshCatalog';
 import { createRetryingJob } from './retryingJob';
 import { startSyncScheduler } from './syncScheduler';
 import { baseApi } from '../api/baseApi';
+import { api } from '../api/generated';
 import { connectionLost, selectIsOffline } from '../store/connectionSlice';
 import { useAppStore } from '../store/hooks';
 
@@ -18,12 +20,13 @@ const RECONNECTION_INTERVAL_MS = 15_000;
 // The default reachability probe calls a third-party host. Our own requests tell more.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
-/** Syncs at launch, after each local change, on reconnection and on return to the foreground. */
+/** Syncs at launch, after each local or remote change, on reconnection and in the foreground. */
 export function useBackgroundSync(): void {
   const store = useAppStore();
 
   useEffect(() => {
     const stopScheduler = startSyncScheduler(store);
+    const stopLiveUpdates = store.dispatch(startLiveUpdates());
     const catalogJob = createRetryingJob(() => store.dispatch(refreshCatalog()));
 
     const stopNetworkListener = NetInfo.addEventListener(({ isConnected }) => {
@@ -51,16 +54,23 @@ export function useBackgroundSync(): void {
         else handleReconnection();
       },
     });
+    // Posts and groups carry the user's name, and depend on their language and region.
+    const stopProfileListener = store.startListening({
+      matcher: api.endpoints.updateCurrentUser.matchFulfilled,
+      effect: () => void store.dispatch(api.util.invalidateTags(['posts', 'groups'])),
+    });
 
     store.dispatch(syncRequested());
     catalogJob.requestRun();
 
     return () => {
       stopScheduler();
+      stopLiveUpdates();
       catalogJob.stop();
       stopNetworkListener();
       appStateSubscription.remove();
       stopConnectionListener();
+      stopProfileListener();
       handleDisconnection.cancel();
       handleReconnection.cancel();
     };

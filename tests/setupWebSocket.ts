@@ -1,0 +1,7 @@
+import { FakeWebSocket } from './FakeWebSocket';
+
+Object.assign(globalThis, { WebSocket: FakeWebSocket });
+
+beforeEach(() => {
+  FakeWebSocket.instances = [];
+});
