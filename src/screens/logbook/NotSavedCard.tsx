@@ -18,7 +18,18 @@ import { spacing } from '../../theme/tokens';
 
 type Props = { mutation: Mutation; onDiscard: () => void };
 
-const EDITOR_ROUTES = { activity: 'ActivityForm', plot: 'PlotEditor', task: 'TaskForm' } as const;
+const EDITOR_ROUTES = {
+  activity: 'ActivityForm',
+  plot: 'PlotEditor',
+  task: 'TaskForm',
+  post: 'PostComposer',
+} as const;
+
+const KIND_ICONS = {
+  plot: 'leaf-outline',
+  task: 'calendar-outline',
+  post: 'chatbubble-outline',
+} as const;
 
 export function NotSavedCard({ mutation, onDiscard }: Props): ReactNode {
   const { t } = useTranslation();
@@ -34,7 +45,7 @@ export function NotSavedCard({ mutation, onDiscard }: Props): ReactNode {
             <ActivityIcon type={record.type} />
           </IconTile>
         ) : (
-          <IconTile tone="primary" icon={kind === 'plot' ? 'leaf-outline' : 'calendar-outline'} />
+          <IconTile tone="primary" icon={KIND_ICONS[kind]} />
         )}
         <View style={styles.titles}>
           <AppText variant="bodyStrong">{title}</AppText>
@@ -49,7 +60,7 @@ export function NotSavedCard({ mutation, onDiscard }: Props): ReactNode {
           {note}
         </AppText>
       ) : null}
-      {kind === 'activity' && record.photoUrls.length > 0 && (
+      {'photoUrls' in record && record.photoUrls.length > 0 && (
         <PhotoGallery urls={record.photoUrls} />
       )}
       <Banner

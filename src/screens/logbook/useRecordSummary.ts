@@ -30,6 +30,15 @@ export function useRecordSummary({ kind, record }: TaggedRecord): RecordSummary 
     };
   }
 
+  if (kind === 'post') {
+    return {
+      title: t('community.post.title'),
+      subtitle: joinDetails(record.groups.map(({ name }) => name)),
+      details: [],
+      note: record.text,
+    };
+  }
+
   const plotName = record.plotId && plotsById[record.plotId]?.name;
   const cropName = record.crop && getCropName(record.crop);
   if (kind === 'task') {

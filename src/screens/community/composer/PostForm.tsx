@@ -1,0 +1,121 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { randomUUID } from 'expo-crypto';
+import compact from 'lodash/compact';
+import { useRef, type ReactNode } from 'react';
+import { useController, useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { CharacterCounter } from './CharacterCounter';
+import { GroupsField } from './GroupsField';
+import { LinkedActivityField } from './LinkedActivityField';
+import type { GroupSummary } from '../../../api/generated';
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { FormScreen } from '../../../components/form/FormScreen';
+import { TextField } from '../../../components/form/TextField';
+import { useDiscardGuard } from '../../../components/form/useDiscardGuard';
+import { PhotoField } from '../../../components/photos/PhotoField';
+import { usePhotoPicker } from '../../../components/photos/usePhotoPicker';
+import { limits } from '../../../domain/limits.generated';
+import { createPostSchema, type PostFormValues } from '../../../domain/postForm';
+import { useClock } from '../../../hooks/useClock';
+import { useRecordCommands } from '../../../hooks/useRecordCommands';
+import { describeError } from '../../../i18n/describeError';
+import { useAppSelector } from '../../../store/hooks';
+import { selectRejectedMutations } from '../../../store/queueSlice';
+import { selectActivitiesById } from '../../../store/recordSelectors';
+import { selectUser } from '../../../store/sessionSlice';
+import { spacing } from '../../../theme/tokens';
+import { useIsSuspended } from '../profiles/useIsSuspended';
+
+/** The group to select first, or the "Not saved" entry to fix. */
+export type ComposerParams = { groupId?: string; fixedMutationId?: number };
+
+type Props = ComposerParams & { header: ReactNode; joinedGroups: GroupSummary[] };
+
+export function PostForm({ groupId, fixedMutationId, header, joinedGroups }: Props): ReactNode {
+  const { t } = useTranslation();
+  const getNow = useClock();
+  const { saveChanges } = useRecordCommands();
+  const isSuspended = useIsSuspended();
+  const { regionCode } = useAppSelector(selectUser);
+  const activitiesById = useAppSelector(selectActivitiesById);
+  const rejected = useAppSelector(selectRejectedMutations).find(({ id }) => id === fixedMutationId);
+  const draft = rejected?.kind === 'post' ? rejected.record : undefined;
+  const defaultGroupId = groupId ?? joinedGroups.find(({ key }) => key === regionCode)?.id;
+
+  const { control, formState, handleSubmit } = useForm<PostFormValues>({
+    resolver: zodResolver(createPostSchema(joinedGroups.map(({ id }) => id))),
+    defaultValues: {
+      text: draft?.text ?? '',
+      photoUrls: draft?.photoUrls ?? [],
+      activityId: draft?.activityId ?? null,
+      groupIds: draft?.groups.map(({ id }) => id) ?? compact([defaultGroupId]),
+    },
+  });
+  const text = useWatch({ control, name: 'text' });
+  const { field: photosField } = useController({ control, name: 'photoUrls' });
+  const photoPicker = usePhotoPicker(photosField.value, photosField.onChange);
+  const { discardDialog, closeForm } = useDiscardGuard(formState.isDirty);
+  const isSaving = useRef(false);
+  const warningCode = isSuspended ? 'posting_suspended' : rejected?.rejectionCode;
+
+  async function queuePost({ groupIds, activityId, ...content }: PostFormValues): Promise<void> {
+    if (isSaving.current) return;
+    isSaving.current = true;
+    const record = {
+      ...content,
+      id: draft?.id ?? randomUUID(),
+      createdAt: getNow().toISOString(),
+      activityId: activitiesById[activityId ?? '']?.id ?? null,
+      groups: joinedGroups.filter(({ id }) => groupIds.includes(id)),
+    };
+    // Stays true after a save, since the button can be pressed during the closing transition.
+    isSaving.current = await saveChanges([{ kind: 'post', record }], fixedMutationId);
+    if (!isSaving.current) return;
+    photoPicker.commitPhotos();
+    closeForm();
+  }
+
+  return (
+    <FormScreen
+      header={header}
+      submitCount={formState.submitCount}
+      footer={
+        <Button
+          label={t('community.composer.publish')}
+          disabled={isSuspended || photoPicker.isImporting}
+          onPress={() => void handleSubmit(queuePost)()}
+        />
+      }
+    >
+      {warningCode && (
+        <Banner
+          tone="warning"
+          icon="alert-circle-outline"
+          message={describeError(t, { code: warningCode }, 'invalid_input')}
+        />
+      )}
+      <View style={styles.text}>
+        <TextField
+          multiline
+          control={control}
+          name="text"
+          label={t('community.composer.text')}
+          placeholder={t('community.composer.placeholder')}
+        />
+        <CharacterCounter text={text} limit={limits.MAX_POST_LENGTH} />
+      </View>
+      <PhotoField picker={photoPicker} />
+      <GroupsField control={control} joinedGroups={joinedGroups} />
+      <LinkedActivityField control={control} />
+      <Banner tone="primary" icon="eye-outline" message={t('community.composer.disclosure')} />
+      {discardDialog}
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { gap: spacing.xs, marginBottom: -spacing.sm },
+});

@@ -1,0 +1,182 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import {
+  AUTHOR,
+  buildPost,
+  buildProfile,
+  REGION_GROUP,
+} from '../../../../tests/communityFactories';
+import { buildErrorResponse, buildPage } from '../../../../tests/FakeApi';
+import { emitLiveEvent, renderCommunity } from '../../../../tests/renderCommunity';
+
+const post = buildPost({ createdAt: '2026-07-14T05:00:00Z' });
+
+it('leads from an empty feed to the groups', async () => {
+  const { pressControl } = await renderCommunity([]);
+
+  await pressControl('Find groups');
+
+  expect(await screen.findByRole('heading', { name: 'Your groups' })).toBeOnTheScreen();
+});
+
+it('loads the next page at the end of the list', async () => {
+  const olderPost = buildPost({ text: 'Older post', createdAt: '2026-07-01T00:00:00Z' });
+
+  await renderCommunity([], {
+    configureApi: (api) =>
+      api.setHandler('GET /posts', ({ params }) => ({
+        data: params.cursor === 'next' ? buildPage([olderPost]) : buildPage([post], 'next'),
+      })),
+  });
+
+  expect(await screen.findByText('Older post')).toBeOnTheScreen();
+});
+
+it('loads the feed on retry after an error', async () => {
+  const { api, pressControl } = await renderCommunity([], {
+    configureApi: (fakeApi) => fakeApi.setHandler('GET /posts', () => buildErrorResponse(500)),
+  });
+  await screen.findByText('This could not be loaded');
+  api.setResponse('GET /posts', buildPage([post]));
+
+  await pressControl('Try again');
+
+  expect(await screen.findByText(post.text)).toBeOnTheScreen();
+});
+
+it('shows the stored first page with its age after an offline launch', async () => {
+  const { api, pressControl, restartApp } = await renderCommunity([post]);
+  await screen.findByText(post.text);
+  api.isOffline = true;
+  jest.setSystemTime(new Date('2026-07-14T12:00:00+02:00'));
+
+  await restartApp();
+  await pressControl('Community', 'tab');
+
+  expect(await screen.findByText(post.text)).toBeOnTheScreen();
+  expect(screen.getByText('Offline. Updated 2 hours ago.')).toBeOnTheScreen();
+});
+
+it('names a deleted author "deleted user"', async () => {
+  await renderCommunity([buildPost({ author: { ...AUTHOR, displayName: '', isDeleted: true } })]);
+
+  expect(await screen.findByText('deleted user')).toBeOnTheScreen();
+});
+
+describe('likes', () => {
+  it('shows a like before the server answers', async () => {
+    const { api, pressControl } = await renderCommunity([post]);
+    api.setHandler(`PUT /posts/${post.id}/like`, () => new Promise(() => undefined));
+
+    await pressControl('Like, 0 likes');
+
+    expect(screen.getByRole('button', { name: 'Unlike, 1 like' })).toBeOnTheScreen();
+  });
+
+  it('reverts a like that fails', async () => {
+    const { api, pressControl } = await renderCommunity([post]);
+    api.setHandler(`PUT /posts/${post.id}/like`, () => buildErrorResponse(500));
+
+    await pressControl('Like, 0 likes');
+
+    expect(await screen.findByText(/^Something went wrong/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Like, 0 likes' })).toBeOnTheScreen();
+  });
+});
+
+describe('live events', () => {
+  it('keeps a new post behind the pill until it is pressed', async () => {
+    const posts = [post];
+    const { pressControl } = await renderCommunity(posts);
+    const newPost = buildPost({ text: 'Beans are up' });
+    posts.unshift(newPost);
+
+    await emitLiveEvent({
+      kind: 'post_created',
+      postId: newPost.id,
+      authorId: AUTHOR.id,
+      groupIds: [REGION_GROUP.id],
+    });
+
+    await screen.findByRole('button', { name: '1 new post' });
+    expect(screen.queryByText('Beans are up')).toBeNull();
+    await pressControl('1 new post');
+    expect(await screen.findByText('Beans are up')).toBeOnTheScreen();
+  });
+
+  it('updates a like count without requesting the feed', async () => {
+    const posts = [post];
+    const { api } = await renderCommunity(posts);
+    posts[0] = { ...post, likeCount: 7 };
+
+    await emitLiveEvent({ kind: 'likes_changed', postId: post.id });
+
+    expect(await screen.findByRole('button', { name: 'Like, 7 likes' })).toBeOnTheScreen();
+    expect(api.getRequests('GET /posts')).toHaveLength(1);
+  });
+
+  it('drops a post that was hidden while the socket was closed', async () => {
+    const posts = [post];
+    await renderCommunity(posts);
+    await screen.findByText(post.text);
+    posts.pop();
+
+    await emitLiveEvent({ kind: 'ready' });
+
+    expect(await screen.findByText('Your feed is quiet')).toBeOnTheScreen();
+  });
+});
+
+describe('post menu', () => {
+  it('reports a post with the chosen reason', async () => {
+    const { api, pressControl } = await renderCommunity([post]);
+    const route = `POST /posts/${post.id}/report`;
+    api.setResponse(route, '');
+
+    await pressControl('Post options');
+    await pressControl('Report post');
+    await pressControl('Spam or advertising', 'radio');
+    await pressControl('Send report');
+
+    await screen.findByText('Report sent. Thank you.');
+    expect(api.getRequests(route)).toMatchObject([{ body: { reason: 'Spam or advertising' } }]);
+  });
+
+  it('removes the posts of a blocked author', async () => {
+    const { api, pressControl } = await renderCommunity([post]);
+    api.setResponse(`PUT /users/${AUTHOR.id}/block`, '');
+    api.setHandler('GET /posts', () => buildErrorResponse(500));
+
+    await pressControl('Post options');
+    await pressControl('Block Allotment 12');
+    await pressControl('Block');
+
+    await waitFor(() => expect(screen.queryByText(post.text)).toBeNull());
+  });
+
+  it('removes a post that its author deletes', async () => {
+    const { api, pressControl } = await renderCommunity([{ ...post, isOwn: true }]);
+    api.setResponse(`DELETE /posts/${post.id}`, '');
+    api.setHandler('GET /posts', () => buildErrorResponse(500));
+
+    await pressControl('Post options');
+    await pressControl('Delete post');
+    await pressControl('Delete');
+
+    await waitFor(() => expect(screen.queryByText(post.text)).toBeNull());
+  });
+});
+
+it('follows an author from their profile', async () => {
+  const { api, pressControl } = await renderCommunity([post]);
+  const followRoute = `PUT /users/${AUTHOR.id}/follow`;
+  api.setResponse(followRoute, '');
+  api.setHandler(`GET /users/${AUTHOR.id}`, () => ({
+    data: buildProfile({ isFollowed: api.getRequests(followRoute).length > 0 }),
+  }));
+
+  await pressControl(/Allotment 12/);
+  await pressControl('Follow');
+
+  expect(await screen.findByRole('button', { name: 'Unfollow' })).toBeOnTheScreen();
+});

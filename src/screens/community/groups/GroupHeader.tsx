@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { GroupImage } from './GroupImage';
+import { useGroupDetails } from './useGroupDetails';
+import { useMembership } from './useMembership';
+import type { GroupResponse } from '../../../api/generated';
+import { Button } from '../../../components/Button';
+import { IconTile } from '../../../components/IconTile';
+import { COVER_IMAGE_SIZE, CoverCard } from '../CoverCard';
+
+type Props = { group: GroupResponse };
+
+export function GroupHeader({ group }: Props): ReactNode {
+  const { t } = useTranslation();
+  const details = useGroupDetails(group);
+  const { isChanging, toggleMembership } = useMembership(group);
+
+  return (
+    <CoverCard
+      title={group.name}
+      subtitle={details}
+      image={
+        <IconTile tone="primary" size={COVER_IMAGE_SIZE} isRound>
+          <GroupImage group={group} size={40} />
+        </IconTile>
+      }
+    >
+      <Button
+        label={t(group.isMember ? 'community.groups.leaveGroup' : 'community.groups.joinGroup')}
+        variant={group.isMember ? 'secondary' : 'primary'}
+        isLoading={isChanging}
+        onPress={toggleMembership}
+      />
+    </CoverCard>
+  );
+}

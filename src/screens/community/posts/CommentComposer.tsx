@@ -1,0 +1,123 @@
+import { randomUUID } from 'expo-crypto';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { useRef, useState, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, TextInput, View } from 'react-native';
+
+import { api, type CommentCreate } from '../../../api/generated';
+import { Banner } from '../../../components/Banner';
+import { useDiscardGuard } from '../../../components/form/useDiscardGuard';
+import { IconButton } from '../../../components/IconButton';
+import { limits } from '../../../domain/limits.generated';
+import { countCharacters } from '../../../domain/postForm';
+import { useBottomInset } from '../../../hooks/useBottomInset';
+import { describeError } from '../../../i18n/describeError';
+import { createThemedStyles, useTheme } from '../../../theme/ThemeContext';
+import { MAX_FONT_SCALE, radii, sizes, spacing, textVariants } from '../../../theme/tokens';
+import { CharacterCounter } from '../composer/CharacterCounter';
+import { useIsSuspended } from '../profiles/useIsSuspended';
+
+type Props = { inputRef: Ref<TextInput>; postId: string; onSent: (commentId: string) => void };
+
+const COUNTER_THRESHOLD = 0.8 * limits.MAX_COMMENT_LENGTH;
+
+export function CommentComposer({ inputRef, postId, onSent }: Props): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const theme = useTheme();
+  const paddingBottom = useBottomInset() + spacing.sm;
+  const isSuspended = useIsSuspended();
+  const [text, setText] = useState('');
+  const unconfirmedComment = useRef<CommentCreate>(undefined);
+  const [createComment, { isLoading, error }] = api.useCreateCommentMutation();
+  const characterCount = countCharacters(text);
+  const { discardDialog } = useDiscardGuard(characterCount > 0);
+
+  async function sendComment(): Promise<void> {
+    // A retry of the same text keeps its id, so a lost response never causes a duplicate.
+    if (unconfirmedComment.current?.text !== text.trim()) {
+      unconfirmedComment.current = { id: randomUUID(), postId, text: text.trim() };
+    }
+    const commentCreate = unconfirmedComment.current;
+    const result = await createComment({ commentCreate });
+    if (result.error) return;
+
+    unconfirmedComment.current = undefined;
+    setText((currentText) => (currentText === text ? '' : currentText));
+    Keyboard.dismiss();
+    void notificationAsync(NotificationFeedbackType.Success);
+    onSent(commentCreate.id);
+  }
+
+  return (
+    <View style={[styles.composer, { paddingBottom }]}>
+      {error && (
+        <Banner tone="error" icon="alert-circle-outline" message={describeError(t, error)} />
+      )}
+      {characterCount > COUNTER_THRESHOLD && (
+        <CharacterCounter text={text} limit={limits.MAX_COMMENT_LENGTH} />
+      )}
+      {isSuspended ? (
+        <Banner
+          tone="warning"
+          icon="pause-circle-outline"
+          message={t('errors.posting_suspended')}
+        />
+      ) : (
+        <View style={styles.row}>
+          <TextInput
+            ref={inputRef}
+            multiline
+            aria-label={t('community.comment.field')}
+            placeholder={t('community.comment.field')}
+            placeholderTextColor={theme.colors.muted}
+            cursorColor={theme.colors.primary}
+            keyboardAppearance={theme.name}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            value={text}
+            onChangeText={setText}
+            style={styles.input}
+          />
+          <IconButton
+            icon="arrow-up"
+            color="onFill"
+            label={t('community.comment.send')}
+            disabled={
+              isLoading || characterCount === 0 || characterCount > limits.MAX_COMMENT_LENGTH
+            }
+            onPress={() => void sendComment()}
+            style={styles.sendButton}
+          />
+        </View>
+      )}
+      {discardDialog}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  composer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.cardBorder,
+    backgroundColor: colors.card,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  input: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    maxHeight: 3 * sizes.touchTarget,
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.md - 2,
+    paddingBottom: spacing.md - 2,
+    borderRadius: radii.field,
+    borderWidth: 1,
+    borderColor: colors.fieldBorder,
+    outlineColor: colors.primary,
+    fontSize: textVariants.body.fontSize,
+    color: colors.text,
+  },
+  sendButton: { backgroundColor: colors.primaryFill },
+}));

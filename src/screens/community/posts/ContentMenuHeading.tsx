@@ -1,0 +1,40 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  ContentMenu,
+  getContentKind,
+  listMenuActions,
+  type Content,
+  type MenuStep,
+} from './ContentMenu';
+import { ContentHeading } from '../../../components/community/ContentHeading';
+
+type Props = { content: Content };
+
+export function ContentMenuHeading({ content }: Props): ReactNode {
+  const { t } = useTranslation();
+  // The state holds its own content, because the list can recycle this row while the menu is open.
+  const [menu, setMenu] = useState<{ content: Content; step: MenuStep }>();
+  const menuAction = {
+    label: t(`community.${getContentKind(content)}.options`),
+    onPress: () => setMenu({ content, step: 'actions' }),
+  };
+
+  return (
+    <View>
+      <ContentHeading
+        content={content}
+        action={listMenuActions(content).length > 0 ? menuAction : undefined}
+      />
+      {menu && (
+        <ContentMenu
+          {...menu}
+          onSelect={(step) => setMenu({ ...menu, step })}
+          onClose={() => setMenu(undefined)}
+        />
+      )}
+    </View>
+  );
+}

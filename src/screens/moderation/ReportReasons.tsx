@@ -1,0 +1,46 @@
+import uniq from 'lodash/uniq';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { ReportResponse } from '../../api/generated';
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { createThemedStyles } from '../../theme/ThemeContext';
+import { radii, spacing } from '../../theme/tokens';
+
+type Props = { reports: ReportResponse[] };
+
+export function ReportReasons({ reports }: Props): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+
+  return (
+    <View style={styles.reasons}>
+      <View style={styles.heading}>
+        <Icon name="flag" size={16} tone="warning" />
+        <AppText variant="label" tone="warning">
+          {t('moderation.reportCount', { count: reports.length })}
+        </AppText>
+      </View>
+      {uniq(reports.map(({ reason }) => reason)).map((reason) => {
+        const count = reports.filter((report) => report.reason === reason).length;
+        return (
+          <AppText key={reason} variant="caption" tone="warning">
+            {count > 1 ? `${reason} ×\u00a0${count}` : reason}
+          </AppText>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ tones }) => ({
+  reasons: {
+    gap: spacing.xs,
+    padding: spacing.md,
+    borderRadius: radii.field,
+    backgroundColor: tones.warning.background,
+  },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+}));
