@@ -12,6 +12,7 @@ import { FirstSyncGate } from '../../components/FirstSyncGate';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SyncBanners } from '../../components/SyncBanners';
+import { DueTasksSection } from '../../components/tasks/DueTasksSection';
 import { WeatherCard } from '../../components/weather/WeatherCard';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -35,6 +36,7 @@ export function HomeScreen(): ReactNode {
             {defaultPlot && <WeatherCard plot={defaultPlot} />}
             <HomeLinks />
             <LogAgainSection />
+            <DueTasksSection />
             <RecentActivitySection />
           </>
         ) : (
