@@ -1,14 +1,14 @@
 import { addCalendarDays } from '../../src/domain/calendarDates';
 import type { Task } from '../../src/domain/records';
+import { buildFrostAdvice, buildRainAdvice, buildWeather } from '../../tests/weatherFactories';
 import { Account } from '../support/Account';
 import { expect, test } from '../support/fixtures';
 
-async function createPlannedAccount() {
+async function createPlannedAccount(today: string) {
   const account = await Account.signUp();
   const garden = await account.createPlot();
   const tunnel = await account.createPlot({ name: 'Tunnel', covered: true });
   const harvest = await account.createActivity(tunnel);
-  const today = new Date().toLocaleDateString('en-CA', { timeZone: 'Europe/Paris' });
   const note = 'Use the rain barrel first, and keep the leaves dry.';
   const tasksByDayOffset: [number, Partial<Task>][] = [
     [-1, { title: 'Tie up tomatoes', plotId: tunnel.id, activityType: 'maintenance' }],
@@ -28,7 +28,15 @@ async function createPlannedAccount() {
 
 test('planner', async ({ phone, capture }) => {
   const { t } = phone;
-  await phone.launch(await createPlannedAccount());
+  const today = new Date().toLocaleDateString('en-CA', { timeZone: 'Europe/Paris' });
+  const advice = [buildRainAdvice(today), buildFrostAdvice(today)];
+  const json = buildWeather({ advice, fetchedAt: new Date().toISOString() });
+  await phone.page.route('**/weather', async (route) =>
+    route.fulfill({ response: await route.fetch(), json }),
+  );
+  await phone.launch(await createPlannedAccount(today));
+  await phone.getText(t('planner.rainTag')).scrollIntoViewIfNeeded();
+  await capture('planner-due-on-home');
   await phone.openTab('Planner');
   await expect(phone.getText('Sow carrots')).toBeVisible();
   await capture('planner-calendar');

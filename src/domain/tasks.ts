@@ -33,6 +33,11 @@ export function isOverdueTask(task: Task, today: string): boolean {
   return isOpenTask(task) && task.dueDate < today;
 }
 
+/** Returns the due date, or `today` once that has passed. */
+export function getWorkDate(task: Task, today: string): string {
+  return task.dueDate > today ? task.dueDate : today;
+}
+
 /** Orders by due date, then by creation. */
 export function compareTasks(first: Task, second: Task): number {
   return (

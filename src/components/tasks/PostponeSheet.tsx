@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { addCalendarDays, formatCalendarDate } from '../../domain/calendarDates';
 import type { Task } from '../../domain/records';
-import { getMaxDueDate } from '../../domain/tasks';
+import { getMaxDueDate, getWorkDate } from '../../domain/tasks';
 import { useFormat } from '../../hooks/useFormat';
 import { useTaskCommands } from '../../hooks/useTaskCommands';
 import { useToday } from '../../hooks/useToday';
@@ -26,7 +26,7 @@ export function PostponeSheet({ task, onClose }: Props): ReactNode {
   const [isDialogOpen, setIsDialogOpen] = useState(false);
 
   const maxDueDate = getMaxDueDate(today);
-  const baseDate = task.dueDate > today ? task.dueDate : today;
+  const baseDate = getWorkDate(task, today);
   const dates = PRESET_DAY_COUNTS.map((dayCount) => addCalendarDays(baseDate, dayCount)).filter(
     (date) => date > task.dueDate && date <= maxDueDate,
   );

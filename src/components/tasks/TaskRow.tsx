@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { describeRepeat } from './describeRepeat';
 import type { Task } from '../../domain/records';
-import { isOpenTask, isOverdueTask } from '../../domain/tasks';
+import { getWorkDate, isOpenTask, isOverdueTask } from '../../domain/tasks';
 import { joinDetails } from '../../domain/text';
 import { useFormat } from '../../hooks/useFormat';
 import { useAppSelector } from '../../store/hooks';
@@ -19,6 +19,7 @@ import { IconTile } from '../IconTile';
 import { PendingTag } from '../PendingTag';
 import { Tag } from '../Tag';
 import { Touchable } from '../Touchable';
+import { RainTag } from './RainTag';
 
 type Props = {
   task: Task;
@@ -65,6 +66,17 @@ export function TaskRow({ task, today, projectedDate, onToggle, onPress }: Props
     </IconTile>
   );
 
+  const typeIndicator =
+    isOpen && activityType === 'watering' ? (
+      <RainTag
+        plotId={task.plotId}
+        date={projectedDate ?? getWorkDate(task, today)}
+        fallback={typeTile}
+      />
+    ) : (
+      typeTile
+    );
+
   return (
     <View style={styles.row}>
       {projectedDate ? (
@@ -100,7 +112,7 @@ export function TaskRow({ task, today, projectedDate, onToggle, onPress }: Props
         </View>
         <View style={styles.tags}>
           {isOverdue && <Tag tone="warning" label={formatShortDay(parseISO(task.dueDate))} />}
-          <PendingTag recordId={task.id} fallback={typeTile} />
+          <PendingTag recordId={task.id} fallback={typeIndicator} />
         </View>
       </Touchable>
     </View>

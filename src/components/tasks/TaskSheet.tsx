@@ -7,10 +7,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { describeRepeat } from './describeRepeat';
 import type { Task } from '../../domain/records';
-import { getMaxDueDate, isOpenTask, isOverdueTask } from '../../domain/tasks';
+import { getMaxDueDate, getWorkDate, isOpenTask, isOverdueTask } from '../../domain/tasks';
 import { joinDetails } from '../../domain/text';
 import { useCropCatalog } from '../../hooks/useCropCatalog';
 import { useFormat } from '../../hooks/useFormat';
+import { useRainAdvice } from '../../hooks/useRainAdvice';
 import { useTaskCommands } from '../../hooks/useTaskCommands';
 import { useToday } from '../../hooks/useToday';
 import { useAppSelector } from '../../store/hooks';
@@ -23,6 +24,7 @@ import type { MenuItem } from '../MenuSheet';
 import { RowGroup } from '../RowGroup';
 import { Sheet } from '../Sheet';
 import { Tag } from '../Tag';
+import { AdviceBanner } from '../weather/AdviceBanner';
 
 type Props = {
   task: Task;
@@ -51,6 +53,8 @@ export function TaskSheet({
   const activity = useAppSelector((state) => selectLinkedActivity(state, task));
   const { dueDate, estMin, repeatEveryDays, activityType, crop, note } = task;
   const isOpen = isOpenTask(task);
+  const wateredPlotId = isOpen && activityType === 'watering' ? task.plotId : null;
+  const rainAdvice = useRainAdvice(wateredPlotId, getWorkDate(task, today));
 
   const actions = compact<MenuItem>([
     isOpen
@@ -119,6 +123,7 @@ export function TaskSheet({
           {note}
         </AppText>
       ) : null}
+      {rainAdvice && <AdviceBanner advice={rainAdvice} />}
       <RowGroup>
         {actions.map(({ label, icon, isDestructive, onPress }) => (
           <ListRow

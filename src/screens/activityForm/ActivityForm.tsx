@@ -12,6 +12,7 @@ import { PhotosAndNoteRow } from './sections/PhotosAndNoteRow';
 import { PlotField } from './sections/PlotField';
 import { ProductField } from './sections/ProductField';
 import { QuantityField } from './sections/QuantityField';
+import { RainHint } from './sections/RainHint';
 import { RotationHint } from './sections/RotationHint';
 import { ShareRow } from './sections/ShareRow';
 import { VarietyRow } from './sections/VarietyRow';
@@ -122,6 +123,7 @@ export function ActivityForm({ header, target, prefill, focusQuantity }: Props):
         allowsWholePlot={!rules.requiresCrop}
         onChange={(cropId) => changeSelection({ crop: cropId })}
       />
+      {type === 'watering' && !initial && <RainHint control={control} />}
       {type === 'sowing' && <RotationHint control={control} />}
       {rules.hasProduct && <ProductField control={control} />}
       {isCounted ? (

@@ -2,6 +2,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FrostBanner } from './FrostBanner';
 import { buildCardItems, type ListItem } from './listItems';
 import { TaskList } from './TaskList';
 import BasketImage from '../../../assets/illustrations/basket.svg';
@@ -47,17 +48,20 @@ export function ListView({ today, onAddTask }: Props): ReactNode {
       items={items}
       today={today}
       header={
-        <ChipRow wrap>
-          {FILTERS.map((value) => (
-            <Chip
-              key={value}
-              role="radio"
-              label={t(`planner.filters.${value}`)}
-              isSelected={value === filter}
-              onPress={() => setFilter(value)}
-            />
-          ))}
-        </ChipRow>
+        <>
+          <FrostBanner date={today} today={today} />
+          <ChipRow wrap>
+            {FILTERS.map((value) => (
+              <Chip
+                key={value}
+                role="radio"
+                label={t(`planner.filters.${value}`)}
+                isSelected={value === filter}
+                onPress={() => setFilter(value)}
+              />
+            ))}
+          </ChipRow>
+        </>
       }
       emptyState={
         <StateMessage

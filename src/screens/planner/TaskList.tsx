@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +11,7 @@ import { Section } from '../../components/Section';
 import { SyncBanners } from '../../components/SyncBanners';
 import { TaskRow } from '../../components/tasks/TaskRow';
 import { useTaskActions } from '../../components/tasks/useTaskActions';
+import type { Task } from '../../domain/records';
 import { useContentPadding } from '../../hooks/useContentPadding';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { spacing } from '../../theme/tokens';
@@ -17,9 +19,15 @@ import { spacing } from '../../theme/tokens';
 type Props = { items: ListItem[]; today: string; header: ReactNode; emptyState: ReactNode };
 
 export function TaskList({ items, today, header, emptyState }: Props): ReactNode {
+  const navigation = useNavigation();
   const padding = useContentPadding({ hasFloatingButton: true });
   const refreshControl = useRefreshControl();
   const { taskOverlay, toggleTask, openTaskSheet } = useTaskActions();
+
+  // The sheet's actions would apply to the current occurrence, not to the projected one.
+  function editSeries(task: Task): void {
+    navigation.navigate('TaskForm', { recordId: task.id });
+  }
 
   function renderItem({ item }: { item: ListItem }): ReactElement {
     if (item.kind === 'heading') {
@@ -36,7 +44,7 @@ export function TaskList({ items, today, header, emptyState }: Props): ReactNode
           today={today}
           projectedDate={item.projectedDate}
           onToggle={toggleTask}
-          onPress={openTaskSheet}
+          onPress={item.projectedDate ? editSeries : openTaskSheet}
         />
       </RowGroupItem>
     );

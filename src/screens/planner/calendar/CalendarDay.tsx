@@ -9,7 +9,7 @@ import { radii, sizes } from '../../../theme/tokens';
 
 type Props = ComponentProps<NonNullable<CalendarProps['dayComponent']>>;
 
-const DISC_SIZE = 34;
+const DISC_SIZE = 32;
 const DOT_SIZE = 5;
 
 export function CalendarDay({ date, marking = {}, onPress, children }: Props): ReactNode {

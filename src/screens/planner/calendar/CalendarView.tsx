@@ -16,6 +16,7 @@ import { buildAgenda } from '../../../domain/taskAgenda';
 import { useFormat } from '../../../hooks/useFormat';
 import { useAppSelector } from '../../../store/hooks';
 import { selectTasks } from '../../../store/taskSelectors';
+import { FrostBanner } from '../FrostBanner';
 import { buildCardItems } from '../listItems';
 import { TaskList } from '../TaskList';
 
@@ -57,6 +58,7 @@ export function CalendarView({ today, selectedDate, onSelectDate, onAddTask }: P
             onSelectDate={onSelectDate}
           />
           <DayHeading agenda={agenda} date={selectedDate} today={today} />
+          <FrostBanner date={selectedDate} today={today} />
         </>
       }
       emptyState={

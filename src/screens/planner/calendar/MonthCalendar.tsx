@@ -23,7 +23,7 @@ type Props = {
   onSelectDate: (date: string) => void;
 };
 
-const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
+const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 1 };
 const MAX_DOT_COUNT = 4;
 
 // The library's header reads a global locale, and hides its arrows from screen readers.
