@@ -6,6 +6,7 @@ import { App } from '../../src/App';
 import { writeSession } from '../../src/auth/sessionStorage';
 import type { Services } from '../../src/services/types';
 import { FakeDateTimeDialog } from '../fakes/FakeDateTimeDialog';
+import { fakeDownloads } from '../fakes/fakeDownloads';
 import { FakeMapView } from '../fakes/FakeMapView';
 import { createFakePhotoFiles } from '../fakes/fakePhotoFiles';
 import { FakeReminders } from '../fakes/FakeReminders';
@@ -22,6 +23,7 @@ async function startPreview(): Promise<void> {
     storage: fakeStorage,
     secureStore: fakeSecureStore,
     photoFiles: await createFakePhotoFiles(),
+    downloads: fakeDownloads,
     reminders: new FakeReminders(),
     DateTimeDialog: FakeDateTimeDialog,
     MapView: FakeMapView,

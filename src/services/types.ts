@@ -98,12 +98,31 @@ export type Reminders = {
   addPressListener(listener: () => void): () => void;
 };
 
+type DownloadRequest = {
+  url: string;
+  headers: Record<string, string>;
+  fileName: string;
+  signal: AbortSignal;
+  /** `ratio` runs from 0 to 1. Not called for a response without a Content-Length. */
+  onProgress: (ratio: number) => void;
+};
+
+/** Responses saved as files for the share sheet. Screens use them through useFileExport. */
+export type Downloads = {
+  /** `errorStatus` is the HTTP status, or null when the transfer failed or was aborted. */
+  downloadFile(request: DownloadRequest): Promise<{ uri: string } | { errorStatus: number | null }>;
+  /** Resolves when the share sheet closes, whether or not the user chose a destination. */
+  shareFile(file: { uri: string; fileName: string; mimeType: string }): Promise<void>;
+  deleteDownloads(): Promise<void>;
+};
+
 /** What the entry point provides to the app. */
 export type Services = {
   httpClient: AxiosInstance;
   storage: KeyValueStorage;
   secureStore: SecureStore;
   photoFiles: PhotoFiles;
+  downloads: Downloads;
   reminders: Reminders;
   DateTimeDialog: ComponentType<DateTimeDialogProps>;
   MapView: ComponentType<MapViewProps>;

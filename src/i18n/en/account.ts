@@ -1,1 +1,7 @@
-export const account = {};
+export const account = {
+  export: {
+    preparing: 'Preparing your file…',
+    downloading: 'Downloading…',
+    percent: '{{percent}}%',
+  },
+};

@@ -1,3 +1,9 @@
 import type { account as english } from '../en/account';
 
-export const account: typeof english = {};
+export const account: typeof english = {
+  export: {
+    preparing: 'Préparation du fichier…',
+    downloading: 'Téléchargement…',
+    percent: '{{percent}} %',
+  },
+};

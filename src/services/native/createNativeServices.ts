@@ -5,6 +5,7 @@ import { createHttpClient } from '../../api/httpClient';
 import type { Services } from '../types';
 import { getApiUrl } from './getApiUrl';
 import { NativeDateTimeDialog } from './NativeDateTimeDialog';
+import { nativeDownloads } from './nativeDownloads';
 import { NativeMapView } from './NativeMapView';
 import { nativePhotoFiles } from './nativePhotoFiles';
 import { nativeReminders } from './nativeReminders';
@@ -15,6 +16,7 @@ export function createNativeServices(): Services {
     storage: AsyncStorage,
     secureStore: SecureStore,
     photoFiles: nativePhotoFiles,
+    downloads: nativeDownloads,
     reminders: nativeReminders,
     DateTimeDialog: NativeDateTimeDialog,
     MapView: NativeMapView,
