@@ -5,6 +5,18 @@ export const settings = {
   preferences: 'Preferences',
   account: 'Account',
   version: 'Cropkin, version {{version}}',
+  notifications: 'Notifications',
+  community: 'Community and privacy',
+  blockedUsers: 'Blocked users',
+  peerComparison: {
+    title: 'Peer comparison',
+    description: 'See how growers like you do. Your figures count only in anonymous medians.',
+  },
+  leaderboards: {
+    title: 'Appear on leaderboards',
+    description: 'Shows your name and points, never your yields or costs.',
+  },
+  moderation: { title: 'Moderation', count: '{{count}} to review' },
   homeLocation: {
     title: 'Home location',
     description:

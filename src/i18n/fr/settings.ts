@@ -7,6 +7,18 @@ export const settings: typeof english = {
   preferences: 'Préférences',
   account: 'Compte',
   version: 'Cropkin, version {{version}}',
+  notifications: 'Notifications',
+  community: 'Communauté et vie privée',
+  blockedUsers: 'Personnes bloquées',
+  peerComparison: {
+    title: 'Comparaison entre pairs',
+    description: 'Situez vos résultats. Vos chiffres n’entrent que dans des médianes anonymes.',
+  },
+  leaderboards: {
+    title: 'Figurer aux classements',
+    description: 'Affiche votre nom et vos points, jamais vos rendements ni vos coûts.',
+  },
+  moderation: { title: 'Modération', count: '{{count}} à examiner' },
   homeLocation: {
     title: 'Lieu principal',
     description:

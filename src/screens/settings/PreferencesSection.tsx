@@ -1,15 +1,14 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceRow } from './ChoiceRow';
-import { api, type UnitSystem } from '../../api/generated';
+import { useUserSetting } from './useUserSetting';
+import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
-import { useToast } from '../../hooks/useToast';
-import { describeError } from '../../i18n/describeError';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { preferencesChanged, selectPreferences } from '../../store/preferencesSlice';
-import { selectUnitSystem } from '../../store/sessionSlice';
 
 const UNIT_SYSTEMS = ['metric', 'imperial'] as const;
 const LANGUAGES = ['system', 'en', 'fr'] as const;
@@ -18,20 +17,9 @@ const THEMES = ['system', 'light', 'dark'] as const;
 export function PreferencesSection(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const showToast = useToast();
+  const navigation = useNavigation();
   const preferences = useAppSelector(selectPreferences);
-  const savedUnitSystem = useAppSelector(selectUnitSystem);
-  const [updateUser, { isLoading, originalArgs }] = api.useUpdateCurrentUserMutation();
-  const pendingUnitSystem = isLoading ? originalArgs?.userUpdate.unitSystem : undefined;
-
-  async function saveUnitSystem(unitSystem: UnitSystem): Promise<void> {
-    const { error } = await updateUser({ userUpdate: { unitSystem } });
-    if (!error) return;
-    showToast({
-      kind: 'error',
-      message: t('common.sync.rejected', { reason: describeError(t, error) }),
-    });
-  }
+  const [unitSystem, saveUnitSystem] = useUserSetting('unitSystem');
 
   return (
     <Section title={t('settings.preferences')}>
@@ -44,7 +32,7 @@ export function PreferencesSection(): ReactNode {
             label: t(`settings.units.${value}`),
             description: t(`settings.units.examples.${value}`),
           }))}
-          value={pendingUnitSystem ?? savedUnitSystem}
+          value={unitSystem}
           onChange={saveUnitSystem}
         />
         <ChoiceRow
@@ -60,6 +48,11 @@ export function PreferencesSection(): ReactNode {
           options={THEMES.map((value) => ({ value, label: t(`settings.theme.${value}`) }))}
           value={preferences.theme}
           onChange={(theme) => dispatch(preferencesChanged({ theme }))}
+        />
+        <ListRow
+          icon="notifications-outline"
+          title={t('settings.notifications')}
+          onPress={() => navigation.navigate('NotificationSettings')}
         />
       </RowGroup>
     </Section>

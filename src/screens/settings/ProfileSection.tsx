@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HomeLocationSheet } from './HomeLocationSheet';
+import { ModerationRow } from './ModerationRow';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { joinDetails } from '../../domain/text';
@@ -16,7 +17,7 @@ export function ProfileSection(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatNumber } = useFormat();
-  const { homeLat, homeLng } = useAppSelector(selectUser);
+  const { homeLat, homeLng, isModerator } = useAppSelector(selectUser);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function formatDegrees(degrees: number, direction: 'north' | 'south' | 'east' | 'west'): string {
@@ -47,6 +48,7 @@ export function ProfileSection(): ReactNode {
           subtitle={locationText}
           onPress={() => setIsSheetOpen(true)}
         />
+        {isModerator && <ModerationRow />}
       </RowGroup>
       {isSheetOpen && (
         <HomeLocationSheet hasLocation={hasLocation} onClose={() => setIsSheetOpen(false)} />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AccountSection } from './AccountSection';
 import { AppVersion } from './AppVersion';
+import { CommunitySection } from './CommunitySection';
 import { PreferencesSection } from './PreferencesSection';
 import { ProfileHeader } from './ProfileHeader';
 import { ProfileSection } from './ProfileSection';
@@ -20,6 +21,7 @@ export function SettingsScreen(): ReactNode {
         <ProfileHeader />
         <ProfileSection />
         <PreferencesSection />
+        <CommunitySection />
         <SyncSection />
         <AccountSection />
         <AppVersion />
