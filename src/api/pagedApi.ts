@@ -33,12 +33,11 @@ export const pagedApi = api.injectEndpoints({
       async queryFn({ queryArg: { endpointName, params }, pageParam }, { dispatch }) {
         // TypeScript cannot call the union of the endpoints, which differ only in item and params.
         const endpoint = api.endpoints[endpointName as 'listPlots'];
-        const { data, error } = await dispatch(
-          endpoint.initiate(
-            { ...params, cursor: pageParam || undefined },
-            { subscribe: false, forceRefetch: true },
-          ),
+        const request = dispatch(
+          endpoint.initiate({ ...params, cursor: pageParam || undefined }, { forceRefetch: true }),
         );
+        // Without the subscription, the page's cache entry could expire during the request.
+        const { data, error } = await request.finally(request.unsubscribe);
         return data && !error ? { data } : { error: error as ApiError };
       },
       providesTags: (_result, _error, { tag }) => (tag ? [tag] : []),

@@ -30,9 +30,10 @@ export function refreshPost(postId: string): AppThunk<Promise<void>> {
   return async (dispatch) => {
     // A request in flight can predate the change, and RTK Query would reuse its response.
     await dispatch(api.util.getRunningQueryThunk('getPost', { id: postId }));
-    await dispatch(
-      api.endpoints.getPost.initiate({ id: postId }, { subscribe: false, forceRefetch: true }),
+    const request = dispatch(
+      api.endpoints.getPost.initiate({ id: postId }, { forceRefetch: true }),
     );
+    await request.finally(request.unsubscribe);
   };
 }
 
