@@ -16,6 +16,7 @@ from cropkin.gamification.models import (
     LeaderboardOptOut,
     UserBadge,
 )
+from cropkin.imports.models import Import
 from cropkin.notifications.models import NotificationPreference
 from cropkin.notifications.service import send_notification
 from tests.notifications.factories import build_digest
@@ -85,6 +86,19 @@ async def add_remaining_rows(session, user_id):
                 yields_kg_per_m2=[],
                 costs_per_kg_eur=[],
                 water_uses_l_per_m2=[],
+            ),
+            Import(
+                id=uuid4(),
+                owner_id=user_id,
+                file_name="harvests.csv",
+                imported_count=1,
+                harvest_kg=2,
+                first_date=MONTH_START,
+                last_date=MONTH_START,
+                created_plot_ids=[],
+                table_fingerprint=1,
+                row_numbers=[2],
+                row_fingerprints=[1],
             ),
             NotificationPreference(user_id=user_id, muted_kinds=[]),
             Place(id=uuid4(), author_id=user_id, kind="farm", name="Farm", lat=48, lng=-2),

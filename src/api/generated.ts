@@ -13,6 +13,8 @@ export const addTagTypes = [
   "notifications",
   "media",
   "sync",
+  "imports",
+  "exports",
   "analytics",
   "groups",
   "posts",
@@ -204,11 +206,11 @@ const injectedRtkApi = api
           params: {
             cursor: queryArg.cursor,
             limit: queryArg.limit,
-            type: queryArg["type"],
             plotId: queryArg.plotId,
-            crop: queryArg.crop,
             from: queryArg["from"],
             to: queryArg.to,
+            type: queryArg["type"],
+            crop: queryArg.crop,
           },
         }),
         providesTags: ["activities"],
@@ -394,6 +396,67 @@ const injectedRtkApi = api
           },
         }),
         providesTags: ["sync"],
+      }),
+      importSpreadsheet: build.mutation<
+        ImportSpreadsheetApiResponse,
+        ImportSpreadsheetApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/imports`,
+          method: "POST",
+          body: queryArg.importForm,
+        }),
+        invalidatesTags: ["imports"],
+      }),
+      listImports: build.query<ListImportsApiResponse, ListImportsApiArg>({
+        query: (queryArg) => ({
+          url: `/imports`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["imports"],
+      }),
+      undoImport: build.mutation<UndoImportApiResponse, UndoImportApiArg>({
+        query: (queryArg) => ({
+          url: `/imports/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["imports"],
+      }),
+      exportActivities: build.query<
+        ExportActivitiesApiResponse,
+        ExportActivitiesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/exports/activities.csv`,
+          params: {
+            plotId: queryArg.plotId,
+            from: queryArg["from"],
+            to: queryArg.to,
+            type: queryArg["type"],
+            crop: queryArg.crop,
+            query: queryArg.query,
+            language: queryArg.language,
+          },
+        }),
+        providesTags: ["exports"],
+      }),
+      exportTreatments: build.query<
+        ExportTreatmentsApiResponse,
+        ExportTreatmentsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/exports/treatments.csv`,
+          params: {
+            plotId: queryArg.plotId,
+            from: queryArg["from"],
+            to: queryArg.to,
+            language: queryArg.language,
+          },
+        }),
+        providesTags: ["exports"],
       }),
       getAnalytics: build.query<GetAnalyticsApiResponse, GetAnalyticsApiArg>({
         query: (queryArg) => ({
@@ -1004,11 +1067,11 @@ export type ListActivitiesApiResponse =
 export type ListActivitiesApiArg = {
   cursor?: string | null;
   limit?: number;
-  type?: ActivityType | null;
-  plotId?: string | null;
-  crop?: string | null;
+  plotId?: string[];
   from?: string | null;
   to?: string | null;
+  type?: ActivityType[];
+  crop?: string[];
 };
 export type CreateActivityApiResponse =
   /** status 201 Successful Response */ ActivityWriteResponse;
@@ -1102,6 +1165,41 @@ export type ListChangesApiResponse =
   /** status 200 Successful Response */ SyncResponse;
 export type ListChangesApiArg = {
   cursor?: number;
+};
+export type ImportSpreadsheetApiResponse =
+  /** status 200 Successful Response */ ImportResult;
+export type ImportSpreadsheetApiArg = {
+  importForm: ImportForm;
+};
+export type ListImportsApiResponse =
+  /** status 200 Successful Response */ PageImportSummary;
+export type ListImportsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type UndoImportApiResponse = unknown;
+export type UndoImportApiArg = {
+  id: string;
+};
+export type ExportActivitiesApiResponse = unknown;
+export type ExportActivitiesApiArg = {
+  plotId?: string[];
+  from?: string | null;
+  to?: string | null;
+  type?: ActivityType[];
+  crop?: string[];
+  /** Each word must occur in the crop, plot, variety, product or note. */
+  query?: string;
+  /** Sets headers and separators. Defaults to the account's. */
+  language?: Language | null;
+};
+export type ExportTreatmentsApiResponse = unknown;
+export type ExportTreatmentsApiArg = {
+  plotId?: string[];
+  from?: string | null;
+  to?: string | null;
+  /** Sets headers and separators. Defaults to the account's. */
+  language?: Language | null;
 };
 export type GetAnalyticsApiResponse =
   /** status 200 Successful Response */ AnalyticsResponse;
@@ -1425,6 +1523,8 @@ export type UserResponse = {
   language: Language;
   unitSystem: UnitSystem;
   peerComparisonOptIn: boolean;
+  siret: string | null;
+  isOrganic: boolean;
   isModerator: boolean;
   createdAt: string;
   deletionRequestedAt: string | null;
@@ -1475,6 +1575,8 @@ export type UserUpdate = {
   language?: Language;
   unitSystem?: UnitSystem;
   peerComparisonOptIn?: boolean;
+  siret?: string | null;
+  isOrganic?: boolean;
 };
 export type AccountSecurity = {
   providers: Provider[];
@@ -1584,6 +1686,13 @@ export type CostLine = {
   label: string;
   amountEur: number;
 };
+export type Treatment = {
+  authorizationNumber: string | null;
+  target: string | null;
+  treatedAreaM2: number | null;
+  growthStage: string | null;
+  preHarvestIntervalDays: number | null;
+};
 export type ActivityResponse = {
   id: string;
   ownerId: string;
@@ -1600,6 +1709,7 @@ export type ActivityResponse = {
   costs: CostLine[];
   product: string | null;
   isCompost: boolean;
+  treatment: Treatment | null;
   salePricePerKgEur: number | null;
   note: string;
   photoUrls: string[];
@@ -1632,6 +1742,7 @@ export type ActivityWriteResponse = {
   costs: CostLine[];
   product: string | null;
   isCompost: boolean;
+  treatment: Treatment | null;
   salePricePerKgEur: number | null;
   note: string;
   photoUrls: string[];
@@ -1641,6 +1752,13 @@ export type ActivityWriteResponse = {
   earnedBadges: EarnedBadge[];
   /** Why the activity was saved with shared=false */
   shareRefusal?: ShareRefusal;
+};
+export type TreatmentFields = {
+  authorizationNumber?: string | null;
+  target?: string | null;
+  treatedAreaM2?: number | null;
+  growthStage?: string | null;
+  preHarvestIntervalDays?: number | null;
 };
 export type ActivityCreate = {
   crop?: string | null;
@@ -1652,6 +1770,7 @@ export type ActivityCreate = {
   costs?: CostLine[];
   product?: string | null;
   isCompost?: boolean;
+  treatment?: TreatmentFields | null;
   salePricePerKgEur?: number | null;
   note?: string;
   shared?: boolean;
@@ -1673,6 +1792,7 @@ export type ActivityUpdate = {
   costs?: CostLine[];
   product?: string | null;
   isCompost?: boolean;
+  treatment?: TreatmentFields | null;
   salePricePerKgEur?: number | null;
   note?: string;
   shared?: boolean;
@@ -1875,6 +1995,231 @@ export type SyncResponse = {
   deleted: DeletedRecord[];
   cursor: number;
   hasMore: boolean;
+};
+export type RowErrorCode =
+  | "above_header"
+  | "repeated_header"
+  | "total_row"
+  | "too_many_cells"
+  | "missing_value"
+  | "invalid_value"
+  | "invalid_date"
+  | "future_date"
+  | "invalid_number"
+  | "out_of_range"
+  | "text_too_long"
+  | "unknown_type"
+  | "unknown_unit"
+  | "conflicting_units"
+  | "weight_required"
+  | "unsupported_currency"
+  | "too_many_names";
+export type ImportField =
+  | "date"
+  | "time"
+  | "type"
+  | "plot"
+  | "plot_area"
+  | "crop"
+  | "variety"
+  | "quantity"
+  | "ounces"
+  | "unit"
+  | "item_count"
+  | "labor"
+  | "cost"
+  | "cost_label"
+  | "sale_price"
+  | "product"
+  | "compost"
+  | "authorization_number"
+  | "target"
+  | "treated_area"
+  | "growth_stage"
+  | "pre_harvest_interval"
+  | "note"
+  | "activity_id";
+export type ImportRowError = {
+  /** The row number that a spreadsheet shows. */
+  row: number;
+  code: RowErrorCode;
+  field: ImportField | null;
+  /** The header of the column. */
+  column: string | null;
+  value: string | null;
+};
+export type QuestionKind =
+  | "sheet_name"
+  | "columns"
+  | "date_order"
+  | "decimal_separator"
+  | "labor_unit"
+  | "default_type"
+  | "default_plot"
+  | "default_date"
+  | "default_year"
+  | "default_unit"
+  | "default_crop"
+  | "crop"
+  | "item_weight"
+  | "plot";
+export type QuestionStatus = "required" | "optional" | "answered";
+export type ImportUnit =
+  | "kg"
+  | "g"
+  | "t"
+  | "lb"
+  | "oz"
+  | "L"
+  | "mL"
+  | "m3"
+  | "gal"
+  | "unit"
+  | "bunch"
+  | "head"
+  | "crate"
+  | "punnet";
+export type ImportQuestion = {
+  kind: QuestionKind;
+  status: QuestionStatus;
+  /** The name in the file for `crop` and `plot`; the crop id for `item_weight`. */
+  subject: string | null;
+  /** What an `item_weight` question counts. */
+  unit: ImportUnit | null;
+  /** The first ambiguous cell. */
+  sample: string | null;
+  /** Applied only when sent in options.crops. */
+  suggestedCrop: string | null;
+  suggestedVariety: string | null;
+  firstRow: number;
+  rowCount: number;
+};
+export type ImportColumn = {
+  index: number;
+  header: string;
+  field: ImportField | null;
+  guessedField: ImportField | null;
+  samples: string[];
+};
+export type ImportTypeTotal = {
+  type: ActivityType;
+  activityCount: number;
+};
+export type ImportCropTotal = {
+  crop: string;
+  activityCount: number;
+  harvestKg: number;
+};
+export type ImportTotals = {
+  harvestKg: number;
+  costEur: number;
+  laborMin: number;
+  firstDate: string | null;
+  lastDate: string | null;
+  types: ImportTypeTotal[];
+  /** By descending harvestKg. */
+  crops: ImportCropTotal[];
+};
+export type ImportPreviewRow = {
+  row: number;
+  at: string;
+  type: ActivityType;
+  plotName: string;
+  crop: string | null;
+  variety: string | null;
+  quantity: number | null;
+  unit: QuantityUnit | null;
+  itemCount: number | null;
+  laborMin: number;
+  costEur: number;
+  product: string | null;
+  note: string;
+};
+export type ImportResult = {
+  /** null for a dry run and when no row is new. */
+  id: string | null;
+  /** In a dry run, the rows that are ready to import. */
+  importedCount: number;
+  /** The rows that are already in the logbook. */
+  skippedCount: number;
+  /** The rows that depend on a required question. */
+  pendingCount: number;
+  errors: ImportRowError[];
+  questions: ImportQuestion[];
+  /** Empty for a text file. */
+  sheetNames: string[];
+  sheetName: string | null;
+  columns: ImportColumn[];
+  /** Of the rows in importedCount. */
+  totals: ImportTotals;
+  previewRows: ImportPreviewRow[];
+  newPlotNames: string[];
+  earnedBadges: EarnedBadge[];
+};
+export type ColumnChoice = {
+  index: number;
+  /** null ignores the column. */
+  field: ImportField | null;
+};
+export type DateOrder = "day_first" | "month_first";
+export type DecimalSeparator = "point" | "comma";
+export type LaborUnit = "minutes" | "hours";
+export type CropChoice = {
+  /** The subject of a `crop` question. */
+  name: string;
+  /** A catalog id or the name of a custom crop. */
+  crop: string;
+  /** For the rows without a variety. */
+  variety?: string | null;
+};
+export type ItemWeight = {
+  /** The subject of an `item_weight` question. */
+  crop: string;
+  unit: ImportUnit;
+  weightG: number;
+};
+export type PlotChoice = {
+  /** The subject of a `plot` question. */
+  name: string;
+  /** Creates the plot. */
+  areaM2?: number | null;
+  /** Uses an existing plot instead. */
+  plotId?: string | null;
+};
+export type ImportOptions = {
+  sheetName?: string | null;
+  /** A column that is not listed keeps its guess. */
+  columns?: ColumnChoice[];
+  dateOrder?: DateOrder | null;
+  decimalSeparator?: DecimalSeparator | null;
+  laborUnit?: LaborUnit | null;
+  defaultDate?: string | null;
+  defaultYear?: number | null;
+  defaultUnit?: ImportUnit | null;
+  defaultCrop?: string | null;
+  crops?: CropChoice[];
+  itemWeights?: ItemWeight[];
+  plots?: PlotChoice[];
+};
+export type ImportForm = {
+  file: Blob;
+  plotId?: string | null;
+  type?: ActivityType | null;
+  dryRun?: boolean;
+  options?: ImportOptions | null;
+};
+export type ImportSummary = {
+  id: string;
+  createdAt: string;
+  fileName: string;
+  importedCount: number;
+  harvestKg: number;
+  firstDate: string;
+  lastDate: string;
+};
+export type PageImportSummary = {
+  items: ImportSummary[];
+  nextCursor: string | null;
 };
 export type AnalyticsPeriod = {
   season: number | null;

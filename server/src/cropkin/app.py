@@ -18,7 +18,10 @@ from cropkin.routers.registry import ROUTERS
 from cropkin.services import Services
 from cropkin.weather.refresh import ForecastRefresher
 
-MAX_UPLOAD_BYTES = limits.MAX_PHOTOS * limits.MAX_PHOTO_BYTES + limits.MAX_JSON_BYTES
+MAX_UPLOAD_BYTES_BY_PATH = {
+    "/media": limits.MAX_PHOTOS * limits.MAX_PHOTO_BYTES + limits.MAX_JSON_BYTES,
+    "/imports": limits.MAX_IMPORT_BYTES + limits.MAX_JSON_BYTES,
+}
 
 
 def create_app(settings: Settings, services: Services) -> FastAPI:
@@ -53,7 +56,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     app.state.forecast_refresher = ForecastRefresher(session_factory)
 
     register_error_handlers(app)
-    app.add_middleware(BodyLimitMiddleware, max_bytes_by_path={"/media": MAX_UPLOAD_BYTES})
+    app.add_middleware(BodyLimitMiddleware, max_bytes_by_path=MAX_UPLOAD_BYTES_BY_PATH)
     app.add_middleware(GZipMiddleware, compresslevel=4)
     for router in ROUTERS:
         app.include_router(router)

@@ -47,6 +47,7 @@ export const EMPTY_ACTIVITY: Activity = {
   costs: [],
   product: null,
   isCompost: false,
+  treatment: null,
   salePricePerKgEur: null,
   note: '',
   photoUrls: [],

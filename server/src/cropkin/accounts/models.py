@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import BigInteger, ForeignKey, Index, func
+from sqlalchemy import BigInteger, ForeignKey, Index, false, func
 from sqlalchemy.orm import Mapped, mapped_column
 
 from cropkin.catalog.schemas import Language, Region
@@ -55,6 +55,8 @@ class User(Base):
     language: Mapped[Language] = mapped_column(default=Language.ENGLISH)
     unit_system: Mapped[UnitSystem] = mapped_column(default=UnitSystem.METRIC)
     peer_comparison_opt_in: Mapped[bool] = mapped_column(default=True)
+    siret: Mapped[str | None]
+    is_organic: Mapped[bool] = mapped_column(default=False, server_default=false())
     is_moderator: Mapped[bool] = mapped_column(default=False)
     last_revision: Mapped[int] = mapped_column(BigInteger, default=0)
     created_at: Mapped[datetime] = mapped_column(server_default=func.now())

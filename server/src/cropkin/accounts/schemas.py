@@ -53,6 +53,15 @@ def remove_code_separators(code: object) -> object:
     return re.sub(r"[\s-]", "", code) if isinstance(code, str) else code
 
 
+def normalize_siret(siret: str | None) -> str | None:
+    digits = "".join((siret or "").split())
+    if digits and not re.fullmatch(rf"[0-9]{{{limits.SIRET_LENGTH}}}", digits):
+        raise PydanticCustomError(
+            "invalid_siret", "siret must have {length} digits", {"length": limits.SIRET_LENGTH}
+        )
+    return digits or None
+
+
 Email = Annotated[EmailStr, AfterValidator(normalize_email)]
 Code = Annotated[
     str,
@@ -135,6 +144,8 @@ class UserUpdate(Schema):
     language: Language | MISSING = MISSING
     unit_system: UnitSystem | MISSING = MISSING
     peer_comparison_opt_in: bool | MISSING = MISSING
+    siret: Annotated[str | None, AfterValidator(normalize_siret)] = None
+    is_organic: bool | MISSING = MISSING
 
 
 class UserResponse(Schema):
@@ -152,6 +163,8 @@ class UserResponse(Schema):
     language: Language
     unit_system: UnitSystem
     peer_comparison_opt_in: bool
+    siret: str | None
+    is_organic: bool
     is_moderator: bool
     created_at: datetime
     deletion_requested_at: datetime | None

@@ -37,6 +37,14 @@ class CostLineJson(TypedDict):
     amountEur: float
 
 
+class TreatmentJson(TypedDict):
+    authorizationNumber: str | None
+    target: str | None
+    treatedAreaM2: float | None
+    growthStage: str | None
+    preHarvestIntervalDays: int | None
+
+
 class Activity(SyncedRecord):
     __tablename__ = "activities"
     __table_args__ = (
@@ -71,6 +79,7 @@ class Activity(SyncedRecord):
     cost_eur: Mapped[Decimal] = mapped_column(MONEY_COLUMN_TYPE)
     product: Mapped[str | None]
     is_compost: Mapped[bool]
+    treatment: Mapped[TreatmentJson | None] = mapped_column(JSONB(none_as_null=True))
     sale_price_per_kg_eur: Mapped[Decimal | None] = mapped_column(MONEY_COLUMN_TYPE)
     note: Mapped[str]
     photo_urls: Mapped[list[str]]

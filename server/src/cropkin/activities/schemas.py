@@ -40,6 +40,28 @@ class CostLine(Schema):
     amount_eur: Money
 
 
+class TreatmentFields(Schema):
+    authorization_number: OptionalLabel = None
+    target: OptionalLabel = None
+    treated_area_m2: Quantity | None = None
+    growth_stage: OptionalLabel = None
+    pre_harvest_interval_days: int | None = Field(
+        default=None, ge=0, le=limits.MAX_PRE_HARVEST_INTERVAL_DAYS
+    )
+
+
+class Treatment(Schema):
+    authorization_number: str | None
+    target: str | None
+    treated_area_m2: JsonDecimal | None
+    growth_stage: str | None
+    pre_harvest_interval_days: int | None
+
+
+def discard_empty_treatment(treatment: TreatmentFields | None) -> TreatmentFields | None:
+    return treatment if treatment and treatment.model_dump(exclude_none=True) else None
+
+
 class OptionalActivityFields(Schema):
     crop: Name | None = None
     variety: OptionalLabel = None
@@ -50,6 +72,7 @@ class OptionalActivityFields(Schema):
     costs: list[CostLine] = Field(default=[], max_length=limits.MAX_COST_LINES)
     product: OptionalLabel = None
     is_compost: bool = False
+    treatment: Annotated[TreatmentFields | None, AfterValidator(discard_empty_treatment)] = None
     sale_price_per_kg_eur: Money | None = None
     note: Note = ""
     shared: bool = False
@@ -73,12 +96,17 @@ class ActivityUpdate(OptionalActivityFields):
     removed_photo_urls: PhotoUrls = Field(default=[], exclude=True)
 
 
-class ActivityFilters(Schema):
-    type: ActivityType | None = None
-    plot_id: UUID | None = None
-    crop: Name | None = None
+class PlotAndDateFilters(Schema):
+    """A repeated parameter matches any of its values."""
+
+    plot_id: list[UUID] = Field(default=[])
     from_date: CalendarDate | None = Field(default=None, alias="from")
     to_date: CalendarDate | None = Field(default=None, alias="to")
+
+
+class ActivityFilters(PlotAndDateFilters):
+    type: list[ActivityType] = Field(default=[])
+    crop: list[Name] = Field(default=[], max_length=limits.MAX_CROPS)
 
 
 class ActivityQuery(ActivityFilters, PageQuery):
@@ -101,6 +129,7 @@ class ActivityResponse(Schema):
     costs: list[CostLine]
     product: str | None
     is_compost: bool
+    treatment: Treatment | None
     sale_price_per_kg_eur: JsonDecimal | None
     note: str
     photo_urls: list[str]

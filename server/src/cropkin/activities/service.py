@@ -108,14 +108,16 @@ async def select_filtered_activities(
 ) -> Select[Activity]:
     statement = select(Activity).where(Activity.owner_id == owner.id)
     if filters.type:
-        statement = statement.where(Activity.type == filters.type)
+        statement = statement.where(Activity.type.in_(filters.type))
     if filters.plot_id:
-        statement = statement.where(Activity.plot_id == filters.plot_id)
+        statement = statement.where(Activity.plot_id.in_(filters.plot_id))
     if filters.crop:
-        crop_id = await find_crop_id(
-            session, owner_id=owner.id, language=owner.language, name=filters.crop
-        )
-        statement = statement.where(Activity.crop == (crop_id or filters.crop))
+        crop_ids = [
+            await find_crop_id(session, owner_id=owner.id, language=owner.language, name=name)
+            or name
+            for name in filters.crop
+        ]
+        statement = statement.where(Activity.crop.in_(crop_ids))
     if filters.from_date:
         range_start = get_day_start(filters.from_date, time_zone=owner.time_zone)
         statement = statement.where(Activity.at >= range_start)

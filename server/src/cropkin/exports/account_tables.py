@@ -29,6 +29,7 @@ from cropkin.gamification.models import (
     LeaderboardOptOut,
     UserBadge,
 )
+from cropkin.imports.models import Import
 from cropkin.media.models import Photo
 from cropkin.notifications.models import Notification, NotificationPreference, PushToken
 from cropkin.planner.models import Task
@@ -40,6 +41,9 @@ OMITTED_COLUMN_NAMES = {
     "revision",
     "checked_revision",
     "deduplication_key",
+    "table_fingerprint",
+    "row_numbers",
+    "row_fingerprints",
 }
 
 
@@ -72,6 +76,7 @@ EXPORTED_TABLES = [
     ExportedTable(Plot.owner_id),
     ExportedTable(Activity.owner_id),
     ExportedTable(Task.owner_id),
+    ExportedTable(Import.owner_id),
     ExportedTable(CustomCrop.owner_id),
     ExportedTable(Baseline.owner_id),
     ExportedTable(Photo.owner_id),

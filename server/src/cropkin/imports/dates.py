@@ -1,0 +1,114 @@
+"""Reads dates and times in English and French. The functions raise ValueError for other text."""
+
+import re
+from collections.abc import Iterable
+from datetime import date, datetime, time, timedelta
+
+from dateutil import parser
+
+from cropkin.imports.options import DateOrder
+from cropkin.imports.vocabulary import build_keyword_index, normalize_keyword
+
+FRENCH_MONTH_NAMES = [
+    "janvier, janv",
+    "fevrier, fevr, fev",
+    "mars",
+    "avril, avr",
+    "mai",
+    "juin",
+    "juillet, juil",
+    "aout",
+    "septembre",
+    "octobre",
+    "novembre",
+    "decembre",
+]
+FRENCH_MONTH_NUMBERS = build_keyword_index(dict(enumerate(FRENCH_MONTH_NAMES, start=1)))
+# "mar" is Tuesday only before a day and a month. Otherwise it is March.
+WEEKDAY_PREFIX = re.compile(
+    r"^(?:le )?(?:(?:mon|tue|wed|thu|fri|sat|sun|lun|mardi|mer|jeu|ven|sam|dim)[a-z]*"
+    r"|mar(?=\.? \d{1,2}(?:er)?(?:/| [a-z])))?[., ]*"
+)
+NUMERIC_DATE = re.compile(
+    r"(?P<first>\d{1,2}) ?[-/. ] ?(?P<second>\d{1,2})(?: ?[-/. ] ?(?P<year>\d{4}|\d{2}))?"
+    r"(?P<time>,? (?:a |at )?\d{1,2} ?[:hap].*)?"
+)
+YEAR_FIRST_DATE = re.compile(r"\d{4}([-/. ])(?:0?[1-9]|1[0-2])\1\d|\d{8}$")
+# The day numbers of the years 1954 to 2064.
+SERIAL_DATE = re.compile(r"[2-5]\d{4}(?:[.,]\d+)?")
+SERIAL_EPOCH = datetime.combine(date(1899, 12, 30), time.min)
+TIME_OF_DAY = re.compile(r"\d{1,2} ?(?:[:h] ?\d{2}(?::[\d.]+)?|h|(?=[ap]))(?: ?[ap]\.?m)?")
+# A leap year outside the accepted range, which marks a date written without a year.
+UNKNOWN_YEAR = 1600
+
+
+class BilingualParserInfo(parser.parserinfo):
+    def __init__(self) -> None:
+        self.JUMP = [*self.JUMP, "er", "a"]
+        # The default list also reads the French "à" as "a.m.".
+        self.AMPM = [("am", "a.m"), ("pm", "p.m")]
+        super().__init__()
+
+    def month(self, name: str) -> int | None:
+        return FRENCH_MONTH_NUMBERS.get(name) or super().month(name)
+
+
+PARSER_INFO = BilingualParserInfo()
+
+
+def normalize_date_text(text: str) -> str:
+    keyword = WEEKDAY_PREFIX.sub("", normalize_keyword(text), count=1)
+    return re.sub(r" ?(?:utc|gmt|z)$", "+00:00", re.sub(r"([ap])\.m", r"\1m", keyword))
+
+
+def list_date_orders(date_text: str) -> set[DateOrder]:
+    """Return the possible orders of date_text, or none when the order has no effect."""
+    match = NUMERIC_DATE.fullmatch(date_text)
+    if match is None or int(match["first"]) == int(match["second"]):
+        return set()
+    months = {DateOrder.DAY_FIRST: match["second"], DateOrder.MONTH_FIRST: match["first"]}
+    return {order for order, month in months.items() if int(month) <= len(FRENCH_MONTH_NAMES)}
+
+
+def detect_date_order(date_texts: Iterable[str]) -> DateOrder | None:
+    """Return None when no date proves an order, or when dates prove both."""
+    proven_orders = {
+        orders.pop() for orders in map(list_date_orders, date_texts) if len(orders) == 1
+    }
+    return proven_orders.pop() if len(proven_orders) == 1 else None
+
+
+def parse_with_default(text: str, default_date: date) -> datetime:
+    try:
+        return parser.parse(text, PARSER_INFO, default=datetime.combine(default_date, time.min))
+    except ArithmeticError as error:
+        raise ValueError(f"{text!r} has a number that is too large") from error
+
+
+def parse_date(date_text: str, order: DateOrder) -> datetime:
+    """A missing time is midnight, and a missing year is UNKNOWN_YEAR."""
+    if SERIAL_DATE.fullmatch(date_text):
+        day_count = float(date_text.replace(",", "."))
+        return SERIAL_EPOCH + timedelta(seconds=round(timedelta(day_count).total_seconds()))
+    if match := NUMERIC_DATE.fullmatch(date_text):
+        # dateutil treats dayfirst as a hint, and would swap an impossible month silently.
+        first, second = int(match["first"]), int(match["second"])
+        day, month = (first, second) if order is DateOrder.DAY_FIRST else (second, first)
+        year = PARSER_INFO.convertyear(int(match["year"])) if match["year"] else UNKNOWN_YEAR
+        date_text = f"{date(year, month, day)}{match['time'] or ''}"
+    if YEAR_FIRST_DATE.match(date_text):
+        return parse_with_default(date_text, date.min)
+
+    if not any(map(PARSER_INFO.month, re.findall("[a-z]+", date_text))):
+        raise ValueError(f"{date_text!r} has no month")
+    readings = {parse_with_default(date_text, date(UNKNOWN_YEAR, 1, day)) for day in (1, 15)}
+    if len(readings) > 1:
+        raise ValueError(f"{date_text!r} has no day")
+    return readings.pop()
+
+
+def parse_time(text: str) -> time:
+    time_text = normalize_date_text(text)
+    if not TIME_OF_DAY.fullmatch(time_text):
+        raise ValueError(f"{text!r} is not a time of day")
+    return parse_with_default(time_text, date.min).time()

@@ -1,0 +1,95 @@
+"""The rows of a sheet, in one form for text files and workbooks."""
+
+import re
+import unicodedata
+from collections.abc import Iterable, Iterator, Sequence
+from datetime import time, timedelta
+from decimal import Decimal
+from hashlib import blake2b
+from typing import NamedTuple
+
+from pydantic_core import to_json
+
+from cropkin.core import limits
+from cropkin.imports.errors import FileError, FileTooLargeError, TooManyRowsError
+
+MAX_SPREADSHEET_ROW_NUMBER = 1_048_576
+# A workbook stores a repeated string once, so its cells can hold more text than its XML.
+MAX_CHARACTER_COUNT = 2 * limits.MAX_IMPORT_BYTES
+INVISIBLE_CHARACTERS = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\x7f\u200b\ufeff]")
+
+# A numeric workbook cell is a Decimal, which has no separator to interpret.
+Cell = str | Decimal
+
+
+class Row(NamedTuple):
+    number: int
+    cells: list[Cell]
+
+    def get_cell(self, index: int | None) -> Cell:
+        return self.cells[index] if index is not None and index < len(self.cells) else ""
+
+    def list_texts(self) -> list[str]:
+        return [str(cell) for cell in self.cells if cell != ""]
+
+
+class Sheet(NamedTuple):
+    rows: list[Row]
+    delimiter: str | None = None
+    name: str | None = None
+    workbook_sheet_names: Sequence[str] = ()
+    # True when several sheets of the workbook hold dated records.
+    has_alternatives: bool = False
+
+
+def clean_text(text: str) -> str:
+    visible_text = INVISIBLE_CHARACTERS.sub("", text).replace("\r\n", "\n").replace("\r", "\n")
+    return unicodedata.normalize("NFC", visible_text).strip()
+
+
+def convert_cell(value: object) -> Cell:
+    match value:
+        case str():
+            return clean_text(value)
+        case None:
+            return ""
+        case bool():
+            return str(value)
+        case int():
+            return Decimal(value)
+        case float():
+            # Spreadsheets show 15 significant digits, which hides binary rounding errors.
+            return Decimal(f"{value:.15g}")
+        case time():
+            return value.isoformat("seconds")
+        case timedelta():
+            return "{}:{:02}".format(*divmod(round(value / timedelta(minutes=1)), 60))
+        case _:
+            return str(value)
+
+
+def iterate_rows(records: Iterable[Sequence[object]]) -> Iterator[Row]:
+    """Yield the non-empty records, and raise FileError as soon as one exceeds a limit."""
+    character_count = 0
+    for number, record in enumerate(records, start=1):
+        if number > MAX_SPREADSHEET_ROW_NUMBER:
+            raise TooManyRowsError
+        if not record:
+            continue
+        if any(record[limits.MAX_IMPORT_COLUMNS :]):
+            raise FileError(
+                "too_many_columns",
+                f"row {number} has more than {limits.MAX_IMPORT_COLUMNS} columns",
+            )
+        row = Row(number, [convert_cell(value) for value in record[: limits.MAX_IMPORT_COLUMNS]])
+        texts = row.list_texts()
+        character_count += len(record) + sum(map(len, texts))
+        if character_count > MAX_CHARACTER_COUNT:
+            raise FileTooLargeError(max_bytes=MAX_CHARACTER_COUNT)
+        if texts:
+            yield row
+
+
+def calculate_fingerprint(value: object) -> int:
+    """Return a hash of the JSON form of value that fits a PostgreSQL bigint."""
+    return int.from_bytes(blake2b(to_json(value), digest_size=8).digest(), signed=True)

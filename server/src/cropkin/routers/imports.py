@@ -1,0 +1,73 @@
+from datetime import timedelta
+from http import HTTPStatus
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Form, Query, UploadFile
+from pydantic import BeforeValidator
+from pydantic_core import from_json
+
+from cropkin.activities.models import ActivityType
+from cropkin.core.pagination import Page, PageQuery, RecordPage
+from cropkin.core.rate_limits import enforce_rate_limit
+from cropkin.core.schemas import Schema
+from cropkin.imports import service, undo
+from cropkin.imports.models import Import
+from cropkin.imports.options import ImportOptions, ImportRequest
+from cropkin.imports.schemas import ImportResult, ImportSummary
+from cropkin.routers.dependencies import CurrentUser, DatabaseSession
+
+# The app sends a dry run after each answer.
+IMPORT_REQUESTS_PER_HOUR = 1_000
+
+router = APIRouter(prefix="/imports", tags=["imports"])
+
+
+def parse_json_part(value: object) -> object:
+    """Unlike pydantic's Json type, this keeps the part an object in the generated client."""
+    return from_json(value) if isinstance(value, str) else value
+
+
+class ImportForm(Schema):
+    file: UploadFile
+    plot_id: UUID | None = None
+    type: ActivityType | None = None
+    dry_run: bool = False
+    options: Annotated[ImportOptions | None, BeforeValidator(parse_json_part)] = None
+
+
+@router.post("")
+async def import_spreadsheet(
+    form: Annotated[ImportForm, Form(media_type="multipart/form-data")],
+    session: DatabaseSession,
+    user: CurrentUser,
+) -> ImportResult:
+    """`plotId` and `type` apply to the rows that have none.
+
+    Unless `dryRun` is set, a required question gives 422 with the code `import_<kind>_required`.
+    """
+    await enforce_rate_limit(
+        session, key=f"import:{user.id}", limit=IMPORT_REQUESTS_PER_HOUR, window=timedelta(hours=1)
+    )
+    request = ImportRequest(
+        file_name=form.file.filename or "",
+        content=await form.file.read(),
+        default_plot_id=form.plot_id,
+        default_type=form.type,
+        options=form.options or ImportOptions(),
+    )
+    if form.dry_run:
+        return await service.preview_import(session, owner=user, request=request)
+    return await service.run_import(session, owner=user, request=request)
+
+
+@router.get("", response_model=Page[ImportSummary])
+async def list_imports(
+    query: Annotated[PageQuery, Query()], session: DatabaseSession, user: CurrentUser
+) -> RecordPage[Import]:
+    return await service.list_imports(session, owner_id=user.id, query=query)
+
+
+@router.delete("/{id}", status_code=HTTPStatus.NO_CONTENT)
+async def undo_import(id: UUID, session: DatabaseSession, user: CurrentUser) -> None:
+    await undo.undo_import(session, owner=user, import_id=id)

@@ -1,0 +1,174 @@
+from datetime import datetime
+from zoneinfo import ZoneInfo
+
+import pytest
+
+from tests.imports.factories import import_file, preview_file, select_values
+
+VALID_CELLS = {"date": "2026-06-25", "crop": "leek", "weight": "2 kg"}
+
+
+def build_file(cells):
+    return "\n".join([";".join(cells), ";".join(cells.values())])
+
+
+@pytest.fixture
+def preview_cells(grower, plot):
+    async def preview_single_row(cells):
+        result = await preview_file(grower, plot, build_file(cells))
+        assert result["importedCount"] == 1, (result["errors"], result["questions"])
+        return result["previewRows"][0]
+
+    return preview_single_row
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "2026/6/25",
+        "20260625",
+        "25/06/2026",
+        "6/25/26",
+        "25.06.2026",
+        "25-Jun-26",
+        "June 25th, 2026",
+        "Thu 25/06/2026",
+        "jeudi 25 JUIN 2026",
+        "2026-06-25 00:00:00",
+        "46198",
+    ],
+)
+async def test_reads_a_date_as_local_noon(preview_cells, text):
+    assert (await preview_cells(VALID_CELLS | {"date": text}))["at"] == "2026-06-25T10:00:00Z"
+
+
+@pytest.mark.parametrize(
+    "cells",
+    [
+        {"date": "25/06/2026 18:30"},
+        {"date": "6/25/2026 6:30 PM"},
+        {"date": "25 juin 2026 à 18h30"},
+        {"date": "2026-06-25T16:30:00Z"},
+        {"date": "2026-06-25T12:30:00-04:00"},
+        {"heure": "18h30"},
+    ],
+)
+async def test_reads_a_time_of_day(preview_cells, cells):
+    assert (await preview_cells(VALID_CELLS | cells))["at"] == "2026-06-25T16:30:00Z"
+
+
+@pytest.mark.parametrize("time_zone", ["America/Los_Angeles", "UTC", "Asia/Shanghai"])
+async def test_today_is_not_a_future_date_before_noon(create_grower, time_zone):
+    grower = await create_grower(time_zone=time_zone)
+    content = build_file(VALID_CELLS | {"date": str(datetime.now(ZoneInfo(time_zone)).date())})
+
+    assert (await preview_file(grower, await grower.create_plot(), content))["importedCount"] == 1
+
+
+@pytest.mark.parametrize(
+    ("cells", "expected"),
+    [
+        ({"Poids récolté (g)": "750"}, (750, "g")),
+        ({"weight_kg": "1\u202f200,5"}, (1200.5, "kg")),
+        ({"Quantité en kg": "1,200.5"}, (1200.5, "kg")),
+        ({"Yield [kg]": "1.5E+01"}, (15, "kg")),
+        ({"Weight (kg)": "500 g"}, (500, "g")),
+        ({"qty": "2", "units": " Grams. "}, (2, "g")),
+        ({"Total lbs": "10"}, (4.535924, "kg")),
+        ({"weight": "8 oz"}, (226.796185, "g")),
+        ({"weight": "2 lbs. 8 oz."}, (1.133981, "kg")),
+        ({"lbs": "2", "oz": "8"}, (1.133981, "kg")),
+        ({"Weight (oz)": "40", "Weight (lb)": "2.5"}, (1.133981, "kg")),
+        ({"Quantity": "3", "Unit": "bunches", "Weight (kg)": "1.2"}, (1.2, "kg")),
+        ({"type": "Arrosage", "quantity": "2 gal"}, (7.570824, "L")),
+        ({"type": "semis", "quantity": "40 plants"}, (40, "unit")),
+    ],
+)
+async def test_reads_a_quantity_and_its_unit(preview_cells, cells, expected):
+    row = await preview_cells({"date": "2026-06-25", "crop": "leek"} | cells)
+
+    assert (row["quantity"], row["unit"]) == expected
+
+
+@pytest.mark.parametrize(
+    "cells",
+    [
+        {"labor": "1h30"},
+        {"labour": "1:30"},
+        {"Main-d’œuvre": "90 min"},
+        {"Durée (h)": "1,5"},
+        {"Time (min)": "90"},
+        {"hours": "1.5"},
+    ],
+)
+async def test_reads_labor_as_minutes(preview_cells, cells):
+    assert (await preview_cells(VALID_CELLS | cells))["laborMin"] == 90
+
+
+@pytest.mark.parametrize("text", ["12,51 €", "€12.51", "12.5050", "12,51 EUR"])
+async def test_rounds_money_to_cents(preview_cells, text):
+    assert (await preview_cells(VALID_CELLS | {"coût": text}))["costEur"] == 12.51
+
+
+async def test_removes_control_characters_from_text(preview_cells):
+    assert (await preview_cells(VALID_CELLS | {"variety": "Bleu\x00"}))["variety"] == "Bleu"
+
+
+@pytest.mark.parametrize(
+    ("column", "value", "code"),
+    [
+        ("date", "31/02/2026", "invalid_date"),
+        ("date", "2026-25-06", "invalid_date"),
+        ("date", "June 2026", "invalid_date"),
+        ("date", "2026", "invalid_date"),
+        ("date", "2026-06-25 10:00+99:00", "invalid_date"),
+        ("date", "2150-01-01", "future_date"),
+        ("weight", "about 2", "invalid_number"),
+        ("weight", "2-3", "invalid_number"),
+        ("weight", "NaN", "invalid_number"),
+        ("weight", "#DIV/0!", "invalid_number"),
+        ("weight", "0 kg", "out_of_range"),
+        ("weight", "-2 kg", "out_of_range"),
+        ("weight", "1e99 kg", "out_of_range"),
+        ("weight", "2 bushels", "unknown_unit"),
+        ("weight", "n/a", "missing_value"),
+        ("unit", "g", "conflicting_units"),
+        ("type", "picnic", "unknown_type"),
+        ("cost", "$4", "unsupported_currency"),
+        ("Cost (USD)", "4", "unsupported_currency"),
+        ("crop", "a" * 61, "text_too_long"),
+        ("DAR", "400", "out_of_range"),
+    ],
+)
+async def test_reports_an_unreadable_cell(grower, plot, column, value, code):
+    result = await preview_file(grower, plot, build_file(VALID_CELLS | {column: value}))
+
+    assert select_values(result["errors"], "row", "code", "column", "value") == [
+        (2, code, column, value)
+    ]
+
+
+@pytest.mark.parametrize(
+    ("line", "code"),
+    [
+        ("Total,,2", "total_row"),
+        (",TOTAL,2", "total_row"),
+        (",,2", "missing_value"),
+        ("date,crop,kg", "repeated_header"),
+        ("2026-06-26,leek,1,5", "too_many_cells"),
+        ("2026-06-26,leek,2 L", "weight_required"),
+    ],
+)
+async def test_imports_the_rows_around_an_unusable_one(grower, plot, line, code):
+    content = f"date,crop,kg\n2026-06-25,leek,2\n\n{line}"
+
+    result = await import_file(grower, plot, content, defaultDate="2026-06-01")
+
+    assert result["totals"]["harvestKg"] == 2
+    assert select_values(result["errors"], "row", "code") == [(4, code)]
+
+
+async def test_reports_a_record_above_the_header(grower, plot):
+    result = await preview_file(grower, plot, "2026-06-24,leek,1\ndate,crop,kg\n2026-06-25,leek,2")
+
+    assert select_values(result["errors"], "row", "code") == [(1, "above_header")]
