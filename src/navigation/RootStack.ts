@@ -20,6 +20,8 @@ import { plannerScreens } from '../screens/planner/routes';
 import { plotScreens } from '../screens/plots/routes';
 import { settingsScreens } from '../screens/settings/routes';
 import { weatherScreens } from '../screens/weather/routes';
+import { importScreens } from '../screens/imports/routes';
+import { treatmentScreens } from '../screens/treatments/routes';
 import { useAppSelector } from '../store/hooks';
 
 function createStepCondition(step: OnboardingStep): () => boolean {
@@ -50,6 +52,8 @@ export const RootStack = createNativeStackNavigator({
         ...moderationScreens,
         ...mapScreens,
         ...achievementScreens,
+        ...importScreens,
+        ...treatmentScreens,
         ...settingsScreens,
       },
     },

@@ -7,6 +7,7 @@ import { common } from './common';
 import { community } from './community';
 import { errors } from './errors';
 import { home } from './home';
+import { imports } from './imports';
 import { logbook } from './logbook';
 import { map } from './map';
 import { moderation } from './moderation';
@@ -15,6 +16,7 @@ import { onboarding } from './onboarding';
 import { planner } from './planner';
 import { plots } from './plots';
 import { settings } from './settings';
+import { treatments } from './treatments';
 import { validation } from './validation';
 import { weather } from './weather';
 
@@ -28,6 +30,7 @@ export const en = {
   community,
   errors,
   home,
+  imports,
   logbook,
   map,
   moderation,
@@ -36,6 +39,7 @@ export const en = {
   planner,
   plots,
   settings,
+  treatments,
   validation,
   weather,
 };

@@ -1,0 +1,5 @@
+import { ImportScreen } from './ImportScreen';
+
+export const importScreens = {
+  Import: ImportScreen,
+};

@@ -1,0 +1,5 @@
+import { TreatmentRegisterScreen } from './TreatmentRegisterScreen';
+
+export const treatmentScreens = {
+  TreatmentRegister: TreatmentRegisterScreen,
+};
