@@ -1,10 +1,11 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { createElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { badgeImages } from './badgeImages';
 import TrophyImage from '../../../assets/badges/trophy.svg';
 import { awardColors } from '../../theme/awardColors';
-import { createThemedStyles } from '../../theme/ThemeContext';
+import { useTheme } from '../../theme/ThemeContext';
 import { radii } from '../../theme/tokens';
 
 type Props = { code: string; isEarned: boolean; size?: number };
@@ -13,35 +14,33 @@ const IMAGE_RATIO = 0.56;
 const BORDER_RATIO = 0.05;
 
 export function BadgeMedal({ code, isEarned, size = 72 }: Props): ReactNode {
-  const styles = useStyles();
+  const { colors, tones } = useTheme();
   // The server can define a badge that this version of the app has no image for.
   const image = badgeImages[code]?.[isEarned ? 'earned' : 'locked'] ?? TrophyImage;
   const imageSize = Math.round(size * IMAGE_RATIO);
 
   return (
-    <View
+    <LinearGradient
       aria-hidden
+      colors={[colors.card, tones[isEarned ? 'warning' : 'neutral'].background]}
       style={[
         styles.medal,
-        isEarned && styles.earned,
+        { borderColor: isEarned ? awardColors.gold : colors.cardBorder },
         { width: size, height: size, borderWidth: Math.round(size * BORDER_RATIO) },
       ]}
     >
       <View style={!isEarned && styles.lockedImage}>
         {createElement(image, { width: imageSize, height: imageSize })}
       </View>
-    </View>
+    </LinearGradient>
   );
 }
 
-const useStyles = createThemedStyles(({ colors, tones }) => ({
+const styles = StyleSheet.create({
   medal: {
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,
-    borderColor: colors.cardBorder,
-    backgroundColor: tones.neutral.background,
   },
-  earned: { borderColor: awardColors.gold, backgroundColor: tones.warning.background },
   lockedImage: { opacity: 0.65 },
-}));
+});

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { RankMark } from './RankMark';
+import { useEntryLink } from './useEntryLink';
+import type { LeaderboardRow } from '../../../api/generated';
+import { AppText } from '../../../components/AppText';
+import { UserAvatar } from '../../../components/community/UserAvatar';
+import { ListRow } from '../../../components/ListRow';
+import { createThemedStyles } from '../../../theme/ThemeContext';
+import { spacing } from '../../../theme/tokens';
+
+type Props = { entry: LeaderboardRow; boardEntries: LeaderboardRow[] };
+
+export function EntryRow({ entry, boardEntries }: Props): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { isOwn, user, name, scoreText, accessibilityLabel, openProfile } = useEntryLink(entry);
+  const isTied = boardEntries.some(
+    ({ rank, userId }) => rank === entry.rank && userId !== entry.userId,
+  );
+
+  return (
+    <View style={isOwn && styles.ownRow}>
+      <ListRow
+        aria-label={accessibilityLabel}
+        title={name}
+        subtitle={isTied ? t('achievements.leaderboard.tied') : undefined}
+        numberOfLines={3}
+        leading={
+          <>
+            <RankMark rank={entry.rank} />
+            <UserAvatar user={user} />
+          </>
+        }
+        trailing={
+          <View style={styles.score}>
+            <AppText variant="section">{scoreText}</AppText>
+            <AppText variant="captionStrong" color="secondary">
+              {t('achievements.leaderboard.pointsUnit')}
+            </AppText>
+          </View>
+        }
+        onPress={openProfile}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ tones }) => ({
+  ownRow: { backgroundColor: tones.primary.background },
+  score: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
+}));
