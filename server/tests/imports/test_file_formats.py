@@ -27,6 +27,7 @@ LAYOUTS = {
     "sep line": "sep=;\ndate;crop;kg\n2026-06-25;leek;1,5\n2026-06-26;tomato;2",
     "empty rows": "date,crop,kg,\n\n2026-06-25,leek,1.5,\n  \n2026-06-26,tomato,2,\n,,,\n",
     "letter case": "KG , CROP , DATE\n1.5,LEEKS,2026-06-25\n2, Tomate ,2026-06-26",
+    "dash row": "date,crop,kg\n,,-\n2026-06-25,leek,1.5\n---\n2026-06-26,tomato,2",
     "unit row": "date,crop,weight\n,,(kg)\n2026-06-25,leek,1.5\n2026-06-26,tomato,2",
 }
 
@@ -126,11 +127,18 @@ async def test_refuses_an_unusable_file(grower, plot, content, code):
     assert get_error(await send_file(grower, plot, content)) == (422, code)
 
 
-async def test_refuses_a_workbook_that_expands_past_the_limit(grower, plot):
-    padding = b" " * limits.MAX_IMPORT_EXPANDED_BYTES
-    content = replace_sheet_xml(build_workbook(log=[HEADER]), b"<row", padding + b"<row")
+@pytest.mark.parametrize(
+    ("xml", "count", "code"),
+    [
+        (b" ", limits.MAX_IMPORT_EXPANDED_BYTES, "file_too_large"),
+        (b"<c/>", 2_000_000, "file_too_large"),
+        (b"<row><c><v>1</v></c></row>", 2 * limits.MAX_IMPORT_ROWS, "too_many_rows"),
+    ],
+)
+async def test_refuses_a_workbook_that_expands_past_a_limit(grower, plot, xml, count, code):
+    content = replace_sheet_xml(build_workbook(log=[HEADER]), b"<row", xml * count + b"<row")
 
-    assert get_error(await send_file(grower, plot, content)) == (422, "file_too_large")
+    assert get_error(await send_file(grower, plot, content)) == (422, code)
 
 
 async def test_refuses_a_workbook_with_xml_entities(grower, plot):

@@ -195,3 +195,11 @@ async def test_another_user_cannot_undo_an_import(grower, other_grower, plot):
     response = await other_grower.delete(f"/imports/{result['id']}")
 
     assert get_error(response) == (404, "import_not_found")
+
+
+async def test_undo_makes_a_row_new_again_for_a_longer_file(grower, plot):
+    first_result = await import_file(grower, plot, "date,crop,kg\n2026-06-25,leek,1.5")
+    await import_file(grower, plot, HARVESTS)
+    await undo_import(grower, first_result)
+
+    assert get_counts(await import_file(grower, plot, HARVESTS)) == (1, 2)

@@ -152,6 +152,7 @@ async def test_reports_an_unreadable_cell(grower, plot, column, value, code):
     ("line", "code"),
     [
         ("Total,,2", "total_row"),
+        ("2026-06-25,Sous-total,2", "total_row"),
         (",TOTAL,2", "total_row"),
         (",,2", "missing_value"),
         ("date,crop,kg", "repeated_header"),
@@ -172,3 +173,14 @@ async def test_reports_a_record_above_the_header(grower, plot):
     result = await preview_file(grower, plot, "2026-06-24,leek,1\ndate,crop,kg\n2026-06-25,leek,2")
 
     assert select_values(result["errors"], "row", "code") == [(1, "above_header")]
+
+
+async def test_reads_the_leftmost_of_two_note_columns(preview_cells):
+    assert (await preview_cells(VALID_CELLS | {"Remarque": "a", "Notes": "b"}))["note"] == "a"
+
+
+@pytest.mark.parametrize("header", ["Weight each (g)", "Unit cost", "Amount (€)", "Price"])
+async def test_does_not_guess_a_per_item_value_or_an_unspecified_sum(grower, plot, header):
+    result = await preview_file(grower, plot, f"date,crop,{header}\n2026-06-25,leek,2")
+
+    assert result["columns"][2]["field"] is None

@@ -1,4 +1,5 @@
 import csv
+import re
 import unicodedata
 from collections.abc import Iterable
 from functools import cache
@@ -10,6 +11,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from cropkin.catalog.models import CustomCrop
 from cropkin.catalog.schemas import Crop, Language, Region
+
+COMBINING_ACCENTS = re.compile(r"[\u0300-\u036f]")
 
 
 def read_catalog_rows(file_name: str) -> list[dict[str, str | None]]:
@@ -35,8 +38,7 @@ def load_regions() -> dict[str, Region]:
 def normalize_name(name: str) -> str:
     """Remove differences of case, Latin accents, apostrophe style and spacing."""
     decomposed = unicodedata.normalize("NFD", name.lower().replace("’", "'"))
-    unaccented = "".join(char for char in decomposed if not "\u0300" <= char <= "\u036f")
-    return " ".join(unaccented.split())
+    return " ".join(COMBINING_ACCENTS.sub("", decomposed).split())
 
 
 @cache

@@ -42,7 +42,8 @@ class ActivityBatch:
     def add_activity(self, activity: Activity) -> None:
         """activity.revision must be its index in the batch."""
         activity.import_id = self.import_id
-        values = {name: getattr(activity, name) for name in INSERTED_COLUMN_NAMES}
+        attributes = vars(activity)
+        values = {name: attributes.get(name) for name in INSERTED_COLUMN_NAMES}
         self.json_rows.append(to_json(values))
         self.plot_ids.add(activity.plot_id)
         self.dates.add(activity.at.astimezone(self.zone).date())

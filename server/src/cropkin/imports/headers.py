@@ -11,6 +11,8 @@ from cropkin.imports.rows import Row
 from cropkin.imports.vocabulary import FIELDS_BY_HEADER, ValueT, normalize_keyword
 
 HEADER_SEARCH_ROW_COUNT = 50
+# Enough to detect a table of more than MAX_IMPORT_ROWS below a header and a row of units.
+MAX_READ_ROW_COUNT = limits.MAX_IMPORT_ROWS + HEADER_SEARCH_ROW_COUNT + 2
 HEADER_WORD = re.compile(r"[^\W_]+|[€$£/]")
 ELIDED_ARTICLE = re.compile(r"\b[dl]'")
 BRACKETED_TEXT = re.compile(r"[(\[].*?[)\]]")
@@ -24,6 +26,13 @@ UNIT_WORDS = {
     *vocabulary.OTHER_CURRENCY_KEYWORDS,
     *vocabulary.RATE_WORDS,
 }
+# Without the words for counts, which make "unit cost" and "weight each" per-item values.
+MEASURE_WORDS = UNIT_WORDS - {
+    word
+    for word, unit in vocabulary.UNITS_BY_KEYWORD.items()
+    if unit not in vocabulary.METRIC_CONVERSIONS
+}
+CURRENCY_WORDS = vocabulary.EURO_KEYWORDS | vocabulary.OTHER_CURRENCY_KEYWORDS
 
 
 class HeaderMatch(NamedTuple):
@@ -56,7 +65,7 @@ def match_header_name(header: str) -> HeaderMatch | None:
     words = split_header(BRACKETED_TEXT.sub(" ", header[: limits.MAX_LABEL_LENGTH]))
     words = [word for word in words if word not in vocabulary.HEADER_STOP_WORDS]
     qualifiers = vocabulary.HEADER_QUALIFIERS
-    for ignored_words in (set(), qualifiers, UNIT_WORDS, UNIT_WORDS | qualifiers):
+    for ignored_words in (set(), qualifiers, MEASURE_WORDS, MEASURE_WORDS | qualifiers):
         name = " ".join(word for word in words if word not in ignored_words)
         for candidate in (name, name.removesuffix("s")):
             if candidate in FIELDS_BY_HEADER:
@@ -83,6 +92,11 @@ def match_header(header: str) -> HeaderMatch | None:
     is_amount = field in (ImportField.QUANTITY, ImportField.COST, ImportField.LABOR)
     if is_amount and is_rate_header(header):
         return None
+    if field is ImportField.QUANTITY and CURRENCY_WORDS.intersection(split_header(header)):
+        return None
+    if field is ImportField.NOTE:
+        # Its names are equally specific, so the leftmost column is used.
+        return HeaderMatch(field)
     if field is ImportField.QUANTITY and unit in vocabulary.METRIC_CONVERSIONS:
         # A measured quantity is preferred to a count, and pounds to their remainder in ounces.
         return HeaderMatch(field, -1 if unit is ImportUnit.OUNCE else -2)

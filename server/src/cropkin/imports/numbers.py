@@ -1,14 +1,16 @@
 """Reads numbers as they are typed in English and French, with or without units."""
 
 import re
-from collections.abc import Iterable
+from collections.abc import Iterable, Mapping
 from decimal import Decimal
+from functools import lru_cache
 
 from cropkin.imports.options import DecimalSeparator
 from cropkin.imports.rows import Cell
 from cropkin.imports.vocabulary import normalize_keyword
 
 MAX_AMOUNT_LENGTH = 50
+CACHE_SIZE = 4_096
 NUMBER_FORMATS = {
     separator: re.compile(
         rf"(?P<integer>[-+]?(?=[{decimal}]?\d)(?:\d*|[1-9]\d{{0,2}}(?:[ '{group}]\d{{3}})+))"
@@ -29,7 +31,8 @@ AMOUNT = re.compile(
 )
 
 
-def list_readings(number_text: str) -> dict[DecimalSeparator, Decimal]:
+@lru_cache(maxsize=CACHE_SIZE)
+def list_readings(number_text: str) -> Mapping[DecimalSeparator, Decimal]:
     """Return the value of number_text under each decimal separator that can read it."""
     readings = {}
     for separator, number_format in NUMBER_FORMATS.items():

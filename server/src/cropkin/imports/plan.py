@@ -61,9 +61,10 @@ class ImportPlan:
         self.known_row_numbers: set[int] = set()
         self.known_fingerprints: Counter[int] = Counter()
         for earlier_import in account.imports:
-            self.known_fingerprints.update(earlier_import.row_fingerprints)
             if earlier_import.table_fingerprint == self.table_fingerprint:
                 self.known_row_numbers.update(earlier_import.row_numbers)
+            else:
+                self.known_fingerprints.update(earlier_import.row_fingerprints)
 
         self.batch = ActivityBatch(time_zone=account.owner.time_zone)
         self.fingerprints_by_row_number: dict[int, int] = {}

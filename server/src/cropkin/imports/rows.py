@@ -69,7 +69,7 @@ def convert_cell(value: object) -> Cell:
 
 
 def iterate_rows(records: Iterable[Sequence[object]]) -> Iterator[Row]:
-    """Yield the non-empty records, and raise FileError as soon as one exceeds a limit."""
+    """Skip records of only blanks and dashes. Raise FileError as soon as a limit is exceeded."""
     character_count = 0
     for number, record in enumerate(records, start=1):
         if number > MAX_SPREADSHEET_ROW_NUMBER:
@@ -86,7 +86,7 @@ def iterate_rows(records: Iterable[Sequence[object]]) -> Iterator[Row]:
         character_count += len(record) + sum(map(len, texts))
         if character_count > MAX_CHARACTER_COUNT:
             raise FileTooLargeError(max_bytes=MAX_CHARACTER_COUNT)
-        if texts:
+        if any(text.strip("-") for text in texts):
             yield row
 
 

@@ -11,7 +11,7 @@ from cropkin.core import limits
 from cropkin.core.errors import InvalidFieldError
 from cropkin.imports import headers, vocabulary
 from cropkin.imports.errors import EmptyFileError, RowError, RowErrorCode, TooManyRowsError
-from cropkin.imports.numbers import list_readings
+from cropkin.imports.numbers import MAX_AMOUNT_LENGTH, list_readings
 from cropkin.imports.options import ColumnChoice, ImportField, ImportUnit
 from cropkin.imports.rows import Cell, Row, Sheet
 from cropkin.imports.schemas import ImportColumn
@@ -53,13 +53,17 @@ class Table:
         )
         return any(extra_cells) or has_split_number
 
+    def is_total_row(self, row: Row) -> bool:
+        """The label is in the date or crop cell, or in any cell when both are empty."""
+        texts = [str(self.get_cell(row, field)) for field in (ImportField.DATE, ImportField.CROP)]
+        return any(map(TOTAL_LABEL.match, texts if any(texts) else row.list_texts()))
+
     def check_row_layout(self, row: Row) -> None:
         if self.header_row and row.number < self.header_row.number:
             raise RowError(RowErrorCode.ABOVE_HEADER)
         if self.header_row and row.cells == self.header_row.cells:
             raise RowError(RowErrorCode.REPEATED_HEADER)
-        date_text = str(self.get_cell(row, ImportField.DATE))
-        if any(map(TOTAL_LABEL.match, [date_text] if date_text else row.list_texts())):
+        if self.is_total_row(row):
             raise RowError(RowErrorCode.TOTAL_ROW)
         if self.has_shifted_cells(row):
             raise RowError(RowErrorCode.TOO_MANY_CELLS)
@@ -90,8 +94,8 @@ def is_same_weight(rows: Sequence[Row], *, pound_index: int, ounce_index: int) -
     comparisons = [
         abs(pounds * vocabulary.OUNCES_PER_POUND - ounces) < 1
         for row in rows[:SAMPLE_SEARCH_COUNT]
-        for pounds in list_readings(str(row.get_cell(pound_index))).values()
-        for ounces in list_readings(str(row.get_cell(ounce_index))).values()
+        for pounds in list_readings(str(row.get_cell(pound_index))[:MAX_AMOUNT_LENGTH]).values()
+        for ounces in list_readings(str(row.get_cell(ounce_index))[:MAX_AMOUNT_LENGTH]).values()
     ]
     return comparisons.count(True) > comparisons.count(False)
 

@@ -69,7 +69,8 @@ class CellReader:
         return separator if is_implied else None
 
     def read_text(self, row: Row, field: ImportField) -> str:
-        return unescape_cell_text(str(self.table.get_cell(row, field)))
+        cell = self.table.get_cell(row, field)
+        return "" if cell == "" else unescape_cell_text(str(cell))
 
     def read_keyword(self, row: Row, field: ImportField) -> str:
         """Return "" for an empty cell and for a marker such as "n/a"."""

@@ -17,6 +17,13 @@ from cropkin.imports.rows import Row, calculate_fingerprint
 
 PLACEHOLDER_PLOT_ID = UUID(int=0)
 PLACEHOLDER_CROP_ID = "tomato"
+TREATMENT_FIELDS = {
+    ImportField.AUTHORIZATION_NUMBER,
+    ImportField.TARGET,
+    ImportField.TREATED_AREA,
+    ImportField.GROWTH_STAGE,
+    ImportField.PRE_HARVEST_INTERVAL,
+}
 
 
 @dataclass(kw_only=True)
@@ -58,6 +65,7 @@ class RecordReader:
         self.timestamps = TimestampReader(cells)
         self.quantities = QuantityReader(cells)
         self.measures = MeasureReader(cells)
+        self.has_treatment_columns = not TREATMENT_FIELDS.isdisjoint(cells.table.column_indexes)
 
     def read_type(self, row: Row) -> ActivityType:
         activity_type = self.cells.read_choice(
@@ -85,6 +93,8 @@ class RecordReader:
         )
 
     def read_treatment(self, row: Row) -> dict[str, object]:
+        if not self.has_treatment_columns:
+            return {}
         values = {
             "authorization_number": self.cells.read_text(row, ImportField.AUTHORIZATION_NUMBER),
             "target": self.cells.read_text(row, ImportField.TARGET),

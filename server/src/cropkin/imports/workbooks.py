@@ -1,0 +1,89 @@
+import re
+from contextlib import closing
+from io import BytesIO
+from itertools import islice
+from zipfile import ZipFile
+
+from openpyxl import Workbook, load_workbook
+
+from cropkin.core import limits
+from cropkin.core.errors import InvalidFieldError
+from cropkin.imports.errors import (
+    EmptyFileError,
+    FileError,
+    FileTooLargeError,
+    TooManyRowsError,
+    UnsupportedFileError,
+)
+from cropkin.imports.headers import HEADER_SEARCH_ROW_COUNT, MAX_READ_ROW_COUNT, find_header_fields
+from cropkin.imports.options import ImportField
+from cropkin.imports.rows import MAX_SPREADSHEET_ROW_NUMBER, Row, Sheet, iterate_rows
+
+ROW_END_TAG = re.compile(rb"</(?:\w{1,20}:)?row>")
+# openpyxl streams rows, but holds one row, and each other XML part, in memory as a whole.
+MAX_TAGS_PER_SEGMENT = 1_000_000
+
+
+def check_expanded_size(archive: ZipFile) -> None:
+    """Scan the raw XML, which takes a fraction of the time that parsing it does."""
+    # zipfile never returns more than the declared size of a member.
+    if sum(member.file_size for member in archive.infolist()) > limits.MAX_IMPORT_EXPANDED_BYTES:
+        raise FileTooLargeError(max_bytes=limits.MAX_IMPORT_EXPANDED_BYTES)
+    for member in archive.infolist():
+        with archive.open(member) as file:
+            segments = ROW_END_TAG.split(file.read(member.file_size), MAX_SPREADSHEET_ROW_NUMBER)
+        # A cell's value is in a <v> or an <is> element.
+        if sum(b"v>" in segment or b"is>" in segment for segment in segments) > MAX_READ_ROW_COUNT:
+            raise TooManyRowsError
+        if max(segment.count(b"<") for segment in segments) > MAX_TAGS_PER_SEGMENT:
+            raise FileError(
+                "file_too_large", f"a part of file has more than {MAX_TAGS_PER_SEGMENT} XML tags"
+            )
+
+
+def read_worksheet_rows(workbook: Workbook, name: str, *, max_count: int) -> list[Row]:
+    worksheet = workbook[name]
+    # The declared dimensions can be too small, which would hide rows.
+    worksheet.reset_dimensions()
+    return list(islice(iterate_rows(worksheet.iter_rows(values_only=True)), max_count))
+
+
+def select_sheet(workbook: Workbook, *, sheet_name: str | None) -> Sheet:
+    """Default to the first visible sheet with dated records, else the best recognized one."""
+    fields_by_name = {
+        sheet.title: find_header_fields(rows)
+        for sheet in workbook.worksheets
+        if sheet.sheet_state == "visible"
+        and (rows := read_worksheet_rows(workbook, sheet.title, max_count=HEADER_SEARCH_ROW_COUNT))
+    }
+    if not fields_by_name:
+        raise EmptyFileError
+    dated_names = [name for name, fields in fields_by_name.items() if fields > {ImportField.DATE}]
+    if sheet_name is None:
+        best_name = max(fields_by_name, key=lambda name: len(fields_by_name[name]))
+        sheet_name = dated_names[0] if dated_names else best_name
+    elif sheet_name not in fields_by_name:
+        raise InvalidFieldError(
+            "unknown_sheet", "sheetName is not in sheetNames", field="options.sheetName"
+        )
+    return Sheet(
+        read_worksheet_rows(workbook, sheet_name, max_count=MAX_READ_ROW_COUNT),
+        name=sheet_name,
+        workbook_sheet_names=list(fields_by_name),
+        has_alternatives=len(dated_names) > 1,
+    )
+
+
+def read_workbook(content: bytes, *, sheet_name: str | None) -> Sheet:
+    try:
+        with ZipFile(BytesIO(content)) as archive:
+            check_expanded_size(archive)
+        # With defusedxml installed, openpyxl refuses XML entity declarations.
+        workbook = load_workbook(BytesIO(content), read_only=True, data_only=True, keep_links=False)
+        with closing(workbook):
+            return select_sheet(workbook, sheet_name=sheet_name)
+    except InvalidFieldError:
+        raise
+    except Exception as error:
+        # openpyxl has no common base class for the errors that a damaged workbook causes.
+        raise UnsupportedFileError from error
