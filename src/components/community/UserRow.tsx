@@ -10,11 +10,23 @@ type Props = { user: PublicUser; trailing?: ReactNode };
 export function UserRow({ user, trailing }: Props): ReactNode {
   return (
     <View style={styles.row}>
-      <UserHeading user={user} trailing={trailing} />
+      <View style={styles.user}>
+        <UserHeading user={user} />
+      </View>
+      {trailing}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  user: { flexGrow: 1, flexBasis: 220 },
 });

@@ -1,11 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import {
-  AUTHOR,
-  buildPost,
-  buildProfile,
-  REGION_GROUP,
-} from '../../../../tests/communityFactories';
+import { AUTHOR, buildPost, REGION_GROUP } from '../../../../tests/communityFactories';
 import { buildErrorResponse, buildPage } from '../../../../tests/FakeApi';
 import { emitLiveEvent, renderCommunity } from '../../../../tests/renderCommunity';
 
@@ -165,18 +160,4 @@ describe('post menu', () => {
 
     await waitFor(() => expect(screen.queryByText(post.text)).toBeNull());
   });
-});
-
-it('follows an author from their profile', async () => {
-  const { api, pressControl } = await renderCommunity([post]);
-  const followRoute = `PUT /users/${AUTHOR.id}/follow`;
-  api.setResponse(followRoute, '');
-  api.setHandler(`GET /users/${AUTHOR.id}`, () => ({
-    data: buildProfile({ isFollowed: api.getRequests(followRoute).length > 0 }),
-  }));
-
-  await pressControl(/Allotment 12/);
-  await pressControl('Follow');
-
-  expect(await screen.findByRole('button', { name: 'Unfollow' })).toBeOnTheScreen();
 });

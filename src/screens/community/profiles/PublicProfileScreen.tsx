@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BlockDialog } from './BlockDialog';
+import { ProfileBadges } from './ProfileBadges';
 import { ProfileCard } from './ProfileCard';
 import MagnifierImage from '../../../../assets/illustrations/magnifier.svg';
 import { api } from '../../../api/generated';
@@ -58,7 +59,12 @@ export function PublicProfileScreen({ route }: Props): ReactNode {
           // After an unblock, the posts load at once instead of waiting behind the pill.
           key={String(profile.isBlocked)}
           authorId={userId}
-          header={<ProfileCard profile={profile} />}
+          header={
+            <>
+              <ProfileCard profile={profile} />
+              <ProfileBadges badges={profile.badges} />
+            </>
+          }
           emptyState={
             <AppText color="secondary" align="center">
               {t(profile.isBlocked ? 'community.block.profileNotice' : 'community.feed.noPosts')}
