@@ -33,7 +33,7 @@ export async function openFeed(phone: Phone, account: Account) {
 export async function openModerationQueue(phone: Phone) {
   await phone.launch(await Account.signInSeeded('moderator'));
   await phone.press(phone.t('common.profileButton'));
-  await phone.press(new RegExp(`^${phone.t('moderation.title')}`));
+  await phone.press(new RegExp(`^${phone.t('settings.moderation.title')}`));
 }
 
 export async function attachPhoto(phone: Phone) {

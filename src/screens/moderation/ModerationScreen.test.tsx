@@ -1,0 +1,61 @@
+import { screen } from '@testing-library/react-native';
+
+import { renderFormApp } from '../../../tests/activityForm';
+import { AUTHOR, buildComment, buildPost } from '../../../tests/communityFactories';
+import { buildPage } from '../../../tests/FakeApi';
+
+const post = buildPost();
+const place = {
+  author: AUTHOR,
+  createdAt: post.createdAt,
+  kind: 'farm',
+  name: 'Top Farm',
+  openingNote: null,
+};
+const reports = ['Spam', 'Rude', 'Spam'].map((reason, index) => ({ id: String(index), reason }));
+const moderationFields = {
+  id: 'content-id',
+  status: 'reported',
+  reports,
+  isAuthorSuspended: false,
+};
+
+async function openQueue(listPath: string, items: object[]) {
+  const app = await renderFormApp({ profile: { isModerator: true } });
+  app.api.setResponse(`GET ${listPath}`, buildPage(items));
+  await app.pressControl('Profile and settings');
+  await app.pressControl(/^Moderation/);
+  return app;
+}
+
+it('counts the reports that give the same reason', async () => {
+  await openQueue('/moderation', [{ ...post, ...moderationFields }]);
+
+  expect(await screen.findByText('Spam × 2')).toBeOnTheScreen();
+});
+
+it.each([
+  ['Posts', '/moderation', post],
+  ['Comments', '/moderation/comments', buildComment(post)],
+  ['Places', '/moderation/places', place],
+])('hides an item of %s through %s', async (label, listPath, content) => {
+  const { api, pressControl } = await openQueue(listPath, [{ ...content, ...moderationFields }]);
+  const route = `POST ${listPath}/content-id`;
+  api.setResponse(route, '');
+  await pressControl(label, 'radio');
+
+  await pressControl('Hide');
+
+  await screen.findByText('Hidden from the community');
+  expect(api.getRequests(route)).toMatchObject([{ body: { action: 'hide' } }]);
+});
+
+it('lifts a suspension', async () => {
+  const { api, pressControl } = await openQueue('/moderation/suspensions', [AUTHOR]);
+  api.setResponse(`DELETE /moderation/suspensions/${AUTHOR.id}`, '');
+  await pressControl('Suspended', 'radio');
+
+  await pressControl('Reinstate');
+
+  expect(await screen.findByText('Allotment 12 can post again')).toBeOnTheScreen();
+});
