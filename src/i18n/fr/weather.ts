@@ -11,7 +11,7 @@ export const weather: typeof english = {
   rainToday: 'Pluie du jour',
   wind: 'Vent',
   humidity: 'Humidité',
-  outdated: 'Plus à jour',
+  outdated: 'Pas à jour',
   percent: '{{value}} %',
   approximateLocation:
     'Cette parcelle n’est pas encore placée sur la carte : ses prévisions sont celles du secteur.',

@@ -1,5 +1,7 @@
 import { NearbyMapScreen } from './NearbyMapScreen';
+import { PlaceFormScreen } from './PlaceFormScreen';
 
 export const mapScreens = {
   NearbyMap: NearbyMapScreen,
+  PlaceForm: PlaceFormScreen,
 };

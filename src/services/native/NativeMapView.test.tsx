@@ -62,6 +62,16 @@ it('moves the camera', () => {
   expect(animateToRegion).toHaveBeenCalledWith(NATIVE_REGION);
 });
 
+it('repeats a pending camera move when the map becomes ready', () => {
+  const ref = createRef<MapViewHandle>();
+  const map = renderMap({ ref });
+  ref.current?.moveCamera(REGION);
+
+  fireEvent(map, 'mapReady');
+
+  expect(animateToRegion).toHaveBeenNthCalledWith(2, NATIVE_REGION);
+});
+
 it('reports the visible region', () => {
   const onRegionChange = jest.fn();
 
@@ -90,6 +100,31 @@ it('does not report a marker press as a map press', () => {
   });
 
   expect(onPress).not.toHaveBeenCalled();
+});
+
+it('does not report a polygon press as a map press', () => {
+  const [onPress, onPolygonPress] = [jest.fn(), jest.fn()];
+  const map = renderMap({
+    onPress,
+    polygons: [{ id: 'plot', points: TRIANGLE, tone: 'primary', onPress: onPolygonPress }],
+  });
+
+  fireEvent.press(screen.UNSAFE_getByType(Polygon), EVENT);
+  fireEvent.press(map, EVENT);
+
+  expect(onPolygonPress).toHaveBeenCalledTimes(1);
+  expect(onPress).not.toHaveBeenCalled();
+});
+
+it('reports a positive lngDelta across the antimeridian', () => {
+  const onRegionChange = jest.fn();
+
+  fireEvent(renderMap({ onRegionChange }), 'regionChangeComplete', {
+    ...NATIVE_REGION,
+    longitudeDelta: -350,
+  });
+
+  expect(onRegionChange).toHaveBeenCalledWith({ ...REGION, lngDelta: 10 });
 });
 
 it('reports a press on the content of a marker', () => {

@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual';
 import { useImperativeHandle, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import MapView, {
@@ -34,7 +35,8 @@ function convertFromNativeRegion(region: Region): MapRegion {
   return {
     center: convertFromLatLng(region),
     latDelta: region.latitudeDelta,
-    lngDelta: region.longitudeDelta,
+    // Google Maps subtracts the west bound from the east, which is negative across the antimeridian.
+    lngDelta: region.longitudeDelta < 0 ? region.longitudeDelta + 360 : region.longitudeDelta,
   };
 }
 
@@ -76,12 +78,24 @@ export function NativeMapView({
 }: MapViewProps): ReactNode {
   const theme = useTheme();
   const mapRef = useRef<MapView>(null);
+  const polygonPressRef = useRef<LatLng>(undefined);
+  const pendingRegionRef = useRef<MapRegion>(undefined);
 
-  useImperativeHandle(ref, () => ({
-    moveCamera: (region) => mapRef.current?.animateToRegion(convertToNativeRegion(region)),
-  }));
+  function moveCamera(region: MapRegion): void {
+    pendingRegionRef.current = region;
+    mapRef.current?.animateToRegion(convertToNativeRegion(region));
+  }
+
+  useImperativeHandle(ref, () => ({ moveCamera }));
+
+  function handleRegionChange(region: Region): void {
+    pendingRegionRef.current = undefined;
+    onRegionChange?.(convertFromNativeRegion(region));
+  }
 
   function handlePress({ nativeEvent: { action = 'press', coordinate } }: MapPressEvent): void {
+    // Apple Maps follows a polygon press with a plain press at the same coordinate.
+    if (isEqual(coordinate, polygonPressRef.current)) return;
     // The map also receives the `marker-press` and `polygon-press` actions of its children.
     if (action === 'press') onPress?.(convertFromLatLng(coordinate));
   }
@@ -100,7 +114,11 @@ export function NativeMapView({
         fillColor={fillColor}
         {...stroke}
         tappable={polygon.onPress !== undefined}
-        onPress={() => polygon.onPress?.()}
+        onPress={({ nativeEvent }) => {
+          if (!polygon.onPress) return;
+          polygonPressRef.current = nativeEvent.coordinate;
+          polygon.onPress();
+        }}
       />
     );
   }
@@ -123,7 +141,9 @@ export function NativeMapView({
         // Google Maps reports a press on a place name as this event instead of onPress.
         onPoiClick={({ nativeEvent }) => onPress?.(convertFromLatLng(nativeEvent.coordinate))}
         onLongPress={({ nativeEvent }) => onLongPress?.(convertFromLatLng(nativeEvent.coordinate))}
-        onRegionChangeComplete={(region) => onRegionChange?.(convertFromNativeRegion(region))}
+        onRegionChangeComplete={handleRegionChange}
+        // Android ignores a camera move that is requested before the map is ready.
+        onMapReady={() => pendingRegionRef.current && moveCamera(pendingRegionRef.current)}
         style={StyleSheet.absoluteFill}
       >
         {polygons.map(renderPolygon)}

@@ -1,0 +1,147 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  getCurrentPositionAsync,
+  getForegroundPermissionsAsync,
+  requestForegroundPermissionsAsync,
+} from 'expo-location';
+
+import { BRITTANY, buildPlot } from '../../../tests/factories';
+import { buildErrorResponse, buildPage, type FakeApi } from '../../../tests/FakeApi';
+import { buildPlace } from '../../../tests/mapFactories';
+import { renderApp } from '../../../tests/renderApp';
+import { setDeviceLocation } from '../../../tests/setDeviceLocation';
+
+jest.mock('expo-location');
+
+async function renderHome(permissionStatus: string) {
+  jest.mocked(getForegroundPermissionsAsync).mockResolvedValue({ status: permissionStatus } as any);
+  const app = await renderApp({ plots: [buildPlot()] });
+  app.api.setResponse('GET /places', buildPage([buildPlace()]));
+  app.api.setResponse('GET /nearby/activities', buildPage([]));
+  await screen.findByRole('button', { name: 'Map' });
+  const pressButton = async (name: string) =>
+    app.user.press(await screen.findByRole('button', { name }));
+  return { ...app, pressButton };
+}
+
+async function renderMap(permissionStatus = 'denied', configureApi?: (api: FakeApi) => void) {
+  const app = await renderHome(permissionStatus);
+  configureApi?.(app.api);
+  await app.pressButton('Map');
+  return app;
+}
+
+describe('location', () => {
+  it('searches around the region centroid when permission is denied', async () => {
+    const { api } = await renderMap();
+
+    await screen.findByText('Location is off, so the map is centred on Brittany.');
+    expect(api.getRequests('GET /places')[0]?.params).toMatchObject({
+      lat: BRITTANY.lat,
+      lng: BRITTANY.lng,
+    });
+  });
+
+  it('does not prompt for permission before a press', async () => {
+    await renderMap('undetermined');
+
+    await screen.findByRole('button', { name: 'Locate me' });
+    expect(requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+  });
+
+  it('measures distances from the device when permission is granted', async () => {
+    setDeviceLocation({ lat: 48.26, lng: -2.8 });
+    const { pressButton } = await renderMap('granted');
+
+    await pressButton('List (2)');
+
+    expect(await screen.findByText('1.1 km · Market')).toBeOnTheScreen();
+  });
+
+  it('says when the position is not found', async () => {
+    setDeviceLocation('services_disabled');
+
+    await renderMap('granted');
+
+    expect(await screen.findByText(/^Your position was not found/)).toBeOnTheScreen();
+  });
+
+  it('stays on the region with own plots when offline', async () => {
+    const { api, pressButton, restartApp } = await renderHome('granted');
+    api.isOffline = true;
+    await restartApp();
+
+    await pressButton('Map');
+
+    await screen.findByText('Offline. The map is centred on Brittany and shows your plots.');
+    expect(screen.getByLabelText('Kitchen garden')).toBeOnTheScreen();
+    expect(getCurrentPositionAsync).not.toHaveBeenCalled();
+  });
+});
+
+it('hides the markers of an unchecked layer', async () => {
+  const { user } = await renderMap();
+  await screen.findByLabelText('Quay market');
+
+  await user.press(screen.getByRole('checkbox', { name: 'Markets' }));
+
+  expect(screen.queryByLabelText('Quay market')).toBeNull();
+});
+
+it('reloads the markers after a failure', async () => {
+  const { api, pressButton } = await renderMap('denied', (server) =>
+    server.setHandler('GET /places', () => buildErrorResponse(503)),
+  );
+  await screen.findByText('Places and activities could not be loaded.');
+  api.setResponse('GET /places', buildPage([buildPlace()]));
+
+  await pressButton('Try again');
+
+  expect(await screen.findByLabelText('Quay market')).toBeOnTheScreen();
+});
+
+describe('the place form', () => {
+  async function renderForm(name: string) {
+    const app = await renderMap();
+    app.api.setHandler('POST /places', ({ body }) => ({ data: body }));
+    await app.pressButton('Add a place');
+    await app.user.paste(screen.getByLabelText('Name'), name);
+    return app;
+  }
+
+  it('rejects a blank name', async () => {
+    const { api, pressButton } = await renderForm('  ');
+
+    await pressButton('Save');
+
+    expect(await screen.findByText('Give this place a name.')).toBeOnTheScreen();
+    expect(api.getRequests('POST /places')).toEqual([]);
+  });
+
+  it('sends one request for a double tap on Save', async () => {
+    const { api } = await renderForm('Hill farm');
+    const saveButton = screen.getByRole('button', { name: 'Save' });
+
+    fireEvent.press(saveButton);
+    fireEvent.press(saveButton);
+
+    await screen.findByRole('button', { name: 'Add a place' });
+    expect(api.getRequests('POST /places')).toHaveLength(1);
+  });
+
+  it('stores an edit made after a timeout', async () => {
+    const { api, user, pressButton } = await renderForm('Hill farm');
+    api.setHandler('POST /places', () => 'timeout');
+    await pressButton('Save');
+    await screen.findByText(/^Not saved/);
+    const storedPlace = api.getRequests('POST /places')[0]!.body;
+    api.setResponse('POST /places', storedPlace);
+
+    await user.paste(screen.getByLabelText('Name'), 'High farm');
+    await pressButton('Save');
+
+    await waitFor(() =>
+      expect(api.getRequests(`PATCH /places/${storedPlace.id}`)[0]?.body.name).toBe('High farm'),
+    );
+  });
+});
