@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, WheelEvent } from 'react';
 
 import { usePointerGesture } from './usePointerGesture';
 import type { Offset } from '../../src/domain/projection';
@@ -7,11 +7,12 @@ import type { MapMarker } from '../../src/services/types';
 type Props = {
   marker: MapMarker;
   pixel: Offset;
+  onWheel: (event: WheelEvent) => void;
   onDrag: (clientPosition: Offset) => void;
   onDragEnd: (clientPosition: Offset) => void;
 };
 
-export function FakeMapMarker({ marker, pixel, onDrag, onDragEnd }: Props): ReactNode {
+export function FakeMapMarker({ marker, pixel, onWheel, onDrag, onDragEnd }: Props): ReactNode {
   const handlers = usePointerGesture({
     onPress: () => marker.onPress?.(),
     ...(marker.onDragEnd && { onDrag, onDragEnd }),
@@ -19,6 +20,7 @@ export function FakeMapMarker({ marker, pixel, onDrag, onDragEnd }: Props): Reac
   return (
     <div
       {...handlers}
+      onWheel={onWheel}
       role="button"
       aria-label={marker.label}
       style={{

@@ -1,4 +1,4 @@
-import { useImperativeHandle, useRef, useState, type ReactNode } from 'react';
+import { useImperativeHandle, useRef, useState, type ReactNode, type WheelEvent } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { createMapViewport } from './createMapViewport';
@@ -55,6 +55,11 @@ export function FakeMapView({
     return { x: clientPosition.x - x, y: clientPosition.y - y };
   }
 
+  function handleWheel(event: WheelEvent): void {
+    const zoomFactor = 2 ** (-event.deltaY / WHEEL_PIXELS_PER_ZOOM_LEVEL);
+    moveCamera(viewport.getZoomedRegion(zoomFactor, getPixel(getClientPosition(event))));
+  }
+
   const handlers = usePointerGesture({
     onPress(position) {
       const polygonId = document.elementFromPoint(position.x, position.y)?.getAttribute('data-id');
@@ -101,10 +106,7 @@ export function FakeMapView({
         ref={surfaceRef}
         role="application"
         aria-label={label}
-        onWheel={(event) => {
-          const zoomFactor = 2 ** (-event.deltaY / WHEEL_PIXELS_PER_ZOOM_LEVEL);
-          moveCamera(viewport.getZoomedRegion(zoomFactor, getPixel(getClientPosition(event))));
-        }}
+        onWheel={handleWheel}
         style={{ position: 'absolute', inset: 0, touchAction: 'none', userSelect: 'none' }}
       >
         <svg width="100%" height="100%" display="block">
@@ -120,6 +122,7 @@ export function FakeMapView({
               ? draggedMarker.pixel
               : viewport.convertToPixel(marker.coordinate)
           }
+          onWheel={handleWheel}
           onDrag={(position) => setDraggedMarker({ id: marker.id, pixel: getPixel(position) })}
           onDragEnd={(position) => {
             setDraggedMarker(undefined);

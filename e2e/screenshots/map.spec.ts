@@ -7,7 +7,7 @@ const LIST_BUTTON_NAME = /^Liste? \(\d\d+\)/;
 test('map around the device', async ({ phone, capture }) => {
   const { t } = phone;
   await openMap(phone, await Account.signInSeeded('amateur'), { lat: 48.183, lng: -1.695 });
-  await phone.getControl('button', 'Walled kitchen garden').waitFor();
+  await phone.getText(new RegExp(`^${t('map.summary.places', { count: 9 })}`)).waitFor();
   await capture('map-nearby');
   await phone.press(LIST_BUTTON_NAME);
   await capture('map-list');

@@ -118,7 +118,7 @@ const styles = StyleSheet.create({
   buttons: {
     position: 'absolute',
     right: spacing.lg,
-    bottom: spacing.xl + spacing.sm,
+    bottom: 2 * spacing.xl,
     gap: spacing.sm,
   },
 });
