@@ -2,6 +2,7 @@
 
 from collections import defaultdict
 from collections.abc import Iterable, Mapping
+from dataclasses import dataclass
 from decimal import Decimal
 from uuid import UUID
 
@@ -20,7 +21,7 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from cropkin.accounts.models import User
+from cropkin.accounts.models import SkillLevel, User
 from cropkin.activities.models import Activity
 from cropkin.analytics.models import PeerSnapshot
 from cropkin.analytics.periods import Period
@@ -43,7 +44,7 @@ IS_PEER = and_(
     User.skill_level == bindparam("skill_level"),
     User.peer_comparison_opt_in,
     User.deletion_requested_at.is_(None),
-    User.id != bindparam("caller_id"),
+    User.id.is_distinct_from(bindparam("caller_id")),
 )
 IS_SNAPSHOT_OF_PERIOD = PeerSnapshot.period_starts_at == bindparam("starts_at")
 IS_STALE = or_(
@@ -70,11 +71,19 @@ SELECT_OUTDATED_PEERS = (
 )
 
 
-def build_peer_parameters(user: User, *, period: Period) -> dict[str, object]:
+@dataclass(frozen=True)
+class PeerGroup:
+    region_code: str
+    skill_level: SkillLevel
+    # The user who is compared with the group, and so is not part of it.
+    caller_id: UUID | None = None
+
+
+def build_peer_parameters(group: PeerGroup, *, period: Period) -> dict[str, object]:
     return {
-        "caller_id": user.id,
-        "region_code": user.region_code,
-        "skill_level": user.skill_level,
+        "caller_id": group.caller_id,
+        "region_code": group.region_code,
+        "skill_level": group.skill_level,
         "starts_at": period.starts_at,
         "ends_before": period.ends_before,
         "start_month": period.calendar.start_month,
@@ -140,13 +149,13 @@ async def replace_snapshots(
     )
 
 
-async def refresh_snapshots(session: AsyncSession, *, user: User, period: Period) -> None:
+async def refresh_snapshots(session: AsyncSession, *, group: PeerGroup, period: Period) -> None:
     """Requests for the same peers refresh one at a time, and reuse each other's rows."""
-    parameters = build_peer_parameters(user, period=period)
+    parameters = build_peer_parameters(group, period=period)
     user_ids = (await session.scalars(SELECT_OUTDATED_PEERS, parameters)).all()
     if not user_ids:
         return
-    lock_name = f"peer_snapshots:{user.region_code}:{user.skill_level}"
+    lock_name = f"peer_snapshots:{group.region_code}:{group.skill_level}"
     await session.execute(select(func.pg_advisory_xact_lock(func.hashtext(lock_name))))
     result = await session.execute(
         SELECT_OUTDATED_PEERS.where(User.id == any_(literal(user_ids, ARRAY(Uuid)))), parameters

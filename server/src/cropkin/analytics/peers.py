@@ -24,6 +24,7 @@ from cropkin.analytics.models import PeerSnapshot
 from cropkin.analytics.peer_snapshots import (
     IS_PEER,
     IS_SNAPSHOT_OF_PERIOD,
+    PeerGroup,
     build_peer_parameters,
     refresh_snapshots,
 )
@@ -84,11 +85,12 @@ async def fetch_peer_medians(
     """A user who opted out gets no median."""
     if not (crops and user.peer_comparison_opt_in and user.region_code):
         return {}
-    await refresh_snapshots(session, user=user, period=period)
+    group = PeerGroup(user.region_code, user.skill_level, caller_id=user.id)
+    await refresh_snapshots(session, group=group, period=period)
     crops_by_normalized_name = {normalize_name(crop): crop for crop in crops}
     result = await session.execute(
         select_medians(tuple(metrics)),
-        {**build_peer_parameters(user, period=period), "crops": list(crops_by_normalized_name)},
+        {**build_peer_parameters(group, period=period), "crops": list(crops_by_normalized_name)},
     )
     return {
         (crops_by_normalized_name[normalized_name], metric): median

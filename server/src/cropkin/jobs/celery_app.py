@@ -1,3 +1,6 @@
+import asyncio
+from datetime import UTC, datetime
+
 from celery import Celery
 
 from cropkin.core.settings import Settings
@@ -30,7 +33,9 @@ def create_celery_app(settings: Settings, services: Services) -> Celery:
     def register_task(job: Job) -> None:
         @app.task(name=job.__name__, shared=False)
         def run_task() -> None:
-            run_job(job, settings=settings, services=services)
+            asyncio.run(
+                run_job(job, settings=settings, services=services, started_at=datetime.now(UTC))
+            )
 
     for job in SCHEDULES_BY_JOB:
         register_task(job)

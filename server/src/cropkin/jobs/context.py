@@ -1,10 +1,8 @@
-import asyncio
 from collections.abc import Callable, Coroutine
 from contextlib import AbstractAsyncContextManager
 from dataclasses import dataclass
-from datetime import UTC, datetime
+from datetime import datetime
 
-from sqlalchemy import NullPool
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from cropkin.core.database import SessionFactory, create_database_engine, create_session_factory
@@ -27,13 +25,18 @@ class JobContext:
 Job = Callable[[JobContext], Coroutine[None, None, None]]
 
 
-def run_job(job: Job, *, settings: Settings, services: Services) -> None:
+async def run_job(
+    job: Job, *, settings: Settings, services: Services, started_at: datetime
+) -> None:
     # Each run has its own event loop, which a pooled connection cannot outlive.
-    engine = create_database_engine(settings.database_url, poolclass=NullPool)
+    engine = create_database_engine(settings.database_url)
     context = JobContext(
         settings=settings,
         services=services,
         session_factory=create_session_factory(engine),
-        started_at=datetime.now(UTC),
+        started_at=started_at,
     )
-    asyncio.run(job(context))
+    try:
+        await job(context)
+    finally:
+        await engine.dispose()

@@ -2,12 +2,13 @@
 
 from celery.schedules import crontab
 
-from cropkin.jobs import accounts, cleanup, gamification, planner, weather
+from cropkin.jobs import accounts, analytics, cleanup, gamification, planner, weather
 from cropkin.jobs.context import Job
 
 SCHEDULES_BY_JOB: dict[Job, crontab] = {
     weather.refresh_weather: crontab(minute=17),
     planner.send_task_digests: crontab(minute="0,30"),
+    analytics.refresh_peer_snapshots: crontab(minute="7-59/15"),
     gamification.recompute_leaderboards: crontab(hour=2, minute=10),
     gamification.create_challenges: crontab(hour=0, minute=5),
     gamification.notify_challenge_completions: crontab(minute="*"),

@@ -1,0 +1,40 @@
+from datetime import datetime, timedelta
+
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import distinct_on
+
+from cropkin.accounts.models import User
+from cropkin.analytics.peer_snapshots import PeerGroup, refresh_snapshots
+from cropkin.analytics.periods import Period, SeasonCalendar, build_calendar, build_period
+from cropkin.jobs.context import JobContext
+
+PAST_SEASON_COUNT = 3
+# Longer than the job's interval, so that a new month's period is computed before it starts.
+LOOKAHEAD = timedelta(hours=1)
+
+
+def list_recent_periods(calendar: SeasonCalendar, *, now: datetime) -> set[Period]:
+    last_season = calendar.get_season(now + LOOKAHEAD)
+    return {
+        build_period(calendar, season=season, now=at)
+        for season in [None, *range(last_season - PAST_SEASON_COUNT, last_season + 1)]
+        for at in (now, now + LOOKAHEAD)
+    }
+
+
+async def refresh_peer_snapshots(context: JobContext) -> None:
+    """Leave to a request only the snapshots of peers who have written since the last run."""
+    async with context.begin_transaction() as session:
+        # A period's bounds depend on the time zone of the user who requests it.
+        users = await session.scalars(
+            select(User)
+            .where(User.peer_comparison_opt_in, User.deletion_requested_at.is_(None))
+            .ext(distinct_on(User.region_code, User.skill_level, User.time_zone))
+        )
+    for user in users:
+        if user.region_code is None:
+            continue
+        group = PeerGroup(user.region_code, user.skill_level)
+        for period in list_recent_periods(build_calendar(user), now=context.started_at):
+            async with context.begin_transaction() as session:
+                await refresh_snapshots(session, group=group, period=period)
