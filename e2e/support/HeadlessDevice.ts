@@ -5,7 +5,9 @@ import type { AuthResponse } from '../../src/api/generated';
 import { createHttpClient } from '../../src/api/httpClient';
 import type { Services } from '../../src/services/types';
 import { createSessionStore, type AppStore } from '../../src/store/createSessionStore';
+import { syncRequested } from '../../src/sync/events';
 import { synchronizeRecords } from '../../src/sync/synchronize';
+import { startSyncScheduler } from '../../src/sync/syncScheduler';
 import { uploadPhotos } from '../../src/sync/uploadPhotos';
 import { createTestServices } from '../../tests/createTestServices';
 import { FakePhotoFiles } from '../../tests/fakeDevice';
@@ -28,6 +30,8 @@ const ONE_PIXEL_PNG = Buffer.from(
 export class HeadlessDevice {
   readonly services;
   store!: AppStore;
+  /** Counts real failures only, not the injected ones. */
+  failedRequestCount = 0;
   /** Each request takes the next entry. Null, or an empty list, lets the request through. */
   private faults: (NetworkFault | null)[] = [];
   private isSessionExpired = false;
@@ -65,6 +69,13 @@ export class HeadlessDevice {
     if (this.isSessionExpired) await this.restart();
   }
 
+  /** Syncs in the background with retries, as the app does. Returns the function that stops it. */
+  startScheduler() {
+    const stopScheduler = startSyncScheduler(this.store);
+    this.store.dispatch(syncRequested());
+    return stopScheduler;
+  }
+
   private async sendRequest(config: InternalAxiosRequestConfig) {
     const fault = this.faults.shift();
     if (fault === 'lostRequest') throw new AxiosError('Network Error', 'ERR_NETWORK', config);
@@ -74,7 +85,10 @@ export class HeadlessDevice {
     }
     if (fault === 'unauthorized') config.headers.setAuthorization('Bearer expired');
 
-    const response = await getAdapter('http')(config);
+    const response = await getAdapter('http')(config).catch((error: unknown) => {
+      this.failedRequestCount += 1;
+      throw error;
+    });
     if (fault === 'lostResponse') throw new AxiosError('Timeout', 'ETIMEDOUT', config);
     return response;
   }
