@@ -1,6 +1,5 @@
 export const community = {
   openMap: 'Map',
-  openAchievements: 'Achievements',
   deletedUser: 'deleted user',
   pro: 'Pro',
   feed: {

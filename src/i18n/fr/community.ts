@@ -2,7 +2,6 @@ import type { community as english } from '../en/community';
 
 export const community: typeof english = {
   openMap: 'Carte',
-  openAchievements: 'Réussites',
   deletedUser: 'utilisateur supprimé',
   pro: 'Pro',
   feed: {

@@ -37,7 +37,7 @@ export function CommunityScreen(): ReactNode {
             />
             <IconButton
               icon="trophy-outline"
-              label={t('community.openAchievements')}
+              label={t('achievements.title')}
               onPress={() => navigation.navigate('Achievements')}
             />
           </>
