@@ -1,5 +1,6 @@
 import { useReminderCleanup } from '../auth/useReminderCleanup';
 import { useUserSync } from '../auth/useUserSync';
+import { useBadgeToasts } from '../components/achievements/useBadgeToasts';
 import { useShareRefusalToast } from '../hooks/useShareRefusalToast';
 import { useSyncToasts } from '../hooks/useSyncToasts';
 import { useTaskReminders } from '../hooks/useTaskReminders';
@@ -11,6 +12,7 @@ export function SessionEffects(): null {
   useUserSync();
   useSyncToasts();
   useShareRefusalToast();
+  useBadgeToasts();
   useTaskReminders();
   useReminderCleanup();
   return null;
