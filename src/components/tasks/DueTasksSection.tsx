@@ -7,7 +7,6 @@ import { TaskRow } from './TaskRow';
 import { useTaskActions } from './useTaskActions';
 import { joinDetails } from '../../domain/text';
 import { useFormat } from '../../hooks/useFormat';
-import { useReminderNavigation } from '../../hooks/useReminderNavigation';
 import { useToday } from '../../hooks/useToday';
 import { useAppSelector } from '../../store/hooks';
 import { selectOpenTasks } from '../../store/taskSelectors';
@@ -26,8 +25,6 @@ export function DueTasksSection(): ReactNode {
   const { formatDay } = useFormat();
   const openTasks = useAppSelector(selectOpenTasks);
   const { taskOverlay, toggleTask, openTaskSheet } = useTaskActions();
-  // Home is the only screen that is mounted from launch.
-  useReminderNavigation();
 
   const dueTasks = openTasks.filter((task) => task.dueDate <= today);
   const nextTask = openTasks[dueTasks.length];

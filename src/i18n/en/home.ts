@@ -11,6 +11,7 @@ export const home = {
     action: 'Add your first plot',
   },
   links: { plots: 'Plots', map: 'Map', achievements: 'Achievements' },
+  import: { title: 'Already keep a spreadsheet?', subtitle: 'Bring in your past seasons' },
   community: { title: 'Meet growers in {{region}}', subtitle: 'See what they are sowing now' },
   logAgain: 'Log again',
   shortcuts: {

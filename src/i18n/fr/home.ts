@@ -13,6 +13,7 @@ export const home: typeof english = {
     action: 'Ajouter ma première parcelle',
   },
   links: { plots: 'Parcelles', map: 'Carte', achievements: 'Trophées' },
+  import: { title: 'Vous tenez déjà un tableur ?', subtitle: 'Importez vos saisons passées' },
   community: {
     title: '{{region}} : rencontrez vos voisins',
     subtitle: 'Voyez ce qu’ils sèment en ce moment',

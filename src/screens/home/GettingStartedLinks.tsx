@@ -18,6 +18,12 @@ export function GettingStartedLinks(): ReactNode {
 
   return (
     <RowGroup>
+      <ListRow
+        leading={<IconTile icon="document-text-outline" tone="watering" />}
+        title={t('home.import.title')}
+        subtitle={t('home.import.subtitle')}
+        onPress={() => navigation.navigate('Import')}
+      />
       {region && (
         <ListRow
           leading={<IconTile icon="chatbubbles-outline" tone="primary" />}

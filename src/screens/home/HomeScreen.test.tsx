@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildActivity, buildPlot } from '../../../tests/factories';
+import { buildActivity, buildPlot, buildTask } from '../../../tests/factories';
 import { renderApp } from '../../../tests/renderApp';
 
 const plot = buildPlot({ name: 'Tunnel' });
@@ -9,6 +9,20 @@ it('offers a first plot to a new account', async () => {
   await renderApp();
 
   expect(await screen.findByRole('button', { name: 'Add your first plot' })).toBeOnTheScreen();
+});
+
+it('shows the due tasks of an account without a plot', async () => {
+  await renderApp({ tasks: [buildTask({ title: 'Order seeds', dueDate: '2026-07-14' })] });
+
+  expect(await screen.findByText('Order seeds')).toBeOnTheScreen();
+});
+
+it('links a new account to the import', async () => {
+  const { user } = await renderApp();
+
+  await user.press(await screen.findByRole('button', { name: /^Already keep a spreadsheet\?/ }));
+
+  expect(await screen.findByRole('heading', { name: /^Import/ })).toBeOnTheScreen();
 });
 
 it('does not offer a first plot when the first sync has failed', async () => {
@@ -32,7 +46,9 @@ it('offers a first activity once a plot exists', async () => {
 });
 
 it('lists the latest five activities, newest first', async () => {
-  const activities = [1, 2, 3, 4, 5, 6].map((day) => buildActivity(plot, { at: `2026-07-0${day}T08:00:00Z` }));
+  const activities = [1, 2, 3, 4, 5, 6].map((day) =>
+    buildActivity(plot, { at: `2026-07-0${day}T08:00:00Z` }),
+  );
 
   await renderApp({ plots: [plot], activities });
 

@@ -7,6 +7,7 @@ import { HomeLinks } from './HomeLinks';
 import { LogAgainSection } from './LogAgainSection';
 import { RecentActivitySection } from './RecentActivitySection';
 import { api } from '../../api/generated';
+import { FeaturedChallengeCard } from '../../components/achievements/FeaturedChallengeCard';
 import { AddActivityButton } from '../../components/activity/AddActivityButton';
 import { FirstSyncGate } from '../../components/FirstSyncGate';
 import { Screen } from '../../components/Screen';
@@ -15,16 +16,21 @@ import { SyncBanners } from '../../components/SyncBanners';
 import { DueTasksSection } from '../../components/tasks/DueTasksSection';
 import { WeatherCard } from '../../components/weather/WeatherCard';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { useReminderNavigation } from '../../hooks/useReminderNavigation';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectDefaultPlot, selectPlots } from '../../store/recordSelectors';
+import { selectTasks } from '../../store/taskSelectors';
 
 export function HomeScreen(): ReactNode {
   const dispatch = useAppDispatch();
   const defaultPlot = useAppSelector(selectDefaultPlot);
   const hasPlots = useAppSelector((state) => selectPlots(state).length > 0);
+  const hasTasks = useAppSelector((state) => selectTasks(state).length > 0);
   const refreshControl = useRefreshControl(() =>
-    dispatch(api.util.invalidateTags(['weather', 'notifications'])),
+    dispatch(api.util.invalidateTags(['weather', 'notifications', 'challenges'])),
   );
+  // Home is the only screen that is mounted from launch.
+  useReminderNavigation();
 
   return (
     <Screen>
@@ -37,11 +43,13 @@ export function HomeScreen(): ReactNode {
             <HomeLinks />
             <LogAgainSection />
             <DueTasksSection />
+            <FeaturedChallengeCard />
             <RecentActivitySection />
           </>
         ) : (
           <FirstSyncGate>
             <FirstPlotCard />
+            {hasTasks && <DueTasksSection />}
             <GettingStartedLinks />
           </FirstSyncGate>
         )}
