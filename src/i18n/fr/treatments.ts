@@ -1,3 +1,67 @@
 import type { treatments as english } from '../en/treatments';
 
-export const treatments: typeof english = {};
+export const treatments: typeof english = {
+  count_one: '{{number}} traitement',
+  count_other: '{{number}} traitements',
+  dayCount_one: '{{count}} jour',
+  dayCount_other: '{{count}} jours',
+  details: 'Détails du traitement',
+  fields: {
+    authorizationNumber: 'Numéro d’AMM',
+    target: 'Cible',
+    treatedArea: 'Surface traitée',
+    dose: 'Dose',
+    growthStage: 'Stade de la culture',
+    preHarvestInterval: 'Délai avant récolte',
+    earliestHarvest: 'Récolte dès le',
+  },
+  missingFields: {
+    product: 'produit',
+    authorizationNumber: 'numéro d’AMM',
+    crop: 'culture',
+    quantity: 'quantité',
+    treatedArea: 'surface traitée',
+    location: 'emplacement de la parcelle',
+  },
+  form: {
+    hint: 'Facultatifs, et retenus pour chaque produit',
+    filledCount_one: '{{count}} rempli',
+    filledCount_other: '{{count}} remplis',
+    authorizationPlaceholder: 'Sur l’étiquette du produit',
+    targetPlaceholder: 'Ravageur, maladie ou adventice',
+    growthStagePlaceholder: 'Code BBCH, par exemple 65',
+    wholeArea: 'Toute la surface',
+    areaSplitHint: 'Indiquez le total. Il est réparti entre les parcelles selon leur surface.',
+    days: 'jours',
+    intervalHint:
+      'Vérifiez l’étiquette pour cette culture. Cropkin vous prévient si vous notez une récolte trop tôt.',
+    intervalTooLong: 'Indiquez un an au plus.',
+  },
+  restriction: {
+    crop: 'Pas de récolte avant le {{date}} ({{crop}})',
+    wholePlot: 'Pas de récolte avant le {{date}}',
+    withProduct: '{{restriction}}. Traitement du {{date}} : {{product}}.',
+    withoutProduct: '{{restriction}}. Traitement du {{date}}.',
+    open: 'Voir',
+  },
+  warning: { title: 'Trop tôt après un traitement', confirm: 'Enregistrer quand même' },
+  register: {
+    title: 'Registre des traitements',
+    add: 'Noter un traitement',
+    incompleteCount: '{{number}} à compléter',
+    complete: 'Tout est rempli',
+    incompleteOnly: 'Seulement ceux à compléter',
+    siretMissing: 'Votre SIRET manque dans votre profil.',
+    unnamedProduct: 'Produit sans nom',
+    authorization: 'AMM {{number}}',
+    missing: 'Il manque : {{fields}}',
+    completeAction: 'Compléter',
+    emptyTitle: 'Pas encore de traitement',
+    emptyMessage:
+      'Chaque traitement que vous notez apparaît ici, prêt à être exporté pour un contrôle.',
+    noResultsTitle: 'Aucun traitement trouvé',
+    noResultsMessage: 'Essayez d’autres dates ou d’autres parcelles.',
+    disclaimer:
+      'Cropkin vous aide à tenir votre registre, sans vérifier qu’il répond aux règles qui vous concernent.',
+  },
+};

@@ -15,8 +15,11 @@ import { QuantityField } from './sections/QuantityField';
 import { RainHint } from './sections/RainHint';
 import { RotationHint } from './sections/RotationHint';
 import { ShareRow } from './sections/ShareRow';
+import { TreatmentDetails } from './sections/TreatmentDetails';
 import { VarietyRow } from './sections/VarietyRow';
+import { hasTreatmentDetails } from './treatmentValues';
 import { useActivityForm } from './useActivityForm';
+import { useHarvestWarning } from './useHarvestWarning';
 import { useSaveActivity, type SaveTarget } from './useSaveActivity';
 import { TypeGrid } from '../../components/activity/TypeGrid';
 import { Button } from '../../components/Button';
@@ -26,6 +29,7 @@ import { FormScreen } from '../../components/form/FormScreen';
 import { RejectionBanner } from '../../components/form/RejectionBanner';
 import { useDiscardGuard } from '../../components/form/useDiscardGuard';
 import { usePhotoPicker } from '../../components/photos/usePhotoPicker';
+import { HarvestRestrictionBanner } from '../../components/plots/HarvestRestrictionBanner';
 import { RowGroup } from '../../components/RowGroup';
 import { getActivityRules } from '../../domain/activityRules';
 import type { Activity } from '../../domain/records';
@@ -37,12 +41,19 @@ type Props = {
   target: SaveTarget;
   prefill?: Partial<Activity>;
   focusQuantity: boolean;
+  showTreatmentDetails: boolean;
 };
 
-export function ActivityForm({ header, target, prefill, focusQuantity }: Props): ReactNode {
+export function ActivityForm({
+  header,
+  target,
+  prefill,
+  focusQuantity,
+  showTreatmentDetails,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const { initial } = target;
-  const { form, changeSelection, toggleCountMode, startNextEntry } = useActivityForm(
+  const { form, changeSelection, changeProduct, toggleCountMode, startNextEntry } = useActivityForm(
     initial,
     prefill,
   );
@@ -55,6 +66,7 @@ export function ActivityForm({ header, target, prefill, focusQuantity }: Props):
   const photoPicker = usePhotoPicker(photosField.value, photosField.onChange);
   const { discardDialog, closeForm, closeFormWith } = useDiscardGuard(isDirty);
   const saveActivity = useSaveActivity(target);
+  const harvestWarning = useHarvestWarning(control, initial);
   const isSaving = useRef(false);
   const [hasSavedEntry, setHasSavedEntry] = useState(false);
   // Read once, so that chips keep their positions during a series of entries.
@@ -65,12 +77,19 @@ export function ActivityForm({ header, target, prefill, focusQuantity }: Props):
     else closeFormWith(StackActions.popTo('Tabs', { screen: 'Logbook' }));
   }
 
-  async function submitForm(nextStep: 'leave' | 'addAnother'): Promise<void> {
+  async function submitForm(
+    nextStep: 'leave' | 'addAnother',
+    { isConfirmed = false } = {},
+  ): Promise<void> {
     if (isSaving.current) return;
     isSaving.current = true;
     let savedActivities: Activity[] = [];
     await form.handleSubmit(async (output) => {
-      savedActivities = await saveActivity(output);
+      if (harvestWarning.requiresConfirmation && !isConfirmed) {
+        harvestWarning.requestConfirmation(() => void submitForm(nextStep, { isConfirmed: true }));
+      } else {
+        savedActivities = await saveActivity(output);
+      }
     })();
 
     const isSaved = savedActivities.length > 0;
@@ -125,7 +144,10 @@ export function ActivityForm({ header, target, prefill, focusQuantity }: Props):
       />
       {type === 'watering' && !initial && <RainHint control={control} />}
       {type === 'sowing' && <RotationHint control={control} />}
-      {rules.hasProduct && <ProductField control={control} />}
+      {harvestWarning.restriction && (
+        <HarvestRestrictionBanner restriction={harvestWarning.restriction} />
+      )}
+      {rules.hasProduct && <ProductField control={control} onChange={changeProduct} />}
       {isCounted ? (
         <CountField control={control} autoFocus={focusQuantity} onToggleMode={toggleCountMode} />
       ) : (
@@ -137,6 +159,9 @@ export function ActivityForm({ header, target, prefill, focusQuantity }: Props):
             onToggleMode={toggleCountMode}
           />
         )
+      )}
+      {hasTreatmentDetails(type, initial) && (
+        <TreatmentDetails control={control} isAlwaysOpen={showTreatmentDetails} />
       )}
       <RowGroup>
         {rules.hasCompostFlag && <CompostRow control={control} />}
@@ -153,6 +178,7 @@ export function ActivityForm({ header, target, prefill, focusQuantity }: Props):
         <ShareRow control={control} />
       </RowGroup>
       {discardDialog}
+      {harvestWarning.dialog}
     </FormScreen>
   );
 }

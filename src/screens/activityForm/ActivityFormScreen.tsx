@@ -17,9 +17,15 @@ import {
   selectActivitiesById,
   selectPlotsById,
 } from '../../store/recordSelectors';
+import { selectUser } from '../../store/sessionSlice';
 
 type Props = StaticScreenProps<
-  | (EditorParams & { prefill?: Partial<Activity>; focusQuantity?: boolean; taskId?: string })
+  | (EditorParams & {
+      prefill?: Partial<Activity>;
+      focusQuantity?: boolean;
+      showTreatmentDetails?: boolean;
+      taskId?: string;
+    })
   | undefined
 >;
 
@@ -27,6 +33,7 @@ export function ActivityFormScreen({ route: { params = {} } }: Props): ReactNode
   const { t } = useTranslation();
   const { recordId, fixedMutationId, prefill, taskId, focusQuantity = false } = params;
   const { initial, original } = useEditedRecord(selectActivitiesById, params);
+  const isProfessional = useAppSelector(selectUser).skillLevel === 'pro';
   const isEdit = recordId !== undefined || fixedMutationId !== undefined;
   const isRecordMissing = isEdit && !initial;
 
@@ -52,6 +59,7 @@ export function ActivityFormScreen({ route: { params = {} } }: Props): ReactNode
         target={{ initial, original, fixedMutationId, taskId }}
         prefill={prefill}
         focusQuantity={focusQuantity}
+        showTreatmentDetails={params.showTreatmentDetails ?? isProfessional}
       />
     );
   }

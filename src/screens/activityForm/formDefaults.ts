@@ -8,6 +8,7 @@ import {
   type FormValues,
   type InputSettings,
 } from './formValues';
+import { getDefaultTreatmentValues } from './treatmentValues';
 import { getActivityRules } from '../../domain/activityRules';
 import type { Activity, Plot } from '../../domain/records';
 
@@ -74,6 +75,7 @@ export function buildInitialValues(
   };
   const values = convertToFormValues(activity, environment);
   values.crop ??= getDefaultCrop(values, environment);
+  values.treatment = getDefaultTreatmentValues(values, environment);
   if (activity.quantity === null) {
     const defaults = getQuantityDefaults(values, environment);
     Object.assign(values, defaults, { unit: activity.unit ?? defaults.unit });

@@ -3,6 +3,8 @@ import { z } from 'zod';
 
 import type { FormEnvironment } from './formDefaults';
 import { convertToFormValues, type FormValues } from './formValues';
+import { labelSchema, optionalLabelSchema } from './labelSchemas';
+import { createTreatmentSchema } from './treatmentValues';
 import type { CostLine, Language, UnitSystem } from '../../api/generated';
 import { getActivityRules } from '../../domain/activityRules';
 import { calculateCountedWeight } from '../../domain/countedHarvests';
@@ -24,8 +26,6 @@ const QUANTITY_FIELD_NAMES = ['quantity', 'unit', 'isCounted', 'itemCount', 'ite
 
 /** A field that is not shown is neither validated nor saved. */
 const hiddenFieldSchema = z.string().transform(() => null);
-const labelSchema = z.string().trim().max(limits.MAX_LABEL_LENGTH, 'validation.tooLong');
-const optionalLabelSchema = labelSchema.transform((label) => label || null);
 
 /** Blank lines are dropped. */
 function createCostsSchema(language: Language): z.ZodType<CostLine[], FormValues['costs']> {
@@ -123,6 +123,7 @@ export function createFormSchema(
       costs: createCostsSchema(language),
       product: rules.hasProduct ? optionalLabelSchema : hiddenFieldSchema,
       isCompost: z.boolean().transform((isCompost) => isCompost && rules.hasCompostFlag),
+      treatment: createTreatmentSchema(values, environment),
       salePrice: rules.hasSalePrice
         ? createOptionalNumberSchema('money', language)
             .transform((price) => price && round(convertToMetric(price, '€/kg', unitSystem), 2))

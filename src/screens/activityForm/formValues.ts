@@ -1,3 +1,4 @@
+import { convertToTreatmentValues, type TreatmentValues } from './treatmentValues';
 import type { ActivityType, Language, QuantityUnit, UnitSystem } from '../../api/generated';
 import { getActivityRules } from '../../domain/activityRules';
 import { getItemWeightG } from '../../domain/countedHarvests';
@@ -25,6 +26,7 @@ export type FormValues = {
   costs: { label: string; amount: string }[];
   product: string;
   isCompost: boolean;
+  treatment: TreatmentValues;
   salePrice: string;
   note: string;
   photoUrls: string[];
@@ -87,6 +89,7 @@ export function convertToFormValues(
     costs: costs.length > 0 ? costs : [EMPTY_COST_LINE],
     product: activity.product ?? '',
     isCompost,
+    treatment: convertToTreatmentValues(activity.treatment, { language, unitSystem }),
     salePrice:
       salePricePerKgEur === null
         ? ''
@@ -104,6 +107,8 @@ export function buildNextValues(values: FormValues): FormValues {
     quantity: '',
     itemCount: '',
     laborMin: '',
+    // The total of several plots fits no other selection.
+    treatment: values.plotIds.length > 1 ? { ...values.treatment, area: '' } : values.treatment,
     costs: [EMPTY_COST_LINE],
     note: '',
     photoUrls: [],

@@ -11,6 +11,7 @@ import {
 } from './formDefaults';
 import { createFormSchema, type FormOutput } from './formSchema';
 import { buildNextValues, type FormValues } from './formValues';
+import { applyTreatmentDefaults } from './treatmentValues';
 import type { Activity } from '../../domain/records';
 import { useClock } from '../../hooks/useClock';
 import { useLanguage } from '../../hooks/useLanguage';
@@ -23,6 +24,7 @@ export type FormControl = Control<FormValues, unknown, FormOutput>;
 type ActivityFormState = {
   form: UseFormReturn<FormValues, unknown, FormOutput>;
   changeSelection(change: Partial<Selection>): void;
+  changeProduct(product: string): void;
   toggleCountMode(): void;
   startNextEntry(): void;
 };
@@ -68,12 +70,17 @@ export function useActivityForm(stored?: Activity, prefill?: Partial<Activity>):
     if (isSubmitted) void form.trigger();
   }
 
+  function updateWithDefaults(values: FormValues): void {
+    updateValues(applyTreatmentDefaults(getValues(), values, environment));
+  }
+
   return {
     form,
     changeSelection(change) {
-      updateValues(applySelection(getValues(), change, environment));
+      updateWithDefaults(applySelection(getValues(), change, environment));
       if (change.crop) focusEmptyHarvestQuantity();
     },
+    changeProduct: (product) => updateWithDefaults({ ...getValues(), product }),
     toggleCountMode() {
       updateValues({ ...getValues(), isCounted: !getValues('isCounted') });
       focusEmptyHarvestQuantity();

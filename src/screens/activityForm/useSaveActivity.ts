@@ -8,6 +8,7 @@ import { splitActivity } from '../../domain/activitySplit';
 import type { RecordChange } from '../../domain/mutations';
 import type { Activity } from '../../domain/records';
 import { joinDetails } from '../../domain/text';
+import { prorateTreatedArea } from '../../domain/treatments';
 import { useCropCatalog } from '../../hooks/useCropCatalog';
 import { useFormat } from '../../hooks/useFormat';
 import { useHarvestOffer } from '../../hooks/useHarvestOffer';
@@ -56,7 +57,9 @@ export function useSaveActivity({
   return async function saveActivity({ plotIds, ...fields }) {
     const activity = { ...(initial ?? { ...EMPTY_ACTIVITY, id: randomUUID() }), ...fields };
     const plots = compact(plotIds.map((plotId) => plotsById[plotId]));
-    const records = splitActivity(activity, plots, randomUUID);
+    const records = splitActivity(activity, plots, randomUUID).map((record) =>
+      prorateTreatedArea(record, plots),
+    );
 
     const changes = records.map((record): RecordChange => ({ kind: 'activity', record, original }));
     if (unlinkedTask && records[0]) {

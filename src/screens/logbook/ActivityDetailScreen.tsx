@@ -1,12 +1,12 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { ActivityCosts } from './ActivityCosts';
 import { ActivityHero } from './ActivityHero';
 import { FieldRow } from './FieldRow';
 import { listActivityFields } from './listActivityFields';
+import { TreatmentSection } from './TreatmentSection';
 import NotebookImage from '../../../assets/illustrations/notebook.svg';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -16,28 +16,24 @@ import { IconButton } from '../../components/IconButton';
 import { PhotoGallery } from '../../components/photos/PhotoGallery';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
+import { ScreenFooter } from '../../components/ScreenFooter';
 import { ScrollContent } from '../../components/ScrollContent';
 import { Section } from '../../components/Section';
 import { StackHeader } from '../../components/StackHeader';
 import { StateMessage } from '../../components/StateMessage';
 import { buildRepeatPrefill } from '../../domain/activityShortcuts';
 import type { Activity } from '../../domain/records';
-import { useBottomInset } from '../../hooks/useBottomInset';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecordCommands } from '../../hooks/useRecordCommands';
 import { useAppSelector } from '../../store/hooks';
 import { selectActivitiesById, selectPlotsById } from '../../store/recordSelectors';
-import { createThemedStyles } from '../../theme/ThemeContext';
-import { spacing } from '../../theme/tokens';
 
 type Props = StaticScreenProps<{ activityId: string }>;
 
 export function ActivityDetailScreen({ route }: Props): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const format = useFormat();
   const navigation = useNavigation();
-  const bottomInset = useBottomInset();
   const { deleteWithUndo } = useRecordCommands();
   const plotsById = useAppSelector(selectPlotsById);
   // Keeps the content during the back transition that follows a delete on this screen.
@@ -105,6 +101,7 @@ export function ActivityDetailScreen({ route }: Props): ReactNode {
             value={t(activity.shared ? 'logbook.fields.shared' : 'logbook.fields.private')}
           />
         </RowGroup>
+        <TreatmentSection activity={activity} />
         {activity.photoUrls.length > 0 && (
           <Section title={t('logbook.fields.photos')}>
             <PhotoGallery urls={activity.photoUrls} />
@@ -119,7 +116,7 @@ export function ActivityDetailScreen({ route }: Props): ReactNode {
         )}
         {activity.costs.length > 0 && <ActivityCosts costs={activity.costs} />}
       </ScrollContent>
-      <View style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}>
+      <ScreenFooter>
         <ButtonRow>
           <Button
             variant="secondary"
@@ -136,17 +133,7 @@ export function ActivityDetailScreen({ route }: Props): ReactNode {
             }
           />
         </ButtonRow>
-      </View>
+      </ScreenFooter>
     </Screen>
   );
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  footer: {
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.md,
-    borderTopWidth: 1,
-    borderTopColor: colors.cardBorder,
-    backgroundColor: colors.card,
-  },
-}));

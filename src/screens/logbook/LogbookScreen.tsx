@@ -1,15 +1,16 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { ActivityList, type ScrollTarget } from './ActivityList';
 import { EmptyLogbook } from './EmptyLogbook';
-import { FilterChips } from './FilterChips';
 import { FilterSummary } from './FilterSummary';
 import { useLogbookFilter, type LogbookParams } from './useLogbookFilter';
 import { useSavedActivityListener } from './useSavedActivityListener';
 import { AddActivityButton } from '../../components/activity/AddActivityButton';
+import { CsvExportSheet } from '../../components/activity/CsvExportSheet';
+import { FilterChips } from '../../components/activity/FilterChips';
 import { SearchBox } from '../../components/form/SearchBox';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
@@ -32,6 +33,7 @@ export function LogbookScreen({ route }: Props): ReactNode {
   const hasPlots = useAppSelector((state) => selectPlots(state).length > 0);
   const [filter, setFilter] = useLogbookFilter(route.params);
   const [isSearchOpen, setIsSearchOpen] = useState(false);
+  const [isExportOpen, setIsExportOpen] = useState(false);
   const [scrollTarget, setScrollTarget] = useState<ScrollTarget>();
 
   const hasActivities = activities.length > 0;
@@ -52,6 +54,11 @@ export function LogbookScreen({ route }: Props): ReactNode {
     setIsSearchOpen(!isSearchOpen);
   }
 
+  function openExport(): void {
+    Keyboard.dismiss();
+    setIsExportOpen(true);
+  }
+
   useSavedActivityListener((activity) => {
     const matches = filterDays(groupActivitiesByDay([activity]), filter, { catalog, plotsById });
     if (matches.length === 0) clearFilter();
@@ -64,11 +71,19 @@ export function LogbookScreen({ route }: Props): ReactNode {
         title={t('common.tabs.Logbook')}
         actions={
           hasActivities && (
-            <IconButton
-              icon={isSearchOpen ? 'close' : 'search-outline'}
-              label={t(isSearchOpen ? 'logbook.closeSearch' : 'common.search')}
-              onPress={toggleSearch}
-            />
+            <>
+              <IconButton
+                icon="share-outline"
+                label={t('imports.export.activities.title')}
+                disabled={days.length === 0}
+                onPress={openExport}
+              />
+              <IconButton
+                icon={isSearchOpen ? 'close' : 'search-outline'}
+                label={t(isSearchOpen ? 'logbook.closeSearch' : 'common.search')}
+                onPress={toggleSearch}
+              />
+            </>
           )
         }
       />
@@ -82,7 +97,11 @@ export function LogbookScreen({ route }: Props): ReactNode {
               onChange={(query) => setFilter({ ...filter, query })}
             />
           )}
-          <FilterChips filter={filter} onChange={setFilter} />
+          <FilterChips
+            names={['type', 'plot', 'crop', 'dates']}
+            filter={filter}
+            onChange={setFilter}
+          />
         </View>
       )}
       <ActivityList
@@ -104,6 +123,14 @@ export function LogbookScreen({ route }: Props): ReactNode {
         }
       />
       {hasPlots && <AddActivityButton />}
+      {isExportOpen && (
+        <CsvExportSheet
+          kind="activities"
+          filter={filter}
+          activities={days.flatMap((day) => day.activities)}
+          onClose={() => setIsExportOpen(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -11,11 +11,13 @@ import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
 import { Icon } from '../../components/Icon';
 import { PlotThumbnail } from '../../components/plots/PlotThumbnail';
+import { Tag } from '../../components/Tag';
 import { Touchable } from '../../components/Touchable';
 import type { Plot } from '../../domain/records';
 import { joinDetails } from '../../domain/text';
 import { useNow } from '../../hooks/useClock';
 import { useFormat } from '../../hooks/useFormat';
+import { useTreatmentFormat } from '../../hooks/useTreatmentFormat';
 import { spacing } from '../../theme/tokens';
 
 type Props = { plot: Plot; season: number; onPress: () => void };
@@ -27,7 +29,9 @@ export function PlotCard({ plot, season, onPress }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
-  const { harvestKg, lastWateredAt } = usePlotActivities(plot.id, season).summary;
+  const { formatRestriction } = useTreatmentFormat();
+  const { summary, restrictions } = usePlotActivities(plot.id, season);
+  const { harvestKg, lastWateredAt } = summary;
   const hiddenCropCount = plot.crops.length - MAX_CROP_IMAGES;
 
   function describeLastWatering(): string {
@@ -79,9 +83,20 @@ export function PlotCard({ plot, season, onPress }: Props): ReactNode {
             )}
             {t(harvestKg > 0 ? 'plots.list.picked' : 'plots.list.nothingPicked')}
           </AppText>
-          <AppText variant="caption" color="secondary">
-            {describeLastWatering()}
-          </AppText>
+          <View style={styles.status}>
+            {restrictions.map((restriction) => (
+              <Tag
+                key={restriction.activity.id}
+                tone="warning"
+                label={formatRestriction(restriction)}
+              />
+            ))}
+            {restrictions.length === 0 && (
+              <AppText variant="caption" color="secondary">
+                {describeLastWatering()}
+              </AppText>
+            )}
+          </View>
         </View>
       </Card>
     </Touchable>
@@ -104,8 +119,11 @@ const styles = StyleSheet.create({
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.md,
+    rowGap: spacing.xs,
     padding: spacing.md,
   },
+  status: { maxWidth: '100%', gap: spacing.xs },
 });

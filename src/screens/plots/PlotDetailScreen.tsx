@@ -14,6 +14,7 @@ import { Banner } from '../../components/Banner';
 import { FirstSyncGate } from '../../components/FirstSyncGate';
 import { FloatingButton } from '../../components/FloatingButton';
 import { IconButton } from '../../components/IconButton';
+import { HarvestRestrictionBanner } from '../../components/plots/HarvestRestrictionBanner';
 import { useSeasons } from '../../components/plots/useSeasons';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
@@ -34,7 +35,7 @@ export function PlotDetailScreen({ route }: Props): ReactNode {
   const { restorePlot } = usePlotCommands();
   const { currentSeason, formatSeason } = useSeasons();
   const plot = useAppSelector((state) => selectPlotsById(state)[plotId]);
-  const { activities, summary } = usePlotActivities(plotId, currentSeason);
+  const { activities, summary, restrictions } = usePlotActivities(plotId, currentSeason);
 
   function openEditor(): void {
     navigation.navigate('PlotEditor', { recordId: plotId });
@@ -81,6 +82,17 @@ export function PlotDetailScreen({ route }: Props): ReactNode {
             action={{ label: t('plots.menu.restore'), onPress: () => restorePlot(plot) }}
           />
         )}
+        {restrictions.map((restriction) => (
+          <HarvestRestrictionBanner
+            key={restriction.activity.id}
+            restriction={restriction}
+            action={{
+              label: t('treatments.restriction.open'),
+              onPress: () =>
+                navigation.navigate('ActivityDetail', { activityId: restriction.activity.id }),
+            }}
+          />
+        ))}
         <PlotOverview plot={plot} onEdit={openEditor} />
         <Section title={t('plots.seasonName', { season: formatSeason(currentSeason) })}>
           <PlotFigures summary={summary} />

@@ -4,7 +4,6 @@ import { useRef, useState, type ReactNode } from 'react';
 import { useController, useWatch, type FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { AreaField } from './AreaField';
 import { CropAreasField } from './CropAreasField';
 import { CropsField } from './CropsField';
 import { LocationField } from './LocationField';
@@ -13,6 +12,7 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
+import { AreaField } from '../../components/form/AreaField';
 import { Field } from '../../components/form/Field';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
@@ -117,7 +117,14 @@ export function PlotEditorScreen({ route }: Props): ReactNode {
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('area')}
       />
-      <AreaField control={control} />
+      <AreaField
+        control={control}
+        name="area"
+        unitName="areaUnit"
+        label={t('plots.editor.area')}
+        placeholder="0"
+        isLarge
+      />
       <Field label={t('plots.editor.kind')}>
         <ChipRow wrap>
           {PLOT_KINDS.map((option) => (

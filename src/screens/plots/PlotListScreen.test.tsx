@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildActivity, buildPlot } from '../../../tests/factories';
 import { renderPlotList } from '../../../tests/renderPlotList';
+import { buildTreatment } from '../../../tests/treatmentFactories';
 
 it('shows the season harvest, the last watering and the default mark of a plot', async () => {
   const plot = buildPlot();
@@ -15,6 +16,17 @@ it('shows the season harvest, the last watering and the default mark of a plot',
   expect(await screen.findByRole('button', { name: /Kitchen garden/ })).toHaveTextContent(
     /Default.*118 kg picked.*Watered 2 days ago/,
   );
+});
+
+it('shows a running pre-harvest interval', async () => {
+  const plot = buildPlot();
+
+  await renderPlotList({
+    plots: [plot],
+    activities: [buildTreatment(plot, { at: '2026-07-11T17:20:00Z' })],
+  });
+
+  expect(await screen.findByText('No potato harvest before 25 July')).toBeVisible();
 });
 
 it('lists archived plots apart', async () => {

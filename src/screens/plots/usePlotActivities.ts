@@ -2,8 +2,10 @@ import { createSelector } from '@reduxjs/toolkit';
 import groupBy from 'lodash/groupBy';
 import { useMemo } from 'react';
 
+import { listHarvestRestrictions, type HarvestRestriction } from '../../domain/harvestRestrictions';
 import { summarizePlot, type PlotSummary } from '../../domain/plotSummary';
 import type { Activity } from '../../domain/records';
+import { useToday } from '../../hooks/useToday';
 import { useAppSelector } from '../../store/hooks';
 import { selectActivities } from '../../store/recordSelectors';
 import { selectUser } from '../../store/sessionSlice';
@@ -12,15 +14,20 @@ const selectActivitiesByPlotId = createSelector([selectActivities], (activities)
   groupBy(activities, 'plotId'),
 );
 
-/** Returns all of a plot's activities, newest first, and the totals of `season`. */
+/** Returns all of a plot's activities, newest first, the totals of `season` and today's restrictions. */
 export function usePlotActivities(
   plotId: string,
   season: number,
-): { activities: Activity[]; summary: PlotSummary } {
+): { activities: Activity[]; summary: PlotSummary; restrictions: HarvestRestriction[] } {
   const activitiesByPlotId = useAppSelector(selectActivitiesByPlotId);
   const { region } = useAppSelector(selectUser);
+  const today = useToday();
   return useMemo(() => {
     const activities = activitiesByPlotId[plotId] ?? [];
-    return { activities, summary: summarizePlot(activities, season, region) };
-  }, [activitiesByPlotId, plotId, season, region]);
+    return {
+      activities,
+      summary: summarizePlot(activities, season, region),
+      restrictions: listHarvestRestrictions(activities, today),
+    };
+  }, [activitiesByPlotId, plotId, season, region, today]);
 }

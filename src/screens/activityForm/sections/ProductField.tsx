@@ -2,21 +2,24 @@ import { useMemo, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ControlledTextBox } from '../../../components/form/ControlledTextBox';
 import { Field } from '../../../components/form/Field';
 import { SuggestionChips } from '../../../components/form/SuggestionChips';
+import { TextBox } from '../../../components/form/TextBox';
 import { listProducts } from '../../../domain/activityHistory';
 import { useAppSelector } from '../../../store/hooks';
 import { selectActivities } from '../../../store/recordSelectors';
 import type { FormControl } from '../useActivityForm';
 
-type Props = { control: FormControl };
+type Props = { control: FormControl; onChange: (product: string) => void };
 
-export function ProductField({ control }: Props): ReactNode {
+export function ProductField({ control, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const activities = useAppSelector(selectActivities);
   const type = useWatch({ control, name: 'type' });
-  const { field, fieldState } = useController({ control, name: 'product' });
+  const {
+    field: { ref, value, onBlur },
+    fieldState,
+  } = useController({ control, name: 'product' });
   const { field: compostField } = useController({ control, name: 'isCompost' });
   const products = useMemo(() => listProducts(activities, type), [activities, type]);
   const label = t('activityForm.product.label');
@@ -25,21 +28,24 @@ export function ProductField({ control }: Props): ReactNode {
     const latestActivity = activities.find(
       (activity) => activity.type === type && activity.product === product,
     );
-    field.onChange(product);
+    onChange(product);
     compostField.onChange(latestActivity?.isCompost ?? false);
   }
 
   return (
     <Field label={label} errorKey={fieldState.error?.message}>
-      <ControlledTextBox
-        control={control}
-        name="product"
+      <TextBox
+        ref={ref}
+        value={value}
+        onChangeText={onChange}
+        onBlur={onBlur}
+        isInvalid={fieldState.invalid}
         aria-label={label}
         placeholder={t('activityForm.product.placeholder')}
         autoCorrect={false}
         returnKeyType="done"
       />
-      <SuggestionChips suggestions={products} text={field.value} onSelect={selectProduct} />
+      <SuggestionChips suggestions={products} text={value} onSelect={selectProduct} />
     </Field>
   );
 }

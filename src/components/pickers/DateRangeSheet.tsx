@@ -2,13 +2,6 @@ import { min } from 'date-fns/min';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
-import { Chip } from '../../components/Chip';
-import { ChipRow } from '../../components/ChipRow';
-import { ListRow } from '../../components/ListRow';
-import { RowGroup } from '../../components/RowGroup';
-import { Sheet } from '../../components/Sheet';
 import {
   buildPresetRange,
   DATE_PRESETS,
@@ -19,6 +12,13 @@ import {
 import { useClock } from '../../hooks/useClock';
 import { useFormat } from '../../hooks/useFormat';
 import { useServices } from '../../services/ServicesContext';
+import { Button } from '../Button';
+import { ButtonRow } from '../ButtonRow';
+import { Chip } from '../Chip';
+import { ChipRow } from '../ChipRow';
+import { ListRow } from '../ListRow';
+import { RowGroup } from '../RowGroup';
+import { Sheet } from '../Sheet';
 
 type Props = { range: DateRange; onSelect: (range: DateRange) => void; onClose: () => void };
 

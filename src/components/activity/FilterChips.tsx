@@ -6,13 +6,6 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { DateRangeSheet } from './DateRangeSheet';
-import { ActivityIcon } from '../../components/activity/ActivityIcon';
-import { Chip } from '../../components/Chip';
-import { ChipRow } from '../../components/ChipRow';
-import { CropSheet } from '../../components/pickers/CropSheet';
-import { OptionSheet } from '../../components/pickers/OptionSheet';
-import { PlotSheet } from '../../components/pickers/PlotSheet';
 import type { ActivityFilter } from '../../domain/activityFilters';
 import type { DateRange } from '../../domain/dateRanges';
 import { ACTIVITY_TYPES } from '../../domain/records';
@@ -20,15 +13,26 @@ import { useCropCatalog } from '../../hooks/useCropCatalog';
 import { useFormat } from '../../hooks/useFormat';
 import { useAppSelector } from '../../store/hooks';
 import { selectActivities, selectPlots } from '../../store/recordSelectors';
+import { ActivityIcon } from '../activity/ActivityIcon';
+import { Chip } from '../Chip';
+import { ChipRow } from '../ChipRow';
+import { CropSheet } from '../pickers/CropSheet';
+import { DateRangeSheet } from '../pickers/DateRangeSheet';
+import { OptionSheet } from '../pickers/OptionSheet';
+import { PlotSheet } from '../pickers/PlotSheet';
 
-type Props = { filter: ActivityFilter; onChange: (filter: ActivityFilter) => void };
 type FilterName = 'type' | 'plot' | 'crop' | 'dates';
+type Props = {
+  names: FilterName[];
+  filter: ActivityFilter;
+  onChange: (filter: ActivityFilter) => void;
+};
 
 const selectLoggedCropIds = createSelector([selectActivities], (activities) =>
   compact(uniq(activities.map(({ crop }) => crop))),
 );
 
-export function FilterChips({ filter, onChange }: Props): ReactNode {
+export function FilterChips({ names, filter, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const { getCropName } = useCropCatalog();
@@ -46,13 +50,22 @@ export function FilterChips({ filter, onChange }: Props): ReactNode {
     return end && t('logbook.dates.until', { date: end });
   }
 
-  function renderChip(name: FilterName, selectedLabels: string[]): ReactElement {
+  const labelsByName: Record<FilterName, string[]> = {
+    type: filter.types.map((type) => t(`common.activityTypes.${type}`)),
+    plot: plots.filter(({ id }) => filter.plotIds.includes(id)).map(({ name }) => name),
+    crop: filter.cropIds.map(getCropName),
+    dates: compact([formatDateRange(filter.dateRange)]),
+  };
+
+  function renderChip(name: FilterName): ReactElement {
+    const selectedLabels = labelsByName[name];
     const title = t(`logbook.filters.${name}`);
     const [label = title, ...otherLabels] = selectedLabels;
     const isSelected = selectedLabels.length > 0;
     const value = selectedLabels.join(', ');
     return (
       <Chip
+        key={name}
         label={otherLabels.length > 0 ? `${label} +${otherLabels.length}` : label}
         aria-label={isSelected ? t('logbook.labeledValue', { label: title, value }) : title}
         isSelected={isSelected}
@@ -65,17 +78,9 @@ export function FilterChips({ filter, onChange }: Props): ReactNode {
     );
   }
 
-  const typeLabels = filter.types.map((type) => t(`common.activityTypes.${type}`));
-  const plotNames = plots.filter(({ id }) => filter.plotIds.includes(id)).map(({ name }) => name);
-
   return (
     <>
-      <ChipRow>
-        {renderChip('type', typeLabels)}
-        {renderChip('plot', plotNames)}
-        {renderChip('crop', filter.cropIds.map(getCropName))}
-        {renderChip('dates', compact([formatDateRange(filter.dateRange)]))}
-      </ChipRow>
+      <ChipRow>{names.map(renderChip)}</ChipRow>
       {openSheet === 'type' && (
         <OptionSheet
           isMultiple

@@ -1,30 +1,35 @@
 import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { PlotFormControl } from './usePlotForm';
-import { TextField } from '../../components/form/TextField';
-import { SegmentedControl } from '../../components/SegmentedControl';
+import type { ControlledTextBoxProps } from './ControlledTextBox';
+import type { FieldProps } from './Field';
+import { TextField } from './TextField';
 import { AREA_UNITS } from '../../domain/plotForm';
 import { getUnitSymbol } from '../../domain/units';
 import { useAppSelector } from '../../store/hooks';
 import { selectUnitSystem } from '../../store/sessionSlice';
+import { spacing } from '../../theme/tokens';
+import { SegmentedControl } from '../SegmentedControl';
 
-type Props = { control: PlotFormControl };
+type Props<Values extends FieldValues, Output> = ControlledTextBoxProps<Values, Output> &
+  Omit<FieldProps, 'errorKey'> & {
+    /** The field that holds one of AREA_UNITS. */
+    unitName: FieldPath<Values>;
+  };
 
-export function AreaField({ control }: Props): ReactNode {
+export function AreaField<Values extends FieldValues, Output>({
+  unitName,
+  ...fieldProps
+}: Props<Values, Output>): ReactNode {
   const { t } = useTranslation();
   const unitSystem = useAppSelector(selectUnitSystem);
-  const { value, onChange } = useController({ control, name: 'areaUnit' }).field;
+  const { value, onChange } = useController({ control: fieldProps.control, name: unitName }).field;
   return (
     <TextField
-      control={control}
-      name="area"
-      label={t('plots.editor.area')}
+      {...fieldProps}
       inputMode="decimal"
-      placeholder="0"
-      isLarge
       trailing={
         <View style={styles.units}>
           <SegmentedControl
@@ -43,5 +48,5 @@ export function AreaField({ control }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  units: { width: 112 },
+  units: { width: 112, marginVertical: spacing.xs },
 });
