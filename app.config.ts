@@ -6,6 +6,17 @@ import { version } from './package.json';
 
 const APP_IDENTIFIER = 'app.cropkin.mobile';
 const permissionTexts = englishPermissions.ios;
+const googleIosClientId = process.env.GOOGLE_IOS_CLIENT_ID;
+
+/** Google returns to an iOS app through a URL scheme, which is the reversed client id. */
+const googleSignInPlugins: [string, object][] = googleIosClientId
+  ? [
+      [
+        '@react-native-google-signin/google-signin',
+        { iosUrlScheme: googleIosClientId.split('.').reverse().join('.') },
+      ],
+    ]
+  : [];
 
 /** Android caps AsyncStorage at 6 MB by default, which a few seasons of activities exceed. */
 function withLargerAsyncStorage(config: ExpoConfig): ExpoConfig {
@@ -30,6 +41,7 @@ export default withLargerAsyncStorage({
   locales: { en: './assets/locales/en.json', fr: './assets/locales/fr.json' },
   ios: {
     bundleIdentifier: APP_IDENTIFIER,
+    usesAppleSignIn: true,
     config: { usesNonExemptEncryption: false },
   },
   android: {
@@ -40,9 +52,11 @@ export default withLargerAsyncStorage({
       backgroundColor: '#1F7A1F',
     },
   },
-  extra: { apiUrl: process.env.API_URL },
+  extra: { apiUrl: process.env.API_URL, googleIosClientId },
   plugins: [
+    ...googleSignInPlugins,
     '@react-native-community/datetimepicker',
+    'expo-apple-authentication',
     ['expo-localization', { supportedLocales: ['en', 'fr'] }],
     ['expo-notifications', { icon: './assets/brand/notification-icon.png', color: '#1F7A1F' }],
     ['expo-secure-store', { faceIDPermission: false }],

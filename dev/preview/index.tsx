@@ -7,6 +7,7 @@ import { writeSession } from '../../src/auth/sessionStorage';
 import type { Services } from '../../src/services/types';
 import { FakeDateTimeDialog } from '../fakes/FakeDateTimeDialog';
 import { fakeDownloads } from '../fakes/fakeDownloads';
+import { createFakeIdentityProviders } from '../fakes/fakeIdentityProviders';
 import { FakeMapView } from '../fakes/FakeMapView';
 import { createFakePhotoFiles } from '../fakes/fakePhotoFiles';
 import { FakeReminders } from '../fakes/FakeReminders';
@@ -18,13 +19,20 @@ async function startPreview(): Promise<void> {
   // The end-to-end tests pass their API port, and a session to start signed in, in the fragment.
   const parameters = new URLSearchParams(location.hash.slice(1));
   const apiPort = parameters.get('apiPort') ?? DEFAULT_API_PORT;
+  const httpClient = createHttpClient(`http://${location.hostname}:${apiPort}`);
   const services: Services = {
-    httpClient: createHttpClient(`http://${location.hostname}:${apiPort}`),
+    httpClient,
     storage: fakeStorage,
     secureStore: fakeSecureStore,
     photoFiles: await createFakePhotoFiles(),
     downloads: fakeDownloads,
     reminders: new FakeReminders(),
+    identityProviders: createFakeIdentityProviders(httpClient),
+    // A page cannot clear the browser's cache.
+    clearMediaCaches: async () => undefined,
+    setNativeTheme(theme) {
+      document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme;
+    },
     DateTimeDialog: FakeDateTimeDialog,
     MapView: FakeMapView,
   };

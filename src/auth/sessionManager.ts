@@ -1,4 +1,5 @@
-import type { SessionControls } from './SessionContext';
+import { eraseAccountData, markAccountForErasure, resumePendingErasures } from './accountErasure';
+import type { SessionControls, SessionEnd } from './SessionContext';
 import {
   deleteAccountCaches,
   deleteCredentials,
@@ -7,12 +8,20 @@ import {
   writeExpiredAccount,
   writeSession,
 } from './sessionStorage';
-import { buildAuthHeaders } from '../api/apiClient';
+import { buildAuthHeaders, type ApiError } from '../api/apiClient';
 import type { AuthResponse } from '../api/generated';
 import type { Services } from '../services/types';
 import { createSessionStore, type AppStore } from '../store/createSessionStore';
+import { selectUser } from '../store/sessionSlice';
+import type { AppThunk } from '../store/types';
 
 export type ActiveSession = SessionControls & { key: string; store: AppStore };
+
+/** Resolves once no sync step can still write to the account's storage. */
+function waitForLocks(): AppThunk<Promise<unknown>> {
+  return (_dispatch, _getState, { locks }) =>
+    Promise.all(Object.values(locks).map((lock) => lock.waitForUnlock()));
+}
 
 /** Opens the stored session, and passes it and each later one to `onChange`. */
 export async function restoreSession(
@@ -24,18 +33,19 @@ export async function restoreSession(
     await openSession(session);
   }
 
-  async function openSession(
-    session: AuthResponse | null,
-    expiredAccount: SessionControls['expiredAccount'] = null,
-  ): Promise<void> {
+  async function openSession(session: AuthResponse | null, lastEnd?: SessionEnd): Promise<void> {
     const store = await createSessionStore({ services, session, onUnauthorized: expireSession });
+    let isDeleting = false;
 
     async function expireSession(): Promise<void> {
+      // A deletion revokes the token, so another request can get its 401 before DELETE /me returns.
+      if (isDeleting) return;
       store.abortRequests();
-      const account = { email: session?.user.email ?? null };
-      await writeExpiredAccount(services, account);
+      const { email, hasPassword } = selectUser(store.getState());
+      const expiredAccount = { email, hasPassword };
+      await writeExpiredAccount(services, expiredAccount);
       await deleteCredentials(services);
-      await openSession(null, account);
+      await openSession(null, { expiredAccount });
     }
 
     async function signOut(): Promise<void> {
@@ -47,12 +57,40 @@ export async function restoreSession(
         .catch(() => undefined);
       await deleteCredentials(services);
       await openSession(null);
-      await store.dispatch((_dispatch, _getState, { locks }) => locks.pull.waitForUnlock());
-      await deleteAccountCaches(services, session.user.id);
+      await store.dispatch(waitForLocks());
+      await Promise.allSettled([
+        deleteAccountCaches(services, session.user.id),
+        services.downloads.deleteDownloads(),
+      ]);
     }
 
-    onChange({ key: session?.token ?? 'anonymous', store, expiredAccount, startSession, signOut });
+    async function deleteAccount(): Promise<ApiError | undefined> {
+      const userId = selectUser(store.getState()).id;
+      isDeleting = true;
+      const { error } = await store.dispatch((_dispatch, _getState, { apiClient }) =>
+        apiClient.sendRequest({ method: 'DELETE', url: '/me' }),
+      );
+      if (error) {
+        isDeleting = false;
+        if (error.status === 401) await expireSession();
+        return error;
+      }
+      store.abortRequests();
+      await markAccountForErasure(services, userId);
+      await deleteCredentials(services);
+      await openSession(null, { isAccountDeleted: true });
+      await store.dispatch(waitForLocks());
+      await eraseAccountData(services, userId);
+      return undefined;
+    }
+
+    const key = session?.token ?? 'anonymous';
+    onChange({ ...lastEnd, key, store, startSession, signOut, deleteAccount });
   }
 
-  await openSession(await readSession(services), await readExpiredAccount(services));
+  // A failure must not block the launch. The next one tries again.
+  await resumePendingErasures(services).catch(() => undefined);
+  await openSession(await readSession(services), {
+    expiredAccount: await readExpiredAccount(services),
+  });
 }

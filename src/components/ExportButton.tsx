@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
-import { Banner } from './Banner';
 import { Button } from './Button';
 import { RatioBar } from './charts/RatioBar';
+import { SubmitError } from './form/SubmitError';
 import type { FileExport } from '../hooks/useFileExport';
 import { useTheme } from '../theme/ThemeContext';
 import { spacing } from '../theme/tokens';
@@ -21,9 +21,7 @@ export function ExportButton({ label, fileExport, onPress }: Props): ReactNode {
   if (!isExporting) {
     return (
       <View style={styles.group}>
-        {errorMessage ? (
-          <Banner tone="error" icon="alert-circle-outline" message={errorMessage} />
-        ) : null}
+        <SubmitError message={errorMessage} />
         <Button icon="share-outline" label={label} onPress={onPress} />
       </View>
     );

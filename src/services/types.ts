@@ -2,9 +2,9 @@ import type { AsyncStorageStatic } from '@react-native-async-storage/async-stora
 import type { AxiosInstance } from 'axios';
 import type { ComponentType, ReactElement, Ref } from 'react';
 
-import type { Coordinate } from '../api/generated';
+import type { AppConfig, Coordinate, Provider, ProviderSignInRequest } from '../api/generated';
 import type { MapRegion } from '../domain/projection';
-import type { ToneName } from '../theme/themes';
+import type { Theme, ToneName } from '../theme/themes';
 
 export type KeyValueStorage = Pick<
   AsyncStorageStatic,
@@ -116,6 +116,18 @@ export type Downloads = {
   deleteDownloads(): Promise<void>;
 };
 
+export type SignInButtonProps = { onPress: () => void };
+
+type ProviderCredential = Omit<ProviderSignInRequest, 'provider' | 'language'>;
+
+export type IdentityProvider = {
+  SignInButton: ComponentType<SignInButtonProps>;
+  /** Whether this phone and this build support the provider. */
+  isAvailable(config: AppConfig): Promise<boolean>;
+  /** Opens the provider's sheet. Resolves to null on cancel, and rejects on any other failure. */
+  requestCredential(config: AppConfig): Promise<ProviderCredential | null>;
+};
+
 /** What the entry point provides to the app. */
 export type Services = {
   httpClient: AxiosInstance;
@@ -124,6 +136,11 @@ export type Services = {
   photoFiles: PhotoFiles;
   downloads: Downloads;
   reminders: Reminders;
+  identityProviders: Record<Provider, IdentityProvider>;
+  /** Deletes the cached images, and the copies that the photo and document pickers leave. */
+  clearMediaCaches: () => Promise<void>;
+  /** Applies the theme to what the system draws: dialogs, keyboards and the share sheet. */
+  setNativeTheme: (theme: Theme['name'] | 'system') => void;
   DateTimeDialog: ComponentType<DateTimeDialogProps>;
   MapView: ComponentType<MapViewProps>;
 };

@@ -7,10 +7,11 @@ import { describeError } from '../../i18n/describeError';
 
 export type HomeLocationError = { message: string; isDenied: boolean };
 
-/** Both commands resolve to true once the server has stored the change. */
+/** Each command resolves to true once the server has stored the change. */
 type HomeLocation = {
   isSaving: boolean;
   error?: HomeLocationError;
+  saveCoordinate(coordinate: Coordinate | null): Promise<boolean>;
   saveDeviceLocation(): Promise<boolean>;
   removeLocation(): Promise<boolean>;
 };
@@ -53,6 +54,7 @@ export function useHomeLocation(): HomeLocation {
   return {
     isSaving: isLocating || isLoading,
     error,
+    saveCoordinate,
     saveDeviceLocation,
     removeLocation: () => saveCoordinate(null),
   };

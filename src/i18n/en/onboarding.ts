@@ -5,12 +5,13 @@ export const onboarding = {
     appName: 'Cropkin',
     tagline:
       'Log your garden in seconds. See what it yields, costs and saves, next to growers like you.',
-    features: {
-      offline: 'Works with\nno signal',
-      harvests: 'Counts your\nharvests',
-      planning: 'Plans your\nseason',
-    },
     continueWithEmail: 'Continue with e-mail',
+    continueWith: 'Continue with {{provider}}',
+    signingIn: 'Signing in…',
+    providerFailed: 'Signing in with {{provider}} did not work. Try again, or use your e-mail.',
+    unreachable: 'Signing in needs the server, which cannot be reached.',
+    consent:
+      'By continuing you accept the <terms>terms</terms> and <privacy>privacy notice</privacy>.',
   },
   signUp: {
     title: 'Create your account',
@@ -23,6 +24,7 @@ export const onboarding = {
     subtitle: 'Sign in to open your logbook.',
     submit: 'Sign in',
     switchMode: 'Create a new account',
+    forgotPassword: 'Forgot password?',
     sessionExpired:
       'You have been signed out. Entries waiting on this phone will sync after you sign in to the same account.',
   },
@@ -35,6 +37,27 @@ export const onboarding = {
     invalidEmail: 'Enter an address such as name@example.com.',
     passwordRequired: 'Enter your password.',
     passwordTooShort: 'Use at least 8 characters.',
+  },
+  code: {
+    request: 'E-mail me a code instead',
+    headers: { signIn: 'Sign in with a code', passwordReset: 'Forgot password' },
+    title: 'Check your e-mail',
+    subtitle: 'We sent a {{length}}-digit code to {{email}}.',
+    label: 'Code',
+    hint: 'It works for {{minutes}} minutes. Not there? Look in your spam folder.',
+    incomplete: 'Enter every digit of the code.',
+    submit: 'Continue',
+    resend: 'Send a new code',
+    resendIn: 'You can ask for a new code in {{seconds}} s',
+    resent: 'New code sent',
+  },
+  newPassword: {
+    header: 'E-mail confirmed',
+    title: 'Choose a password',
+    replaces: 'It replaces the old one, and signs out your other devices.',
+    missing:
+      'Set one now, or use a code each time. For your safety, a password chosen before you confirmed this address no longer works.',
+    skip: 'Not now',
   },
   profile: {
     title: 'Tell us about you',

@@ -3,6 +3,7 @@ export const settings = {
   editProfile: 'Edit profile',
   profileSaved: 'Profile saved',
   preferences: 'Preferences',
+  data: 'Your data',
   account: 'Account',
   version: 'Cropkin, version {{version}}',
   notifications: 'Notifications',
@@ -21,6 +22,9 @@ export const settings = {
     title: 'Home location',
     description:
       'New plots start here, and get its weather until you move them. Without it, they start at the centre of your region. Other growers never see it.',
+    chooseOnMap: 'Choose on the map',
+    map: 'Map of your home location',
+    mapHint: 'Tap the map where you grow. Other growers never see this spot.',
     notSet: 'Not set',
     remove: 'Remove home location',
     saved: 'Home location saved',

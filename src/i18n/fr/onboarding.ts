@@ -7,12 +7,13 @@ export const onboarding: typeof english = {
     appName: 'Cropkin',
     tagline:
       'Notez vos travaux en quelques secondes. Suivez récoltes, coûts et économies, aux côtés de ceux qui cultivent comme vous.',
-    features: {
-      offline: 'Marche\nsans réseau',
-      harvests: 'Compte\nvos récoltes',
-      planning: 'Planifie\nvotre saison',
-    },
     continueWithEmail: 'Continuer avec un e-mail',
+    continueWith: 'Continuer avec {{provider}}',
+    signingIn: 'Connexion…',
+    providerFailed: 'La connexion avec {{provider}} a échoué. Réessayez, ou utilisez votre e-mail.',
+    unreachable: 'Connexion impossible pour l’instant : le serveur est injoignable.',
+    consent:
+      'En continuant, vous acceptez les <terms>conditions</terms> et la <privacy>politique de confidentialité</privacy>.',
   },
   signUp: {
     title: 'Créez votre compte',
@@ -25,6 +26,7 @@ export const onboarding: typeof english = {
     subtitle: 'Connectez-vous pour ouvrir votre journal.',
     submit: 'Se connecter',
     switchMode: 'Créer un nouveau compte',
+    forgotPassword: 'Mot de passe oublié ?',
     sessionExpired:
       'Votre session a pris fin. Les saisies en attente sur ce téléphone seront envoyées dès votre reconnexion au même compte.',
   },
@@ -37,6 +39,27 @@ export const onboarding: typeof english = {
     invalidEmail: 'Saisissez une adresse comme nom@example.com.',
     passwordRequired: 'Saisissez votre mot de passe.',
     passwordTooShort: 'Utilisez au moins 8 caractères.',
+  },
+  code: {
+    request: 'Recevoir un code par e-mail',
+    headers: { signIn: 'Connexion par code', passwordReset: 'Mot de passe oublié' },
+    title: 'Consultez vos e-mails',
+    subtitle: 'Nous avons envoyé un code à {{length}} chiffres à {{email}}.',
+    label: 'Code',
+    hint: 'Il est valable {{minutes}} minutes. Rien reçu ? Regardez dans les indésirables.',
+    incomplete: 'Saisissez tous les chiffres du code.',
+    submit: 'Continuer',
+    resend: 'Envoyer un nouveau code',
+    resendIn: 'Nouveau code possible dans {{seconds}} s',
+    resent: 'Nouveau code envoyé',
+  },
+  newPassword: {
+    header: 'E-mail confirmé',
+    title: 'Choisissez un mot de passe',
+    replaces: 'Il remplace l’ancien et déconnecte vos autres appareils.',
+    missing:
+      'Créez-en un, ou utilisez un code à chaque fois. Par sécurité, un mot de passe choisi avant la confirmation de cette adresse ne fonctionne plus.',
+    skip: 'Pas maintenant',
   },
   profile: {
     title: 'Parlez-nous de vous',

@@ -5,6 +5,7 @@ export const settings: typeof english = {
   editProfile: 'Modifier le profil',
   profileSaved: 'Profil enregistré',
   preferences: 'Préférences',
+  data: 'Vos données',
   account: 'Compte',
   version: 'Cropkin, version {{version}}',
   notifications: 'Notifications',
@@ -23,6 +24,9 @@ export const settings: typeof english = {
     title: 'Lieu principal',
     description:
       'Vos nouvelles parcelles s’y placent et en reçoivent la météo, tant que vous ne les déplacez pas. Sinon, elles se placent au centre de votre région. Ce lieu reste privé.',
+    chooseOnMap: 'Choisir sur la carte',
+    map: 'Carte de votre lieu principal',
+    mapHint: 'Touchez la carte là où vous cultivez. Ce lieu reste privé.',
     notSet: 'Non défini',
     remove: 'Retirer le lieu principal',
     saved: 'Lieu principal enregistré',

@@ -8,9 +8,9 @@ import {
   credentialsSchemas,
   findCredentialError,
   type AuthMode,
+  type CodePurpose,
   type Credentials,
 } from './credentialsForm';
-import { PasswordField } from './PasswordField';
 import { StepHeader } from './StepHeader';
 import { StepTitle } from './StepTitle';
 import { api } from '../../api/generated';
@@ -18,25 +18,32 @@ import { useSessionControls } from '../../auth/SessionContext';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { FormScreen } from '../../components/form/FormScreen';
+import { PasswordField } from '../../components/form/PasswordField';
+import { SubmitError } from '../../components/form/SubmitError';
 import { TextField } from '../../components/form/TextField';
 import { StackHeader } from '../../components/StackHeader';
+import { useLanguage } from '../../hooks/useLanguage';
 import { describeError } from '../../i18n/describeError';
 
 type Props = StaticScreenProps<{ mode: AuthMode }>;
 
 export function EmailAuthScreen({ route }: Props): ReactNode {
   const { t } = useTranslation();
+  const language = useLanguage();
   const navigation = useNavigation();
   const { expiredAccount, startSession } = useSessionControls();
   const [signUp] = api.useSignUpMutation();
   const [signIn] = api.useSignInMutation();
+  const [requestCode, { isLoading: isSendingCode }] = api.useRequestSignInCodeMutation();
+  const [codeError, setCodeError] = useState<string>();
   const [mode, setMode] = useState(route.params.mode);
-  const { control, handleSubmit, setError, clearErrors, setFocus, formState } =
+  const { control, handleSubmit, setError, clearErrors, setFocus, trigger, getValues, formState } =
     useForm<Credentials>({
       resolver: zodResolver(credentialsSchemas[mode]),
       defaultValues: { email: (mode === 'signIn' && expiredAccount?.email) || '', password: '' },
     });
   const { errors, isSubmitting, submitCount } = formState;
+  const isBusy = isSubmitting || isSendingCode;
   const requestError = errors.root?.message;
 
   async function authenticateUser(credentials: Credentials): Promise<void> {
@@ -56,13 +63,34 @@ export function EmailAuthScreen({ route }: Props): ReactNode {
   }
 
   function submitForm(): void {
-    if (!isSubmitting) void handleSubmit(authenticateUser)();
+    if (isBusy) return;
+    setCodeError(undefined);
+    void handleSubmit(authenticateUser)();
+  }
+
+  async function sendCode(purpose: CodePurpose): Promise<void> {
+    if (isBusy) return;
+    clearErrors();
+    setCodeError(undefined);
+    if (!(await trigger('email', { shouldFocus: true }))) return;
+
+    const email = getValues('email').trim();
+    const { error } = await requestCode({ codeRequest: { email, language } });
+    const fieldError = error && findCredentialError(error);
+    if (fieldError) setError(fieldError.name, { message: fieldError.message });
+    else if (error) setCodeError(describeError(t, error));
+    else if (navigation.isFocused()) navigation.navigate('MailCode', { email, purpose });
   }
 
   function switchMode(): void {
     clearErrors();
     setMode(mode === 'signUp' ? 'signIn' : 'signUp');
   }
+
+  const resetAction = {
+    label: t('onboarding.signIn.forgotPassword'),
+    onPress: () => sendCode('passwordReset'),
+  };
 
   return (
     <FormScreen
@@ -76,9 +104,7 @@ export function EmailAuthScreen({ route }: Props): ReactNode {
       }
       footer={
         <>
-          {requestError ? (
-            <Banner tone="error" icon="alert-circle-outline" message={requestError} />
-          ) : null}
+          <SubmitError message={requestError ?? codeError} />
           <Button
             label={requestError ? t('common.retry') : t(`onboarding.${mode}.submit`)}
             isLoading={isSubmitting}
@@ -113,11 +139,25 @@ export function EmailAuthScreen({ route }: Props): ReactNode {
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('password')}
       />
-      <PasswordField control={control} isNewPassword={mode === 'signUp'} onSubmit={submitForm} />
+      <PasswordField
+        control={control}
+        name="password"
+        label={t('onboarding.credentials.password')}
+        isNewPassword={mode === 'signUp'}
+        action={mode === 'signIn' ? resetAction : undefined}
+        onSubmitEditing={submitForm}
+      />
+      <Button
+        variant="secondary"
+        icon="keypad-outline"
+        label={t('onboarding.code.request')}
+        isLoading={isSendingCode}
+        onPress={() => sendCode('signIn')}
+      />
       <Button
         variant="plain"
         label={t(`onboarding.${mode}.switchMode`)}
-        disabled={isSubmitting}
+        disabled={isBusy}
         onPress={switchMode}
       />
     </FormScreen>

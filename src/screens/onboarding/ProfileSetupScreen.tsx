@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StepHeader } from './StepHeader';
 import { StepTitle } from './StepTitle';
 import { AppText } from '../../components/AppText';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { FormScreen } from '../../components/form/FormScreen';
+import { SubmitError } from '../../components/form/SubmitError';
 import { ProfileFields } from '../../components/profile/ProfileFields';
 import { useProfileForm } from '../../components/profile/useProfileForm';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -32,9 +32,7 @@ export function ProfileSetupScreen(): ReactNode {
       header={<StepHeader step="profile" />}
       footer={
         <>
-          {saveError ? (
-            <Banner tone="error" icon="alert-circle-outline" message={saveError} />
-          ) : null}
+          <SubmitError message={saveError} />
           <Button
             label={t('onboarding.profile.submit')}
             isLoading={isSubmitting}

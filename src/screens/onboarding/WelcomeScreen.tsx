@@ -3,32 +3,51 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { LegalConsent } from './LegalConsent';
+import { ProviderButtons } from './ProviderButtons';
 import LogoImage from '../../../assets/brand/logo.svg';
 import { useSessionControls } from '../../auth/SessionContext';
 import { AppText } from '../../components/AppText';
 import { Landscape } from '../../components/art/Landscape';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { IconTile } from '../../components/IconTile';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { radii, sizes, spacing } from '../../theme/tokens';
-
-const FEATURES = [
-  { name: 'offline', icon: 'cloud-offline-outline', tone: 'watering' },
-  { name: 'harvests', icon: 'basket-outline', tone: 'harvest' },
-  { name: 'planning', icon: 'calendar-outline', tone: 'sowing' },
-] as const;
 
 export function WelcomeScreen(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const paddingBottom = useBottomInset() + spacing.xl;
-  const isSessionExpired = useSessionControls().expiredAccount !== null;
+  const paddingBottom = useBottomInset() + spacing.lg;
+  const { expiredAccount, isAccountDeleted } = useSessionControls();
 
   useEffect(() => {
-    if (isSessionExpired) navigation.navigate('EmailAuth', { mode: 'signIn' });
-  }, [isSessionExpired, navigation]);
+    // An account without a password may need one of the providers on this screen.
+    if (expiredAccount?.hasPassword) navigation.navigate('EmailAuth', { mode: 'signIn' });
+  }, [expiredAccount, navigation]);
+
+  function renderIntroduction(): ReactNode {
+    if (isAccountDeleted) {
+      return (
+        <Banner
+          tone="success"
+          icon="checkmark-circle-outline"
+          message={t('account.deletion.done')}
+        />
+      );
+    }
+    if (expiredAccount && !expiredAccount.hasPassword) {
+      return (
+        <Banner
+          tone="warning"
+          icon="cloud-upload-outline"
+          message={t('onboarding.signIn.sessionExpired')}
+        />
+      );
+    }
+    return <AppText color="secondary">{t('onboarding.welcome.tagline')}</AppText>;
+  }
 
   return (
     <ScrollView bounces={false} contentContainerStyle={styles.content}>
@@ -43,29 +62,23 @@ export function WelcomeScreen(): ReactNode {
               {t('onboarding.welcome.appName')}
             </AppText>
           </View>
-          <AppText color="secondary">{t('onboarding.welcome.tagline')}</AppText>
+          {renderIntroduction()}
         </View>
-        <View style={styles.features}>
-          {FEATURES.map(({ name, icon, tone }) => (
-            <View key={name} style={styles.feature}>
-              <IconTile icon={icon} tone={tone} />
-              <AppText variant="captionStrong" color="secondary" align="center">
-                {t(`onboarding.welcome.features.${name}`)}
-              </AppText>
-            </View>
-          ))}
-        </View>
-        <View style={styles.group}>
+        <View style={styles.actions}>
+          <View style={styles.group}>
+            <Button
+              icon="mail-outline"
+              label={t('onboarding.welcome.continueWithEmail')}
+              onPress={() => navigation.navigate('EmailAuth', { mode: 'signUp' })}
+            />
+            <ProviderButtons />
+          </View>
           <Button
-            icon="mail-outline"
-            label={t('onboarding.welcome.continueWithEmail')}
-            onPress={() => navigation.navigate('EmailAuth', { mode: 'signUp' })}
-          />
-          <Button
-            variant="secondary"
+            variant="plain"
             label={t('onboarding.signUp.switchMode')}
             onPress={() => navigation.navigate('EmailAuth', { mode: 'signIn' })}
           />
+          <LegalConsent />
         </View>
       </View>
     </ScrollView>
@@ -74,7 +87,7 @@ export function WelcomeScreen(): ReactNode {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   content: { flexGrow: 1 },
-  hero: { flexGrow: 3, minHeight: 170, overflow: 'hidden' },
+  hero: { flexGrow: 8, minHeight: 150, overflow: 'hidden' },
   panel: {
     flexGrow: 1,
     justifyContent: 'space-between',
@@ -86,7 +99,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.page,
   },
   group: { gap: spacing.md },
+  actions: { gap: spacing.xs },
   brand: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  features: { flexDirection: 'row', gap: spacing.sm },
-  feature: { flex: 1, alignItems: 'center', gap: spacing.sm },
 }));

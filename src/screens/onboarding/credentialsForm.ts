@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { ApiError } from '../../api/apiClient';
-import { limits } from '../../domain/limits.generated';
+import { findPasswordErrorKey, newPasswordSchema } from '../../auth/passwordForm';
 
 // The default pattern refuses accented addresses, which the server accepts.
 const emailSchema = z
@@ -12,7 +12,7 @@ const emailSchema = z
 export const credentialsSchemas = {
   signUp: z.object({
     email: emailSchema,
-    password: z.string().min(limits.MIN_PASSWORD_LENGTH, 'onboarding.credentials.passwordTooShort'),
+    password: newPasswordSchema,
   }),
   signIn: z.object({
     email: emailSchema,
@@ -21,6 +21,8 @@ export const credentialsSchemas = {
 };
 
 export type AuthMode = keyof typeof credentialsSchemas;
+
+export type CodePurpose = 'signIn' | 'passwordReset';
 
 export type Credentials = z.infer<(typeof credentialsSchemas)[AuthMode]>;
 
@@ -38,12 +40,6 @@ export function findCredentialError({
   if (fieldError?.field === 'email') {
     return { name: 'email', message: 'onboarding.credentials.invalidEmail' };
   }
-  if (fieldError?.field === 'password') {
-    const isTooLong = fieldError.code === 'password_too_long';
-    return {
-      name: 'password',
-      message: isTooLong ? 'errors.password_too_long' : 'onboarding.credentials.passwordTooShort',
-    };
-  }
-  return undefined;
+  const message = findPasswordErrorKey({ fields }, 'password');
+  return message ? { name: 'password', message } : undefined;
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,9 +9,12 @@ import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { useAppSelector } from '../../store/hooks';
 import { selectPendingCount } from '../../store/queueSlice';
+import { selectUser } from '../../store/sessionSlice';
 
 export function AccountSection(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { email, hasPassword } = useAppSelector(selectUser);
   const { signOut } = useSessionControls();
   const pendingCount = useAppSelector(selectPendingCount);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
@@ -19,6 +23,17 @@ export function AccountSection(): ReactNode {
   return (
     <Section title={t('settings.account')}>
       <RowGroup>
+        <ListRow
+          icon="shield-checkmark-outline"
+          title={t('account.security.title')}
+          subtitle={email && !hasPassword ? t('account.security.noPassword') : undefined}
+          onPress={() => navigation.navigate('Security')}
+        />
+        <ListRow
+          icon="information-circle-outline"
+          title={t('about.title')}
+          onPress={() => navigation.navigate('About')}
+        />
         <ListRow
           icon="log-out-outline"
           title={t('settings.signOut.action')}

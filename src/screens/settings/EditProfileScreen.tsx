@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { FormScreen } from '../../components/form/FormScreen';
+import { SubmitError } from '../../components/form/SubmitError';
 import { useDiscardGuard } from '../../components/form/useDiscardGuard';
 import { ProfileFields } from '../../components/profile/ProfileFields';
 import { useProfileForm } from '../../components/profile/useProfileForm';
@@ -32,9 +32,7 @@ export function EditProfileScreen(): ReactNode {
       header={<StackHeader title={t('settings.editProfile')} dismissAction="close" />}
       footer={
         <>
-          {saveError ? (
-            <Banner tone="error" icon="alert-circle-outline" message={saveError} />
-          ) : null}
+          <SubmitError message={saveError} />
           <Button label={t('common.save')} isLoading={isSubmitting} onPress={submitForm} />
         </>
       }

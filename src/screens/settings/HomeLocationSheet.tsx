@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,6 +13,7 @@ type Props = { hasLocation: boolean; onClose: () => void };
 
 export function HomeLocationSheet({ hasLocation, onClose }: Props): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const showToast = useToast();
   const { isSaving, error, saveDeviceLocation, removeLocation } = useHomeLocation();
 
@@ -19,6 +21,11 @@ export function HomeLocationSheet({ hasLocation, onClose }: Props): ReactNode {
     if (!(await command())) return;
     onClose();
     showToast({ message });
+  }
+
+  function openMap(): void {
+    onClose();
+    navigation.navigate('HomeLocation');
   }
 
   return (
@@ -32,6 +39,12 @@ export function HomeLocationSheet({ hasLocation, onClose }: Props): ReactNode {
             label={t('onboarding.location.allow')}
             isLoading={isSaving}
             onPress={() => runCommand(saveDeviceLocation, t('settings.homeLocation.saved'))}
+          />
+          <Button
+            variant="secondary"
+            icon="map-outline"
+            label={t('settings.homeLocation.chooseOnMap')}
+            onPress={openMap}
           />
           {hasLocation && (
             <Button

@@ -1,38 +1,13 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Appearance, Linking } from 'react-native';
 
-import { buildPlot } from '../../../tests/factories';
-import { buildErrorResponse } from '../../../tests/FakeApi';
-import { FakeStorage } from '../../../tests/fakeDevice';
-import { renderApp, type AppOptions } from '../../../tests/renderApp';
+import { APP_CONFIG } from '../../../tests/appConfig';
+import { pressControl } from '../../../tests/openPlanner';
+import { openSettings, openSettingsWithQueue } from '../../../tests/openSettings';
 import { setDeviceLocation } from '../../../tests/setDeviceLocation';
-import { buildSaveMutation } from '../../domain/mutations';
-import { createAccountStorage } from '../../store/jsonStorage';
-import { writeQueueChanges } from '../../store/queueStorage';
 import { themes } from '../../theme/themes';
 
 jest.mock('expo-location');
-
-async function pressControl(name: string | RegExp, role = 'button') {
-  await userEvent.press((await screen.findAllByRole(role, { name })).at(-1)!);
-}
-
-async function openSettings(options?: AppOptions) {
-  const app = await renderApp(options);
-  await pressControl('Profile and settings');
-  return app;
-}
-
-/** Launches with one queued plot, whose replay the server answers with `status`. */
-async function openSettingsWithQueue(status: number) {
-  const storage = new FakeStorage();
-  const mutation = { ...buildSaveMutation({ kind: 'plot', record: buildPlot() })!, id: 1 };
-  await writeQueueChanges(createAccountStorage(storage, 'user-id'), [], [mutation]);
-  return openSettings({
-    profile: { id: 'user-id' },
-    services: { storage },
-    configureApi: (api) => api.setHandler('POST /plots', () => buildErrorResponse(status)),
-  });
-}
 
 describe('profile', () => {
   it('sends only the edited field, and shows it in the header', async () => {
@@ -64,6 +39,19 @@ describe('profile', () => {
     await pressControl('Use my location');
 
     expect(await screen.findByText('48.117° N · 1.678° W')).toBeOnTheScreen();
+  });
+
+  it('sets the home location from the map', async () => {
+    await openSettings();
+    await pressControl(/Home location/);
+    await pressControl('Choose on the map');
+    fireEvent.press(await screen.findByLabelText('Map of your home location'), {
+      nativeEvent: { coordinate: { latitude: 47.5, longitude: -2.25 } },
+    });
+
+    await pressControl('Save');
+
+    expect(await screen.findByText('47.5° N · 2.25° W')).toBeOnTheScreen();
   });
 
   it('removes the home location', async () => {
@@ -108,6 +96,16 @@ describe('preferences', () => {
     await waitFor(() => expect(api.user.language).toBe('fr'));
   });
 
+  it('passes the theme to the native dialogs', async () => {
+    const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+    await openSettings();
+    await pressControl(/Theme/);
+
+    await pressControl('Dark', 'radio');
+
+    expect(setColorScheme.mock.calls).toEqual([['unspecified'], ['dark']]);
+  });
+
   it('applies the dark theme', async () => {
     await openSettings();
     await pressControl(/Theme/);
@@ -117,6 +115,38 @@ describe('preferences', () => {
     expect(screen.getByRole('heading', { name: 'Settings' })).toHaveStyle({
       color: themes.dark.colors.text,
     });
+  });
+});
+
+describe('moderation', () => {
+  it('shows a moderator the total of reported items', async () => {
+    const counts = { reportedPostCount: 1, reportedCommentCount: 2, reportedPlaceCount: 4 };
+
+    await openSettings({
+      profile: { isModerator: true },
+      configureApi: (api) => api.setResponse('GET /moderation/counts', counts),
+    });
+
+    expect(await screen.findByText('7 to review')).toBeOnTheScreen();
+  });
+
+  it('has no row for other users', async () => {
+    await openSettings();
+
+    await screen.findByRole('heading', { name: 'Settings' });
+    expect(screen.queryByText('Moderation')).toBeNull();
+  });
+});
+
+describe('about', () => {
+  it('opens a mail to the operator', async () => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    await openSettings({ configureApi: (api) => api.setResponse('GET /config', APP_CONFIG) });
+    await pressControl('About Cropkin');
+
+    await pressControl(/^Contact/);
+
+    expect(openUrl).toHaveBeenCalledWith('mailto:operator@example.com');
   });
 });
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AccountSection } from './AccountSection';
 import { AppVersion } from './AppVersion';
 import { CommunitySection } from './CommunitySection';
+import { DataSection } from './DataSection';
 import { PreferencesSection } from './PreferencesSection';
 import { ProfileHeader } from './ProfileHeader';
 import { ProfileSection } from './ProfileSection';
@@ -23,6 +24,7 @@ export function SettingsScreen(): ReactNode {
         <PreferencesSection />
         <CommunitySection />
         <SyncSection />
+        <DataSection />
         <AccountSection />
         <AppVersion />
       </ScrollContent>

@@ -1,9 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
+import { Appearance } from 'react-native';
 
 import { createHttpClient } from '../../api/httpClient';
 import type { Services } from '../types';
+import { appleIdentityProvider } from './appleIdentityProvider';
+import { clearMediaCaches } from './clearMediaCaches';
 import { getApiUrl } from './getApiUrl';
+import { googleIdentityProvider } from './googleIdentityProvider';
 import { NativeDateTimeDialog } from './NativeDateTimeDialog';
 import { nativeDownloads } from './nativeDownloads';
 import { NativeMapView } from './NativeMapView';
@@ -18,6 +22,10 @@ export function createNativeServices(): Services {
     photoFiles: nativePhotoFiles,
     downloads: nativeDownloads,
     reminders: nativeReminders,
+    identityProviders: { apple: appleIdentityProvider, google: googleIdentityProvider },
+    clearMediaCaches,
+    setNativeTheme: (theme) =>
+      Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
     DateTimeDialog: NativeDateTimeDialog,
     MapView: NativeMapView,
   };

@@ -1,17 +1,22 @@
 import { useState, type ReactNode } from 'react';
-import type { Control } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { Credentials } from './credentialsForm';
-import { TextField } from '../../components/form/TextField';
-import { IconButton } from '../../components/IconButton';
+import type { ControlledTextBoxProps } from './ControlledTextBox';
+import type { FieldProps } from './Field';
+import { TextField } from './TextField';
 import { limits } from '../../domain/limits.generated';
 import { spacing } from '../../theme/tokens';
+import { IconButton } from '../IconButton';
 
-type Props = { control: Control<Credentials>; isNewPassword: boolean; onSubmit: () => void };
+type Props<Values extends FieldValues> = ControlledTextBoxProps<Values, Values> &
+  Omit<FieldProps, 'errorKey'> & { isNewPassword?: boolean };
 
-export function PasswordField({ control, isNewPassword, onSubmit }: Props): ReactNode {
+export function PasswordField<Values extends FieldValues>({
+  isNewPassword = false,
+  ...fieldProps
+}: Props<Values>): ReactNode {
   const { t } = useTranslation();
   const [isVisible, setIsVisible] = useState(false);
   const lengthHint = t('onboarding.credentials.passwordHint', {
@@ -20,9 +25,6 @@ export function PasswordField({ control, isNewPassword, onSubmit }: Props): Reac
 
   return (
     <TextField
-      control={control}
-      name="password"
-      label={t('onboarding.credentials.password')}
       hint={isNewPassword ? lengthHint : undefined}
       icon="lock-closed-outline"
       secureTextEntry={!isVisible}
@@ -30,7 +32,6 @@ export function PasswordField({ control, isNewPassword, onSubmit }: Props): Reac
       autoCorrect={false}
       autoComplete={isNewPassword ? 'new-password' : 'current-password'}
       returnKeyType="go"
-      onSubmitEditing={() => onSubmit()}
       trailing={
         <IconButton
           icon={isVisible ? 'eye-off-outline' : 'eye-outline'}
@@ -40,6 +41,7 @@ export function PasswordField({ control, isNewPassword, onSubmit }: Props): Reac
           style={styles.toggle}
         />
       }
+      {...fieldProps}
     />
   );
 }
