@@ -4,8 +4,11 @@ import { expect, test } from '../support/fixtures';
 test('welcome and sign-up', async ({ phone, capture }) => {
   const { t } = phone;
   await phone.launch();
-  await expect(phone.getText(t('onboarding.welcome.tagline'))).toBeVisible();
+  await expect(phone.getControl('button', /Google$/)).toBeVisible();
   await capture('onboarding-welcome');
+  await phone.page.getByRole('link').last().click();
+  await capture('onboarding-privacy');
+  await phone.press(t('common.close'));
 
   await phone.press(t('onboarding.welcome.continueWithEmail'));
   await capture('onboarding-sign-up');

@@ -12,7 +12,11 @@ test('settings', async ({ phone, capture }) => {
 
   await phone.press(new RegExp(t('settings.homeLocation.title')));
   await capture('settings-home-location');
-  await phone.press(t('common.close'));
+  await phone.press(t('settings.homeLocation.chooseOnMap'));
+  await capture('settings-home-map');
+  await phone.press(t('common.back'));
+  await phone.getText(t('settings.blockedUsers')).scrollIntoViewIfNeeded();
+  await capture('settings-community');
   await phone.press(new RegExp(t('settings.units.title')));
   await capture('settings-units');
   await phone.press(t('common.close'));
