@@ -121,6 +121,8 @@ export class FakeApi {
       case 'POST /auth/logout':
         return { status: 204 };
       default:
+        if (request.route.startsWith('GET /media/'))
+          return buildErrorResponse(404, 'photo_not_found');
         return this.writeRecord(request);
     }
   }

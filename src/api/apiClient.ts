@@ -1,6 +1,11 @@
-import { isAxiosError, type AxiosError, type AxiosInstance, type AxiosRequestConfig } from 'axios';
+import {
+  isAxiosError,
+  type AxiosInstance,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+} from 'axios';
 
-import type { ErrorResponse, FieldError } from './generated';
+import type { FieldError } from './generated';
 
 export type ApiError = {
   /** Null when no response arrived. */
@@ -22,24 +27,34 @@ export type ApiClient = {
 type ApiClientOptions = {
   httpClient: AxiosInstance;
   token: string | null;
-  onResponse: (dateHeader: string | undefined) => void;
+  /** `clockOffsetMs` is the server's clock minus the phone's, when the response tells it. */
+  onResponse: (clockOffsetMs: number | null) => void;
   onUnreachable: () => void;
   onUnauthorized: () => void;
 };
 
-function convertToApiError({
-  response,
-  code,
-}: AxiosError<Partial<ErrorResponse> | null>): ApiError {
-  if (!response) {
-    return { status: null, code: code === 'ETIMEDOUT' ? 'timeout' : 'network_error', fields: [] };
-  }
-  // A proxy's error page has no JSON body.
-  return {
-    status: response.status,
-    code: response.data?.code ?? 'unknown',
-    fields: response.data?.fields ?? [],
-  };
+const MAX_CLOCK_SAMPLE_DURATION_MS = 10_000;
+
+/** A proxy or a captive portal can respond with any status, which says nothing about the request. */
+const INTERMEDIARY_ERROR: ApiError = { status: 502, code: 'service_unavailable', fields: [] };
+
+function isImage({ headers }: AxiosResponse): boolean {
+  return String(headers['content-type']).startsWith('image/');
+}
+
+function isFromApi(response: AxiosResponse): boolean {
+  const { status, data } = response;
+  if (status >= 300) return typeof data?.code === 'string';
+  // axios leaves a body that is not JSON as a string.
+  return status === 202 || status === 204 || typeof data !== 'string' || isImage(response);
+}
+
+/** The Date header is stale on a cached image, and when the app was suspended during the request. */
+function measureClockOffsetMs(response: AxiosResponse, startTime: number): number | null {
+  const now = Date.now();
+  const serverTime = Date.parse(response.headers.date);
+  const isStale = isImage(response) || now - startTime > MAX_CLOCK_SAMPLE_DURATION_MS;
+  return isStale || Number.isNaN(serverTime) ? null : serverTime - now;
 }
 
 /** Creates the client of one session. */
@@ -49,21 +64,31 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
 
   return {
     async sendRequest<Data>(config: AxiosRequestConfig): Promise<ApiResult<Data>> {
+      const startTime = Date.now();
+      let response: AxiosResponse;
       try {
-        const response = await httpClient.request<Data>({
+        response = await httpClient.request({
           ...config,
           headers: { ...config.headers, ...buildAuthHeaders(token) },
           signal: abortController.signal,
         });
-        onResponse(response.headers.date);
-        return { data: response.data };
       } catch (error) {
         if (!isAxiosError(error)) throw error;
-        if (error.response) onResponse(error.response.headers.date);
-        else onUnreachable();
-        if (token && error.response?.status === 401) onUnauthorized();
-        return { error: convertToApiError(error) };
+        if (!error.response) {
+          onUnreachable();
+          const code = error.code === 'ETIMEDOUT' ? 'timeout' : 'network_error';
+          return { error: { status: null, code, fields: [] } };
+        }
+        response = error.response;
       }
+
+      if (!isFromApi(response)) return { error: INTERMEDIARY_ERROR };
+      onResponse(measureClockOffsetMs(response, startTime));
+
+      const { status, data } = response;
+      if (status < 300) return { data };
+      if (token && status === 401) onUnauthorized();
+      return { error: { status, code: data.code, fields: data.fields ?? [] } };
     },
 
     abortRequests: () => abortController.abort(),

@@ -20,7 +20,7 @@ function isConfirmation({ kind = 'confirmation' }: ToastContent): boolean {
   return kind === 'confirmation';
 }
 
-/** A confirmation answers the user's last tap, so it shows at once. Other kinds wait their turn. */
+/** A confirmation answers the user's last tap, so it shows at once. Other kinds are queued. */
 function enqueueToast(queue: ToastContent[], toast: ToastContent): ToastContent[] {
   const others = queue.filter(({ message }) => message !== toast.message);
   if (isConfirmation(toast)) return [toast, ...others.filter((item) => !isConfirmation(item))];

@@ -32,7 +32,10 @@ export function useStoredQuery<Data>(key: string, query: Query<Data>): StoredQue
 
   useEffect(() => {
     if (currentData === undefined || !fulfilledTimeStamp) return;
-    void dispatch(writeResponse(key, { data: currentData, timestamp: fulfilledTimeStamp }));
+    const response = { data: currentData, timestamp: fulfilledTimeStamp };
+    void dispatch(writeResponse(key, response)).then(() =>
+      setStored((current) => (current?.key === key ? { key, response } : current)),
+    );
   }, [dispatch, key, currentData, fulfilledTimeStamp]);
 
   const isStorageRead = stored?.key === key;

@@ -2,7 +2,7 @@ import { createContext, useContext, type ReactNode } from 'react';
 
 export type ToastContent = {
   message: string;
-  /** A confirmation, the default, gives way to the next toast. The other kinds are never cut short. */
+  /** A confirmation, the default, is replaced by the next toast. Other kinds show in full. */
   kind?: 'confirmation' | 'notice' | 'error';
   image?: ReactNode;
   action?: { label: string; onPress: () => void };

@@ -10,7 +10,11 @@ it.each([
 ])('%s from the Date header', async (_title, differenceMs, expectedOffsetMs) => {
   const { api, store, openStore } = await createSyncFixture();
   const date = new Date(Date.now() + differenceMs).toUTCString();
-  api.setHandler('GET /sync', () => ({ status: 503, headers: { date } }));
+  api.setHandler('GET /sync', () => ({
+    status: 503,
+    data: { code: 'service_unavailable' },
+    headers: { date },
+  }));
 
   await store.dispatch(pullChanges());
 
@@ -24,4 +28,17 @@ it('is offline after a request without a response', async () => {
   await store.dispatch(pullChanges());
 
   expect(selectIsOffline(store.getState())).toBe(true);
+});
+
+it('ignores the Date header of a response that was delivered hours late', async () => {
+  const { api, store } = await createSyncFixture();
+  api.setHandler('GET /sync', () => {
+    const date = new Date().toUTCString();
+    jest.setSystemTime(Date.now() + 3 * HOUR_MS);
+    return { status: 503, data: { code: 'service_unavailable' }, headers: { date } };
+  });
+
+  await store.dispatch(pullChanges());
+
+  expect(selectClockOffsetMs(store.getState())).toBe(0);
 });

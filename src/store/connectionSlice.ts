@@ -7,11 +7,11 @@ export const connectionSlice = createSlice({
   name: 'connection',
   initialState: { isOffline: false, hasSyncFailed: false, clockOffsetMs: 0 },
   reducers: {
-    /** The payload is the server's clock minus the phone's, or NaN without a Date header. */
-    serverResponded(connection, action: PayloadAction<number>) {
+    serverResponded(connection, { payload: clockOffsetMs }: PayloadAction<number | null>) {
       connection.isOffline = false;
-      if (Math.abs(action.payload - connection.clockOffsetMs) > CLOCK_TOLERANCE_MS) {
-        connection.clockOffsetMs = action.payload;
+      if (clockOffsetMs === null) return;
+      if (Math.abs(clockOffsetMs - connection.clockOffsetMs) > CLOCK_TOLERANCE_MS) {
+        connection.clockOffsetMs = clockOffsetMs;
       }
     },
     connectionLost(connection) {

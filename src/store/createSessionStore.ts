@@ -44,8 +44,8 @@ export async function createSessionStore(options: StoreOptions): Promise<AppStor
   const apiClient = createApiClient({
     httpClient: services.httpClient,
     token: session?.token ?? null,
-    onResponse(dateHeader = ''): void {
-      store.dispatch(serverResponded(Date.parse(dateHeader) - Date.now()));
+    onResponse(clockOffsetMs): void {
+      store.dispatch(serverResponded(clockOffsetMs));
     },
     onUnreachable(): void {
       store.dispatch(connectionLost());

@@ -18,7 +18,7 @@ export async function readStoredState({
   deviceStorage,
   accountStorage,
 }: SessionResources): Promise<Partial<RootState>> {
-  const [preferences, crops, clockOffsetMs, mutations, snapshot] = await Promise.all([
+  const [preferences, crops, clockOffsetMs, queue, snapshot] = await Promise.all([
     deviceStorage.readValue<Preferences>(PREFERENCES_KEY),
     deviceStorage.readValue<Crop[]>(CROPS_KEY),
     deviceStorage.readValue<number>(CLOCK_OFFSET_KEY),
@@ -29,7 +29,7 @@ export async function readStoredState({
     preferences: { ...preferencesSlice.getInitialState(), ...preferences },
     catalog: { crops: crops ?? [] },
     connection: { ...connectionSlice.getInitialState(), clockOffsetMs: clockOffsetMs ?? 0 },
-    queue: { mutations, lastMutationId: mutations.at(-1)?.id ?? 0 },
+    queue,
     snapshot: { ...snapshot, tables: Object.freeze(snapshot.tables) },
   };
 }

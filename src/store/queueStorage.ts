@@ -12,13 +12,19 @@ function getMutationKey(mutation: Mutation): string {
   return QUEUE_KEY_PREFIX + mutation.id;
 }
 
-export async function readQueue(storage: JsonStorage): Promise<Mutation[]> {
+export async function readQueue(
+  storage: JsonStorage,
+): Promise<{ mutations: Mutation[]; lastMutationId: number }> {
   const keys = await storage.listKeys(QUEUE_KEY_PREFIX);
-  const mutations = await Promise.all(keys.map((key) => storage.readValue<Mutation>(key)));
-  // The undo toast does not survive a restart, so neither does its deadline.
-  return compact(mutations)
-    .map((mutation) => ({ ...mutation, undoDeadline: undefined }))
-    .sort((first, second) => first.id - second.id);
+  const values = await Promise.all(keys.map((key) => storage.readValue<Mutation>(key)));
+  return {
+    // The undo toast is not shown again after a restart, so its deadline is dropped.
+    mutations: compact(values)
+      .map((mutation) => ({ ...mutation, undoDeadline: undefined }))
+      .sort((first, second) => first.id - second.id),
+    // From the keys, so that a mutation whose read failed is not overwritten.
+    lastMutationId: Math.max(0, ...keys.map((key) => Number(key.slice(QUEUE_KEY_PREFIX.length)))),
+  };
 }
 
 /** Additions are written before removals, so that an interruption loses nothing. */

@@ -10,10 +10,14 @@ export type FailureKind =
   /** The server will never accept this request. */
   | 'rejected';
 
+// These say nothing about the request's content, so dropping it would lose work.
+const TRANSIENT_STATUSES = [408, 429];
+const ROUTING_CODES = ['route_not_found', 'method_not_allowed'];
+
 export function classifyError({ status, code }: ApiError): FailureKind {
   if (status === null) return code === 'timeout' ? 'retry' : 'offline';
   if (status === 401) return 'unauthorized';
-  // 408 and 429 say nothing about the request's content, so dropping it would lose work.
-  const isPermanent = status >= 400 && status < 500 && status !== 408 && status !== 429;
-  return isPermanent ? 'rejected' : 'retry';
+  const isTransient =
+    status >= 500 || TRANSIENT_STATUSES.includes(status) || ROUTING_CODES.includes(code);
+  return isTransient ? 'retry' : 'rejected';
 }

@@ -9,9 +9,9 @@ type LiveSocketOptions = {
 };
 
 type LiveSocket = {
-  /** Connects now unless a socket exists, and reconnects with backoff until `disconnect`. */
-  connect(): void;
-  disconnect(): void;
+  /** Connects now unless a socket exists, and reconnects with backoff until `closeSocket`. */
+  openSocket(): void;
+  closeSocket(): void;
 };
 
 const READY_TIMEOUT_MS = 20_000;
@@ -23,7 +23,7 @@ export function createLiveSocket(options: LiveSocketOptions): LiveSocket {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
 
-  function disconnect(): void {
+  function closeSocket(): void {
     clearTimeout(timer);
     if (!socket) return;
     socket.onopen = socket.onmessage = socket.onclose = null;
@@ -32,11 +32,11 @@ export function createLiveSocket(options: LiveSocketOptions): LiveSocket {
   }
 
   function scheduleReconnection(): void {
-    disconnect();
-    timer = setTimeout(connect, calculateRetryDelayMs(++failureCount));
+    closeSocket();
+    timer = setTimeout(openSocket, calculateRetryDelayMs(++failureCount));
   }
 
-  function connect(): void {
+  function openSocket(): void {
     if (socket) return;
     let isReady = false;
     clearTimeout(timer);
@@ -61,5 +61,5 @@ export function createLiveSocket(options: LiveSocketOptions): LiveSocket {
     };
   }
 
-  return { connect, disconnect };
+  return { openSocket, closeSocket };
 }

@@ -65,12 +65,12 @@ export function startLiveUpdates(): AppThunk<() => void> {
     });
 
     function connectInForeground(): void {
-      if (AppState.currentState !== 'background') socket.connect();
+      if (AppState.currentState !== 'background') socket.openSocket();
     }
 
     const appStateSubscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'background') socket.disconnect();
-      if (appState === 'active') socket.connect();
+      if (appState === 'background') socket.closeSocket();
+      if (appState === 'active') socket.openSocket();
     });
 
     // A socket whose network has gone can stay open without ever receiving anything.
@@ -78,7 +78,7 @@ export function startLiveUpdates(): AppThunk<() => void> {
     const stopNetworkListener = NetInfo.addEventListener(({ type, isConnected }) => {
       const network = `${type} ${isConnected}`;
       if (previousNetwork && network !== previousNetwork) {
-        socket.disconnect();
+        socket.closeSocket();
         connectInForeground();
       }
       previousNetwork = network;
@@ -88,7 +88,7 @@ export function startLiveUpdates(): AppThunk<() => void> {
     return () => {
       appStateSubscription.remove();
       stopNetworkListener();
-      socket.disconnect();
+      socket.closeSocket();
       refreshStaleData.cancel();
     };
   };

@@ -7,20 +7,15 @@ import { updateQueue } from './updateQueue';
 import {
   buildDeleteMutation,
   buildSaveMutation,
-  type Mutation,
-  type MutationDraft,
   type RecordChange,
   type TaggedRecord,
 } from '../domain/mutations';
-import { findRejectedDependents } from '../domain/queueOrder';
+import { convertToDraft, findRejectedDependents } from '../domain/queueRejection';
+import { inheritSharing } from '../domain/queueSharing';
 import type { AppThunk } from '../store/types';
 
 /** Longer than the toast that offers the undo. */
 export const UNDO_TIMEOUT_MS = 7_000;
-
-function convertToDraft({ id: _id, rejectionCode: _code, ...draft }: Mutation): MutationDraft {
-  return draft;
-}
 
 /**
  * `fixedMutationId` names the "Not saved" entry that the changes replace. Entries that were refused
@@ -38,7 +33,9 @@ export function saveRecords(
         const unblocked = findRejectedDependents(remaining, savedIds);
         return [
           ...difference(remaining, unblocked),
-          ...compact(changes.map(buildSaveMutation)),
+          ...compact(changes.map(buildSaveMutation)).map((draft) =>
+            inheritSharing(draft, remaining),
+          ),
           ...unblocked.map(convertToDraft),
         ];
       }),
@@ -55,11 +52,25 @@ export function deleteRecord(taggedRecord: TaggedRecord): AppThunk<Promise<void>
   };
 }
 
-/** Does nothing after the undo deadline, when the delete may already be on its way. */
+/** Does nothing after the undo deadline, when the delete may already have been sent. */
 export function undoDelete(recordId: string): AppThunk<Promise<void>> {
   return updateQueue((mutations) =>
     mutations.filter(
       ({ record, undoDeadline = 0 }) => record.id !== recordId || undoDeadline <= Date.now(),
     ),
   );
+}
+
+/** Queues every "Not saved" entry again, unchanged. */
+export function requeueRejectedMutations(): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    await dispatch(
+      updateQueue((mutations) =>
+        mutations.map((item) =>
+          item.rejectionCode ? { ...item, rejectionCode: undefined } : item,
+        ),
+      ),
+    );
+    dispatch(syncRequested());
+  };
 }

@@ -2,12 +2,15 @@ import type { AxiosRequestConfig } from 'axios';
 import omit from 'lodash/omit';
 
 import { classifyError, type FailureKind } from './classifyError';
-import { mutationRejected, mutationSynced } from './events';
+import { mutationRejected, mutationSynced, syncRequested } from './events';
+import { reportSyncException } from './reportSyncException';
 import { removeMutation, updateQueue } from './updateQueue';
 import { storeServerChanges } from './updateSnapshot';
 import type { ActivityWriteResponse, PostResponse } from '../api/generated';
 import { buildRequestBody, type Mutation } from '../domain/mutations';
-import { findSendableMutation, rejectMutation } from '../domain/queueOrder';
+import { findSendableMutation } from '../domain/queueOrder';
+import { rejectMutation } from '../domain/queueRejection';
+import { withholdSharing } from '../domain/queueSharing';
 import type { QueuedKind } from '../domain/records';
 import type { Row } from '../domain/snapshot';
 import { postPublished } from '../store/postsSlice';
@@ -43,7 +46,7 @@ function completeMutation(
 ): AppThunk<Promise<void>> {
   return async (dispatch) => {
     const { kind, record } = mutation;
-    // The row is stored before the mutation is dequeued, so the record never leaves the screen.
+    // The row is stored before the mutation is dequeued, so selectors never miss the record.
     if (kind !== 'post') {
       await dispatch(
         storeServerChanges(
@@ -72,10 +75,23 @@ function sendMutation(mutation: Mutation): AppThunk<Promise<'done' | FailureKind
       return 'done';
     }
 
+    if (error.code === 'photo_not_found') {
+      // The server has deleted a photo that stayed unattached for months, or lost it in a restore.
+      await dispatch(
+        updateQueue((mutations) =>
+          mutations.map((item) =>
+            item.id === mutation.id ? { ...item, pendingPhotoUrls: item.addedPhotoUrls } : item,
+          ),
+        ),
+      );
+      dispatch(syncRequested());
+      return 'retry';
+    }
+
     const failureKind = classifyError(error);
     if (failureKind === 'rejected') {
       const code = error.fields[0]?.code ?? error.code;
-      await dispatch(updateQueue((mutations) => rejectMutation(mutations, mutation, code)));
+      await dispatch(updateQueue((mutations) => rejectMutation(mutations, mutation.id, code)));
       dispatch(mutationRejected({ mutation, code }));
     }
     return failureKind;
@@ -92,9 +108,11 @@ export function replayQueue(): AppThunk<Promise<boolean>> {
         const mutation = findSendableMutation(queue, { now: Date.now(), skippedIds });
         if (!mutation) return skippedIds.size === 0;
 
-        const outcome = await dispatch(sendMutation(mutation));
+        const outcome = await dispatch(sendMutation(withholdSharing(mutation, queue))).catch(
+          reportSyncException,
+        );
         if (outcome === 'offline' || outcome === 'unauthorized') return false;
-        if (outcome === 'retry') skippedIds.add(mutation.id);
+        if (outcome !== 'done' && outcome !== 'rejected') skippedIds.add(mutation.id);
       }
     });
 }

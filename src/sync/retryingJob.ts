@@ -4,7 +4,7 @@ const MAX_RETRY_DELAY_MS = 60_000;
 export type RetryingJob = {
   /** Runs the job now, or once more after the run in progress. */
   requestRun(): void;
-  stop(): void;
+  stopJob(): void;
 };
 
 /** Exponential backoff. The jitter spreads out the phones that an outage made fail together. */
@@ -40,10 +40,10 @@ export function createRetryingJob(runJob: () => Promise<boolean>): RetryingJob {
     if (!isRunning) void runWhileRequested();
   }
 
-  function stop(): void {
+  function stopJob(): void {
     isStopped = true;
     clearTimeout(retryTimer);
   }
 
-  return { requestRun, stop };
+  return { requestRun, stopJob };
 }

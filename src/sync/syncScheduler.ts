@@ -27,11 +27,11 @@ export function startSyncScheduler(store: AppStore): () => void {
     store.startListening({ actionCreator: syncRequested, effect: photoJob.requestRun }),
     store.startListening({ actionCreator: syncRequested, effect: recordJob.requestRun }),
     store.startListening({ actionCreator: photoSettled, effect: recordJob.requestRun }),
-    photoJob.stop,
-    recordJob.stop,
+    photoJob.stopJob,
+    recordJob.stopJob,
   ];
   return () => {
     clearTimeout(undoTimer);
-    for (const cleanUp of cleanups) cleanUp();
+    for (const runCleanup of cleanups) runCleanup();
   };
 }

@@ -1,5 +1,6 @@
 import { classifyError, type FailureKind } from './classifyError';
 import { photoSettled, photoUploadProgressed } from './events';
+import { reportSyncException } from './reportSyncException';
 import { updateQueue } from './updateQueue';
 import { markPhotoUploaded, removePhoto } from '../domain/mutations';
 import { getPhotoId } from '../domain/photos';
@@ -7,6 +8,7 @@ import { selectPendingMutations } from '../store/queueSlice';
 import type { AppThunk, SessionResources } from '../store/types';
 
 const UPLOAD_TIMEOUT_MS = 180_000;
+const CONCURRENT_UPLOAD_COUNT = 2;
 
 async function uploadPhoto(
   photoUrl: string,
@@ -35,41 +37,54 @@ async function uploadPhoto(
   return error ? classifyError(error) : 'done';
 }
 
+/** Resolves to false when the upload must be tried again. */
+function settlePhoto(photoUrl: string): AppThunk<Promise<boolean>> {
+  return async (dispatch, _getState, resources) => {
+    const outcome = await uploadPhoto(photoUrl, resources, (fraction) =>
+      dispatch(photoUploadProgressed({ photoUrl, fraction })),
+    );
+    if (outcome !== 'done' && outcome !== 'rejected') return false;
+
+    // A refused or missing photo is removed from its mutation, which is then sent without it.
+    const updateMutation = outcome === 'done' ? markPhotoUploaded : removePhoto;
+    await dispatch(
+      updateQueue((mutations) =>
+        mutations.map((mutation) =>
+          mutation.pendingPhotoUrls.includes(photoUrl)
+            ? updateMutation(mutation, photoUrl)
+            : mutation,
+        ),
+      ),
+    );
+    dispatch(photoSettled({ isDropped: outcome === 'rejected' }));
+    return true;
+  };
+}
+
 /**
  * Tries each pending photo once, apart from the replay so that a slow upload delays only its own
  * entry. Resolves to false when one must be tried again.
  */
 export function uploadPhotos(): AppThunk<Promise<boolean>> {
-  return (dispatch, getState, resources) =>
-    resources.locks.upload.runExclusive(async () => {
-      const skippedUrls = new Set<string>();
-      for (;;) {
-        const photoUrl = selectPendingMutations(getState())
-          .flatMap(({ pendingPhotoUrls }) => pendingPhotoUrls)
-          .find((url) => !skippedUrls.has(url));
-        if (!photoUrl) return skippedUrls.size === 0;
+  return (dispatch, getState, { locks }) =>
+    locks.upload.runExclusive(async () => {
+      const attemptedUrls = new Set<string>();
+      let isComplete = true;
 
-        const outcome = await uploadPhoto(photoUrl, resources, (fraction) =>
-          dispatch(photoUploadProgressed({ photoUrl, fraction })),
-        );
-        if (outcome === 'offline' || outcome === 'unauthorized') return false;
-        if (outcome === 'retry') {
-          skippedUrls.add(photoUrl);
-          continue;
+      // A network error does not end the run: React Native reports an unreadable file as one.
+      async function runWorker(): Promise<void> {
+        for (;;) {
+          const photoUrl = selectPendingMutations(getState())
+            .flatMap(({ pendingPhotoUrls }) => pendingPhotoUrls)
+            .find((url) => !attemptedUrls.has(url));
+          if (!photoUrl) return;
+          attemptedUrls.add(photoUrl);
+          const isSettled = await dispatch(settlePhoto(photoUrl)).catch(reportSyncException);
+          isComplete &&= isSettled;
         }
-
-        // A refused or missing photo leaves its entry, which is then sent without it.
-        const updateMutation = outcome === 'done' ? markPhotoUploaded : removePhoto;
-        await dispatch(
-          updateQueue((mutations) =>
-            mutations.map((mutation) =>
-              mutation.pendingPhotoUrls.includes(photoUrl)
-                ? updateMutation(mutation, photoUrl)
-                : mutation,
-            ),
-          ),
-        );
-        dispatch(photoSettled({ isDropped: outcome === 'rejected' }));
       }
+
+      await Promise.all(Array.from({ length: CONCURRENT_UPLOAD_COUNT }, runWorker));
+      return isComplete;
     });
 }

@@ -17,7 +17,7 @@ import { useAppStore } from '../store/hooks';
 // interval, each change would send them all again at once.
 const RECONNECTION_INTERVAL_MS = 15_000;
 
-// The default reachability probe calls a third-party host. Our own requests tell more.
+// The default reachability probe calls a third-party host. The API's responses give the state instead.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
 /** Syncs at launch, after each local or remote change, on reconnection and in the foreground. */
@@ -37,7 +37,7 @@ export function useBackgroundSync(): void {
       store.dispatch(syncRequested());
       store.dispatch(baseApi.internalActions.onFocus());
     });
-    // Offline, the retries of this sync are what notices that the server is back.
+    // While isOffline is true, the retries of this sync are what detects a reachable server.
     const handleDisconnection = throttle(
       () => store.dispatch(syncRequested()),
       RECONNECTION_INTERVAL_MS,
@@ -66,7 +66,7 @@ export function useBackgroundSync(): void {
     return () => {
       stopScheduler();
       stopLiveUpdates();
-      catalogJob.stop();
+      catalogJob.stopJob();
       stopNetworkListener();
       appStateSubscription.remove();
       stopConnectionListener();

@@ -68,6 +68,7 @@ export const logbook = {
     title: 'Not saved',
     introduction: 'What you typed stays here until you fix it or discard it.',
     task: 'Task',
+    sendAll: 'Send all again',
     fix: 'Fix',
     discard: 'Discard',
     discardTitle: 'Discard this entry?',

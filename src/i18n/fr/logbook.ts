@@ -74,6 +74,7 @@ export const logbook: typeof english = {
     title: 'Non enregistré',
     introduction: 'Vos saisies restent ici jusqu’à ce que vous les corrigiez ou les abandonniez.',
     task: 'Tâche',
+    sendAll: 'Tout renvoyer',
     fix: 'Corriger',
     discard: 'Abandonner',
     discardTitle: 'Abandonner cette saisie ?',

@@ -1,11 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { NotSavedCard } from './NotSavedCard';
 import BasketImage from '../../../assets/illustrations/basket.svg';
 import { AlertDialog } from '../../components/AlertDialog';
 import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import { StateMessage } from '../../components/StateMessage';
@@ -13,7 +15,10 @@ import { useContentPadding } from '../../hooks/useContentPadding';
 import { useToast } from '../../hooks/useToast';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectRejectedMutations } from '../../store/queueSlice';
+import type { AppThunk } from '../../store/types';
+import { requeueRejectedMutations } from '../../sync/recordCommands';
 import { removeMutation } from '../../sync/updateQueue';
+import { spacing } from '../../theme/tokens';
 
 export function NotSavedScreen(): ReactNode {
   const { t } = useTranslation();
@@ -23,8 +28,8 @@ export function NotSavedScreen(): ReactNode {
   const mutations = useAppSelector(selectRejectedMutations);
   const [discardedId, setDiscardedId] = useState<number>();
 
-  function discardMutation(mutationId: number): void {
-    dispatch(removeMutation(mutationId)).catch(() =>
+  function runCommand(command: AppThunk<Promise<void>>): void {
+    dispatch(command).catch(() =>
       showToast({ kind: 'error', message: t('common.sync.storageFailed') }),
     );
   }
@@ -40,7 +45,17 @@ export function NotSavedScreen(): ReactNode {
         )}
         ListHeaderComponent={
           mutations.length > 0 ? (
-            <AppText color="secondary">{t('logbook.notSaved.introduction')}</AppText>
+            <View style={styles.header}>
+              <AppText color="secondary">{t('logbook.notSaved.introduction')}</AppText>
+              {mutations.length > 1 && (
+                <Button
+                  variant="secondary"
+                  icon="refresh"
+                  label={t('logbook.notSaved.sendAll')}
+                  onPress={() => runCommand(requeueRejectedMutations())}
+                />
+              )}
+            </View>
           ) : null
         }
         ListEmptyComponent={
@@ -59,10 +74,14 @@ export function NotSavedScreen(): ReactNode {
           title={t('logbook.notSaved.discardTitle')}
           message={t('logbook.notSaved.discardMessage')}
           confirmLabel={t('logbook.notSaved.discard')}
-          onConfirm={() => discardMutation(discardedId)}
+          onConfirm={() => runCommand(removeMutation(discardedId))}
           onClose={() => setDiscardedId(undefined)}
         />
       )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md },
+});
