@@ -10,7 +10,7 @@ export type MapCluster = { coordinate: Coordinate; items: MapItem[] };
 type ClusterIndex = Supercluster<{ item: MapItem }, object>;
 
 const TILE_SIZE = 256;
-const CLUSTER_RADIUS_PIXELS = 50;
+const CLUSTER_RADIUS_PIXELS = 60;
 const MAX_ZOOM = 20;
 /** Markers just outside the viewport are rendered too, so that a short pan reveals them. */
 const RENDER_MARGIN_RATIO = 0.8;

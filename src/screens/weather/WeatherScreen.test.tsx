@@ -68,6 +68,20 @@ describe('the card on Home', () => {
     expect(await screen.findByText('Partly cloudy')).toBeOnTheScreen();
   });
 
+  it('says that a plot created offline has no forecast yet', async () => {
+    const { api, user } = await renderApp();
+    await user.press(await screen.findByRole('button', { name: 'Add your first plot' }));
+    api.isOffline = true;
+
+    await user.paste(screen.getByLabelText('Name'), 'Tunnel');
+    await user.paste(screen.getByLabelText('Area'), '40');
+    await user.press(screen.getByRole('button', { name: 'Save' }));
+
+    expect(
+      await screen.findByText('It arrives as soon as this plot has synced.'),
+    ).toBeOnTheScreen();
+  });
+
   it('polls while the first fetch is pending', async () => {
     const responses = [buildEmptyWeather('pending'), buildEmptyWeather('pending')];
 
