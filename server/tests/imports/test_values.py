@@ -120,6 +120,8 @@ async def test_removes_control_characters_from_text(preview_cells):
         ("date", "31/02/2026", "invalid_date"),
         ("date", "2026-25-06", "invalid_date"),
         ("date", "June 2026", "invalid_date"),
+        ("date", "Jun-25", "invalid_date"),
+        ("date", "3-5 juin 2025", "invalid_date"),
         ("date", "2026", "invalid_date"),
         ("date", "2026-06-25 10:00+99:00", "invalid_date"),
         ("date", "2150-01-01", "future_date"),

@@ -29,9 +29,20 @@ WEEKDAY_PREFIX = re.compile(
     r"^(?:le )?(?:(?:mon|tue|wed|thu|fri|sat|sun|lun|mardi|mer|jeu|ven|sam|dim)[a-z]*"
     r"|mar(?=\.? \d{1,2}(?:er)?(?:/| [a-z])))?[., ]*"
 )
+TIME_SUFFIX = r",? (?:a |at )?\d{1,2} ?[:hap].*"
 NUMERIC_DATE = re.compile(
     r"(?P<first>\d{1,2}) ?[-/. ] ?(?P<second>\d{1,2})(?: ?[-/. ] ?(?P<year>\d{4}|\d{2}))?"
-    r"(?P<time>,? (?:a |at )?\d{1,2} ?[:hap].*)?"
+    rf"(?P<time>{TIME_SUFFIX})?"
+)
+DAY = r"(?:0?[1-9]|[12]\d|3[01])(?:st|nd|rd|th|er)?"
+YEAR = r"(?:\d{4}|\d{2})"
+# dateutil alone would also read the range "3-5 June" as a date in 2003, and the month "Jun-25"
+# as a day.
+MONTH_NAME_DATE = re.compile(
+    rf"(?:{DAY}[-/. ]*(?:of )?[a-z]+(?:[-/., ]*{YEAR})?"
+    rf"|[a-z]+[-/. ]+{DAY}[-/, ]+{YEAR}"
+    rf"|[a-z]+\.? {DAY}"
+    rf"|\d{{4}}[-/ ][a-z]+[-/ ]{DAY})(?:{TIME_SUFFIX})?"
 )
 YEAR_FIRST_DATE = re.compile(r"\d{4}([-/. ])(?:0?[1-9]|1[0-2])\1\d|\d{8}$")
 # The day numbers of the years 1954 to 2064.
@@ -99,12 +110,10 @@ def parse_date(date_text: str, order: DateOrder) -> datetime:
     if YEAR_FIRST_DATE.match(date_text):
         return parse_with_default(date_text, date.min)
 
-    if not any(map(PARSER_INFO.month, re.findall("[a-z]+", date_text))):
-        raise ValueError(f"{date_text!r} has no month")
-    readings = {parse_with_default(date_text, date(UNKNOWN_YEAR, 1, day)) for day in (1, 15)}
-    if len(readings) > 1:
-        raise ValueError(f"{date_text!r} has no day")
-    return readings.pop()
+    has_month = any(map(PARSER_INFO.month, re.findall("[a-z]+", date_text)))
+    if not (has_month and MONTH_NAME_DATE.fullmatch(date_text)):
+        raise ValueError(f"{date_text!r} does not name one day of a month")
+    return parse_with_default(date_text, date(UNKNOWN_YEAR, 1, 1))
 
 
 def parse_time(text: str) -> time:
