@@ -24,6 +24,10 @@ test('settings', async ({ phone, capture }) => {
   await phone.press(t('settings.editProfile'));
   await expect(phone.getText(/, France$/)).toBeVisible();
   await capture('settings-edit-profile');
+  await phone.press(new RegExp(t('common.skillLevels.pro')), 'radio');
+  await phone.fill(t('settings.business.siret'), '123 456 789 00012');
+  await phone.press(new RegExp(t('settings.business.organic')), 'switch');
+  await capture('settings-business');
   await phone.fill(
     t('onboarding.profile.name'),
     'Community Orchard and Market Garden of the Upper Mill Valley',

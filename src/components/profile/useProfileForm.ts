@@ -13,16 +13,25 @@ import { describeError } from '../../i18n/describeError';
 import { useAppSelector } from '../../store/hooks';
 import { selectUser } from '../../store/sessionSlice';
 
-const profileSchema = z.object({
-  displayName: z
-    .string()
-    .trim()
-    .min(1, 'onboarding.profile.nameRequired')
-    .max(limits.MAX_NAME_LENGTH, 'validation.tooLong'),
-  skillLevel: z.enum(['amateur', 'pro']),
-  region: z.custom<Region | null>(Boolean, 'onboarding.profile.regionRequired'),
-  cropTypes: z.array(z.string()).max(limits.MAX_CROPS, 'onboarding.profile.tooManyCrops'),
-});
+const SIRET_PATTERN = new RegExp(`^(\\d{${limits.SIRET_LENGTH}})?$`);
+
+const profileSchema = z
+  .object({
+    displayName: z
+      .string()
+      .trim()
+      .min(1, 'onboarding.profile.nameRequired')
+      .max(limits.MAX_NAME_LENGTH, 'validation.tooLong'),
+    skillLevel: z.enum(['amateur', 'pro']),
+    region: z.custom<Region | null>(Boolean, 'onboarding.profile.regionRequired'),
+    cropTypes: z.array(z.string()).max(limits.MAX_CROPS, 'onboarding.profile.tooManyCrops'),
+    siret: z.string().overwrite((text) => text.replace(/\s/g, '')),
+    isOrganic: z.boolean(),
+  })
+  .refine(({ skillLevel, siret }) => skillLevel !== 'pro' || SIRET_PATTERN.test(siret), {
+    path: ['siret'],
+    error: 'settings.business.invalidSiret',
+  });
 
 type ProfileValues = z.infer<typeof profileSchema>;
 
@@ -36,19 +45,28 @@ type ProfileForm = {
   saveProfile(values: ProfileValues): Promise<boolean>;
 };
 
+/** Leaves out the business fields for an amateur, whose form hides them. */
+function convertToUserUpdate({ region, siret, isOrganic, ...fields }: ProfileValues): UserUpdate {
+  return {
+    ...fields,
+    regionCode: region?.code,
+    ...(fields.skillLevel === 'pro' && { siret: siret || null, isOrganic }),
+  };
+}
+
 export function useProfileForm(): ProfileForm {
   const { t } = useTranslation();
   // Read once, so that an edit on another device cannot make untouched fields look changed.
   const [initialUser] = useState(useAppSelector(selectUser));
-  const { displayName, skillLevel, region, cropTypes } = initialUser;
+  const { displayName, skillLevel, region, cropTypes, siret, isOrganic } = initialUser;
   const [updateUser, { error }] = api.useUpdateCurrentUserMutation();
   const form = useForm<ProfileValues>({
     resolver: zodResolver(profileSchema),
-    defaultValues: { displayName, skillLevel, region, cropTypes },
+    defaultValues: { displayName, skillLevel, region, cropTypes, siret: siret ?? '', isOrganic },
   });
 
-  async function saveProfile({ region, ...fields }: ProfileValues): Promise<boolean> {
-    const userUpdate: UserUpdate = omitBy({ ...fields, regionCode: region?.code }, (value, name) =>
+  async function saveProfile(values: ProfileValues): Promise<boolean> {
+    const userUpdate: UserUpdate = omitBy(convertToUserUpdate(values), (value, name) =>
       isEqual(value, initialUser[name as keyof UserUpdate]),
     );
     const result = await updateUser({ userUpdate });

@@ -99,7 +99,7 @@ export const about = {
       },
       private: {
         heading: 'What they never see',
-        text: 'Your e-mail address, home location, costs, prices, labor, products, plot names, outlines and exact positions, and whom you reported or blocked. Photos lose their location and other hidden details when you upload them.',
+        text: 'Your e-mail address, home location, SIRET, costs, prices, labor, products, plot names, outlines and exact positions, and whom you reported or blocked. Photos lose their location and other hidden details when you upload them.',
       },
       location: {
         heading: 'Location',

@@ -4,6 +4,16 @@ export const settings = {
   profileSaved: 'Profile saved',
   preferences: 'Preferences',
   data: 'Your data',
+  importSpreadsheet: 'Import a spreadsheet',
+  business: {
+    title: 'Your business',
+    siret: 'SIRET',
+    siretHint:
+      'Optional, for farms in France. It goes on your treatment register, and stays private.',
+    invalidSiret: 'A SIRET has 14 digits.',
+    organic: 'Organic production',
+    organicHint: 'Stated on your treatment register',
+  },
   account: 'Account',
   version: 'Cropkin, version {{version}}',
   notifications: 'Notifications',

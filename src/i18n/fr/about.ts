@@ -101,7 +101,7 @@ export const about: typeof english = {
       },
       private: {
         heading: 'Ce qu’ils ne voient jamais',
-        text: 'Votre e-mail, votre lieu principal, vos coûts, prix, temps de travail et produits, le nom, le contour et la position exacte de vos parcelles, ni qui vous avez signalé ou bloqué. À l’envoi, les photos perdent leur position et leurs autres données cachées.',
+        text: 'Votre e-mail, votre lieu principal, votre SIRET, vos coûts, prix, temps de travail et produits, le nom, le contour et la position exacte de vos parcelles, ni qui vous avez signalé ou bloqué. À l’envoi, les photos perdent leur position et leurs autres données cachées.',
       },
       location: {
         heading: 'Position',

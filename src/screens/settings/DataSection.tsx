@@ -14,6 +14,16 @@ export function DataSection(): ReactNode {
     <Section title={t('settings.data')}>
       <RowGroup>
         <ListRow
+          icon="clipboard-outline"
+          title={t('treatments.register.title')}
+          onPress={() => navigation.navigate('TreatmentRegister')}
+        />
+        <ListRow
+          icon="grid-outline"
+          title={t('settings.importSpreadsheet')}
+          onPress={() => navigation.navigate('Import')}
+        />
+        <ListRow
           icon="download-outline"
           title={t('account.export.title')}
           onPress={() => navigation.navigate('ExportAccount')}

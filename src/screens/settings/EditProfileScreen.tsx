@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BusinessFields } from './BusinessFields';
 import { Button } from '../../components/Button';
 import { FormScreen } from '../../components/form/FormScreen';
 import { SubmitError } from '../../components/form/SubmitError';
@@ -38,6 +39,7 @@ export function EditProfileScreen(): ReactNode {
       }
     >
       <ProfileFields control={form.control} />
+      <BusinessFields control={form.control} />
       {discardDialog}
     </FormScreen>
   );
