@@ -16,9 +16,8 @@ export function markAccountForErasure({ storage }: Services, userId: string): Pr
 export async function eraseAccountData(services: Services, userId: string): Promise<void> {
   const { storage, photoFiles, downloads, reminders, clearMediaCaches } = services;
   const accountStorage = createAccountStorage(storage, userId);
-  const photoUrls = (await readQueue(accountStorage)).flatMap(
-    ({ addedPhotoUrls }) => addedPhotoUrls,
-  );
+  const { mutations } = await readQueue(accountStorage);
+  const photoUrls = mutations.flatMap(({ addedPhotoUrls }) => addedPhotoUrls);
 
   // A file that cannot be deleted must not keep the records on the phone.
   const results = await Promise.allSettled([
