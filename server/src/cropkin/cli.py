@@ -3,6 +3,7 @@
 import argparse
 import asyncio
 import sys
+from datetime import UTC, datetime
 
 from sqlalchemy import NullPool
 
@@ -10,26 +11,36 @@ from cropkin.core.database import create_database_engine, create_session_factory
 from cropkin.core.errors import NotFoundError
 from cropkin.core.settings import DatabaseSettings
 from cropkin.moderation.users import set_moderator_role
+from cropkin.sync.restore import start_revision_range
 
 
-async def update_role(*, email: str, is_moderator: bool) -> None:
+def parse_arguments() -> argparse.Namespace:
+    parser = argparse.ArgumentParser(prog="python -m cropkin.cli", description=__doc__)
+    commands = parser.add_subparsers(dest="command", required=True)
+    for action in ("grant", "revoke"):
+        command = commands.add_parser(f"{action}-moderator", help=f"{action} the moderator role")
+        command.add_argument("email", metavar="EMAIL")
+    commands.add_parser("finish-restore", help="invalidate all sync cursors after pg_restore")
+    return parser.parse_args()
+
+
+async def run_command(arguments: argparse.Namespace) -> str:
+    """Return the line to print."""
     engine = create_database_engine(DatabaseSettings().database_url, poolclass=NullPool)
     async with create_session_factory(engine).begin() as session:
-        await set_moderator_role(session, email=email, is_moderator=is_moderator)
+        if arguments.command == "finish-restore":
+            await start_revision_range(session, now=datetime.now(UTC))
+            return "Each phone will compare all its records with the server at its next sync"
+        is_moderator = arguments.command == "grant-moderator"
+        await set_moderator_role(session, email=arguments.email, is_moderator=is_moderator)
+        return f"{arguments.email} is {'now' if is_moderator else 'no longer'} a moderator"
 
 
 def main() -> None:
-    parser = argparse.ArgumentParser(prog="python -m cropkin.cli", description=__doc__)
-    parser.add_argument("command", choices=["grant-moderator", "revoke-moderator"])
-    parser.add_argument("email", metavar="EMAIL")
-    arguments = parser.parse_args()
-
-    is_moderator = arguments.command == "grant-moderator"
     try:
-        asyncio.run(update_role(email=arguments.email, is_moderator=is_moderator))
+        print(asyncio.run(run_command(parse_arguments())))
     except NotFoundError as error:
         sys.exit(str(error))
-    print(f"{arguments.email} is {'now' if is_moderator else 'no longer'} a moderator")
 
 
 if __name__ == "__main__":

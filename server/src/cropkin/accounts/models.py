@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import BigInteger, ForeignKey, Index, false, func
+from sqlalchemy import ARRAY, BigInteger, ForeignKey, Index, false, func
 from sqlalchemy.orm import Mapped, mapped_column
 
 from cropkin.catalog.schemas import Language, Region
@@ -59,6 +59,8 @@ class User(Base):
     is_organic: Mapped[bool] = mapped_column(default=False, server_default=false())
     is_moderator: Mapped[bool] = mapped_column(default=False)
     last_revision: Mapped[int] = mapped_column(BigInteger, default=0)
+    # Newest first. Each restore from a backup adds one: see cropkin.sync.service.
+    revision_offsets: Mapped[list[int]] = mapped_column(ARRAY(BigInteger), server_default="{0}")
     created_at: Mapped[datetime] = mapped_column(server_default=func.now())
     deletion_requested_at: Mapped[datetime | None]
 

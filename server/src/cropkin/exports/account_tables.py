@@ -39,6 +39,7 @@ OMITTED_COLUMN_NAMES = {
     "password_hash",
     "last_revision",
     "revision",
+    "revision_offsets",
     "checked_revision",
     "deduplication_key",
     "table_fingerprint",

@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
 
 from cropkin.routers.dependencies import CurrentUser, DatabaseSession
 from cropkin.sync import service
@@ -9,8 +9,9 @@ from cropkin.sync.schemas import SyncResponse
 router = APIRouter(tags=["sync"])
 
 
-@router.get("/sync")
+@router.get("/sync", response_model=SyncResponse)
 async def list_changes(
     session: DatabaseSession, user: CurrentUser, cursor: Annotated[int, Query(ge=0)] = 0
-) -> SyncResponse:
-    return await service.list_changes(session, user=user, cursor=cursor)
+) -> Response:
+    page_json = await service.fetch_changes_json(session, user=user, cursor=cursor)
+    return Response(page_json, media_type="application/json")

@@ -1,49 +1,44 @@
-from sqlalchemy import select
+"""A revision is the sequence number of a write plus the user's offset at that time.
+
+A cursor is a sequence number plus the current offset, so one from before a restore is recognized.
+"""
+
+import json
+
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from cropkin.accounts.models import Tombstone, User
-from cropkin.accounts.records import SyncedRecord
-from cropkin.activities.models import Activity
+from cropkin.accounts.models import User
 from cropkin.core.errors import ConflictError
-from cropkin.planner.models import Task
-from cropkin.plots.models import Plot
-from cropkin.sync.schemas import SyncResponse
+from cropkin.sync.queries import select_changes
 
 REVISIONS_PER_PAGE = 2_500
 
 
-async def list_changes(session: AsyncSession, *, user: User, cursor: int) -> SyncResponse:
-    """Return one page of the rows and tombstones whose revision is above cursor.
+async def fetch_changes_json(session: AsyncSession, *, user: User, cursor: int) -> str:
+    """Return one page of the rows and tombstones after cursor, as the JSON of a SyncResponse.
 
     user.last_revision is read before the rows, so a write that commits in between is above the
     returned cursor and arrives with the next call.
     """
-    if cursor > user.last_revision:
+    offsets = user.revision_offsets
+    current_offset = offsets[0]
+    start_cursor = cursor or current_offset
+    if not current_offset <= start_cursor <= user.last_revision:
         raise ConflictError(
-            "cursor_ahead", f"cursor {cursor} is above the last revision {user.last_revision}"
+            "cursor_ahead", f"cursor {cursor} is outside {current_offset} to {user.last_revision}"
         )
-    next_cursor = min(user.last_revision, cursor + REVISIONS_PER_PAGE)
+    next_cursor = min(user.last_revision, start_cursor + REVISIONS_PER_PAGE)
 
-    async def fetch_rows(
-        model: type[SyncedRecord | Tombstone], *, max_revision: int
-    ) -> list[dict[str, object]]:
-        """Return dicts, which load and validate much faster than ORM objects."""
-        result = await session.execute(
-            select(model.__table__).where(
-                model.owner_id == user.id, model.revision.between(cursor + 1, max_revision)
-            )
-        )
-        column_names = list(result.keys())
-        return [dict(zip(column_names, row, strict=True)) for row in result]
-
-    return SyncResponse.model_validate(
+    result = await session.execute(
+        select_changes(len(offsets)),
         {
-            # Plots ignore the page bound, so that no activity or task arrives before its plot.
-            "plots": await fetch_rows(Plot, max_revision=user.last_revision),
-            "activities": await fetch_rows(Activity, max_revision=next_cursor),
-            "tasks": await fetch_rows(Task, max_revision=next_cursor),
-            "deleted": await fetch_rows(Tombstone, max_revision=next_cursor),
-            "cursor": next_cursor,
-            "has_more": next_cursor < user.last_revision,
-        }
+            "owner_id": user.id,
+            "start_sequence": start_cursor - current_offset,
+            "end_sequence": next_cursor - current_offset,
+            "last_sequence": user.last_revision - current_offset,
+            **{f"offset_{index}": offset for index, offset in enumerate(offsets)},
+        },
     )
+    arrays = "".join(f'"{name}":{array},' for name, array in result.mappings().one().items())
+    has_more = json.dumps(next_cursor < user.last_revision)
+    return f'{{{arrays}"cursor":{next_cursor},"hasMore":{has_more}}}'

@@ -1,0 +1,79 @@
+from datetime import UTC, datetime, timedelta
+
+import pytest
+from sqlalchemy import update
+
+from cropkin.accounts.models import User
+from cropkin.sync.restore import start_revision_range
+from tests.responses import get_error, get_ids
+from tests.sync.test_delta_sync import pull_activities
+
+NOW = datetime(2027, 3, 1, tzinfo=UTC)
+MAX_SAFE_JAVASCRIPT_INTEGER = 2**53 - 1
+
+
+@pytest.fixture
+def finish_restore(session_factory):
+    async def start_range(now=NOW):
+        async with session_factory.begin() as session:
+            await start_revision_range(session, now=now)
+
+    return start_range
+
+
+@pytest.mark.parametrize("cursor", [1, 2, 3])
+async def test_earlier_cursor_is_a_conflict_after_later_writes(
+    grower, plot, finish_restore, cursor
+):
+    await finish_restore()
+    for _ in range(3):
+        await grower.create_activity(plot)
+
+    response = await grower.get("/sync", params={"cursor": cursor})
+
+    assert get_error(response) == (409, "cursor_ahead")
+
+
+async def test_second_restore_of_one_backup_invalidates_the_cursors_of_the_first(
+    grower, plot, finish_restore, session_factory
+):
+    await finish_restore()
+    _, cursor = await pull_activities(grower)
+    async with session_factory.begin() as session:
+        await session.execute(update(User).values(last_revision=1, revision_offsets=[0]))
+    await finish_restore(NOW + timedelta(minutes=1))
+
+    response = await grower.get("/sync", params={"cursor": cursor})
+
+    assert get_error(response) == (409, "cursor_ahead")
+
+
+async def test_pages_return_each_activity_once_across_restores(
+    grower, plot, finish_restore, monkeypatch
+):
+    monkeypatch.setattr("cropkin.sync.service.REVISIONS_PER_PAGE", 2)
+    expected = []
+    for _ in range(3):
+        expected += [await grower.create_activity(plot) for _ in range(3)]
+        await finish_restore()
+
+    activities, _ = await pull_activities(grower)
+
+    assert sorted(get_ids(activities)) == sorted(get_ids(expected))
+
+
+async def test_new_cursor_returns_only_later_changes(grower, plot, finish_restore):
+    await grower.create_activity(plot)
+    await finish_restore()
+    _, cursor = await pull_activities(grower)
+    expected = await grower.create_activity(plot)
+
+    activities, _ = await pull_activities(grower, cursor)
+
+    assert get_ids(activities) == [expected["id"]]
+
+
+async def test_revision_stays_a_safe_javascript_integer(grower, plot, finish_restore):
+    await finish_restore(datetime(2127, 1, 1, tzinfo=UTC))
+
+    assert (await grower.create_activity(plot))["revision"] <= MAX_SAFE_JAVASCRIPT_INTEGER
