@@ -11,10 +11,12 @@ from cropkin.core.body_limit import BodyLimitMiddleware
 from cropkin.core.database import create_database_engine, create_session_factory
 from cropkin.core.error_handlers import register_error_handlers
 from cropkin.core.errors import ErrorResponse
+from cropkin.core.logs import AccessLogMiddleware
 from cropkin.core.settings import Settings
 from cropkin.live.hub import EventHub
 from cropkin.live.listener import run_listener
 from cropkin.routers.registry import ROUTERS
+from cropkin.routers.upload_authentication import UploadAuthenticationMiddleware
 from cropkin.services import Services
 from cropkin.weather.refresh import ForecastRefresher
 
@@ -57,7 +59,9 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
 
     register_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware, max_bytes_by_path=MAX_UPLOAD_BYTES_BY_PATH)
+    app.add_middleware(UploadAuthenticationMiddleware, paths=MAX_UPLOAD_BYTES_BY_PATH.keys())
     app.add_middleware(GZipMiddleware, compresslevel=4)
+    app.add_middleware(AccessLogMiddleware)
     for router in ROUTERS:
         app.include_router(router)
     return app

@@ -1,3 +1,4 @@
+import asyncio
 from datetime import datetime
 from decimal import Decimal
 from enum import StrEnum
@@ -12,7 +13,11 @@ from sqlalchemy.ext.asyncio import (
 )
 from sqlalchemy.orm import DeclarativeBase, registry
 
+from cropkin.core.errors import ServiceUnavailableError
+
 MONEY_COLUMN_TYPE = Numeric(14, 2)
+CHECKOUT_LOCK_KEY = "checkout_lock"
+CHECKOUT_TIMEOUT_SECONDS = 30
 
 SessionFactory = async_sessionmaker[AsyncSession]
 
@@ -58,7 +63,23 @@ def create_database_engine(database_url: str, **engine_options: object) -> Async
 
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:
-    return async_sessionmaker(engine, expire_on_commit=False)
+    return async_sessionmaker(
+        engine, expire_on_commit=False, info={CHECKOUT_LOCK_KEY: asyncio.Lock()}
+    )
+
+
+async def acquire_connection(session: AsyncSession) -> None:
+    """Wait for a connection in order of arrival.
+
+    The pool lets a new request take a freed connection first, so under load a waiter can starve.
+    """
+    try:
+        async with asyncio.timeout(CHECKOUT_TIMEOUT_SECONDS), session.info[CHECKOUT_LOCK_KEY]:
+            await session.connection()
+    except TimeoutError as error:
+        raise ServiceUnavailableError(
+            "service_unavailable", f"no database connection within {CHECKOUT_TIMEOUT_SECONDS} s"
+        ) from error
 
 
 def assign_columns(record: Base, values: dict[str, object]) -> None:

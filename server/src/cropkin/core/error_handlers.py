@@ -11,6 +11,7 @@ from sqlalchemy import exc as sqlalchemy_errors
 from starlette.exceptions import HTTPException
 
 from cropkin.core.errors import ApiError, ErrorResponse, FieldError
+from cropkin.core.logs import REQUEST_ID_HEADER, current_request_id
 
 logger = logging.getLogger(__name__)
 
@@ -33,12 +34,23 @@ def build_error_response(
     return JSONResponse(body.model_dump(), status_code, headers)
 
 
+async def handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
+    return build_error_response(
+        error.status_code, error.code, str(error), error.fields, error.headers
+    )
+
+
+async def handle_database_outage(_request: Request, error: Exception) -> JSONResponse:
+    logger.error("database is unavailable: %s", error)
+    return build_error_response(
+        HTTPStatus.SERVICE_UNAVAILABLE, "service_unavailable", "database is unavailable"
+    )
+
+
 def register_error_handlers(app: FastAPI) -> None:
-    @app.exception_handler(ApiError)
-    async def handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
-        return build_error_response(
-            error.status_code, error.code, str(error), error.fields, error.headers
-        )
+    app.exception_handler(ApiError)(handle_api_error)
+    app.exception_handler(sqlalchemy_errors.OperationalError)(handle_database_outage)
+    app.exception_handler(sqlalchemy_errors.TimeoutError)(handle_database_outage)
 
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(
@@ -60,16 +72,12 @@ def register_error_handlers(app: FastAPI) -> None:
         code = ERROR_CODES_BY_STATUS.get(error.status_code, "bad_request")
         return build_error_response(error.status_code, code, error.detail, headers=error.headers)
 
-    @app.exception_handler(sqlalchemy_errors.OperationalError)
-    @app.exception_handler(sqlalchemy_errors.TimeoutError)
-    async def handle_database_outage(_request: Request, error: Exception) -> JSONResponse:
-        logger.error("database is unavailable: %s", error)
-        return build_error_response(
-            HTTPStatus.SERVICE_UNAVAILABLE, "service_unavailable", "database is unavailable"
-        )
-
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
+        # This handler runs outside AccessLogMiddleware, which adds the header to other responses.
         return build_error_response(
-            HTTPStatus.INTERNAL_SERVER_ERROR, "internal_error", "unexpected server error"
+            HTTPStatus.INTERNAL_SERVER_ERROR,
+            "internal_error",
+            "unexpected server error",
+            headers={REQUEST_ID_HEADER: current_request_id.get()},
         )

@@ -1,3 +1,4 @@
+import logging
 import os
 from collections.abc import Sequence
 from pathlib import Path
@@ -10,10 +11,12 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from cropkin.core import limits
-from cropkin.core.errors import InvalidFieldError, NotFoundError
+from cropkin.core.errors import InvalidFieldError, NotFoundError, ServiceUnavailableError
 from cropkin.media.images import encode_photo_sizes
 from cropkin.media.models import Photo
 from cropkin.media.schemas import PhotoSize
+
+logger = logging.getLogger(__name__)
 
 PHOTO_URL_PREFIX = "/media/"
 
@@ -72,7 +75,13 @@ async def store_photos(
             .returning(Photo)
         )
         if new_photo is not None:
-            await run_in_threadpool(write_photo_files, new_photo, jpeg_by_size, media_directory)
+            try:
+                await run_in_threadpool(write_photo_files, new_photo, jpeg_by_size, media_directory)
+            except OSError as error:
+                logger.error("cannot write to MEDIA_DIRECTORY: %s", error)
+                raise ServiceUnavailableError(
+                    "service_unavailable", "photo storage is unavailable"
+                ) from error
         photo_urls.append(get_photo_url(photo_id))
     await check_photo_ownership(session, owner_id=owner_id, photo_urls=photo_urls)
     return photo_urls

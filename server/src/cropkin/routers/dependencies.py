@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from cropkin.accounts.models import User
 from cropkin.accounts.sessions import authenticate_token
-from cropkin.core.database import SessionFactory
+from cropkin.core.database import SessionFactory, acquire_connection
 from cropkin.core.errors import UnauthorizedError
 from cropkin.core.settings import Settings
 from cropkin.live.hub import EventHub
@@ -75,6 +75,7 @@ BearerToken = Annotated[str, Depends(get_bearer_token)]
 
 
 async def authenticate_request(session: DatabaseSession, token: BearerToken) -> User:
+    await acquire_connection(session)
     return await authenticate_token(session, token=token)
 
 
