@@ -14,6 +14,7 @@ const UNTRANSPILED_PACKAGES = [
   '@reduxjs',
   'react-redux',
   'immer',
+  'uuid',
 ];
 
 function createProject(platform, testMatch) {

@@ -71,6 +71,3 @@ jest.mock('react-native-maps', () => ({
   Polyline: 'MapPolyline',
   PROVIDER_GOOGLE: 'google',
 }));
-
-// uuid is published only as an ES module, which Node's own loader can require.
-jest.mock('uuid', () => process.getBuiltinModule('node:module').createRequire(__filename)('uuid'));

@@ -4,6 +4,7 @@ import { Provider } from 'react-redux';
 import { SessionContext } from './SessionContext';
 import { restoreSession, type ActiveSession } from './sessionManager';
 import { useServices } from '../services/ServicesContext';
+import { createRetryingJob } from '../sync/retryingJob';
 
 type Props = { children: ReactNode };
 
@@ -13,7 +14,13 @@ export function SessionProvider({ children }: Props): ReactNode {
   const [activeSession, setActiveSession] = useState<ActiveSession>();
 
   useEffect(() => {
-    void restoreSession(services, setActiveSession);
+    // The splash screen stays until the storage has been read, so a failed read is retried.
+    const restoreJob = createRetryingJob(async () => {
+      await restoreSession(services, setActiveSession);
+      return true;
+    });
+    restoreJob.requestRun();
+    return restoreJob.stopJob;
   }, [services]);
 
   if (!activeSession) return null;

@@ -1,6 +1,7 @@
 import { useReminderCleanup } from '../auth/useReminderCleanup';
 import { useUserSync } from '../auth/useUserSync';
 import { useBadgeToasts } from '../components/achievements/useBadgeToasts';
+import { useThumbnailPrefetch } from '../hooks/useRemotePhotos';
 import { useShareRefusalToast } from '../hooks/useShareRefusalToast';
 import { useSyncToasts } from '../hooks/useSyncToasts';
 import { useTaskReminders } from '../hooks/useTaskReminders';
@@ -11,6 +12,7 @@ export function SessionEffects(): null {
   useBackgroundSync();
   useUserSync();
   useSyncToasts();
+  useThumbnailPrefetch();
   useShareRefusalToast();
   useBadgeToasts();
   useTaskReminders();

@@ -2,13 +2,12 @@ import { Image } from 'expo-image';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { buildAuthHeaders } from '../../api/apiClient';
 import type { PhotoSize } from '../../api/generated';
 import { getPhotoId } from '../../domain/photos';
+import { useRemotePhotoSource } from '../../hooks/useRemotePhotos';
 import { useServices } from '../../services/ServicesContext';
 import { selectIsOffline } from '../../store/connectionSlice';
 import { useAppSelector } from '../../store/hooks';
-import { selectSession } from '../../store/sessionSlice';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { Icon } from '../Icon';
 
@@ -30,18 +29,15 @@ export function Photo({
   style,
 }: Props): ReactNode {
   const styles = useStyles();
-  const { httpClient, photoFiles } = useServices();
-  const token = useAppSelector(selectSession)?.token ?? null;
+  const { photoFiles } = useServices();
+  const getRemoteSource = useRemotePhotoSource();
   const isOffline = useAppSelector(selectIsOffline);
   const [failedAttempt, setFailedAttempt] = useState<string>();
 
   const localUri = photoFiles.findPhotoUri(getPhotoId(url));
   const source = useMemo(
-    () =>
-      localUri
-        ? { uri: localUri }
-        : { uri: httpClient.getUri({ url, params: { size } }), headers: buildAuthHeaders(token) },
-    [localUri, httpClient, url, size, token],
+    () => (localUri ? { uri: localUri } : getRemoteSource(url, size)),
+    [localUri, getRemoteSource, url, size],
   );
   // A failed load is tried again when the source or the connection changes.
   const attempt = `${source.uri} ${isOffline}`;
