@@ -1,5 +1,6 @@
 import asyncio
 from datetime import timedelta
+from smtplib import SMTPRecipientsRefused
 
 import pytest
 from sqlalchemy import select, update
@@ -154,3 +155,14 @@ async def test_failed_mails_do_not_reach_the_limit(request_code, services):
     services.mail_sender.error = None
 
     assert (await request_code()).status_code == 202
+
+
+@pytest.mark.parametrize(
+    ("smtp_status", "expected"), [(550, (422, "invalid_email")), (450, (503, "mail_unavailable"))]
+)
+async def test_only_a_permanent_refusal_is_an_error_on_the_address(
+    request_code, services, smtp_status, expected
+):
+    services.mail_sender.error = SMTPRecipientsRefused({EMAIL: (smtp_status, b"refused")})
+
+    assert get_error(await request_code()) == expected

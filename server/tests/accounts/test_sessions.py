@@ -1,3 +1,4 @@
+import asyncio
 from datetime import UTC, datetime, timedelta
 from hashlib import sha256
 
@@ -5,8 +6,15 @@ import pytest
 from sqlalchemy import select, update
 
 from cropkin.accounts.models import AuthSession
-from cropkin.accounts.sessions import SESSION_LIFETIME, issue_token
+from cropkin.accounts.sessions import (
+    SESSION_LIFETIME,
+    authenticate_token,
+    issue_token,
+    revoke_token,
+)
 from tests.responses import get_error
+
+LOCK_TIMEOUT_SECONDS = 10
 
 
 async def set_remaining_lifetime(session_factory, lifetime):
@@ -68,3 +76,23 @@ async def test_malformed_authorization_header_is_unauthorized(anonymous_client, 
     response = await anonymous_client.get("/me", headers={b"Authorization": authorization})
 
     assert response.status_code == 401
+
+
+async def test_a_revocation_does_not_wait_for_a_renewing_request(grower, session_factory):
+    await set_remaining_lifetime(session_factory, timedelta(hours=1))
+
+    async with session_factory.begin() as session, asyncio.timeout(LOCK_TIMEOUT_SECONDS):
+        await authenticate_token(session, token=grower.token)
+        response = await grower.post("/auth/logout")
+
+    assert response.status_code == 204
+
+
+async def test_a_renewing_request_does_not_wait_for_a_revocation(grower, session_factory):
+    await set_remaining_lifetime(session_factory, timedelta(hours=1))
+
+    async with session_factory.begin() as session, asyncio.timeout(LOCK_TIMEOUT_SECONDS):
+        await revoke_token(session, token=grower.token)
+        response = await grower.get("/me")
+
+    assert response.status_code == 200

@@ -1,7 +1,7 @@
 import bcrypt
 import pytest
 
-from cropkin.routers.auth import SIGN_INS_PER_EMAIL_PER_HOUR
+from cropkin.routers.auth import SIGN_INS_PER_EMAIL_AND_IP_PER_HOUR
 from tests.factories import build_credentials
 from tests.responses import get_error
 
@@ -53,7 +53,7 @@ async def test_account_without_a_password_is_unauthorized(sign_in, grower):
 
 
 async def test_repeated_failures_block_even_the_correct_password(sign_in):
-    for _ in range(SIGN_INS_PER_EMAIL_PER_HOUR):
+    for _ in range(SIGN_INS_PER_EMAIL_AND_IP_PER_HOUR):
         await sign_in(password="incorrect")
 
     response = await sign_in()
@@ -62,7 +62,7 @@ async def test_repeated_failures_block_even_the_correct_password(sign_in):
 
 
 async def test_successful_sign_ins_do_not_reach_the_email_limit(sign_in):
-    for _ in range(SIGN_INS_PER_EMAIL_PER_HOUR):
+    for _ in range(SIGN_INS_PER_EMAIL_AND_IP_PER_HOUR):
         await sign_in()
 
     response = await sign_in()

@@ -1,4 +1,5 @@
 import asyncio
+from datetime import UTC, datetime
 
 import pytest
 
@@ -15,7 +16,9 @@ def run_command(settings, monkeypatch):
     return run_main
 
 
-async def test_the_role_is_granted_for_an_address_in_any_case(grower, run_command):
+async def test_the_role_is_granted_for_an_address_in_any_case(create_grower, run_command):
+    grower = await create_grower(email_verified_at=datetime.now(UTC))
+
     await run_command("grant-moderator", grower.user.email.upper())
 
     assert (await grower.get("/moderation")).status_code == 200
@@ -30,3 +33,10 @@ async def test_the_role_is_revoked(moderator, run_command):
 async def test_an_unknown_address_is_named(run_command):
     with pytest.raises(SystemExit, match=r"user nobody@example\.com does not exist"):
         await run_command("grant-moderator", "nobody@example.com")
+
+
+async def test_an_unverified_address_gets_no_role(grower, run_command):
+    with pytest.raises(SystemExit, match="has not been verified"):
+        await run_command("grant-moderator", grower.user.email)
+
+    assert (await grower.get("/moderation")).status_code == 403

@@ -2,11 +2,13 @@
 
 import secrets
 from datetime import UTC, datetime, timedelta
+from functools import partial
 from hashlib import sha256
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, select, update
+from sqlalchemy import ColumnElement, delete, event, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import Session
 
 from cropkin.accounts.models import AuthSession, User
 from cropkin.core.errors import UnauthorizedError
@@ -42,13 +44,31 @@ def issue_token(
     return token
 
 
+def renew_token(session: Session, *, token: str) -> None:
+    """Run as the last statement of the transaction, and skip a locked row.
+
+    Revocation locks users, then auth_sessions. A renewal before the request's own writes would
+    take these locks in the opposite order, and deadlock.
+    """
+    session.flush()
+    unlocked_hashes = (
+        select(AuthSession.token_hash)
+        .where(AuthSession.token_hash == hash_token(token))
+        .with_for_update(key_share=True, skip_locked=True)
+    )
+    session.execute(
+        update(AuthSession)
+        .where(AuthSession.token_hash.in_(unlocked_hashes))
+        .values(expires_at=datetime.now(UTC) + SESSION_LIFETIME)
+    )
+
+
 async def authenticate_token(session: AsyncSession, *, token: str) -> User:
     now = datetime.now(UTC)
-    matches_token = AuthSession.token_hash == hash_token(token)
     result = await session.execute(
         select(User, AuthSession.expires_at)
         .join(AuthSession)
-        .where(matches_token, AuthSession.expires_at > now)
+        .where(AuthSession.token_hash == hash_token(token), AuthSession.expires_at > now)
     )
     row = result.one_or_none()
     if row is None:
@@ -56,9 +76,7 @@ async def authenticate_token(session: AsyncSession, *, token: str) -> User:
 
     user, expires_at = row
     if expires_at < now + SESSION_LIFETIME - RENEWAL_INTERVAL:
-        await session.execute(
-            update(AuthSession).where(matches_token).values(expires_at=now + SESSION_LIFETIME)
-        )
+        event.listen(session.sync_session, "before_commit", partial(renew_token, token=token))
     return user
 
 

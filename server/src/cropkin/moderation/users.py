@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -10,8 +10,16 @@ from cropkin.accounts.models import User
 from cropkin.community.models import Suspension
 from cropkin.community.public_users import IS_ACTIVE_USER, build_user_page, get_active_user
 from cropkin.community.schemas import PublicUser
-from cropkin.core.errors import NotFoundError
+from cropkin.core.errors import ApiError, NotFoundError
 from cropkin.core.pagination import Page, PageQuery, fetch_page
+
+
+class UnverifiedEmailError(NotFoundError):
+    """No account has proven the address. Anyone could have signed up with it."""
+
+    def __init__(self, email: str) -> None:
+        message = f"{email} has not been verified; sign in once with a mailed code"
+        ApiError.__init__(self, "email_unverified", message)
 
 
 async def suspend_user(session: AsyncSession, *, user_id: UUID) -> None:
@@ -36,11 +44,13 @@ async def list_suspended_users(session: AsyncSession, *, query: PageQuery) -> Pa
 
 
 async def set_moderator_role(session: AsyncSession, *, email: str, is_moderator: bool) -> None:
-    user_id = await session.scalar(
-        update(User)
+    user = await session.scalar(
+        select(User)
         .where(User.email == email.strip().lower(), IS_ACTIVE_USER)
-        .values(is_moderator=is_moderator)
-        .returning(User.id)
+        .with_for_update(key_share=True)
     )
-    if user_id is None:
+    if user is None:
         raise NotFoundError("user", email)
+    if is_moderator and user.email_verified_at is None:
+        raise UnverifiedEmailError(email)
+    user.is_moderator = is_moderator

@@ -1,7 +1,7 @@
 from datetime import UTC, datetime
 from http import HTTPStatus
 
-from fastapi import APIRouter, Depends, Response
+from fastapi import APIRouter, Depends, Request, Response
 
 from cropkin.accounts.credentials import claim_verified_email
 from cropkin.accounts.models import CodePurpose, User
@@ -17,7 +17,7 @@ from cropkin.accounts.schemas import (
 from cropkin.accounts.service import authenticate_password, register_user
 from cropkin.accounts.sessions import issue_token, revoke_token
 from cropkin.core.rate_limits import reset_rate_limit
-from cropkin.routers.auth_limits import count_attempt, limit_client_address
+from cropkin.routers.auth_limits import count_attempt, get_client_ip, limit_client_address
 from cropkin.routers.dependencies import (
     AppServices,
     AppSessionFactory,
@@ -27,13 +27,24 @@ from cropkin.routers.dependencies import (
 from cropkin.use_cases.mail_codes import redeem_code, send_code
 from cropkin.use_cases.provider_sign_in import authenticate_with_provider
 
-SIGN_INS_PER_EMAIL_PER_HOUR = 30
+SIGN_INS_PER_EMAIL_AND_IP_PER_HOUR = 30
+# Out of reach of one client, which could otherwise lock the owner of the address out.
+SIGN_INS_PER_EMAIL_PER_HOUR = 300
 
 router = APIRouter(prefix="/auth", tags=["auth"])
 
 
-def build_sign_in_limit_key(email: str) -> str:
-    return f"sign_in:{email}"
+def build_sign_in_limits(*, email: str, client_ip: str) -> dict[str, int]:
+    """Return hourly limits by key. An attempt that the first refuses is not counted by the next."""
+    return {
+        f"sign_in:{email}:{client_ip}": SIGN_INS_PER_EMAIL_AND_IP_PER_HOUR,
+        f"sign_in:{email}": SIGN_INS_PER_EMAIL_PER_HOUR,
+    }
+
+
+async def reset_sign_in_limits(session: DatabaseSession, *, email: str, client_ip: str) -> None:
+    for key in build_sign_in_limits(email=email, client_ip=client_ip):
+        await reset_rate_limit(session, key=key)
 
 
 def start_session(
@@ -53,13 +64,17 @@ async def sign_up(body: SignUpRequest, session: DatabaseSession) -> AuthResponse
 
 @router.post("/login", dependencies=[Depends(limit_client_address)])
 async def sign_in(
-    body: SignInRequest, session: DatabaseSession, session_factory: AppSessionFactory
+    body: SignInRequest,
+    request: Request,
+    session: DatabaseSession,
+    session_factory: AppSessionFactory,
 ) -> AuthResponse:
-    key = build_sign_in_limit_key(body.email)
-    await count_attempt(session_factory, key=key, hourly_limit=SIGN_INS_PER_EMAIL_PER_HOUR)
+    client_ip = get_client_ip(request)
+    for key, limit in build_sign_in_limits(email=body.email, client_ip=client_ip).items():
+        await count_attempt(session_factory, key=key, hourly_limit=limit)
     user = await authenticate_password(session, email=body.email, password=body.password)
     # The limit is against password guessing, so only consecutive failures reach it.
-    await reset_rate_limit(session, key=key)
+    await reset_sign_in_limits(session, email=body.email, client_ip=client_ip)
     return start_session(session, user)
 
 
@@ -70,7 +85,7 @@ async def sign_in(
     dependencies=[Depends(limit_client_address)],
 )
 async def request_sign_in_code(
-    body: CodeRequest, session_factory: AppSessionFactory, services: AppServices
+    body: CodeRequest, request: Request, session_factory: AppSessionFactory, services: AppServices
 ) -> None:
     """Mails a code to any address. Responds 503 `mail_unavailable` when it cannot be sent."""
     await send_code(
@@ -79,20 +94,30 @@ async def request_sign_in_code(
         email=body.email,
         purpose=CodePurpose.SIGN_IN,
         language=body.language,
+        client_ip=get_client_ip(request),
     )
 
 
 @router.post("/code/verify", dependencies=[Depends(limit_client_address)])
 async def sign_in_with_code(
-    body: CodeSignInRequest, session: DatabaseSession, session_factory: AppSessionFactory
+    body: CodeSignInRequest,
+    request: Request,
+    session: DatabaseSession,
+    session_factory: AppSessionFactory,
 ) -> AuthResponse:
     """Creates the account when the address has none."""
+    client_ip = get_client_ip(request)
     await redeem_code(
-        session, session_factory, email=body.email, purpose=CodePurpose.SIGN_IN, code=body.code
+        session,
+        session_factory,
+        email=body.email,
+        purpose=CodePurpose.SIGN_IN,
+        code=body.code,
+        client_ip=client_ip,
     )
     user = await claim_verified_email(session, email=body.email, language=body.language)
     # Failures with a forgotten password must not block the new one.
-    await reset_rate_limit(session, key=build_sign_in_limit_key(body.email))
+    await reset_sign_in_limits(session, email=body.email, client_ip=client_ip)
     return start_session(session, user, code_verified_at=datetime.now(UTC))
 
 

@@ -11,6 +11,10 @@ from cropkin.routers.dependencies import AppSessionFactory, AppSettings, BearerT
 PASSWORD_CHANGES_PER_SESSION_PER_HOUR = 10
 
 
+def get_client_ip(request: Request) -> str:
+    return request.client.host if request.client else "unknown"
+
+
 async def count_attempt(session_factory: SessionFactory, *, key: str, hourly_limit: int) -> None:
     """Commit separately, because a refused attempt rolls the request's transaction back."""
     async with session_factory.begin() as session:
@@ -20,9 +24,10 @@ async def count_attempt(session_factory: SessionFactory, *, key: str, hourly_lim
 async def limit_client_address(
     request: Request, settings: AppSettings, session_factory: AppSessionFactory
 ) -> None:
-    address = request.client.host if request.client else "unknown"
     await count_attempt(
-        session_factory, key=f"auth:{address}", hourly_limit=settings.auth_requests_per_ip_per_hour
+        session_factory,
+        key=f"auth:{get_client_ip(request)}",
+        hourly_limit=settings.auth_requests_per_ip_per_hour,
     )
 
 

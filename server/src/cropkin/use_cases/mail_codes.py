@@ -2,6 +2,7 @@
 
 import logging
 from datetime import timedelta
+from smtplib import SMTPRecipientsRefused
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -11,18 +12,38 @@ from cropkin.accounts.codes import claim_code_attempt, consume_code, generate_co
 from cropkin.accounts.models import CodePurpose, User
 from cropkin.catalog.schemas import Language
 from cropkin.core.database import SessionFactory
-from cropkin.core.errors import ServiceUnavailableError
+from cropkin.core.errors import ApiError, InvalidFieldError, ServiceUnavailableError
 from cropkin.core.mail import MailSender
 from cropkin.core.rate_limits import decrement_rate_limit, enforce_rate_limit, reset_rate_limit
 
 logger = logging.getLogger(__name__)
 
-# Unused codes per address. The daily limit bounds slow guessing.
-CODE_LIMITS_BY_WINDOW = {timedelta(hours=1): 5, timedelta(days=1): 15}
+CODE_LIMIT_WINDOW = timedelta(days=1)
+# Bounds slow guessing.
+MAX_UNUSED_CODES_PER_EMAIL = 15
+# Keeps one client from using up the codes of another person's address.
+MAX_UNUSED_CODES_PER_EMAIL_AND_IP = 5
+MIN_PERMANENT_SMTP_STATUS = 500
 
 
-def build_limit_key(email: str, window: timedelta) -> str:
-    return f"codes:{window}:{email}"
+def build_code_limits(*, email: str, purpose: CodePurpose, client_ip: str) -> dict[str, int]:
+    """Return the limits by key."""
+    return {
+        f"codes:{purpose}:{email}:{client_ip}": MAX_UNUSED_CODES_PER_EMAIL_AND_IP,
+        f"codes:{purpose}:{email}": MAX_UNUSED_CODES_PER_EMAIL,
+    }
+
+
+def convert_mail_error(error: OSError) -> ApiError:
+    """Also log error, without the refused address that it may hold."""
+    if isinstance(error, SMTPRecipientsRefused):
+        [(smtp_status, _)] = error.recipients.values()
+        logger.error("mail server refused the recipient with status %d", smtp_status)
+        if smtp_status >= MIN_PERMANENT_SMTP_STATUS:
+            return InvalidFieldError("invalid_email", "mail server refused email", field="email")
+    else:
+        logger.error("mail submission failed: %r", error)
+    return ServiceUnavailableError("mail_unavailable", "mail submission failed")
 
 
 async def send_code(
@@ -32,15 +53,16 @@ async def send_code(
     email: str,
     purpose: CodePurpose,
     language: Language | None,
+    client_ip: str,
 ) -> None:
     """Mail a code whether or not email has an account, so that no response reveals one.
 
     No database connection is held while the mail server responds.
     """
+    limits_by_key = build_code_limits(email=email, purpose=purpose, client_ip=client_ip)
     async with session_factory.begin() as session:
-        for window, limit in CODE_LIMITS_BY_WINDOW.items():
-            key = build_limit_key(email, window)
-            await enforce_rate_limit(session, key=key, limit=limit, window=window)
+        for key, limit in limits_by_key.items():
+            await enforce_rate_limit(session, key=key, limit=limit, window=CODE_LIMIT_WINDOW)
         account_language = await session.scalar(select(User.language).where(User.email == email))
 
     code = generate_code()
@@ -49,11 +71,10 @@ async def send_code(
     try:
         await mail_sender.send_mail(mail)
     except OSError as error:
-        logger.error("mail submission failed: %r", error)
         async with session_factory.begin() as session:
-            for window in CODE_LIMITS_BY_WINDOW:
-                await decrement_rate_limit(session, key=build_limit_key(email, window))
-        raise ServiceUnavailableError("mail_unavailable", "mail submission failed") from error
+            for key in limits_by_key:
+                await decrement_rate_limit(session, key=key)
+        raise convert_mail_error(error) from error
 
     async with session_factory.begin() as session:
         await store_code(session, email=email, purpose=purpose, code=code)
@@ -66,10 +87,11 @@ async def redeem_code(
     email: str,
     purpose: CodePurpose,
     code: str,
+    client_ip: str,
 ) -> None:
     """Consume code in session. The attempt counts even when session rolls back."""
     async with session_factory.begin() as attempt_session:
         code_hash = await claim_code_attempt(attempt_session, email=email, purpose=purpose)
     await consume_code(session, email=email, code=code, code_hash=code_hash)
-    for window in CODE_LIMITS_BY_WINDOW:
-        await reset_rate_limit(session, key=build_limit_key(email, window))
+    for key in build_code_limits(email=email, purpose=purpose, client_ip=client_ip):
+        await reset_rate_limit(session, key=key)

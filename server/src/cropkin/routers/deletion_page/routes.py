@@ -11,7 +11,7 @@ from cropkin.accounts.models import CodePurpose
 from cropkin.accounts.schemas import CodeRequest, CodeSubmission
 from cropkin.accounts.service import lock_user_by_email
 from cropkin.core.errors import ApiError
-from cropkin.routers.auth_limits import limit_client_address
+from cropkin.routers.auth_limits import get_client_ip, limit_client_address
 from cropkin.routers.deletion_page.rendering import DeletionPage
 from cropkin.routers.dependencies import (
     AppServices,
@@ -25,20 +25,20 @@ from cropkin.use_cases.mail_codes import redeem_code, send_code
 # The paths are siblings, so that the page's relative URLs work under a proxy's path prefix.
 router = APIRouter(include_in_schema=False)
 
-Page = Annotated[DeletionPage, Depends()]
+CurrentDeletionPage = Annotated[DeletionPage, Depends()]
 FormText = Annotated[str, Form()]
 
 
 @router.get("/delete-account")
 @router.get("/confirm-deletion")
-async def show_deletion_page(page: Page) -> HTMLResponse:
+async def show_deletion_page(page: CurrentDeletionPage) -> HTMLResponse:
     return page.render_step("email")
 
 
 @router.post("/delete-account")
 async def request_deletion_code(
     request: Request,
-    page: Page,
+    page: CurrentDeletionPage,
     settings: AppSettings,
     session_factory: AppSessionFactory,
     services: AppServices,
@@ -53,6 +53,7 @@ async def request_deletion_code(
             email=form.email,
             purpose=CodePurpose.DELETION,
             language=page.language,
+            client_ip=get_client_ip(request),
         )
     except ValidationError:
         return page.render_step(
@@ -68,7 +69,7 @@ async def request_deletion_code(
 @router.post("/confirm-deletion")
 async def confirm_deletion(
     request: Request,
-    page: Page,
+    page: CurrentDeletionPage,
     settings: AppSettings,
     session: DatabaseSession,
     session_factory: AppSessionFactory,
@@ -81,7 +82,12 @@ async def confirm_deletion(
         form = CodeSubmission(email=email, code=code)
         await limit_client_address(request, settings, session_factory)
         await redeem_code(
-            session, session_factory, email=form.email, purpose=CodePurpose.DELETION, code=form.code
+            session,
+            session_factory,
+            email=form.email,
+            purpose=CodePurpose.DELETION,
+            code=form.code,
+            client_ip=get_client_ip(request),
         )
     except ValidationError:
         return page.render_step(
