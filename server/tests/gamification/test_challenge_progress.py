@@ -1,10 +1,12 @@
 from datetime import date
+from unittest.mock import AsyncMock
 from uuid import uuid4
 
 import pytest
 
 from cropkin.gamification.challenge_progress import calculate_progress
 from cropkin.gamification.models import Challenge, ChallengeMetric
+from cropkin.jobs import gamification
 from cropkin.jobs.gamification import notify_challenge_completions
 from tests.gamification.challenge_requests import find_challenge, join_challenge, log_activity_now
 from tests.gamification.factories import WATERING
@@ -17,7 +19,7 @@ from tests.notifications.factories import list_inbox_contents
         ("activities_count", WATERING, 1),
         ("harvest_kg", {"quantity": 750, "unit": "g"}, 0.75),
         ("harvest_kg", WATERING, 0),
-        ("water_saved_L", WATERING, 1400),
+        ("water_saved_L", WATERING | {"quantity": 1400}, 100),
         ("water_saved_L", WATERING | {"quantity": 9000}, 0),
         ("water_saved_L", {}, 0),
         ("co2_saved_kg", {"quantity": 40}, 30),
@@ -108,3 +110,39 @@ async def test_rejoining_a_completed_challenge_does_not_notify_again(grower, plo
     await join_challenge(grower)
 
     assert len(await list_inbox_contents(grower)) == 1
+
+
+@pytest.mark.parametrize(
+    ("days", "expected_value"), [([6, 7, 8], 200), ([6, 13], 400), ([6, 13, 20], 4200)]
+)
+async def test_the_water_target_needs_three_watered_weeks(
+    grower, plot, session_factory, days, expected_value
+):
+    for day in days:
+        await grower.create_activity(plot, **WATERING, at=f"2026-07-{day:02}T09:00:00+02:00")
+    challenge = Challenge(
+        id=uuid4(),
+        metric=ChallengeMetric.WATER_SAVED_L,
+        target=600,
+        start_date=date(2026, 7, 1),
+        end_date=date(2026, 7, 31),
+    )
+
+    async with session_factory() as session:
+        progress_by_id = await calculate_progress(session, user=grower.user, challenges=[challenge])
+
+    assert progress_by_id[challenge.id].value == expected_value
+
+
+async def test_a_failing_check_does_not_stop_the_next_user(
+    grower, other_grower, run_job, monkeypatch
+):
+    for member in (grower, other_grower):
+        await join_challenge(member)
+        await member.create_plot()
+    notify_completions = AsyncMock(side_effect=ArithmeticError)
+    monkeypatch.setattr(gamification, "notify_completions", notify_completions)
+
+    await run_job(notify_challenge_completions)
+
+    assert notify_completions.await_count == 2

@@ -127,3 +127,19 @@ async def test_an_ended_month_is_recomputed_until_final(
     await run_nightly_job(next_run)
 
     assert await list_scores(grower) == expected_scores
+
+
+@pytest.mark.parametrize(
+    ("day", "expected_scores"), [("2026-07-21", [[], [12]]), ("2026-08-03", [[12], []])]
+)
+async def test_a_change_of_region_moves_the_score_only_during_its_month(
+    grower, plot, run_nightly_job, day, expected_scores
+):
+    await grower.create_activity(plot)
+    await run_nightly_job()
+    await grower.patch_json("/me", {"regionCode": "FR-OCC"})
+
+    await run_nightly_job(day)
+
+    scores = [await list_scores(grower, f"region:{code}:2026-07") for code in ("FR-BRE", "FR-OCC")]
+    assert scores == expected_scores

@@ -38,7 +38,7 @@ export const achievements = {
       activities_count: 'Every kind of activity counts, from sowing to harvest.',
       harvest_kg: 'The weight of each harvest you log adds to your total.',
       water_saved_L:
-        'Log how much you water. Your saving is what you use below a typical weekly amount for your area.',
+        'Log how much you water. Your saving is what you use below a typical weekly amount for your area. It counts in full once you have watered in three different weeks.',
       co2_saved_kg:
         'An estimate: your harvests compared with shop-bought produce, less your fertilizer and treatments.',
     },

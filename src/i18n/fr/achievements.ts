@@ -40,7 +40,7 @@ export const achievements: typeof english = {
       activities_count: 'Tous les types d’activité comptent, du semis à la récolte.',
       harvest_kg: 'Le poids de chaque récolte notée s’ajoute à votre total.',
       water_saved_L:
-        'Notez le volume de vos arrosages. Votre économie est l’écart avec un arrosage hebdomadaire courant pour votre surface.',
+        'Notez le volume de vos arrosages. Votre économie est l’écart avec un arrosage hebdomadaire courant pour votre surface. Elle compte en entier dès trois semaines avec un arrosage.',
       co2_saved_kg:
         'Une estimation : vos récoltes comparées aux produits du commerce, moins vos engrais et traitements.',
     },

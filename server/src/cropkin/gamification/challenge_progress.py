@@ -9,7 +9,7 @@ from sqlalchemy import ColumnElement, and_, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from cropkin.accounts.models import User
-from cropkin.activities.models import Activity
+from cropkin.activities.models import Activity, ActivityType, QuantityUnit
 from cropkin.analytics.formulas import ZERO
 from cropkin.analytics.periods import Period, build_calendar
 from cropkin.analytics.range_totals import calculate_range_totals
@@ -23,6 +23,8 @@ from cropkin.notifications.service import send_notification
 # For this long after its end, a joined challenge is listed, and work synced late completes it.
 ENDED_CHALLENGE_RETENTION = timedelta(days=31)
 SAVING_METRICS = {ChallengeMetric.WATER_SAVED_L, ChallengeMetric.CO2_SAVED_KG}
+# One small watering on a large plot counts as a week's saving, which can exceed any target.
+MIN_WATERED_WEEKS = 3
 
 
 async def aggregate_activities(
@@ -39,6 +41,25 @@ async def aggregate_activities(
     if challenge.metric is ChallengeMetric.HARVEST_KG:
         return harvest_kg or ZERO
     return Decimal(activity_count)
+
+
+async def cap_water_saving(
+    session: AsyncSession, *, user: User, challenge: Challenge, saving_l: Decimal
+) -> Decimal:
+    """Below MIN_WATERED_WEEKS, each week with a watering unlocks an equal share of the target."""
+    calendar = build_calendar(user)
+    scope = Scope(user, Period(calendar, challenge.start_date, challenge.end_date))
+    timestamps = await session.scalars(
+        select(Activity.at).where(
+            *scope.conditions,
+            Activity.type == ActivityType.WATERING,
+            Activity.unit == QuantityUnit.LITER,
+        )
+    )
+    week_count = len({calendar.get_local_date(at).isocalendar().week for at in timestamps})
+    if week_count >= MIN_WATERED_WEEKS:
+        return saving_l
+    return min(saving_l, Decimal(challenge.target * week_count // MIN_WATERED_WEEKS))
 
 
 async def calculate_progress(
@@ -61,6 +82,10 @@ async def calculate_progress(
             is_water = challenge.metric is ChallengeMetric.WATER_SAVED_L
             saving = totals.water_saved_l if is_water else totals.co2_saved_kg
             value = max(saving or ZERO, ZERO)
+            if is_water:
+                value = await cap_water_saving(
+                    session, user=user, challenge=challenge, saving_l=value
+                )
         else:
             value = await aggregate_activities(session, user=user, challenge=challenge)
         progress_by_id[challenge.id] = ChallengeProgress(

@@ -9,12 +9,14 @@ from sqlalchemy import (
     Integer,
     Select,
     Text,
+    and_,
     column,
     delete,
     func,
     literal,
     select,
     union_all,
+    update,
     values,
 )
 from sqlalchemy.dialects.postgresql import insert
@@ -48,7 +50,7 @@ async def list_open_months(session: AsyncSession, *, now: datetime) -> list[date
     return sorted(month_starts)
 
 
-def build_daily_counts(*, month_start: date, time_zones: Sequence[str]) -> CTE:
+def build_daily_counts(*, month_start: date, time_zones: Sequence[str], has_ended: bool) -> CTE:
     """Count activities per user, crop and local day.
 
     Day boundaries are parameters, because PostgreSQL may not know every name in time_zones.
@@ -63,16 +65,25 @@ def build_daily_counts(*, month_start: date, time_zones: Sequence[str]) -> CTE:
         column("time_zone", Text), column("boundaries", TIMESTAMP_ARRAY), name="calendars"
     ).data(list(boundaries_by_zone.items()))
     day_number = func.width_bucket(Activity.at, calendars.c.boundaries, type_=Integer)
+    # Once a month has ended, a change of region no longer moves its score.
+    is_final_region_entry = and_(
+        literal(has_ended),
+        LeaderboardEntry.user_id == User.id,
+        LeaderboardEntry.month_start == month_start,
+        LeaderboardEntry.board_key.startswith("region:"),
+    )
+    final_region_code = func.split_part(LeaderboardEntry.board_key, ":", 2)
     return (
         select(
             User.id.label("user_id"),
-            User.region_code.label("region"),
+            func.coalesce(final_region_code, User.region_code).label("region"),
             Activity.crop,
             day_number.label("day_number"),
             func.count().label("activity_count"),
         )
         .join_from(Activity, User)
         .join(calendars, calendars.c.time_zone == User.time_zone)
+        .outerjoin(LeaderboardEntry, is_final_region_entry)
         .where(
             Activity.at >= min(boundaries[0] for boundaries in boundaries_by_zone.values()),
             Activity.at < max(boundaries[-1] for boundaries in boundaries_by_zone.values()),
@@ -81,7 +92,7 @@ def build_daily_counts(*, month_start: date, time_zones: Sequence[str]) -> CTE:
             User.region_code.is_not(None),
             IS_ACTIVE_USER,
         )
-        .group_by(User.id, Activity.crop, day_number)
+        .group_by(User.id, LeaderboardEntry.board_key, Activity.crop, day_number)
         .cte("daily_counts")
     )
 
@@ -121,20 +132,28 @@ async def recompute_month_scores(
             index_elements=[LeaderboardMonth.month_start], set_={"updated_at": now}
         )
     )
-    await session.execute(
-        delete(LeaderboardEntry).where(LeaderboardEntry.month_start == month_start)
-    )
     time_zones = (await session.scalars(select(User.time_zone).distinct())).all()
     if not time_zones:
         return
 
-    daily_counts = build_daily_counts(month_start=month_start, time_zones=time_zones)
+    has_ended = month_start < get_month_start(now.date())
+    daily_counts = build_daily_counts(
+        month_start=month_start, time_zones=time_zones, has_ended=has_ended
+    )
     scores = union_all(
         select_scores(daily_counts, kind="region", month_start=month_start),
         select_scores(daily_counts, kind="crop", month_start=month_start),
     )
+    statement = insert(LeaderboardEntry).from_select(
+        ["user_id", "board_key", "month_start", "score"], scores
+    )
+    # The statement reads the previous entries, so those that it leaves at 0 are deleted after it.
+    is_in_month = LeaderboardEntry.month_start == month_start
+    await session.execute(update(LeaderboardEntry).where(is_in_month).values(score=0))
     await session.execute(
-        insert(LeaderboardEntry).from_select(
-            ["user_id", "board_key", "month_start", "score"], scores
+        statement.on_conflict_do_update(
+            index_elements=[LeaderboardEntry.user_id, LeaderboardEntry.board_key],
+            set_={"score": statement.excluded.score},
         )
     )
+    await session.execute(delete(LeaderboardEntry).where(is_in_month, LeaderboardEntry.score == 0))
