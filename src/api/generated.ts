@@ -1725,7 +1725,7 @@ export type EarnedBadge = {
   code: string;
   title: string;
 };
-export type ShareRefusal = "posting_suspended" | "rate_limited";
+export type ShareRefusal = "posting_suspended" | "post_hidden" | "rate_limited";
 export type ActivityWriteResponse = {
   id: string;
   ownerId: string;
@@ -1937,6 +1937,11 @@ export type PostHidden = {
   kind: "post_hidden";
   postId: string;
 };
+export type PlaceHidden = {
+  kind: "place_hidden";
+  placeId: string;
+  name: string;
+};
 export type ChallengeCompleted = {
   kind: "challenge_completed";
   challengeId: string;
@@ -1950,6 +1955,7 @@ export type NotificationResponse = {
     | NewComment
     | NewFollower
     | PostHidden
+    | PlaceHidden
     | ChallengeCompleted;
   createdAt: string;
   readAt: string | null;
@@ -1967,6 +1973,7 @@ export type NotificationKind =
   | "new_comment"
   | "new_follower"
   | "post_hidden"
+  | "place_hidden"
   | "challenge_completed";
 export type NotificationPreferences = {
   mutedKinds: NotificationKind[];
@@ -2648,7 +2655,7 @@ export type PublicActivity = {
   type: ActivityType;
   crop: string | null;
   variety: string | null;
-  at: string;
+  date: string;
   quantity: number | null;
   unit: QuantityUnit | null;
   note: string;
@@ -2749,7 +2756,7 @@ export type NearbyActivity = {
   type: ActivityType;
   crop: string | null;
   variety: string | null;
-  at: string;
+  date: string;
   quantity: number | null;
   unit: QuantityUnit | null;
   note: string;

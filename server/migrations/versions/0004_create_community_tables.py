@@ -84,6 +84,7 @@ def upgrade() -> None:
         sa.Column("photo_urls", sa.ARRAY(sa.Text()), nullable=False),
         sa.Column("activity_id", sa.Uuid(), nullable=True),
         sa.Column("is_shared_activity", sa.Boolean(), nullable=False),
+        sa.Column("linked_activity", postgresql.JSONB(none_as_null=True), nullable=True),
         sa.Column("lat", sa.Double(), nullable=True),
         sa.Column("lng", sa.Double(), nullable=True),
         sa.Column("text", sa.Text(), nullable=False),

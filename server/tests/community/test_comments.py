@@ -75,3 +75,26 @@ async def test_a_deleted_post_accepts_no_comment(grower, other_grower, post):
     response = await other_grower.post("/comments", json=build_comment_body(post))
 
     assert get_error(response) == (404, "post_not_found")
+
+
+@pytest.mark.parametrize("is_blocked_by_commenter", [True, False])
+async def test_a_block_with_the_post_author_removes_the_comment_for_everyone(
+    grower, other_grower, create_grower, post, is_blocked_by_commenter
+):
+    reader = await create_grower()
+    expected_comment = await reader.create_comment(post)
+    await other_grower.create_comment(post)
+    blocker, target = (other_grower, grower) if is_blocked_by_commenter else (grower, other_grower)
+
+    await blocker.block_user(target)
+
+    assert await reader.list_items("/comments", postId=post["id"]) == [expected_comment]
+    assert (await reader.get_post(post))["commentCount"] == 1
+
+
+async def test_a_blocked_moderator_cannot_comment(grower, moderator, post):
+    await grower.block_user(moderator)
+
+    response = await moderator.post("/comments", json=build_comment_body(post))
+
+    assert get_error(response) == (404, "post_not_found")

@@ -22,13 +22,14 @@ async def test_an_item_holds_only_public_fields_at_the_grid_position(
     grower, other_grower, activity
 ):
     [post] = await grower.list_items("/posts", authorId=str(grower.user.id))
-    public_names = ["id", "type", "crop", "variety", "at", "quantity", "unit", "note", "photoUrls"]
+    public_names = ["id", "type", "crop", "variety", "quantity", "unit", "note", "photoUrls"]
 
     [item] = await list_nearby(other_grower, move_north(CELL_CENTER, 6))
 
     assert item == {
         **{name: activity[name] for name in public_names},
         **CELL_CENTER,
+        "date": "2026-07-14",
         "postId": post["id"],
         "author": post["author"],
         "isOwn": False,

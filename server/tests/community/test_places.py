@@ -142,3 +142,9 @@ async def test_a_deleted_users_place_is_not_listed(grower, place, other_grower, 
     await mark_account_deleted(session_factory, grower)
 
     assert await other_grower.list_items("/places", **CENTER) == []
+
+
+async def test_a_latitude_next_to_zero_does_not_underflow(grower):
+    await create_place(grower, lat=0, lng=0)
+
+    assert len(await grower.list_items("/places", lat=1e-200, lng=0)) == 1

@@ -88,3 +88,22 @@ async def test_a_blocked_user_gets_no_event_about_the_blocker(
     await grower.create_comment(third_party_post)
 
     assert await receive_pending_kinds(socket, other_grower) == []
+
+
+async def test_a_like_reaches_no_user_outside_the_feed(grower, other_grower, post, connect_grower):
+    socket = await connect_grower(other_grower)
+
+    await grower.like_post(post)
+
+    assert await receive_pending_kinds(socket, other_grower) == []
+
+
+async def test_the_edit_of_a_private_field_sends_no_event(
+    grower, other_grower, plot, connect_grower
+):
+    activity = await grower.create_activity(plot, shared=True)
+    socket = await connect_grower(other_grower)
+
+    await grower.patch_json(f"/activities/{activity['id']}", {"laborMin": 25})
+
+    assert await receive_pending_kinds(socket, other_grower) == []

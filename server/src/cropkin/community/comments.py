@@ -17,7 +17,7 @@ from cropkin.community.models import Comment, Post, Report
 from cropkin.community.posts import get_interactive_post
 from cropkin.community.public_users import PUBLIC_USER_COLUMNS
 from cropkin.community.schemas import CommentCreate, CommentQuery, CommentResponse
-from cropkin.community.visibility import is_listed
+from cropkin.community.visibility import is_comment_listed
 from cropkin.core.pagination import Page, fetch_page
 from cropkin.notifications.inbox import delete_notifications
 from cropkin.notifications.kinds import NewComment, NotificationKind
@@ -59,7 +59,10 @@ async def list_comments(
     post = await get_accessible_content(session, Post, viewer=viewer, content_id=query.post_id)
     page = await fetch_page(
         session,
-        select(Comment).where(Comment.post_id == post.id, is_listed(Comment, viewer_id=viewer.id)),
+        select(Comment).where(
+            Comment.post_id == post.id,
+            is_comment_listed(viewer_id=viewer.id, post_author_id=post.author_id),
+        ),
         timestamp_column=Comment.created_at,
         id_column=Comment.id,
         query=query,

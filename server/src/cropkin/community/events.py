@@ -55,7 +55,8 @@ async def filter_recipients(
     )
     if post.status is ContentStatus.HIDDEN and message.event.kind != "post_hidden":
         statement = statement.where(is_author | User.is_moderator)
-    if message.event.kind == "post_created":
+    # The other kinds are rare, and must also reach a visitor who opened the post from the map.
+    if message.event.kind in ("post_created", "likes_changed"):
         is_member = exists().where(
             Membership.user_id == User.id, Membership.group_id.in_(post.group_ids)
         )

@@ -5,8 +5,9 @@ from enum import StrEnum
 from typing import ClassVar
 from uuid import UUID
 
+from pydantic import JsonValue
 from sqlalchemy import CheckConstraint, ForeignKey, Index, Uuid, func
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from cropkin.accounts.models import User
@@ -76,6 +77,8 @@ class Post(AuthoredContent):
     )
     # True when the post mirrors its activity; False when its author linked the activity.
     is_shared_activity: Mapped[bool] = mapped_column(default=False)
+    # The PublicActivity as its author previewed it, so that later edits stay private.
+    linked_activity: Mapped[dict[str, JsonValue] | None] = mapped_column(JSONB(none_as_null=True))
     # The center of a 1 km grid cell, set only while an activity is shared.
     lat: Mapped[float | None]
     lng: Mapped[float | None]

@@ -10,7 +10,8 @@ from cropkin.community.cursors import decode_numeric_cursor, encode_numeric_curs
 from cropkin.community.map_schemas import NearbyActivity, NearbyPlace, NearbyQuery
 from cropkin.community.models import Place, Post, Report
 from cropkin.community.places import get_response_fields
-from cropkin.community.post_responses import PUBLIC_ACTIVITY_COLUMNS, VIEWER_ID
+from cropkin.community.post_responses import VIEWER_ID
+from cropkin.community.public_activities import PUBLIC_ACTIVITY_COLUMNS, build_public_activity
 from cropkin.community.public_users import DELETED_USER_IDS, PUBLIC_USER_COLUMNS
 from cropkin.community.radius import build_distance_km, build_radius_parameters, is_within_radius
 from cropkin.community.visibility import is_listed
@@ -72,7 +73,7 @@ async def list_nearby_activities(
     )
     items = [
         NearbyActivity(
-            **row.activity._asdict(),
+            **dict(build_public_activity(row.activity)),
             post_id=row.id,
             author=row.public_user._asdict(),
             is_own=row.public_user.id == viewer_id,
@@ -82,7 +83,7 @@ async def list_nearby_activities(
         )
         for row in rows
     ]
-    items.sort(key=lambda item: (item.distance_km, -item.at.timestamp()))
+    items.sort(key=lambda item: (item.distance_km, -item.date.toordinal(), item.id))
     return Page[NearbyActivity](items=items, next_cursor=page.next_cursor)
 
 

@@ -3,23 +3,20 @@ from uuid import UUID
 
 from sqlalchemy import BindParameter, bindparam, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import Bundle
 
 from cropkin.accounts.models import User
 from cropkin.activities.models import Activity
 from cropkin.community.content import get_disclosed_status
 from cropkin.community.group_catalog import get_group
 from cropkin.community.models import Comment, Like, Post, Report
+from cropkin.community.public_activities import PUBLIC_ACTIVITY_COLUMNS, build_public_activity
 from cropkin.community.public_users import PUBLIC_USER_COLUMNS
 from cropkin.community.schemas import PostResponse, PublicActivity, PublicLocation
-from cropkin.community.visibility import is_listed
+from cropkin.community.visibility import is_comment_listed
 from cropkin.core.geo import calculate_distance_km
 from cropkin.core.schemas import Coordinate
 
 VIEWER_ID: BindParameter[UUID] = bindparam("viewer_id")
-PUBLIC_ACTIVITY_COLUMNS: Bundle[object] = Bundle(
-    "activity", *(getattr(Activity, name) for name in PublicActivity.model_fields)
-)
 
 # Built once, because every feed page runs it.
 POST_DETAILS_STATEMENT = (
@@ -29,7 +26,10 @@ POST_DETAILS_STATEMENT = (
         PUBLIC_ACTIVITY_COLUMNS,
         select(func.count()).where(Like.post_id == Post.id).label("like_count"),
         select(func.count())
-        .where(Comment.post_id == Post.id, is_listed(Comment, viewer_id=VIEWER_ID))
+        .where(
+            Comment.post_id == Post.id,
+            is_comment_listed(viewer_id=VIEWER_ID, post_author_id=Post.author_id),
+        )
         .label("comment_count"),
         exists().where(Like.post_id == Post.id, Like.user_id == VIEWER_ID).label("is_liked"),
         exists()
@@ -37,7 +37,7 @@ POST_DETAILS_STATEMENT = (
         .label("is_reported"),
     )
     .join_from(Post, User)
-    .outerjoin(Activity, Activity.id == Post.activity_id)
+    .outerjoin(Activity, (Activity.id == Post.activity_id) & Post.is_shared_activity)
     .where(Post.id.in_(bindparam("post_ids")))
 )
 
@@ -48,6 +48,12 @@ def build_public_location(post: Post, *, viewer: User) -> PublicLocation | None:
     origin, position = viewer.default_position, Coordinate(lat=post.lat, lng=post.lng)
     distance_km = round(calculate_distance_km(origin, position), 1) if origin else None
     return PublicLocation(lat=post.lat, lng=post.lng, distance_km=distance_km)
+
+
+def get_linked_activity(post: Post) -> PublicActivity | None:
+    if post.activity_id is None or post.linked_activity is None:
+        return None
+    return PublicActivity.model_validate(post.linked_activity)
 
 
 async def build_post_responses(
@@ -69,7 +75,11 @@ async def build_post_responses(
             status=get_disclosed_status(post, viewer=viewer),
             groups=[get_group(item).build_summary(viewer.language) for item in post.group_ids],
             photo_urls=post.photo_urls,
-            activity=row.activity._asdict() if row.activity.id else None,
+            activity=(
+                build_public_activity(row.activity)
+                if row.activity.id
+                else get_linked_activity(post)
+            ),
             is_shared_activity=post.is_shared_activity,
             location=(
                 None if row.public_user.is_deleted else build_public_location(post, viewer=viewer)

@@ -1,6 +1,6 @@
 """Responses list their fields one by one, so that a new private column never becomes public."""
 
-from datetime import datetime
+from datetime import date, datetime
 from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
@@ -24,6 +24,7 @@ class GroupKind(StrEnum):
 
 class ShareRefusal(StrEnum):
     POSTING_SUSPENDED = "posting_suspended"
+    POST_HIDDEN = "post_hidden"
     RATE_LIMITED = "rate_limited"
 
 
@@ -78,7 +79,8 @@ class PublicActivity(Schema):
     type: ActivityType
     crop: str | None
     variety: str | None
-    at: datetime
+    # In the owner's time zone. The time of day would tell when the owner is at the plot.
+    date: date
     quantity: JsonDecimal | None
     unit: QuantityUnit | None
     note: str

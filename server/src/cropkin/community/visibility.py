@@ -2,13 +2,26 @@
 
 from uuid import UUID
 
-from sqlalchemy import BindParameter, ColumnElement, and_, select, union_all
+from sqlalchemy import BindParameter, ColumnElement, and_, exists, select, union_all
 from sqlalchemy.orm import InstrumentedAttribute
 
 from cropkin.accounts.models import User
-from cropkin.community.models import AuthoredContent, Block, ContentStatus
+from cropkin.community.models import AuthoredContent, Block, Comment, ContentStatus
 
 UserId = UUID | BindParameter[UUID]
+UserReference = UUID | InstrumentedAttribute[UUID]
+
+
+def has_block(first_id: UserReference, second_id: UserReference) -> ColumnElement[bool]:
+    """True when either user has blocked the other. Unlike in has_no_block, both can be columns."""
+    return (
+        exists()
+        .where(
+            and_(Block.user_id == first_id, Block.target_id == second_id)
+            | and_(Block.user_id == second_id, Block.target_id == first_id)
+        )
+        .correlate_except(Block)
+    )
 
 
 def has_no_block(column: InstrumentedAttribute[UUID], *, user_id: UserId) -> ColumnElement[bool]:
@@ -22,12 +35,17 @@ def has_no_block(column: InstrumentedAttribute[UUID], *, user_id: UserId) -> Col
 
 
 def is_listed(model: type[AuthoredContent], *, viewer_id: UserId) -> ColumnElement[bool]:
-    """The condition for feeds, comment lists and their counts."""
+    """The condition for lists and their counts."""
     return and_(
         ~model.is_withdrawn,
         model.status != ContentStatus.HIDDEN,
         has_no_block(model.author_id, user_id=viewer_id),
     )
+
+
+def is_comment_listed(*, viewer_id: UserId, post_author_id: UserReference) -> ColumnElement[bool]:
+    """Nobody gets a comment that a block keeps the post's author from reading and reporting."""
+    return is_listed(Comment, viewer_id=viewer_id) & ~has_block(Comment.author_id, post_author_id)
 
 
 def is_accessible(model: type[AuthoredContent], *, viewer: User) -> ColumnElement[bool]:

@@ -55,6 +55,7 @@ Label = Annotated[str, constrain_text(max_length=limits.MAX_LABEL_LENGTH)]
 Note = Annotated[str, constrain_text(max_length=limits.MAX_NOTE_LENGTH)]
 
 SMALLEST_QUANTITY = Decimal("0.000001")
+SMALLEST_DEGREES = 1e-9
 
 # Pydantic writes a Decimal as a JSON string by default; the API uses JSON numbers.
 _AS_FLOAT = PlainSerializer(float, return_type=float, when_used="json")
@@ -86,8 +87,10 @@ Timestamp = Annotated[
     ),
     AfterValidator(lambda value: value.astimezone(UTC)),
 ]
-Latitude = Annotated[float, Field(ge=-90, le=90)]
-Longitude = Annotated[float, Field(ge=-180, le=180)]
+# The square of a much smaller angle underflows, which PostgreSQL treats as an error.
+_FLUSH_TO_ZERO = AfterValidator(lambda value: value if abs(value) >= SMALLEST_DEGREES else 0.0)
+Latitude = Annotated[float, Field(ge=-90, le=90), _FLUSH_TO_ZERO]
+Longitude = Annotated[float, Field(ge=-180, le=180), _FLUSH_TO_ZERO]
 
 
 class Coordinate(Schema):

@@ -19,8 +19,12 @@ NOTIFICATION_RETENTION = timedelta(days=180)
 # Longer than a forecast's range, so that only rows without future hours are deleted.
 FORECAST_RETENTION = timedelta(days=14)
 
-# Every column that refers to photos. A photo that none of them lists is deleted.
 PHOTO_URL_COLUMNS = [Activity.photo_urls, Post.photo_urls]
+# A photo that this subquery does not list is deleted.
+REFERENCED_PHOTO_URLS = union_all(
+    *(select(func.unnest(column).label("url")) for column in PHOTO_URL_COLUMNS),
+    select(func.jsonb_array_elements_text(Post.linked_activity["photoUrls"])),
+).subquery()
 
 
 async def delete_expired_rows(context: JobContext) -> None:
@@ -39,10 +43,9 @@ async def delete_expired_rows(context: JobContext) -> None:
 
 async def delete_orphaned_photos(context: JobContext) -> None:
     media_directory = context.settings.media_directory
-    references = union_all(
-        *(select(func.unnest(column).label("url")) for column in PHOTO_URL_COLUMNS)
-    ).subquery()
-    is_referenced = exists().where(references.c.url == func.concat(PHOTO_URL_PREFIX, Photo.id))
+    is_referenced = exists().where(
+        REFERENCED_PHOTO_URLS.c.url == func.concat(PHOTO_URL_PREFIX, Photo.id)
+    )
     async with context.begin_transaction() as session:
         photos = await session.scalars(
             delete(Photo)

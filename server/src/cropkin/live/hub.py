@@ -1,10 +1,13 @@
 """Routes channel messages to the sockets of this process."""
 
 import asyncio
+import logging
 from collections.abc import Iterable, Iterator
 from contextlib import contextmanager
 from enum import IntEnum
 from uuid import UUID
+
+from sqlalchemy.exc import SQLAlchemyError
 
 from cropkin.community.events import filter_recipients
 from cropkin.core.database import SessionFactory
@@ -16,6 +19,8 @@ from cropkin.core.events import (
     UserEvent,
     UserMessage,
 )
+
+logger = logging.getLogger(__name__)
 
 MAX_QUEUED_EVENTS = 256
 
@@ -79,6 +84,18 @@ class EventHub:
             for subscription in self.subscriptions_by_user_id.get(user_id, ()):
                 subscription.enqueue_event(event_json)
 
+    async def dispatch_post_message(self, message: PostMessage) -> None:
+        try:
+            async with self.session_factory() as session:
+                recipient_ids = await filter_recipients(
+                    session, message, user_ids=list(self.subscriptions_by_user_id)
+                )
+        except SQLAlchemyError:
+            # Raising would close every socket, and their reconnections would add to the load.
+            logger.exception("%s event was dropped", message.event.kind)
+        else:
+            self.send_event(message.event, user_ids=recipient_ids)
+
     async def dispatch_message(self, message: ChannelMessage) -> None:
         if not self.subscriptions_by_user_id:
             return
@@ -86,11 +103,7 @@ class EventHub:
             case UserMessage():
                 self.send_event(message.event, user_ids=[message.recipient_id])
             case PostMessage():
-                async with self.session_factory() as session:
-                    recipient_ids = await filter_recipients(
-                        session, message, user_ids=list(self.subscriptions_by_user_id)
-                    )
-                self.send_event(message.event, user_ids=recipient_ids)
+                await self.dispatch_post_message(message)
             case SessionEndedMessage():
                 for subscription in self.subscriptions_by_user_id.get(message.user_id, ()):
                     if subscription.token_hash.hex() == message.token_hash_hex:

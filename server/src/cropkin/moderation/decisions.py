@@ -9,7 +9,8 @@ from cropkin.community.events import publish_comment_change, publish_post_change
 from cropkin.community.models import AuthoredContent, Comment, ContentStatus, Place, Post, Report
 from cropkin.moderation.reports import REPORT_TARGETS, lock_content, set_status
 from cropkin.moderation.schemas import ModerationAction
-from cropkin.notifications.kinds import NotificationKind, PostHidden
+from cropkin.notifications.inbox import delete_notifications
+from cropkin.notifications.kinds import NotificationKind, PlaceHidden, PostHidden
 from cropkin.notifications.service import send_notification
 
 
@@ -40,6 +41,13 @@ async def moderate_post(
         await send_notification(session, recipient_id=post.author_id, content=content)
     else:
         await publish_post_change(session, post, kind="post_restored")
+        await delete_notifications(
+            session,
+            user_id=post.author_id,
+            field="postId",
+            value=post.id,
+            kind=NotificationKind.POST_HIDDEN,
+        )
 
 
 async def moderate_comment(
@@ -58,4 +66,14 @@ async def moderate_place(
     session: AsyncSession, *, moderator: User, place_id: UUID, action: ModerationAction
 ) -> None:
     place = await lock_content(session, Place, viewer=moderator, content_id=place_id)
-    await apply_action(session, place, action=action)
+    if not await apply_action(session, place, action=action):
+        return
+    if action is ModerationAction.HIDE:
+        content = PlaceHidden(
+            kind=NotificationKind.PLACE_HIDDEN, place_id=place.id, name=place.name
+        )
+        await send_notification(session, recipient_id=place.author_id, content=content)
+    else:
+        await delete_notifications(
+            session, user_id=place.author_id, field="placeId", value=place.id
+        )

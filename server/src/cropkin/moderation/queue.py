@@ -113,12 +113,12 @@ async def list_moderated_places(
 
 
 async def count_reported_content(session: AsyncSession) -> ModerationCounts:
-    async def count_reported(model: type[AuthoredContent]) -> int:
+    async def count_reported_rows(model: type[AuthoredContent]) -> int:
         statement = select(func.count()).where(has_status(model, ContentStatus.REPORTED))
         return (await session.execute(statement)).scalar_one()
 
     return ModerationCounts(
-        reported_post_count=await count_reported(Post),
-        reported_comment_count=await count_reported(Comment),
-        reported_place_count=await count_reported(Place),
+        reported_post_count=await count_reported_rows(Post),
+        reported_comment_count=await count_reported_rows(Comment),
+        reported_place_count=await count_reported_rows(Place),
     )

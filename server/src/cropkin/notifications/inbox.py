@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from cropkin.accounts.models import User
 from cropkin.core.errors import NotFoundError
 from cropkin.core.pagination import PageQuery, RecordPage, fetch_page
+from cropkin.notifications.kinds import NotificationKind
 from cropkin.notifications.models import Notification
 
 
@@ -54,11 +55,19 @@ async def mark_all_notifications_read(session: AsyncSession, *, user_id: UUID) -
 
 
 async def delete_notifications(
-    session: AsyncSession, *, user_id: UUID, field: str, value: UUID
+    session: AsyncSession,
+    *,
+    user_id: UUID,
+    field: str,
+    value: UUID,
+    kind: NotificationKind | None = None,
 ) -> None:
     """Delete the notifications of user_id whose JSON content has value in field."""
+    content = {field: str(value)}
+    if kind is not None:
+        content["kind"] = kind
     await session.execute(
         delete(Notification).where(
-            Notification.user_id == user_id, Notification.content.contains({field: str(value)})
+            Notification.user_id == user_id, Notification.content.contains(content)
         )
     )

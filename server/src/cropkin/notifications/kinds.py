@@ -21,6 +21,7 @@ class NotificationKind(StrEnum):
     NEW_COMMENT = "new_comment"
     NEW_FOLLOWER = "new_follower"
     POST_HIDDEN = "post_hidden"
+    PLACE_HIDDEN = "place_hidden"
     CHALLENGE_COMPLETED = "challenge_completed"
 
 
@@ -110,6 +111,17 @@ class PostHidden(Schema):
         return PushMessage("Post hidden", "A moderator has hidden one of your posts.")
 
 
+class PlaceHidden(Schema):
+    kind: Literal[NotificationKind.PLACE_HIDDEN]
+    place_id: UUID
+    name: str
+
+    def build_push_message(self, recipient: User) -> PushMessage:
+        if recipient.language is Language.FRENCH:
+            return PushMessage("Lieu masqué", f"La modération a retiré {self.name} de la carte.")
+        return PushMessage("Place hidden", f"A moderator has taken {self.name} off the map.")
+
+
 class ChallengeCompleted(Schema):
     """title is in the language that the recipient had at the time."""
 
@@ -124,7 +136,13 @@ class ChallengeCompleted(Schema):
 
 
 AnyNotification = (
-    FrostWarning | TaskDigest | NewComment | NewFollower | PostHidden | ChallengeCompleted
+    FrostWarning
+    | TaskDigest
+    | NewComment
+    | NewFollower
+    | PostHidden
+    | PlaceHidden
+    | ChallengeCompleted
 )
 
 

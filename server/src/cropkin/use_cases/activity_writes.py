@@ -11,7 +11,8 @@ from cropkin.activities import service
 from cropkin.activities.models import Activity
 from cropkin.activities.schemas import ActivityCreate, ActivityResponse, ActivityUpdate
 from cropkin.community.content import is_suspended
-from cropkin.community.posts import erase_post
+from cropkin.community.posts import erase_post, unlink_activity
+from cropkin.community.public_activities import find_public_activity
 from cropkin.community.schemas import ShareRefusal
 from cropkin.community.sharing import apply_sharing, find_shared_post
 from cropkin.gamification.badges import award_badges
@@ -56,10 +57,12 @@ async def create_activity(
 async def update_activity(
     session: AsyncSession, *, owner: User, activity_id: UUID, changes: ActivityUpdate
 ) -> ActivityWriteResponse:
+    await lock_user(session, owner)
+    previous = await find_public_activity(session, activity_id=activity_id)
     activity = await service.update_activity(
         session, owner=owner, activity_id=activity_id, changes=changes
     )
-    refusal = await apply_sharing(session, owner=owner, activity=activity)
+    refusal = await apply_sharing(session, owner=owner, activity=activity, previous=previous)
     badges = await award_badges(session, user=owner, activity_id=activity.id)
     return build_write_response(activity, earned_badges=badges, share_refusal=refusal)
 
@@ -68,4 +71,5 @@ async def delete_activity(session: AsyncSession, *, owner: User, activity_id: UU
     await lock_user(session, owner)
     if post := await find_shared_post(session, owner_id=owner.id, activity_id=activity_id):
         await erase_post(session, post)
+    await unlink_activity(session, owner_id=owner.id, activity_id=activity_id)
     await service.delete_activity(session, owner_id=owner.id, activity_id=activity_id)

@@ -4,7 +4,6 @@ from sqlalchemy import any_, literal, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from cropkin.accounts.models import User
-from cropkin.activities.models import Activity
 from cropkin.community.models import Post
 from cropkin.community.visibility import is_accessible
 from cropkin.core.errors import NotFoundError
@@ -13,16 +12,13 @@ from cropkin.media.service import get_photo_url
 
 
 async def is_photo_published(session: AsyncSession, photo: Photo, *, viewer: User) -> bool:
-    """Return whether photo is on a post that viewer may open, or on that post's activity."""
-    url = literal(get_photo_url(photo.id))
-    posts = (
-        select(Post.id)
-        .outerjoin(Activity, Activity.id == Post.activity_id)
-        .where(
-            Post.author_id == photo.owner_id,
-            is_accessible(Post, viewer=viewer),
-            or_(url == any_(Post.photo_urls), url == any_(Activity.photo_urls)),
-        )
+    """Return whether a post that viewer may open shows photo."""
+    url = get_photo_url(photo.id)
+    is_linked = Post.activity_id.is_not(None) & Post.linked_activity.contains({"photoUrls": [url]})
+    posts = select(Post.id).where(
+        Post.author_id == photo.owner_id,
+        is_accessible(Post, viewer=viewer),
+        or_(literal(url) == any_(Post.photo_urls), is_linked),
     )
     return bool(await session.scalar(select(posts.exists())))
 
