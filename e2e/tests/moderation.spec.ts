@@ -43,7 +43,7 @@ test('a moderator restores a reported comment', async ({ phone }) => {
   await openModerationQueue(phone);
   await phone.press(/^Comments/, 'radio');
 
-  await getCard(phone, comment.text).getByRole('button', { name: 'Restore' }).click();
+  await getCard(phone, comment.text).getByRole('button', { name: 'Keep' }).click();
 
   await expect(getCard(phone, comment.text)).toBeHidden();
   const { items } = await author.getJson('/comments', { postId: post.id });

@@ -1,6 +1,13 @@
 import uniqBy from 'lodash/uniqBy';
 
-import type { GroupSummary, PagePostResponse, PostResponse } from '../api/generated';
+import { formatCalendarDate } from './calendarDates';
+import type { QueuedPost, RecordOf } from './records';
+import type {
+  GroupSummary,
+  PagePostResponse,
+  PostResponse,
+  PublicActivity,
+} from '../api/generated';
 
 /** A group's posts, an author's, or with neither the home feed. */
 export type FeedScope = { groupId?: string; authorId?: string };
@@ -17,6 +24,15 @@ type FeedSources = {
 
 function getCreationTime(post: PostResponse | undefined): number {
   return post ? Date.parse(post.createdAt) : -Infinity;
+}
+
+export function isPublished(post: PostResponse | QueuedPost): post is PostResponse {
+  return 'author' in post;
+}
+
+/** Returns `activity` in the form that a post shows. */
+export function buildActivityPreview(activity: RecordOf<'activity'>): PublicActivity {
+  return { ...activity, date: formatCalendarDate(new Date(activity.at)) };
 }
 
 export function isOwnPostInScope(

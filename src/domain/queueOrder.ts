@@ -1,11 +1,17 @@
 import type { Mutation } from './mutations';
 
+/**
+ * A post publishes its linked activity as the server has it at that moment, so it keeps its
+ * position among all of that activity's mutations.
+ */
 function isDependentOn(mutation: Mutation, earlier: Mutation): boolean {
-  return (
-    mutation.record.id === earlier.record.id ||
-    (earlier.operation === 'create' && mutation.parentIds.includes(earlier.record.id)) ||
-    (mutation.operation === 'delete' && earlier.parentIds.includes(mutation.record.id))
-  );
+  if (mutation.parentIds.includes(earlier.record.id)) {
+    return earlier.operation === 'create' || mutation.kind === 'post';
+  }
+  if (earlier.parentIds.includes(mutation.record.id)) {
+    return mutation.operation === 'delete' || earlier.kind === 'post';
+  }
+  return mutation.record.id === earlier.record.id;
 }
 
 /** Returns the first mutation that waits for no photo, undo deadline or earlier mutation. */

@@ -58,8 +58,14 @@ function rejectChildren(mutations: Mutation[], parentId: string): Mutation[] {
   return result;
 }
 
+/** Also rejects the later posts that link the record, which would publish its previous version. */
 function rejectUpdate(mutations: Mutation[], rejected: Mutation, code: string): Mutation[] {
-  return mutations.map((item) => (item === rejected ? { ...item, rejectionCode: code } : item));
+  return mutations.map((item) => {
+    if (item === rejected) return { ...item, rejectionCode: code };
+    const isLinkingPost =
+      item.kind === 'post' && item.id > rejected.id && item.parentIds.includes(rejected.record.id);
+    return isLinkingPost ? { ...item, rejectionCode: PARENT_REJECTED_CODE } : item;
+  });
 }
 
 /** Rejects only the added photos. The other changes of the update stay queued. */

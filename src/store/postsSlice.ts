@@ -1,6 +1,7 @@
 /** Feeds hold only the order of their posts, so a change to one post reloads none of them. */
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import { selectPendingMutations } from './queueSlice';
 import { api, type LikeResponse, type PostResponse } from '../api/generated';
 
 type LikeRequest = { postId: string; requestId: string; isLiked: boolean };
@@ -26,6 +27,9 @@ export const postsSlice = createSlice({
     postPublished({ postsById, publishedIds }, { payload: post }: PayloadAction<PostResponse>) {
       postsById[post.id] = post;
       publishedIds.unshift(post.id);
+    },
+    postDeleted({ postsById }, { payload: postId }: PayloadAction<string>) {
+      postsById[postId] = null;
     },
     likeRequested({ pendingLikes }, { payload: request }: PayloadAction<LikeRequest>) {
       pendingLikes[request.postId] = request;
@@ -72,5 +76,13 @@ export const postsSlice = createSlice({
   },
 });
 
-export const { storedPostsRead, postPublished, likeRequested, likeSettled } = postsSlice.actions;
+export const { storedPostsRead, postPublished, postDeleted, likeRequested, likeSettled } =
+  postsSlice.actions;
 export const { selectPostsById, selectPublishedIds, selectPendingLike } = postsSlice.selectors;
+
+/** The posts whose delete is still queued. */
+export const selectDiscardedIds = createSelector([selectPendingMutations], (mutations) =>
+  mutations
+    .filter(({ kind, operation }) => kind === 'post' && operation === 'delete')
+    .map(({ record }) => record.id),
+);

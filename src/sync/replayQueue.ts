@@ -13,7 +13,7 @@ import { rejectMutation } from '../domain/queueRejection';
 import { withholdSharing } from '../domain/queueSharing';
 import type { QueuedKind } from '../domain/records';
 import type { Row } from '../domain/snapshot';
-import { postPublished } from '../store/postsSlice';
+import { postDeleted, postPublished } from '../store/postsSlice';
 import { selectPendingMutations } from '../store/queueSlice';
 import type { AppThunk } from '../store/types';
 
@@ -57,6 +57,8 @@ function completeMutation(
       );
     } else if (row) {
       dispatch(postPublished(row as PostResponse));
+    } else {
+      dispatch(postDeleted(record.id));
     }
     await dispatch(removeMutation(mutation.id));
     dispatch(mutationSynced({ mutation, response: row }));

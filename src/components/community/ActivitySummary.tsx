@@ -1,3 +1,4 @@
+import { parseISO } from 'date-fns/parseISO';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -25,7 +26,7 @@ export function ActivitySummary({
   const styles = useStyles();
   const format = useFormat();
   const { getCropName } = useCropCatalog();
-  const { type, crop, variety, at, quantity, unit, note, photoUrls } = activity;
+  const { type, crop, variety, date, quantity, unit, note, photoUrls } = activity;
   const distance = distanceKm !== null && format.formatMeasure(Math.max(distanceKm, 1), 'km', 0);
 
   return (
@@ -37,7 +38,9 @@ export function ActivitySummary({
         <View style={styles.texts}>
           <View style={styles.titleRow}>
             <AppText variant="bodyStrong" style={styles.title}>
-              {joinDetails([t(`common.activityTypes.${type}`), crop && getCropName(crop)])}
+              {crop
+                ? t(`community.activityTitles.${type}`, { crop: getCropName(crop) })
+                : t(`common.activityTypes.${type}`)}
             </AppText>
             {quantity !== null && unit && (
               <AppText variant="bodyStrong">{format.formatQuantity(quantity, unit)}</AppText>
@@ -46,7 +49,7 @@ export function ActivitySummary({
           <AppText variant="caption" color="muted">
             {joinDetails([
               variety,
-              format.formatShortDay(new Date(at)),
+              format.formatShortDay(parseISO(date)),
               distance && t('community.post.distance', { distance }),
             ])}
           </AppText>

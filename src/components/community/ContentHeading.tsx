@@ -2,10 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { UserHeading } from './UserHeading';
+import { useShortAge } from './useShortAge';
 import type { GroupSummary, PublicUser } from '../../api/generated';
 import { joinDetails } from '../../domain/text';
-import { useNow } from '../../hooks/useClock';
-import { useFormat } from '../../hooks/useFormat';
 import { spacing } from '../../theme/tokens';
 import type { Glyph } from '../Icon';
 import { IconButton } from '../IconButton';
@@ -18,12 +17,9 @@ type Props = {
 
 /** The author, groups and age of a post or a comment. */
 export function ContentHeading({ content, action }: Props): ReactNode {
-  const { formatAge } = useFormat();
-  // Renders again each minute, since the age is relative to the current time.
-  useNow();
   const [firstGroup, ...otherGroups] = content.groups ?? [];
   const groupSuffix = otherGroups.length > 0 ? `\u00a0+${otherGroups.length}` : '';
-  const age = formatAge(new Date(content.createdAt)).replaceAll(' ', '\u00a0');
+  const age = useShortAge(new Date(content.createdAt)).replaceAll(' ', '\u00a0');
 
   return (
     <UserHeading

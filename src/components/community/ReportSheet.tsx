@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ApiError } from '../../api/apiClient';
 import { limits } from '../../domain/limits.generated';
+import { REPORT_REASON_CODES } from '../../domain/reportReasons';
 import { useToast } from '../../hooks/useToast';
 import { describeError } from '../../i18n/describeError';
 import { AppText } from '../AppText';
@@ -21,7 +22,7 @@ type Props = {
   onClose: () => void;
 };
 
-const REASON_KINDS = ['spam', 'abuse', 'unsafe', 'offTopic', 'other'] as const;
+const REASON_KINDS = [...REPORT_REASON_CODES, 'other'] as const;
 
 export function ReportSheet({ title, sendReport, onClose }: Props): ReactNode {
   const { t } = useTranslation();
@@ -31,8 +32,7 @@ export function ReportSheet({ title, sendReport, onClose }: Props): ReactNode {
   const [isSending, setIsSending] = useState(false);
   const [error, setError] = useState<ApiError | SerializedError>();
   const isCustom = selectedKind === 'other';
-  const presetReason = selectedKind ? t(`community.report.reasons.${selectedKind}`) : '';
-  const reason = isCustom ? customReason.trim() : presetReason;
+  const reason = isCustom ? customReason.trim() : (selectedKind ?? '');
 
   async function submitReport(): Promise<void> {
     setIsSending(true);

@@ -18,7 +18,8 @@ const AVATAR_TONES = ['harvest', 'watering', 'fertilizing', 'treatment', 'mainte
 export function UserAvatar({ user, size = 40 }: Props): ReactNode {
   const { tones } = useTheme();
   const isOwn = useAppSelector(selectUser).id === user.id;
-  if (user.isDeleted) return <IconTile icon="person-outline" size={size} isRound />;
+  if (user.isDeleted || !user.displayName)
+    return <IconTile icon="person-outline" size={size} isRound />;
   if (isOwn) return <Avatar name={user.displayName} size={size} />;
 
   const [initial = ''] = user.displayName;

@@ -34,7 +34,7 @@ export function PhotoGallery({ urls }: Props): ReactNode {
                   <Photo
                     url={url}
                     label={label}
-                    size={total === 1 ? 'full' : 'thumbnail'}
+                    size="thumbnail"
                     style={{ aspectRatio: row.length === 3 ? 1 : 3 / 2 }}
                   />
                 </Touchable>

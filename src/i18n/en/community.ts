@@ -1,7 +1,17 @@
 export const community = {
   openMap: 'Map',
   deletedUser: 'deleted user',
+  unnamedUser: 'Grower',
   pro: 'Pro',
+  age: { minutes: '{{minutes}} min ago', hours: '{{hours}} h ago' },
+  activityTitles: {
+    sowing: '{{crop}} sowing',
+    harvest: '{{crop}} harvest',
+    watering: '{{crop}} watering',
+    fertilizing: '{{crop}} fertilizing',
+    treatment: '{{crop}} treatment',
+    maintenance: '{{crop}} maintenance',
+  },
   feed: {
     title: 'Feed',
     emptyTitle: 'Your feed is quiet',
@@ -24,6 +34,8 @@ export const community = {
     commentCount_other: '{{count}} comments',
     options: 'Post options',
     report: 'Report post',
+    hide: 'Hide post',
+    restore: 'Restore post',
     delete: 'Delete post',
     deleteTitle: 'Delete this post?',
     deleteMessage: 'Its likes and comments go with it. This cannot be undone.',
@@ -39,8 +51,11 @@ export const community = {
     empty: 'No comments yet. Ask a question or share a tip.',
     field: 'Add a comment',
     send: 'Send comment',
+    unsent: 'Your comment was not sent',
     options: 'Comment options',
     report: 'Report comment',
+    hide: 'Hide comment',
+    restore: 'Restore comment',
     delete: 'Delete comment',
     deleteTitle: 'Delete this comment?',
     deleteMessage: 'This cannot be undone.',
@@ -88,10 +103,12 @@ export const community = {
     uploading: 'Sending photo {{position}} of {{total}}',
     discard: 'Discard post',
     discardTitle: 'Discard this post?',
-    discardMessage: 'It has not been published yet. Its text and photos will be lost.',
+    discardMessage:
+      'Its text and photos will be lost. If it has already been sent, it will be deleted.',
   },
   shareRefusals: {
     posting_suspended: 'Saved privately. You are suspended from posting.',
+    post_hidden: 'Saved privately. A moderator has hidden its post.',
     rate_limited: 'Saved privately. You have shared too many activities today.',
   },
   groups: {

@@ -7,9 +7,12 @@ export const moderation = {
   reportCount_other: '{{count}} reports',
   hide: 'Hide',
   restore: 'Restore',
+  keep: 'Keep',
+  placeMap: 'Map of {{name}}',
   openPost: 'Open post',
   suspension: {
     action: 'Suspend author',
+    profileAction: 'Suspend from posting',
     title: 'Suspend {{name}}?',
     message:
       'They can still read and keep their logbook, but cannot post, comment or share until you reinstate them.',
@@ -19,7 +22,7 @@ export const moderation = {
   },
   toasts: {
     hide: 'Hidden from the community',
-    restore: 'Restored, and its reports dismissed',
+    restore: 'Visible to all, and its reports dismissed',
     suspended: '{{name}} can no longer post',
     lifted: '{{name}} can post again',
   },
@@ -31,6 +34,6 @@ export const moderation = {
   emptyMessages: {
     reported: 'What growers report arrives here. A post needs three reports.',
     hidden: 'What you hide stays here, where you can restore it.',
-    suspended: 'You can suspend the author of anything that is reported or hidden.',
+    suspended: 'You can suspend a grower from their profile, or from this queue.',
   },
 };

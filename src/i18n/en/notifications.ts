@@ -50,8 +50,14 @@ export const notifications = {
     post_hidden: {
       title: 'A moderator has hidden your post',
       message: 'Other growers can no longer see it.',
-      setting: 'Moderation',
+      setting: 'Hidden posts',
       settingHint: 'When one of your posts is hidden',
+    },
+    place_hidden: {
+      title: 'A moderator has hidden your place',
+      message: '{{name}} is no longer on the map.',
+      setting: 'Hidden places',
+      settingHint: 'When a place you added is hidden',
     },
   },
 };

@@ -3,7 +3,17 @@ import type { community as english } from '../en/community';
 export const community: typeof english = {
   openMap: 'Carte',
   deletedUser: 'utilisateur supprimé',
+  unnamedUser: 'Membre',
   pro: 'Pro',
+  age: { minutes: 'il y a {{minutes}} min', hours: 'il y a {{hours}} h' },
+  activityTitles: {
+    sowing: 'Semis · {{crop}}',
+    harvest: 'Récolte · {{crop}}',
+    watering: 'Arrosage · {{crop}}',
+    fertilizing: 'Fertilisation · {{crop}}',
+    treatment: 'Traitement · {{crop}}',
+    maintenance: 'Entretien · {{crop}}',
+  },
   feed: {
     title: 'Fil',
     emptyTitle: 'Votre fil est bien calme',
@@ -27,6 +37,8 @@ export const community: typeof english = {
     commentCount_other: '{{count}} commentaires',
     options: 'Options de la publication',
     report: 'Signaler la publication',
+    hide: 'Masquer la publication',
+    restore: 'Rétablir la publication',
     delete: 'Supprimer la publication',
     deleteTitle: 'Supprimer cette publication ?',
     deleteMessage: 'Ses j’aime et ses commentaires disparaîtront aussi. C’est définitif.',
@@ -43,8 +55,11 @@ export const community: typeof english = {
     empty: 'Aucun commentaire. Posez une question ou partagez une astuce.',
     field: 'Commenter',
     send: 'Envoyer le commentaire',
+    unsent: 'Votre commentaire n’a pas été envoyé',
     options: 'Options du commentaire',
     report: 'Signaler le commentaire',
+    hide: 'Masquer le commentaire',
+    restore: 'Rétablir le commentaire',
     delete: 'Supprimer le commentaire',
     deleteTitle: 'Supprimer ce commentaire ?',
     deleteMessage: 'C’est définitif.',
@@ -93,10 +108,12 @@ export const community: typeof english = {
     uploading: 'Envoi de la photo {{position}} sur {{total}}',
     discard: 'Abandonner la publication',
     discardTitle: 'Abandonner cette publication ?',
-    discardMessage: 'Elle n’est pas encore publiée. Son texte et ses photos seront perdus.',
+    discardMessage:
+      'Son texte et ses photos seront perdus. Si elle est déjà partie, elle sera supprimée.',
   },
   shareRefusals: {
     posting_suspended: 'Activité gardée privée. Votre droit de publier est suspendu.',
+    post_hidden: 'Activité gardée privée. La modération a masqué sa publication.',
     rate_limited: 'Activité gardée privée. Vous en avez trop partagé aujourd’hui.',
   },
   groups: {

@@ -9,9 +9,12 @@ export const moderation: typeof english = {
   reportCount_other: '{{count}} signalements',
   hide: 'Masquer',
   restore: 'Rétablir',
+  keep: 'Conserver',
+  placeMap: 'Carte : {{name}}',
   openPost: 'Voir la publication',
   suspension: {
     action: 'Suspendre l’auteur',
+    profileAction: 'Suspendre ce membre',
     title: 'Suspendre {{name}} ?',
     message:
       'Cette personne pourra encore lire et tenir son journal, mais plus publier, commenter ni partager jusqu’à sa réintégration.',
@@ -21,7 +24,7 @@ export const moderation: typeof english = {
   },
   toasts: {
     hide: 'Contenu masqué',
-    restore: 'Contenu rétabli, signalements classés',
+    restore: 'Contenu visible, signalements classés',
     suspended: '{{name}} ne peut plus publier',
     lifted: '{{name}} peut de nouveau publier',
   },
@@ -34,6 +37,6 @@ export const moderation: typeof english = {
     reported:
       'Les contenus signalés arrivent ici. Il faut trois signalements pour une publication.',
     hidden: 'Ce que vous masquez reste ici, où vous pouvez le rétablir.',
-    suspended: 'Vous pouvez suspendre l’auteur de tout contenu signalé ou masqué.',
+    suspended: 'Vous pouvez suspendre un membre depuis son profil ou depuis cette file.',
   },
 };

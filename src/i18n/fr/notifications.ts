@@ -53,8 +53,14 @@ export const notifications: typeof english = {
     post_hidden: {
       title: 'La modération a masqué votre publication',
       message: 'Les autres membres ne la voient plus.',
-      setting: 'Modération',
+      setting: 'Publications masquées',
       settingHint: 'Quand une de vos publications est masquée',
+    },
+    place_hidden: {
+      title: 'La modération a masqué votre lieu',
+      message: '{{name}} ne figure plus sur la carte.',
+      setting: 'Lieux masqués',
+      settingHint: 'Quand un lieu que vous avez ajouté est masqué',
     },
   },
 };

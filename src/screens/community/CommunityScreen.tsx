@@ -51,10 +51,12 @@ export function CommunityScreen(): ReactNode {
           onChange={setSection}
         />
       </View>
-      {section === 'groups' ? (
-        <GroupBrowser />
-      ) : (
-        <>
+      <View style={styles.content}>
+        {section === 'groups' && <GroupBrowser />}
+        <View
+          aria-hidden={section !== 'feed'}
+          style={[StyleSheet.absoluteFill, section !== 'feed' && styles.hidden]}
+        >
           <PostFeed
             hasFloatingButton
             emptyState={
@@ -67,12 +69,15 @@ export function CommunityScreen(): ReactNode {
             }
           />
           <NewPostButton />
-        </>
-      )}
+        </View>
+      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   sections: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  content: { flex: 1 },
+  // `display: 'none'` would remove the native list, and its scroll position with it.
+  hidden: { opacity: 0, pointerEvents: 'none', zIndex: -1 },
 });

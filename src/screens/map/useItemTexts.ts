@@ -1,3 +1,4 @@
+import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
 
 import type { MapItem } from '../../domain/mapItems';
@@ -33,10 +34,10 @@ export function useItemTexts(): ItemTexts {
       }
       if (item.layer !== 'activity')
         return joinDetails([t(`map.placeKinds.${item.layer}`), item.place.openingNote]);
-      const { author, isOwn, at, quantity, unit } = item.activity;
+      const { author, isOwn, date, quantity, unit } = item.activity;
       return joinDetails([
         isOwn ? t('map.ownActivity') : author.displayName,
-        formatShortDay(new Date(at)),
+        formatShortDay(parseISO(date)),
         quantity !== null && unit && formatQuantity(quantity, unit),
       ]);
     },

@@ -5,24 +5,25 @@ import { StyleSheet, View } from 'react-native';
 
 import { PlacePreview } from './PlacePreview';
 import { ReportReasons } from './ReportReasons';
-import { useModerationCommands, type ModeratedContent } from './useModerationCommands';
-import { AlertDialog } from '../../components/AlertDialog';
+import type { ModeratedComment, ModeratedPlace, ModeratedPost } from '../../api/generated';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Card } from '../../components/Card';
 import { ContentHeading } from '../../components/community/ContentHeading';
 import { PostBody } from '../../components/community/PostBody';
+import { SuspendDialog } from '../../components/community/SuspendDialog';
 import { Tag } from '../../components/Tag';
 import { TextButton } from '../../components/TextButton';
+import { useModerationCommands } from '../../hooks/useModerationCommands';
 import { spacing } from '../../theme/tokens';
 
-type Props = { content: ModeratedContent };
+type Props = { content: ModeratedPost | ModeratedComment | ModeratedPlace };
 
 export function ModerationCard({ content }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { pendingAction, moderateContent, setSuspended } = useModerationCommands();
+  const { pendingAction, moderateContent } = useModerationCommands();
   const [isConfirmingSuspension, setIsConfirmingSuspension] = useState(false);
   const { author, status, reports, isAuthorSuspended } = content;
 
@@ -36,7 +37,7 @@ export function ModerationCard({ content }: Props): ReactNode {
       <ButtonRow>
         <Button
           variant="secondary"
-          label={t('moderation.restore')}
+          label={t(status === 'hidden' ? 'moderation.restore' : 'moderation.keep')}
           isLoading={pendingAction === 'restore'}
           onPress={() => void moderateContent(content, 'restore')}
         />
@@ -68,15 +69,7 @@ export function ModerationCard({ content }: Props): ReactNode {
         )}
       </View>
       {isConfirmingSuspension && (
-        <AlertDialog
-          isDestructive
-          icon="pause-circle-outline"
-          title={t('moderation.suspension.title', { name: author.displayName })}
-          message={t('moderation.suspension.message')}
-          confirmLabel={t('moderation.suspension.confirm')}
-          onConfirm={() => setSuspended(author, true)}
-          onClose={() => setIsConfirmingSuspension(false)}
-        />
+        <SuspendDialog user={author} onClose={() => setIsConfirmingSuspension(false)} />
       )}
     </Card>
   );

@@ -11,8 +11,10 @@ const place = {
   kind: 'farm',
   name: 'Top Farm',
   openingNote: null,
+  lat: 48.1,
+  lng: -1.7,
 };
-const reports = ['Spam', 'Rude', 'Spam'].map((reason, index) => ({ id: String(index), reason }));
+const reports = ['spam', 'Rude', 'spam'].map((reason, index) => ({ id: String(index), reason }));
 const moderationFields = {
   id: 'content-id',
   status: 'reported',
@@ -28,10 +30,10 @@ async function openQueue(listPath: string, items: object[]) {
   return app;
 }
 
-it('counts the reports that give the same reason', async () => {
+it('translates and counts the reports that give the same reason', async () => {
   await openQueue('/moderation', [{ ...post, ...moderationFields }]);
 
-  expect(await screen.findByText('Spam × 2')).toBeOnTheScreen();
+  expect(await screen.findByText('Spam or advertising × 2')).toBeOnTheScreen();
 });
 
 it.each([
@@ -41,7 +43,7 @@ it.each([
 ])('hides an item of %s through %s', async (label, listPath, content) => {
   const { api, pressControl } = await openQueue(listPath, [{ ...content, ...moderationFields }]);
   const route = `POST ${listPath}/content-id`;
-  api.setResponse(route, '');
+  api.setHandler(route, () => ({ status: 204 }));
   await pressControl(label, 'radio');
 
   await pressControl('Hide');
@@ -50,9 +52,28 @@ it.each([
   expect(api.getRequests(route)).toMatchObject([{ body: { action: 'hide' } }]);
 });
 
+it('shows a reported place on a map', async () => {
+  const { pressControl } = await openQueue('/moderation/places', [
+    { ...place, ...moderationFields },
+  ]);
+
+  await pressControl('Places', 'radio');
+
+  expect(await screen.findByLabelText('Map of Top Farm')).toBeOnTheScreen();
+});
+
+it.each([
+  ['reported', 'Keep'],
+  ['hidden', 'Restore'],
+])('labels the restore action of a %s post "%s"', async (status, name) => {
+  await openQueue('/moderation', [{ ...post, ...moderationFields, status }]);
+
+  expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+});
+
 it('lifts a suspension', async () => {
   const { api, pressControl } = await openQueue('/moderation/suspensions', [AUTHOR]);
-  api.setResponse(`DELETE /moderation/suspensions/${AUTHOR.id}`, '');
+  api.setHandler(`DELETE /moderation/suspensions/${AUTHOR.id}`, () => ({ status: 204 }));
   await pressControl('Suspended', 'radio');
 
   await pressControl('Reinstate');

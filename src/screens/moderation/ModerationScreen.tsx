@@ -40,7 +40,7 @@ export function ModerationScreen(): ReactNode {
           onChange={setSection}
         />
         {section !== 'suspended' && (
-          <ChipRow>
+          <ChipRow wrap>
             {KIND_COUNT_FIELDS.map(([kind, countField]) => {
               const count = section === 'reported' && counts.data?.[countField];
               return (

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import type { ReportResponse } from '../../api/generated';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
+import { REPORT_REASON_CODES } from '../../domain/reportReasons';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { radii, spacing } from '../../theme/tokens';
 
@@ -25,9 +26,11 @@ export function ReportReasons({ reports }: Props): ReactNode {
       </View>
       {uniq(reports.map(({ reason }) => reason)).map((reason) => {
         const count = reports.filter((report) => report.reason === reason).length;
+        const code = REPORT_REASON_CODES.find((item) => item === reason);
+        const label = code ? t(`community.report.reasons.${code}`) : reason;
         return (
           <AppText key={reason} variant="caption" tone="warning">
-            {count > 1 ? `${reason} ×\u00a0${count}` : reason}
+            {count > 1 ? `${label} ×\u00a0${count}` : label}
           </AppText>
         );
       })}

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useModerationCommands } from './useModerationCommands';
 import SeedlingImage from '../../../assets/illustrations/seedling.svg';
 import { Chip } from '../../components/Chip';
 import { UserRow } from '../../components/community/UserRow';
 import { PagedList } from '../../components/PagedList';
 import { StateMessage } from '../../components/StateMessage';
+import { useModerationCommands } from '../../hooks/useModerationCommands';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 
 export function SuspendedUserList(): ReactNode {

@@ -50,6 +50,10 @@ it.each<[Content, RegExp]>([
   ],
   [{ kind: 'new_follower', ...actor }, /Allotment 12 now follows you/],
   [{ kind: 'post_hidden', postId: 'post-id' }, /A moderator has hidden your post/],
+  [
+    { kind: 'place_hidden', placeId: 'place-id', name: 'Top Farm' },
+    /Top Farm is no longer on the map/,
+  ],
 ])('translates notification %#', async (content, expected) => {
   await renderInbox([content]);
 

@@ -16,6 +16,7 @@ export const NOTIFICATION_KINDS: Record<
   new_comment: { group: 'community', icon: 'chatbubble-outline', tone: 'watering' },
   new_follower: { group: 'community', icon: 'person-add-outline', tone: 'treatment' },
   post_hidden: { group: 'community', icon: 'eye-off-outline', tone: 'harvest' },
+  place_hidden: { group: 'community', icon: 'location-outline', tone: 'harvest' },
 };
 
 export function listGroupKinds(group: NotificationGroup): NotificationKind[] {

@@ -17,6 +17,7 @@ export function useNotificationContent(
   const navigation = useNavigation();
   const { formatDate } = useFormat();
   const { formatCropList, formatTemperature } = useWeatherFormat();
+  const actorName = ('actorName' in content && content.actorName) || t('community.unnamedUser');
 
   function formatDatedTitle(kind: 'frost_warning' | 'task_digest', date: string): string {
     return date === today
@@ -59,15 +60,21 @@ export function useNotificationContent(
       };
     case 'new_comment':
       return {
-        title: t('notifications.kinds.new_comment.title', { name: content.actorName }),
+        title: t('notifications.kinds.new_comment.title', { name: actorName }),
         message: content.text,
         openScreen: () => navigation.navigate('PostDetail', { postId: content.postId }),
       };
     case 'new_follower':
       return {
-        title: t('notifications.kinds.new_follower.title', { name: content.actorName }),
+        title: t('notifications.kinds.new_follower.title', { name: actorName }),
         message: t('notifications.kinds.new_follower.message'),
         openScreen: () => navigation.navigate('PublicProfile', { userId: content.actorId }),
+      };
+    case 'place_hidden':
+      return {
+        title: t('notifications.kinds.place_hidden.title'),
+        message: t('notifications.kinds.place_hidden.message', { name: content.name }),
+        openScreen: () => navigation.navigate('NearbyMap'),
       };
     case 'post_hidden':
       return {

@@ -6,6 +6,7 @@ import { ActivitySheet } from './ActivitySheet';
 import { Button } from '../../../components/Button';
 import { ActivitySummary } from '../../../components/community/ActivitySummary';
 import { Field } from '../../../components/form/Field';
+import { buildActivityPreview } from '../../../domain/feed';
 import type { PostFormValues } from '../../../domain/postForm';
 import { useAppSelector } from '../../../store/hooks';
 import { selectActivities, selectActivitiesById } from '../../../store/recordSelectors';
@@ -32,7 +33,7 @@ export function LinkedActivityField({ control }: Props): ReactNode {
       }
     >
       {activity ? (
-        <ActivitySummary activity={activity} showsNoteAndPhotos />
+        <ActivitySummary activity={buildActivityPreview(activity)} showsNoteAndPhotos />
       ) : (
         <Button
           variant="secondary"

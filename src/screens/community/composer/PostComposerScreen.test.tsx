@@ -5,7 +5,7 @@ import { buildPost, buildProfile } from '../../../../tests/communityFactories';
 import { buildActivity, buildPlot } from '../../../../tests/factories';
 import { buildErrorResponse } from '../../../../tests/FakeApi';
 import type { AppOptions } from '../../../../tests/renderApp';
-import { renderCommunity } from '../../../../tests/renderCommunity';
+import { emitLiveEvent, renderCommunity } from '../../../../tests/renderCommunity';
 
 async function writePost(options?: AppOptions) {
   const app = await renderCommunity([], options);
@@ -21,6 +21,18 @@ it('shows a published post at once', async () => {
   await pressControl('Publish');
 
   expect(await screen.findByRole('button', { name: 'First crate' })).toBeOnTheScreen();
+});
+
+it('drops a published post that was removed while the socket was closed', async () => {
+  const { api, pressControl } = await writePost();
+  await pressControl('Publish');
+  await screen.findByRole('button', { name: 'First crate' });
+  const [request] = api.getRequests('POST /posts');
+  api.setHandler(`GET /posts/${request!.body.id}`, () => buildErrorResponse(404, 'post_not_found'));
+
+  await emitLiveEvent({ kind: 'ready' });
+
+  expect(await screen.findByText('Your feed is quiet')).toBeOnTheScreen();
 });
 
 it('requires a group', async () => {

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { AUTHOR, buildPost, REGION_GROUP } from '../../../../tests/communityFactories';
+import { buildActivity, buildPlot } from '../../../../tests/factories';
 import { buildErrorResponse, buildPage } from '../../../../tests/FakeApi';
 import { emitLiveEvent, renderCommunity } from '../../../../tests/renderCommunity';
 
@@ -58,6 +59,59 @@ it('names a deleted author "deleted user"', async () => {
   expect(await screen.findByText('deleted user')).toBeOnTheScreen();
 });
 
+it('gives a default name to an author without one', async () => {
+  await renderCommunity([buildPost({ author: { ...AUTHOR, displayName: '' } })]);
+
+  expect(await screen.findByText('Grower')).toBeOnTheScreen();
+});
+
+it('loads the thumbnail of a single photo', async () => {
+  await renderCommunity([buildPost({ photoUrls: ['/media/photo-id'] })]);
+
+  const image = (await screen.findAllByLabelText('Photo 1 of 1')).at(-1)!;
+
+  expect([image.props.source].flat()).toMatchObject([
+    { uri: expect.stringContaining('size=thumbnail') },
+  ]);
+});
+
+it('abbreviates the age of a post', async () => {
+  await renderCommunity([post]);
+
+  expect(await screen.findByText('Brittany · 2 h ago')).toBeOnTheScreen();
+});
+
+it('shows the title and date of an activity', async () => {
+  const activity = { ...buildActivity(buildPlot()), date: '2026-07-13' };
+
+  await renderCommunity([buildPost({ activity })]);
+
+  expect(await screen.findByText('Tomato harvest')).toBeOnTheScreen();
+  expect(screen.getByText('Yesterday')).toBeOnTheScreen();
+});
+
+it('does not reload the feed after a visit to the groups', async () => {
+  const { api, pressControl } = await renderCommunity([post]);
+  await screen.findByText(post.text);
+
+  await pressControl('Groups', 'radio');
+  await pressControl('Feed', 'radio');
+
+  expect(api.getRequests('GET /posts')).toHaveLength(1);
+});
+
+it('shows the joined groups after an offline launch', async () => {
+  const { api, pressControl, restartApp } = await renderCommunity([post]);
+  await screen.findByText(post.text);
+  api.isOffline = true;
+
+  await restartApp();
+  await pressControl('Community', 'tab');
+  await pressControl('Groups', 'radio');
+
+  expect(await screen.findByRole('heading', { name: 'Your groups' })).toBeOnTheScreen();
+});
+
 describe('likes', () => {
   it('shows a like before the server answers', async () => {
     const { api, pressControl } = await renderCommunity([post]);
@@ -110,6 +164,22 @@ describe('live events', () => {
     expect(api.getRequests('GET /posts')).toHaveLength(1);
   });
 
+  it('drops a post of a later page that was removed while the socket was closed', async () => {
+    const olderPosts = [buildPost({ text: 'Older post', createdAt: '2026-07-01T00:00:00Z' })];
+    await renderCommunity(olderPosts, {
+      configureApi: (api) =>
+        api.setHandler('GET /posts', ({ params }) => ({
+          data: params.cursor === 'next' ? buildPage(olderPosts) : buildPage([post], 'next'),
+        })),
+    });
+    await screen.findByText('Older post');
+    olderPosts.pop();
+
+    await emitLiveEvent({ kind: 'ready' });
+
+    await waitFor(() => expect(screen.queryByText('Older post')).toBeNull());
+  });
+
   it('drops a post that was hidden while the socket was closed', async () => {
     const posts = [post];
     await renderCommunity(posts);
@@ -126,7 +196,7 @@ describe('post menu', () => {
   it('reports a post with the chosen reason', async () => {
     const { api, pressControl } = await renderCommunity([post]);
     const route = `POST /posts/${post.id}/report`;
-    api.setResponse(route, '');
+    api.setHandler(route, () => ({ status: 204 }));
 
     await pressControl('Post options');
     await pressControl('Report post');
@@ -134,12 +204,24 @@ describe('post menu', () => {
     await pressControl('Send report');
 
     await screen.findByText('Report sent. Thank you.');
-    expect(api.getRequests(route)).toMatchObject([{ body: { reason: 'Spam or advertising' } }]);
+    expect(api.getRequests(route)).toMatchObject([{ body: { reason: 'spam' } }]);
+  });
+
+  it('lets a moderator hide a post without reports', async () => {
+    const { api, pressControl } = await renderCommunity([post], { profile: { isModerator: true } });
+    const route = `POST /moderation/${post.id}`;
+    api.setHandler(route, () => ({ status: 204 }));
+
+    await pressControl('Post options');
+    await pressControl('Hide post');
+
+    await screen.findByText('Hidden from the community');
+    expect(api.getRequests(route)).toMatchObject([{ body: { action: 'hide' } }]);
   });
 
   it('removes the posts of a blocked author', async () => {
     const { api, pressControl } = await renderCommunity([post]);
-    api.setResponse(`PUT /users/${AUTHOR.id}/block`, '');
+    api.setHandler(`PUT /users/${AUTHOR.id}/block`, () => ({ status: 204 }));
     api.setHandler('GET /posts', () => buildErrorResponse(500));
 
     await pressControl('Post options');
@@ -151,7 +233,7 @@ describe('post menu', () => {
 
   it('removes a post that its author deletes', async () => {
     const { api, pressControl } = await renderCommunity([{ ...post, isOwn: true }]);
-    api.setResponse(`DELETE /posts/${post.id}`, '');
+    api.setHandler(`DELETE /posts/${post.id}`, () => ({ status: 204 }));
     api.setHandler('GET /posts', () => buildErrorResponse(500));
 
     await pressControl('Post options');

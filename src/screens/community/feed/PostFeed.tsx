@@ -10,7 +10,7 @@ import { usePostFeed } from './usePostFeed';
 import type { PostResponse } from '../../../api/generated';
 import { PostSkeleton } from '../../../components/community/PostSkeleton';
 import { PagedList } from '../../../components/PagedList';
-import type { FeedScope } from '../../../domain/feed';
+import { isPublished, type FeedScope } from '../../../domain/feed';
 import type { QueuedPost } from '../../../domain/records';
 import { selectIsOffline } from '../../../store/connectionSlice';
 import { useAppSelector } from '../../../store/hooks';
@@ -21,10 +21,6 @@ type Props = FeedScope & {
   emptyState: ReactElement;
   hasFloatingButton?: boolean;
 };
-
-function isPublished(post: PostResponse | QueuedPost): post is PostResponse {
-  return 'author' in post;
-}
 
 export function PostFeed({ groupId, authorId, header, ...listProps }: Props): ReactNode {
   const { query, firstPage, newPostCount } = usePostFeed({ groupId, authorId });

@@ -6,6 +6,7 @@ import { AlertDialog } from '../../../components/AlertDialog';
 import { Card } from '../../../components/Card';
 import { ContentHeading } from '../../../components/community/ContentHeading';
 import { PostBody } from '../../../components/community/PostBody';
+import { buildActivityPreview } from '../../../domain/feed';
 import type { QueuedPost } from '../../../domain/records';
 import { useToast } from '../../../hooks/useToast';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
@@ -24,7 +25,7 @@ export function QueuedPostCard({ post }: Props): ReactNode {
   const [isConfirming, setIsConfirming] = useState(false);
 
   function discardPost(): void {
-    dispatch(discardQueuedPost(post.id)).catch(() =>
+    dispatch(discardQueuedPost(post)).catch(() =>
       showToast({ kind: 'error', message: t('common.sync.storageFailed') }),
     );
   }
@@ -40,7 +41,7 @@ export function QueuedPostCard({ post }: Props): ReactNode {
         }}
       />
       <UploadStatus post={post} />
-      <PostBody post={{ ...post, activity: activity ?? null }} />
+      <PostBody post={{ ...post, activity: activity ? buildActivityPreview(activity) : null }} />
       {isConfirming && (
         <AlertDialog
           isDestructive

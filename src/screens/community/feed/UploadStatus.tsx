@@ -1,22 +1,21 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
+import { RatioBar } from '../../../components/charts/RatioBar';
 import { PendingTag } from '../../../components/PendingTag';
 import type { QueuedPost } from '../../../domain/records';
 import { selectIsOffline } from '../../../store/connectionSlice';
 import { useActionListener, useAppSelector } from '../../../store/hooks';
 import { selectPendingMutations } from '../../../store/queueSlice';
 import { photoUploadProgressed } from '../../../sync/events';
-import { createThemedStyles } from '../../../theme/ThemeContext';
-import { radii, spacing } from '../../../theme/tokens';
+import { spacing } from '../../../theme/tokens';
 
 type Props = { post: QueuedPost };
 
 export function UploadStatus({ post }: Props): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const isOffline = useAppSelector(selectIsOffline);
   const mutation = useAppSelector((state) =>
     selectPendingMutations(state).find(({ record }) => record.id === post.id),
@@ -28,7 +27,7 @@ export function UploadStatus({ post }: Props): ReactNode {
   const total = post.photoUrls.length;
   const uploadedCount = total - pendingUrls.length;
   const currentFraction = pendingUrls.includes(upload.photoUrl) ? upload.fraction : 0;
-  const percent = Math.round((100 * (uploadedCount + currentFraction)) / total);
+  const ratio = (uploadedCount + currentFraction) / total;
   const isUploading = !isOffline && pendingUrls.length > 0;
   const status = isUploading
     ? t('community.queue.uploading', { position: uploadedCount + 1, total })
@@ -49,19 +48,16 @@ export function UploadStatus({ post }: Props): ReactNode {
           aria-label={status}
           aria-valuemin={0}
           aria-valuemax={100}
-          aria-valuenow={percent}
-          style={styles.track}
+          aria-valuenow={Math.round(100 * ratio)}
         >
-          <View style={[styles.fill, { width: `${percent}%` }]} />
+          <RatioBar ratio={ratio} tone="primary" />
         </View>
       )}
     </View>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   status: { gap: spacing.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  track: { height: 6, borderRadius: radii.pill, backgroundColor: colors.track },
-  fill: { flex: 1, borderRadius: radii.pill, backgroundColor: colors.primary },
-}));
+});

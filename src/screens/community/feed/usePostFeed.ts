@@ -2,14 +2,21 @@ import compact from 'lodash/compact';
 import { useEffect, useMemo } from 'react';
 
 import { api, type PostResponse } from '../../../api/generated';
-import { isOwnPostInScope, reconcileFeed, type FeedScope } from '../../../domain/feed';
+import { isOwnPostInScope, isPublished, reconcileFeed, type FeedScope } from '../../../domain/feed';
 import type { QueuedPost } from '../../../domain/records';
 import { usePagedQuery, type PagedQuery } from '../../../hooks/usePagedQuery';
 import { useStoredQuery, type StoredQuery } from '../../../hooks/useStoredQuery';
-import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { selectPostsById, selectPublishedIds, storedPostsRead } from '../../../store/postsSlice';
+import { useActionListener, useAppDispatch, useAppSelector } from '../../../store/hooks';
+import {
+  selectDiscardedIds,
+  selectPostsById,
+  selectPublishedIds,
+  storedPostsRead,
+} from '../../../store/postsSlice';
 import { selectQueuedPosts } from '../../../store/queueSlice';
 import { selectUser } from '../../../store/sessionSlice';
+import { liveEventReceived } from '../../../sync/events';
+import { revalidatePosts } from '../../../sync/postCommands';
 
 type PostFeed = {
   query: PagedQuery<PostResponse | QueuedPost>;
@@ -26,6 +33,7 @@ export function usePostFeed({ groupId, authorId }: FeedScope): PostFeed {
   const postsById = useAppSelector(selectPostsById);
   const publishedIds = useAppSelector(selectPublishedIds);
   const queuedPosts = useAppSelector(selectQueuedPosts);
+  const discardedIds = useAppSelector(selectDiscardedIds);
 
   // The pages change only on request, while the first page alone follows the server.
   const params = { groupId, authorId, limit: PAGE_SIZE };
@@ -58,7 +66,8 @@ export function usePostFeed({ groupId, authorId }: FeedScope): PostFeed {
     const unsentPosts = queuedPosts.filter(
       (post) => isInScope(post) && !feed.postIds.includes(post.id),
     );
-    return { ...feed, items: [...unsentPosts, ...getPosts(feed.postIds)] };
+    const posts = [...unsentPosts, ...getPosts(feed.postIds)];
+    return { ...feed, items: posts.filter(({ id }) => !discardedIds.includes(id)) };
   }, [
     groupId,
     authorId,
@@ -69,7 +78,23 @@ export function usePostFeed({ groupId, authorId }: FeedScope): PostFeed {
     postsById,
     publishedIds,
     queuedPosts,
+    discardedIds,
   ]);
+
+  // The server does not replay the removals that a closed socket missed.
+  useActionListener(liveEventReceived, ({ kind }) => {
+    if (kind !== 'ready') return;
+    void dispatch(revalidatePosts({ groupId, authorId }, items.filter(isPublished)));
+  });
+
+  /** The posts in `publishedIds` are listed whatever the pages hold, so they need their own check. */
+  function refreshFeed(): Promise<unknown> {
+    const ownPosts = items.filter(isPublished).filter(({ id }) => publishedIds.includes(id));
+    return Promise.all([
+      pages.refetch(),
+      dispatch(revalidatePosts({ authorId: userId }, ownPosts)),
+    ]);
+  }
 
   // An empty or failed list has no scroll position to keep.
   const { refetch } = pages;
@@ -83,7 +108,7 @@ export function usePostFeed({ groupId, authorId }: FeedScope): PostFeed {
   const error = isHomeFeed ? stored.error : latest.error;
   const fetchTime = latest.fulfilledTimeStamp ? new Date(latest.fulfilledTimeStamp) : undefined;
   return {
-    query: { ...pages, items: isLoaded ? items : undefined, error },
+    query: { ...pages, items: isLoaded ? items : undefined, error, refetch: refreshFeed },
     firstPage: { fetchedAt: isHomeFeed ? stored.fetchedAt : fetchTime, error, refetch },
     newPostCount: pages.items && !needsReload ? newPostCount : 0,
   };

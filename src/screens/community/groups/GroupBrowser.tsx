@@ -23,6 +23,7 @@ export function GroupBrowser(): ReactNode {
   const [search, setSearch] = useState('');
   const kind = filter === 'all' ? undefined : filter;
   const groups = usePagedQuery('listGroups', { kind, search }, { tag: 'groups' });
+  const hasOverview = !kind && !search && Boolean(groups.items ?? groups.error);
 
   useEffect(() => {
     const timer = setTimeout(() => setSearch(searchText.trim()), SEARCH_DEBOUNCE_MS);
@@ -53,7 +54,7 @@ export function GroupBrowser(): ReactNode {
         // Each search starts at its first result.
         key={`${filter} ${search}`}
         query={groups}
-        header={!kind && !search && groups.items ? <GroupOverview /> : undefined}
+        header={hasOverview ? <GroupOverview /> : undefined}
         renderItem={(group) => <GroupRow group={group} />}
         emptyState={
           <StateMessage

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, TextInput, View } from 'react-native';
 
 import { api, type CommentCreate } from '../../../api/generated';
+import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
 import { useDiscardGuard } from '../../../components/form/useDiscardGuard';
 import { IconButton } from '../../../components/IconButton';
@@ -17,11 +18,17 @@ import { MAX_FONT_SCALE, radii, sizes, spacing, textVariants } from '../../../th
 import { CharacterCounter } from '../composer/CharacterCounter';
 import { useIsSuspended } from '../profiles/useIsSuspended';
 
-type Props = { inputRef: Ref<TextInput>; postId: string; onSent: (commentId: string) => void };
+type Props = {
+  inputRef: Ref<TextInput>;
+  postId: string;
+  /** True while the post accepts no comments. A draft is then kept, and can be copied. */
+  isClosed: boolean;
+  onSent: (commentId: string) => void;
+};
 
 const COUNTER_THRESHOLD = 0.8 * limits.MAX_COMMENT_LENGTH;
 
-export function CommentComposer({ inputRef, postId, onSent }: Props): ReactNode {
+export function CommentComposer({ inputRef, postId, isClosed, onSent }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const theme = useTheme();
@@ -47,6 +54,19 @@ export function CommentComposer({ inputRef, postId, onSent }: Props): ReactNode 
     Keyboard.dismiss();
     void notificationAsync(NotificationFeedbackType.Success);
     onSent(commentCreate.id);
+  }
+
+  if (isClosed && characterCount === 0) return null;
+  if (isClosed) {
+    return (
+      <View style={[styles.composer, { paddingBottom }]}>
+        <AppText variant="label" color="muted">
+          {t('community.comment.unsent')}
+        </AppText>
+        <AppText selectable>{text}</AppText>
+        {discardDialog}
+      </View>
+    );
   }
 
   return (

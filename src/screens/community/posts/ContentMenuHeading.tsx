@@ -10,11 +10,14 @@ import {
   type MenuStep,
 } from './ContentMenu';
 import { ContentHeading } from '../../../components/community/ContentHeading';
+import { useAppSelector } from '../../../store/hooks';
+import { selectUser } from '../../../store/sessionSlice';
 
 type Props = { content: Content };
 
 export function ContentMenuHeading({ content }: Props): ReactNode {
   const { t } = useTranslation();
+  const { isModerator } = useAppSelector(selectUser);
   // The state holds its own content, because the list can recycle this row while the menu is open.
   const [menu, setMenu] = useState<{ content: Content; step: MenuStep }>();
   const menuAction = {
@@ -26,7 +29,7 @@ export function ContentMenuHeading({ content }: Props): ReactNode {
     <View>
       <ContentHeading
         content={content}
-        action={listMenuActions(content).length > 0 ? menuAction : undefined}
+        action={listMenuActions(content, isModerator).length > 0 ? menuAction : undefined}
       />
       {menu && (
         <ContentMenu

@@ -64,3 +64,15 @@ it('replaces an open post once a moderator hides it', async () => {
 
   expect(await screen.findByText('This post is no longer available')).toBeOnTheScreen();
 });
+
+it('keeps the draft of a comment when its post is removed', async () => {
+  const { api, fillField } = await openPost();
+  await fillField('Add a comment', 'None here.');
+  api.setHandler(`GET /posts/${post.id}`, () => buildErrorResponse(404, 'post_not_found'));
+  api.setResponse('GET /posts', buildPage([]));
+
+  await emitLiveEvent({ kind: 'post_removed', postId: post.id });
+
+  await screen.findByText('This post is no longer available');
+  expect(screen.getByText('None here.')).toBeOnTheScreen();
+});

@@ -1,7 +1,10 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, type TextInput } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
+import { CommentComposer } from './CommentComposer';
 import { PostThread } from './PostThread';
 import MagnifierImage from '../../../../assets/illustrations/magnifier.svg';
 import { api } from '../../../api/generated';
@@ -11,8 +14,10 @@ import { Screen } from '../../../components/Screen';
 import { ScrollContent } from '../../../components/ScrollContent';
 import { StackHeader } from '../../../components/StackHeader';
 import { StateMessage } from '../../../components/StateMessage';
-import { useAppSelector } from '../../../store/hooks';
+import { useBottomInset } from '../../../hooks/useBottomInset';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectPostsById } from '../../../store/postsSlice';
+import { refreshPost } from '../../../sync/postCommands';
 
 type Props = StaticScreenProps<{ postId: string }>;
 
@@ -24,6 +29,15 @@ export function PostDetailScreen({ route }: Props): ReactNode {
     { refetchOnMountOrArgChange: true },
   );
   const post = useAppSelector((state) => selectPostsById(state)[postId]);
+  const dispatch = useAppDispatch();
+  const bottomInset = useBottomInset();
+  const inputRef = useRef<TextInput>(null);
+  const [sentCommentId, setSentCommentId] = useState<string>();
+
+  function handleCommentSent(commentId: string): void {
+    setSentCommentId(commentId);
+    void dispatch(refreshPost(postId));
+  }
 
   function renderPlaceholder(): ReactNode {
     if (post === null) {
@@ -41,11 +55,32 @@ export function PostDetailScreen({ route }: Props): ReactNode {
   return (
     <Screen>
       <StackHeader title={t('community.post.title')} />
-      {post ? (
-        <PostThread key={postId} post={post} />
-      ) : (
-        <ScrollContent>{renderPlaceholder()}</ScrollContent>
-      )}
+      <KeyboardAvoidingView
+        key={postId}
+        behavior="padding"
+        keyboardVerticalOffset={-bottomInset}
+        style={styles.thread}
+      >
+        {post ? (
+          <PostThread
+            post={post}
+            sentCommentId={sentCommentId}
+            onComment={() => inputRef.current?.focus()}
+          />
+        ) : (
+          <ScrollContent>{renderPlaceholder()}</ScrollContent>
+        )}
+        <CommentComposer
+          inputRef={inputRef}
+          postId={postId}
+          isClosed={!post || post.status === 'hidden'}
+          onSent={handleCommentSent}
+        />
+      </KeyboardAvoidingView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  thread: { flex: 1 },
+});

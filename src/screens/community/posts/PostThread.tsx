@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type TextInput } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { StyleSheet, View } from 'react-native';
 
-import { CommentComposer } from './CommentComposer';
 import { ContentMenuHeading } from './ContentMenuHeading';
 import { PostActions } from './PostActions';
 import { api, type CommentResponse, type PostResponse } from '../../../api/generated';
@@ -17,7 +15,6 @@ import { ChipRow } from '../../../components/ChipRow';
 import { PostBody } from '../../../components/community/PostBody';
 import { PagedList } from '../../../components/PagedList';
 import { Section } from '../../../components/Section';
-import { useBottomInset } from '../../../hooks/useBottomInset';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
 import { useActionListener, useAppDispatch } from '../../../store/hooks';
 import { liveEventReceived } from '../../../sync/events';
@@ -25,17 +22,14 @@ import { refreshPost } from '../../../sync/postCommands';
 import { spacing } from '../../../theme/tokens';
 import { GroupImage } from '../groups/GroupImage';
 
-type Props = { post: PostResponse };
+type Props = { post: PostResponse; sentCommentId?: string; onComment: () => void };
 
-/** A whole post, its comments and the field for a new one. */
-export function PostThread({ post }: Props): ReactNode {
+/** A whole post and its comments. */
+export function PostThread({ post, sentCommentId, onComment }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const bottomInset = useBottomInset();
   const listRef = useRef<FlashListRef<CommentResponse>>(null);
-  const inputRef = useRef<TextInput>(null);
-  const [sentCommentId, setSentCommentId] = useState<string>();
   const comments = usePagedQuery('listComments', { postId: post.id }, { tag: 'comments' });
   const isHidden = post.status === 'hidden';
 
@@ -51,11 +45,6 @@ export function PostThread({ post }: Props): ReactNode {
       void listRef.current?.scrollToIndex({ index: 0, viewPosition: 0.5, animated: true });
   }, [listedCommentId]);
 
-  function handleCommentSent(commentId: string): void {
-    setSentCommentId(commentId);
-    void dispatch(refreshPost(post.id));
-  }
-
   const header = (
     <View style={styles.header}>
       {isHidden && (
@@ -64,7 +53,7 @@ export function PostThread({ post }: Props): ReactNode {
       <Card>
         <ContentMenuHeading content={post} />
         <PostBody post={post} />
-        {!isHidden && <PostActions post={post} onComment={() => inputRef.current?.focus()} />}
+        {!isHidden && <PostActions post={post} onComment={onComment} />}
       </Card>
       {post.groups.length > 0 && (
         <ChipRow wrap>
@@ -86,35 +75,25 @@ export function PostThread({ post }: Props): ReactNode {
   );
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-bottomInset}
-      style={styles.thread}
-    >
-      <PagedList
-        ref={listRef}
-        query={{
-          ...comments,
-          refetch: () => Promise.all([comments.refetch(), dispatch(refreshPost(post.id))]),
-        }}
-        header={header}
-        renderItem={(comment) => (
-          <View style={styles.comment}>
-            <ContentMenuHeading content={comment} />
-            <AppText selectable>{comment.text}</AppText>
-          </View>
-        )}
-        emptyState={<AppText color="secondary">{t('community.comment.empty')}</AppText>}
-      />
-      {!isHidden && (
-        <CommentComposer inputRef={inputRef} postId={post.id} onSent={handleCommentSent} />
+    <PagedList
+      ref={listRef}
+      query={{
+        ...comments,
+        refetch: () => Promise.all([comments.refetch(), dispatch(refreshPost(post.id))]),
+      }}
+      header={header}
+      renderItem={(comment) => (
+        <View style={styles.comment}>
+          <ContentMenuHeading content={comment} />
+          <AppText selectable>{comment.text}</AppText>
+        </View>
       )}
-    </KeyboardAvoidingView>
+      emptyState={<AppText color="secondary">{t('community.comment.empty')}</AppText>}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  thread: { flex: 1 },
   header: { gap: spacing.lg, paddingBottom: spacing.md },
   comment: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { BlockDialog } from './BlockDialog';
 import { ProfileBadges } from './ProfileBadges';
 import { ProfileCard } from './ProfileCard';
+import { SuspensionButton } from './SuspensionButton';
 import MagnifierImage from '../../../../assets/illustrations/magnifier.svg';
 import { api } from '../../../api/generated';
 import { AppText } from '../../../components/AppText';
@@ -62,6 +63,7 @@ export function PublicProfileScreen({ route }: Props): ReactNode {
           header={
             <>
               <ProfileCard profile={profile} />
+              <SuspensionButton profile={profile} />
               <ProfileBadges badges={profile.badges} />
             </>
           }

@@ -4,8 +4,8 @@ import { AUTHOR, buildPost, buildProfile } from '../../../../tests/communityFact
 import { buildErrorResponse, buildPage, type FakeResponse } from '../../../../tests/FakeApi';
 import { renderCommunity } from '../../../../tests/renderCommunity';
 
-async function openProfile(response: FakeResponse) {
-  const app = await renderCommunity([buildPost()]);
+async function openProfile(response: FakeResponse, { isModerator = false } = {}) {
+  const app = await renderCommunity([buildPost()], { profile: { isModerator } });
   app.api.setHandler(`GET /users/${AUTHOR.id}`, () => response);
   await app.pressControl(/Allotment 12/);
   return app;
@@ -29,6 +29,16 @@ it('follows a user from their profile', async () => {
   await pressControl('Follow');
 
   expect(await screen.findByRole('button', { name: 'Unfollow' })).toBeOnTheScreen();
+});
+
+it('lets a moderator suspend a user from their profile', async () => {
+  const { api, pressControl } = await openProfile({ data: buildProfile() }, { isModerator: true });
+  api.setHandler(`PUT /moderation/suspensions/${AUTHOR.id}`, () => ({ status: 204 }));
+
+  await pressControl('Suspend from posting');
+  await pressControl('Suspend');
+
+  expect(await screen.findByText('Allotment 12 can no longer post')).toBeOnTheScreen();
 });
 
 it('says that a missing profile is not available', async () => {

@@ -1,17 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useRequestFeedback } from './useRequestFeedback';
 import {
   api,
-  type ModeratedComment,
+  type CommentResponse,
   type ModeratedPlace,
-  type ModeratedPost,
   type ModerationAction,
+  type PostResponse,
   type PublicUser,
-} from '../../api/generated';
-import { useRequestFeedback } from '../../hooks/useRequestFeedback';
+} from '../api/generated';
 
-export type ModeratedContent = ModeratedPost | ModeratedComment | ModeratedPlace;
+type ModeratedContent = PostResponse | CommentResponse | ModeratedPlace;
 
 type ModerationCommands = {
   pendingAction?: ModerationAction;
