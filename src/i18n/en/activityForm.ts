@@ -3,6 +3,7 @@ export const activityForm = {
   editTitle: 'Edit activity',
   saveAndAddAnother: 'Save and add another',
   saved: 'Saved: {{summary}}',
+  harvestNotPlanned: 'No harvest planned yet',
   type: 'Type of activity',
   dateTime: 'When',
   photosAndNote: 'Photos and note',
@@ -77,6 +78,8 @@ export const activityForm = {
   share: {
     title: 'Share to community',
     hint: 'Costs and exact location stay private',
+    firstPlotOnly:
+      'Only the entry for {{plotName}} is shared, so the post shows its part of the quantity, not the total.',
     disclosure:
       'Public: your name, the type, crop, variety, date, quantity, note, photos and the location to within 1 km. Costs, prices, labor and plot name stay private.',
   },

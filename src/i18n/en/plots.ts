@@ -112,6 +112,7 @@ export const plots = {
     nameRequired: 'Give this plot a name.',
     tooManyCrops: 'There are too many crops for one plot.',
     cropAreaTooLarge: 'This is more than the whole plot.',
+    areaBelowCropArea: 'One of its crops has a larger area. Reduce that too, further down.',
     crossingEdges: 'The edges cross. Move a corner, or undo.',
     noArea: 'These corners enclose no area. Move one, or add another.',
     tooManyPoints: 'This outline has too many corners. Undo the last ones.',

@@ -5,6 +5,7 @@ export const activityForm: typeof english = {
   editTitle: 'Modifier l’activité',
   saveAndAddAnother: 'Valider et continuer',
   saved: 'Enregistré : {{summary}}',
+  harvestNotPlanned: 'Pas encore dans l’agenda',
   type: 'Type d’activité',
   dateTime: 'Quand',
   photosAndNote: 'Photos et note',
@@ -87,6 +88,8 @@ export const activityForm: typeof english = {
   share: {
     title: 'Partager avec la communauté',
     hint: 'Les coûts et le lieu exact restent privés',
+    firstPlotOnly:
+      'Seule la saisie de « {{plotName}} » est partagée : la publication montre sa part de la quantité, pas le total.',
     disclosure:
       'Sont publics : votre nom, le type, la culture, la variété, la date, la quantité, la note, les photos et le lieu à 1 km près. Coûts, prix, temps de travail et nom de la parcelle restent privés.',
   },

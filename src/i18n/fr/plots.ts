@@ -115,6 +115,8 @@ export const plots: typeof english = {
     nameRequired: 'Donnez un nom à cette parcelle.',
     tooManyCrops: 'Il y a trop de cultures pour une seule parcelle.',
     cropAreaTooLarge: 'C’est plus que la parcelle entière.',
+    areaBelowCropArea:
+      'Une de ses cultures a une surface plus grande. Réduisez-la aussi, plus bas.',
     crossingEdges: 'Les côtés se croisent. Déplacez un coin, ou annulez.',
     noArea: 'Ces coins ne délimitent aucune surface. Déplacez-en un, ou ajoutez-en.',
     tooManyPoints: 'Ce contour a trop de coins. Annulez les derniers.',

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
 import { buildActivity, buildPlot } from '../../../tests/factories';
@@ -77,4 +77,12 @@ it('pages to the next photo in the viewer', async () => {
   await user.press(screen.getByRole('button', { name: 'Next photo' }));
 
   expect(screen.getByText('Photo 2 of 2')).toBeOnTheScreen();
+});
+
+it("withdraws a sowing's harvest offer once the task exists", async () => {
+  const { user } = await openDetail({ type: 'sowing' });
+
+  await user.press(await screen.findByRole('button', { name: 'Plan harvest' }));
+
+  await waitFor(() => expect(screen.queryByText('Plan harvest')).toBeNull());
 });

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityCosts } from './ActivityCosts';
 import { ActivityHero } from './ActivityHero';
 import { FieldRow } from './FieldRow';
+import { HarvestOfferBanner } from './HarvestOfferBanner';
 import { listActivityFields } from './listActivityFields';
 import { TreatmentSection } from './TreatmentSection';
 import NotebookImage from '../../../assets/illustrations/notebook.svg';
@@ -83,6 +84,7 @@ export function ActivityDetailScreen({ route }: Props): ReactNode {
       />
       <ScrollContent>
         <ActivityHero activity={activity} />
+        <HarvestOfferBanner activity={activity} />
         <RowGroup>
           {plot && (
             <FieldRow

@@ -7,6 +7,7 @@ import { AppText } from '../../components/AppText';
 import { CropImage } from '../../components/art/CropImage';
 import { Icon } from '../../components/Icon';
 import { PendingTag } from '../../components/PendingTag';
+import { getActivityRules } from '../../domain/activityRules';
 import type { Activity } from '../../domain/records';
 import { useCropCatalog } from '../../hooks/useCropCatalog';
 import { useFormat } from '../../hooks/useFormat';
@@ -25,7 +26,6 @@ export function ActivityHero({ activity }: Props): ReactNode {
   const { type, crop, variety, quantity, unit } = activity;
   const backgroundColor = useTheme().tones[type].background;
   const date = new Date(activity.at);
-  const isDilutable = type === 'treatment' || (type === 'fertilizing' && !activity.isCompost);
 
   return (
     <View style={[styles.hero, { backgroundColor }]}>
@@ -38,7 +38,7 @@ export function ActivityHero({ activity }: Props): ReactNode {
               <AppText variant="display" tone={type} maxFontSizeMultiplier={1}>
                 {format.formatQuantity(quantity, unit)}
               </AppText>
-              {isDilutable && (
+              {getActivityRules(type).isUndiluted && (
                 <AppText variant="caption" color="secondary">
                   {t('logbook.fields.beforeDilution')}
                 </AppText>

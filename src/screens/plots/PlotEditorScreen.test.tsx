@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { BRITTANY } from '../../../tests/factories';
+import { BRITTANY, buildPlot } from '../../../tests/factories';
 import { buildErrorResponse } from '../../../tests/FakeApi';
 import { renderPlotList } from '../../../tests/renderPlotList';
 
@@ -13,8 +13,8 @@ async function renderNewPlot() {
   return app;
 }
 
-async function renderExistingPlot() {
-  const app = await renderPlotList();
+async function renderExistingPlot(plot = buildPlot()) {
+  const app = await renderPlotList({ plots: [plot] });
   await app.pressControl(/Kitchen garden/);
   await app.pressControl('Edit plot');
 
@@ -40,6 +40,20 @@ it('creates a plot at the region centroid from a name and an area', async () => 
       isLocationDefaulted: true,
     }),
   );
+});
+
+it.each([
+  [2026, /^One of its crops has a larger area/],
+  [2025, /^Plot saved/],
+])('checks a reduced area against a crop area of %i', async (season, expected) => {
+  const { user, pressControl } = await renderExistingPlot(
+    buildPlot({ cropAreas: [{ crop: 'tomato', season, areaM2: 50 }] }),
+  );
+  await user.paste(screen.getByLabelText('Area'), '10');
+
+  await pressControl('Save');
+
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
 });
 
 it('marks a plot saved offline as pending', async () => {

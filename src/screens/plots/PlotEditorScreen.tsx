@@ -8,13 +8,13 @@ import { CropAreasField } from './CropAreasField';
 import { CropsField } from './CropsField';
 import { LocationField } from './LocationField';
 import { usePlotForm } from './usePlotForm';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
 import { AreaField } from '../../components/form/AreaField';
 import { Field } from '../../components/form/Field';
 import { FormScreen } from '../../components/form/FormScreen';
+import { RejectionBanner } from '../../components/form/RejectionBanner';
 import { TextField } from '../../components/form/TextField';
 import { useDiscardGuard } from '../../components/form/useDiscardGuard';
 import { useSeasons } from '../../components/plots/useSeasons';
@@ -29,9 +29,7 @@ import { useClock } from '../../hooks/useClock';
 import { useEditedRecord, type EditorParams } from '../../hooks/useEditedRecord';
 import { useRecordCommands } from '../../hooks/useRecordCommands';
 import { useToast } from '../../hooks/useToast';
-import { describeError } from '../../i18n/describeError';
 import { useAppSelector } from '../../store/hooks';
-import { selectRejectedMutations } from '../../store/queueSlice';
 import { selectPlotsById } from '../../store/recordSelectors';
 import { selectUser } from '../../store/sessionSlice';
 
@@ -45,7 +43,6 @@ export function PlotEditorScreen({ route }: Props): ReactNode {
   const getNow = useClock();
   const { saveChanges } = useRecordCommands();
   const user = useAppSelector(selectUser);
-  const rejected = useAppSelector(selectRejectedMutations).find(({ id }) => id === fixedMutationId);
   const { initial, original } = useEditedRecord(selectPlotsById, route.params);
   const [initialPlot] = useState(() => initial ?? createBlankPlot(user, randomUUID(), getNow()));
   const [cropAreaSeason, setCropAreaSeason] = useState(useSeasons().currentSeason);
@@ -97,15 +94,7 @@ export function PlotEditorScreen({ route }: Props): ReactNode {
       }
       submitCount={formState.submitCount}
     >
-      {rejected && (
-        <Banner
-          tone="error"
-          icon="alert-circle-outline"
-          message={t('common.sync.rejected', {
-            reason: describeError(t, { code: rejected.rejectionCode }),
-          })}
-        />
-      )}
+      <RejectionBanner mutationId={fixedMutationId} />
       <TextField
         control={control}
         name="name"

@@ -2,13 +2,14 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useEffectEvent } from 'react';
 import { useForm, type Control, type UseFormReturn } from 'react-hook-form';
 
+import { useSeasons } from '../../components/plots/useSeasons';
 import {
   buildPlotFormValues,
   createPlotFormSchema,
   formatAreaInput,
   type PlotFormValues,
 } from '../../domain/plotForm';
-import type { PlotLocation } from '../../domain/plots';
+import { findCropAreaError, type PlotLocation } from '../../domain/plots';
 import { calculateAreaM2 } from '../../domain/polygons';
 import type { Plot } from '../../domain/records';
 import { useLanguage } from '../../hooks/useLanguage';
@@ -25,9 +26,19 @@ export function usePlotForm(
   pickedLocation: PlotLocation | undefined,
 ): UseFormReturn<PlotFormValues, unknown, Plot> {
   const settings = { language: useLanguage(), unitSystem: useAppSelector(selectUnitSystem) };
+  const { currentSeason } = useSeasons();
+  // Past seasons are exempt, since the plot may have been larger then.
+  const schema = createPlotFormSchema(initialPlot, settings).refine(
+    (plot) =>
+      plot.areaM2 >= initialPlot.areaM2 ||
+      !plot.cropAreas.some(
+        ({ season, areaM2 }) => season >= currentSeason && findCropAreaError(plot, areaM2),
+      ),
+    { path: ['area'], message: 'plots.errors.areaBelowCropArea' },
+  );
   const form = useForm<PlotFormValues, unknown, Plot>({
     defaultValues: buildPlotFormValues(initialPlot, settings),
-    resolver: zodResolver(createPlotFormSchema(initialPlot, settings)),
+    resolver: zodResolver(schema),
   });
 
   const applyLocation = useEffectEvent((location: PlotLocation) => {

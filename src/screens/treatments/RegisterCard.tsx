@@ -57,9 +57,9 @@ export function RegisterCard({ activity }: Props): ReactNode {
           }
           title={product ?? t('treatments.register.unnamedProduct')}
           subtitle={joinDetails([
+            formatShortDay(new Date(at)),
             crop ? getCropName(crop) : t('common.wholePlot'),
             plot?.name,
-            formatShortDay(new Date(at)),
           ])}
           trailing={
             <PendingTag

@@ -1,10 +1,12 @@
 import { useState, type ReactNode } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../../components/Banner';
 import { RowDetails } from '../../../components/form/RowDetails';
 import { SwitchRow } from '../../../components/SwitchRow';
+import { useAppSelector } from '../../../store/hooks';
+import { selectPlotsById } from '../../../store/recordSelectors';
 import type { FormControl } from '../useActivityForm';
 
 type Props = { control: FormControl };
@@ -12,6 +14,8 @@ type Props = { control: FormControl };
 export function ShareRow({ control }: Props): ReactNode {
   const { t } = useTranslation();
   const { field } = useController({ control, name: 'shared' });
+  const plotIds = useWatch({ control, name: 'plotIds' });
+  const plotName = useAppSelector((state) => selectPlotsById(state)[plotIds[0] ?? '']?.name);
   const [hasToggled, setHasToggled] = useState(false);
 
   function changeShared(shared: boolean): void {
@@ -31,6 +35,13 @@ export function ShareRow({ control }: Props): ReactNode {
       {field.value && (
         <RowDetails scrollsIntoView={hasToggled}>
           <Banner tone="primary" icon="eye-outline" message={t('activityForm.share.disclosure')} />
+          {plotIds.length > 1 && (
+            <Banner
+              tone="warning"
+              icon="pie-chart-outline"
+              message={t('activityForm.share.firstPlotOnly', { plotName })}
+            />
+          )}
         </RowDetails>
       )}
     </>
