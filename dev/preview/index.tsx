@@ -6,6 +6,7 @@ import { App } from '../../src/App';
 import { writeSession } from '../../src/auth/sessionStorage';
 import type { Services } from '../../src/services/types';
 import { FakeDateTimeDialog } from '../fakes/FakeDateTimeDialog';
+import { fakeDocuments } from '../fakes/fakeDocuments';
 import { fakeDownloads } from '../fakes/fakeDownloads';
 import { createFakeIdentityProviders } from '../fakes/fakeIdentityProviders';
 import { FakeMapView } from '../fakes/FakeMapView';
@@ -25,6 +26,7 @@ async function startPreview(): Promise<void> {
     storage: fakeStorage,
     secureStore: fakeSecureStore,
     photoFiles: await createFakePhotoFiles(),
+    documents: fakeDocuments,
     downloads: fakeDownloads,
     reminders: new FakeReminders(),
     identityProviders: createFakeIdentityProviders(httpClient),

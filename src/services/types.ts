@@ -128,12 +128,24 @@ export type IdentityProvider = {
   requestCredential(config: AppConfig): Promise<ProviderCredential | null>;
 };
 
+/** `size` is in bytes, and absent when the file's provider does not give it. */
+export type PickedDocument = { uri: string; name: string; size?: number };
+
+/** Files that the user picks for an upload. */
+export type Documents = {
+  /** Resolves to a temporary copy of the file, or to null on cancel. */
+  pickDocument(mimeTypes: string[]): Promise<PickedDocument | null>;
+  appendDocument(formData: FormData, fieldName: string, file: PickedDocument): void;
+  deleteDocument(file: PickedDocument): void;
+};
+
 /** What the entry point provides to the app. */
 export type Services = {
   httpClient: AxiosInstance;
   storage: KeyValueStorage;
   secureStore: SecureStore;
   photoFiles: PhotoFiles;
+  documents: Documents;
   downloads: Downloads;
   reminders: Reminders;
   identityProviders: Record<Provider, IdentityProvider>;

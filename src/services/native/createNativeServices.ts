@@ -9,6 +9,7 @@ import { clearMediaCaches } from './clearMediaCaches';
 import { getApiUrl } from './getApiUrl';
 import { googleIdentityProvider } from './googleIdentityProvider';
 import { NativeDateTimeDialog } from './NativeDateTimeDialog';
+import { nativeDocuments } from './nativeDocuments';
 import { nativeDownloads } from './nativeDownloads';
 import { NativeMapView } from './NativeMapView';
 import { nativePhotoFiles } from './nativePhotoFiles';
@@ -20,6 +21,7 @@ export function createNativeServices(): Services {
     storage: AsyncStorage,
     secureStore: SecureStore,
     photoFiles: nativePhotoFiles,
+    documents: nativeDocuments,
     downloads: nativeDownloads,
     reminders: nativeReminders,
     identityProviders: { apple: appleIdentityProvider, google: googleIdentityProvider },

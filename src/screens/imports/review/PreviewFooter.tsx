@@ -1,0 +1,87 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ImportResult } from '../../../api/generated';
+import { AppText } from '../../../components/AppText';
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { ScreenFooter } from '../../../components/ScreenFooter';
+import { countRequiredQuestions } from '../../../domain/importAnswers';
+import { useFormat } from '../../../hooks/useFormat';
+import { describeImportError, type ImportError } from '../describeImportError';
+import { useImportFormat } from '../useImportFormat';
+import { useSpreadsheetPicker } from '../useSpreadsheetPicker';
+
+type Props = {
+  result: ImportResult;
+  isUpdating: boolean;
+  /** Means that `result` predates the latest answer. */
+  previewError?: ImportError;
+  importError?: ImportError;
+  onRetry: () => void;
+  onConfirm: () => void;
+};
+
+export function PreviewFooter({
+  result,
+  isUpdating,
+  previewError,
+  importError,
+  onRetry,
+  onConfirm,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const formats = useFormat();
+  const { buildCount, formatImportedCount } = useImportFormat();
+  const pickSpreadsheet = useSpreadsheetPicker();
+  const questionCount = countRequiredQuestions(result.questions);
+  const error = previewError ?? (result.importedCount > 0 ? importError : undefined);
+
+  function renderButton(): ReactNode {
+    if (isUpdating)
+      return <Button isLoading label={t('imports.review.updating')} onPress={onConfirm} />;
+    if (previewError) return <Button label={t('common.retry')} onPress={onRetry} />;
+    if (questionCount > 0) {
+      return (
+        <Button
+          disabled
+          label={t('imports.review.questionsLeft', { count: questionCount })}
+          onPress={onConfirm}
+        />
+      );
+    }
+    if (result.importedCount === 0) {
+      return (
+        <Button
+          variant="secondary"
+          label={t('imports.chooseAnotherFile')}
+          onPress={() => void pickSpreadsheet()}
+        />
+      );
+    }
+    return (
+      <Button
+        label={t('imports.review.confirm', { activities: formatImportedCount(result) })}
+        onPress={onConfirm}
+      />
+    );
+  }
+
+  return (
+    <ScreenFooter>
+      {error && (
+        <Banner
+          tone="error"
+          icon="alert-circle-outline"
+          message={describeImportError(t, formats, error)}
+        />
+      )}
+      {!error && result.errors.length > 0 && (
+        <AppText variant="captionStrong" tone="warning" align="center">
+          {t('imports.review.errorCount', buildCount(result.errors.length))}
+        </AppText>
+      )}
+      {renderButton()}
+    </ScreenFooter>
+  );
+}
