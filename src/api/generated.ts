@@ -10,12 +10,12 @@ export const addTagTypes = [
   "activities",
   "tasks",
   "weather",
+  "analytics",
   "notifications",
   "media",
   "sync",
   "imports",
   "exports",
-  "analytics",
   "groups",
   "posts",
   "comments",
@@ -300,6 +300,13 @@ const injectedRtkApi = api
           url: `/plots/${encodeURIComponent(String(queryArg.id))}/weather`,
         }),
         providesTags: ["weather"],
+      }),
+      getWeatherAdvice: build.query<
+        GetWeatherAdviceApiResponse,
+        GetWeatherAdviceApiArg
+      >({
+        query: () => ({ url: `/weather/advice` }),
+        providesTags: ["weather", "analytics"],
       }),
       listNotifications: build.query<
         ListNotificationsApiResponse,
@@ -1124,6 +1131,9 @@ export type GetPlotWeatherApiResponse =
 export type GetPlotWeatherApiArg = {
   id: string;
 };
+export type GetWeatherAdviceApiResponse =
+  /** status 200 Successful Response */ AdviceResponse;
+export type GetWeatherAdviceApiArg = void;
 export type ListNotificationsApiResponse =
   /** status 200 Successful Response */ PageNotificationResponse;
 export type ListNotificationsApiArg = {
@@ -1907,6 +1917,14 @@ export type WeatherResponse = {
   days: ForecastDay[];
   advice: (SkipWateringAdvice | FrostAdvice)[];
 };
+export type PlotAdvice = {
+  fetchedAt: string | null;
+  advice: (SkipWateringAdvice | FrostAdvice)[];
+};
+export type AdviceResponse = {
+  /** One for each unarchived plot that has advice */
+  items: PlotAdvice[];
+};
 export type FrostWarning = {
   kind: "frost_warning";
   date: string;
@@ -2399,6 +2417,7 @@ export type Figures = {
   savingsEur: number | null;
   isAboveBaseline: boolean;
   waterL: number;
+  waterAreaM2: number;
   waterLPerM2: number | null;
   waterSavedL: number | null;
   co2eKg: number | null;
@@ -2422,6 +2441,7 @@ export type CropFigures = {
   savingsEur: number | null;
   isAboveBaseline: boolean;
   waterL: number;
+  waterAreaM2: number;
   waterLPerM2: number | null;
   waterSavedL: number | null;
   co2eKg: number | null;
@@ -2533,11 +2553,14 @@ export type CropPlotArea = {
   areaM2: number;
   harvestKg: number;
   plotAreaM2: number;
-  season: number;
   hasOwnArea: boolean;
   isAreaApproximate: boolean;
   isCounted: boolean;
   wholePlotSharePercent: number;
+};
+export type PlotSeason = {
+  plotId: string;
+  season: number;
 };
 export type ComparisonStatus = "ok" | "too_few_peers" | "opted_out";
 export type ComparisonMetric = "yieldKgPerM2" | "costPerKgEur" | "waterLPerM2";
@@ -2607,6 +2630,7 @@ export type CropAnalyticsResponse = {
   figures: CropFigures;
   baseline: BaselineResponse;
   areaByPlot: CropPlotArea[];
+  areaSeasons: PlotSeason[];
   comparison: Comparison;
   seasonYields: SeasonYield[];
   yieldChange: YieldChange | null;

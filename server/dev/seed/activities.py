@@ -6,7 +6,11 @@ from cropkin.activities.service import build_activity
 from dev.seed.activity_factory import ActivityFactory
 from dev.seed.context import SeedContext, increment_revision
 from dev.seed.recent_calendar import schedule_recent_days
-from dev.seed.season_calendar import schedule_seasons, schedule_tomato_heating
+from dev.seed.season_calendar import (
+    schedule_cucumber_watering,
+    schedule_seasons,
+    schedule_tomato_heating,
+)
 
 
 def is_duplicate(first: ActivityCreate, second: ActivityCreate) -> bool:
@@ -28,6 +32,8 @@ def schedule_activities(context: SeedContext, *, owner: User) -> Iterator[Activi
                 yield fields
         if owner is context.accounts.amateur and "tomato" in factory.plot.crops:
             yield from schedule_tomato_heating(factory)
+        if owner is context.accounts.amateur and "cucumber" in factory.plot.crops:
+            yield from schedule_cucumber_watering(factory)
 
 
 async def seed_activities(context: SeedContext) -> None:

@@ -31,14 +31,14 @@ AMATEUR_LAYOUTS = [
         "Greenhouse",
         PlotKind.VEGETABLE_GARDEN,
         box(12, 1, 15, 6),
-        {"tomato": 8, "lambs_lettuce": 4, "cucumber": 2, "basil": 1},
+        {"tomato": 8, "lambs_lettuce": 2, "spinach": 2, "cucumber": 2, "basil": 1},
         covered=True,
     ),
     PlotLayout(
         "Raised beds",
         PlotKind.VEGETABLE_GARDEN,
         Polygon([(0, 9), (6, 9), (6, 11), (2, 11), (2, 14), (0, 14)]),
-        {"strawberry": 3, "lettuce": 3, "spinach": 2, "radish": 1},
+        {"strawberry": 3, "lettuce": 3, "spinach": 2, "carrot": 2, "radish": 1},
     ),
     PlotLayout(
         "Old allotment",

@@ -4,6 +4,7 @@ import math
 from collections.abc import Iterator
 from datetime import date, datetime, timedelta
 
+from cropkin.activities.models import ActivityType
 from cropkin.activities.schemas import ActivityCreate
 from cropkin.catalog.schemas import Crop
 from cropkin.catalog.service import load_crops
@@ -85,4 +86,14 @@ def schedule_tomato_heating(factory: ActivityFactory) -> Iterator[ActivityCreate
                 crop="tomato",
                 note="Refilled the heater for the cold nights.",
                 costs=[factory.build_cost_line("Heating", 16)],
+            )
+
+
+def schedule_cucumber_watering(factory: ActivityFactory) -> Iterator[ActivityCreate]:
+    """Raise the water use of cucumbers far enough above the baseline for a recommendation."""
+    for season in list_seasons(factory):
+        for week in range(12):
+            at = factory.pick_time(date(season, 6, 5) + timedelta(weeks=week))
+            yield factory.build_fields(
+                ActivityType.WATERING, at, minutes=5, crop="cucumber", quantity=30, unit="L"
             )

@@ -96,3 +96,30 @@ async def test_a_season_without_a_harvest_has_no_yield_change(grower, plot):
     await log_harvests(grower, plot, {2024: 200, 2025: 230})
 
     assert (await grower.get_json(TOMATO_PATH, season=2026))["yieldChange"] is None
+
+
+async def test_an_approximate_and_an_exact_area_give_no_yield_change(grower):
+    plot = await grower.create_plot(cropAreas=build_crop_areas(2026, tomato=10))
+    await log_harvests(grower, plot, {2025: 50, 2026: 50})
+    await grower.create_activity(plot, crop="leek", at=build_timestamp("2025-07-14"))
+
+    assert (await grower.get_json(TOMATO_PATH))["yieldChange"] is None
+
+
+async def list_area_seasons(grower, **params):
+    report = await grower.get_json(TOMATO_PATH, **params)
+    return [item["season"] for item in report["areaSeasons"]]
+
+
+async def test_area_seasons_include_earlier_harvests_without_an_own_area(grower):
+    plot = await grower.create_plot(cropAreas=build_crop_areas(2024, tomato=10))
+    await log_harvests(grower, plot, {2023: 50, 2024: 50, 2026: 50})
+
+    assert await list_area_seasons(grower, season=2026) == [2026, 2023]
+
+
+async def test_area_seasons_keep_the_harvested_season_after_a_later_activity(grower, plot):
+    await grower.create_activity(plot, at=build_timestamp("2025-09-14"))
+    await log_work(grower, plot, type="sowing")
+
+    assert await list_area_seasons(grower) == [2026, 2025]

@@ -1,6 +1,7 @@
 import pytest
 
 from tests.analytics.factories import (
+    TOMATO_PATH,
     build_crop_areas,
     build_timestamp,
     get_crops,
@@ -123,3 +124,29 @@ async def test_a_crop_with_an_approximate_area_claims_no_saving(grower, plot):
 
     assert tomato["waterSavedL"] is None
     assert tomato["missingReasons"]["waterSavedL"] == "approximate_area"
+
+
+@pytest.mark.parametrize(("path", "field"), [("/analytics", "totals"), (TOMATO_PATH, "figures")])
+async def test_water_use_includes_the_area_of_a_watered_plot_without_a_harvest(grower, path, field):
+    harvested_plot = await grower.create_plot(areaM2=10)
+    await grower.create_activity(harvested_plot)
+    await log_watering(grower, harvested_plot, 100)
+    await log_watering(grower, await grower.create_plot(areaM2=1000), 10_000)
+    await log_work(grower, await grower.create_plot(areaM2=500))
+
+    report = await grower.get_json(path)
+
+    assert pick_values(report[field], "waterAreaM2", "waterLPerM2") == (1010, 10)
+    assert [month["waterLPerM2"] for month in report["months"] if month["waterL"]] == [10]
+
+
+async def test_water_on_an_approximate_area_stays_out_of_the_median(grower, plot, create_peers):
+    await grower.create_activity(plot)
+    for peer, _ in await create_peers([10] * 5):
+        shared_plot = await peer.create_plot()
+        await peer.create_activity(shared_plot, crop="leek")
+        await log_watering(peer, shared_plot, 100)
+
+    comparison = (await grower.get_json(TOMATO_PATH))["comparison"]
+
+    assert pick_values(comparison, "medianYieldKgPerM2", "medianWaterLPerM2") == (0.1, None)

@@ -91,12 +91,19 @@ async def test_peers_give_each_comparison_status(growers, name, crop_id, expecte
     assert analytics["comparison"]["status"] == expected_status
 
 
-async def test_tomato_cost_of_the_amateur_is_above_the_peers(growers):
+@pytest.mark.parametrize(
+    "expected", [("cost_above_peers", "tomato"), ("crop_water_above_baseline", "cucumber")]
+)
+async def test_amateur_has_the_recommendation(growers, expected):
     recommendations = (await growers["amateur"].get_json("/analytics"))["recommendations"]
 
-    assert ("cost_above_peers", "tomato") in [
-        (item["code"], item.get("crop")) for item in recommendations
-    ]
+    assert expected in [(item["code"], item.get("crop")) for item in recommendations]
+
+
+async def test_amateur_grows_crops_on_two_plots(growers):
+    practices = (await growers["amateur"].get_json("/analytics"))["practices"]
+
+    assert [item["crop"] for item in practices["plotComparisons"]] == ["carrot", "spinach"]
 
 
 @pytest.mark.parametrize("name", ["amateur", "pro"])

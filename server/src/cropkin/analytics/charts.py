@@ -14,7 +14,7 @@ from cropkin.analytics.formulas import ZERO, calculate_shares, round_to_cents, s
 from cropkin.analytics.production import Production
 from cropkin.analytics.references import CropReferences
 from cropkin.analytics.reports import Report
-from cropkin.analytics.schemas.figures import MonthFigures, TypeLabor
+from cropkin.analytics.schemas.figures import Figures, MonthFigures, TypeLabor
 from cropkin.analytics.sums import (
     IS_HARVEST,
     SUM_COLUMNS,
@@ -63,7 +63,7 @@ def build_type_labor(labor_by_type: dict[str, Decimal]) -> list[TypeLabor]:
 
 
 async def fetch_charts(
-    session: AsyncSession, *, report: Report, area_m2: Decimal | None, crop: str | None = None
+    session: AsyncSession, *, report: Report, figures: Figures, crop: str | None = None
 ) -> Charts:
     """With crop, count only its activities and its share of the whole-plot activities."""
     scope = report.scope
@@ -89,7 +89,12 @@ async def fetch_charts(
             unsold_sums[month_index][unsold_crop] = sums
     months = [
         build_month_figures(
-            Production(add_sums(month_sums[index]), unsold_sums[index], area_m2 or ZERO),
+            Production(
+                add_sums(month_sums[index]),
+                unsold_sums[index],
+                area_m2=figures.area_m2 or ZERO,
+                water_area_m2=figures.water_area_m2,
+            ),
             month_start=month_start,
             references=report.references,
         )

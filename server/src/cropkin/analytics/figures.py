@@ -157,6 +157,7 @@ def build_figures(
         savings_eur=None if signed_savings_eur is None else max(signed_savings_eur, ZERO),
         is_above_baseline=signed_savings_eur is not None and signed_savings_eur < 0,
         water_l=sums.water_l,
+        water_area_m2=production.water_area_m2,
         water_l_per_m2=production.water_l_per_m2,
         water_saved_l=water_saved_l,
         co2e_kg=co2e_kg,

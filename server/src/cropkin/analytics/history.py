@@ -1,6 +1,7 @@
 """Queries over all of a grower's seasons."""
 
 from collections import defaultdict
+from collections.abc import Mapping
 from datetime import datetime
 from typing import NamedTuple
 
@@ -10,7 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from cropkin.activities.models import Activity, ActivityType
 from cropkin.analytics.formulas import MIN_ACTIVITY_COUNT
 from cropkin.analytics.periods import build_season_period
-from cropkin.analytics.plantings import group_plantings_by_crop, summarize_plots
+from cropkin.analytics.plantings import Planting, group_plantings_by_crop, summarize_plots
 from cropkin.analytics.production import Production, combine_plantings
 from cropkin.analytics.reports import Report, Scope
 from cropkin.analytics.sums import TIMESTAMP_ARRAY, fetch_activity_groups
@@ -72,10 +73,10 @@ async def fetch_logbook_summary(session: AsyncSession, *, scope: Scope) -> Logbo
     )
 
 
-async def fetch_crop_history(
+async def fetch_season_plantings(
     session: AsyncSession, *, report: Report, crop: str
-) -> dict[int, Production]:
-    """Return the production of each season in which crop has a harvest, oldest first."""
+) -> dict[int, list[Planting]]:
+    """Return the plantings of crop by season, oldest first."""
     scope, calendar = report.scope, report.scope.period.calendar
     crop_plot_ids = await session.scalars(
         select(Activity.plot_id).where(*scope.all_time_conditions, Activity.crop == crop).distinct()
@@ -89,11 +90,18 @@ async def fetch_crop_history(
     for group in groups:
         groups_by_season[calendar.get_season(group.last_at)].append(group)
 
-    history = {}
+    plantings_by_season = {}
     for season, season_groups in sorted(groups_by_season.items()):
         period = build_season_period(calendar, season=season)
         summaries = summarize_plots(report.plots, groups=season_groups, period=period)
-        production = combine_plantings(group_plantings_by_crop(summaries).get(crop, []))
-        if production.sums.harvest_kg:
-            history[season] = production
-    return history
+        plantings_by_season[season] = group_plantings_by_crop(summaries).get(crop, [])
+    return plantings_by_season
+
+
+def build_crop_history(plantings_by_season: Mapping[int, list[Planting]]) -> dict[int, Production]:
+    """Return the production of each season that has a harvest."""
+    return {
+        season: production
+        for season, plantings in plantings_by_season.items()
+        if (production := combine_plantings(plantings)).sums.harvest_kg
+    }

@@ -109,7 +109,7 @@ def build_snapshot_arrays(summaries: Iterable[PlotSummary]) -> dict[str, object]
         ),
         "costs_per_kg_eur": convert_to_floats(item.cost_per_kg_eur for item in items),
         "water_uses_l_per_m2": convert_to_floats(
-            None if item.is_area_approximate else item.water_l_per_m2 for item in items
+            None if item.is_water_area_approximate else item.water_l_per_m2 for item in items
         ),
     }
 

@@ -2,7 +2,6 @@
 
 from collections import defaultdict
 from collections.abc import Iterable, Mapping, Sequence
-from datetime import datetime
 from decimal import Decimal
 from typing import NamedTuple, TypeVar
 from uuid import UUID
@@ -34,7 +33,6 @@ class Planting(NamedTuple):
     is_area_approximate: bool
     whole_plot_share: Decimal
     watered_week_count: int
-    last_at: datetime
     sums: Sums
 
 
@@ -112,7 +110,6 @@ def summarize_plot(
                 watered_week_count=len(group.watered_week_indexes | shared_weeks)
                 if shares[crop]
                 else len(group.watered_week_indexes),
-                last_at=group.last_at,
                 sums=add_share(group.sums, shared_sums=shared_sums, share=shares[crop]),
             )
         )
@@ -147,3 +144,9 @@ def group_plantings_by_crop(summaries: Iterable[PlotSummary]) -> dict[str, list[
 def filter_counted_in_area(items: Sequence[ItemT]) -> Sequence[ItemT]:
     """Return the harvested items or, before any harvest, all items."""
     return [item for item in items if item.sums.harvest_kg] or items
+
+
+def filter_counted_in_water_area(items: Sequence[ItemT]) -> Sequence[ItemT]:
+    """Return the items that are counted in the area or have a watering in liters."""
+    counted_plot_ids = {item.plot.id for item in filter_counted_in_area(items)}
+    return [item for item in items if item.sums.water_l or item.plot.id in counted_plot_ids]

@@ -53,11 +53,16 @@ def predict_yield(season_yields: Sequence[SeasonYield]) -> Prediction:
 def build_yield_change(
     season_yields: Sequence[SeasonYield], *, seasons: range
 ) -> YieldChange | None:
-    """Compare the last of seasons that has a harvest with the harvested season before it."""
+    """Compare the last of seasons that has a harvest with the harvested season before it.
+
+    Return None when only one of the two has an approximate area.
+    """
     points = [point for point in season_yields if point.season < seasons.stop]
     if len(points) < 2 or points[-1].season not in seasons:
         return None
     previous, latest = points[-2:]
+    if previous.is_area_approximate != latest.is_area_approximate:
+        return None
     difference_percent = formulas.calculate_difference_percent(
         value=latest.yield_kg_per_m2, reference=previous.yield_kg_per_m2
     )

@@ -6,9 +6,13 @@ from cropkin.accounts.models import User
 from cropkin.analytics import costs, formulas
 from cropkin.analytics.baselines import build_baseline_response
 from cropkin.analytics.charts import fetch_charts
-from cropkin.analytics.history import fetch_crop_history, fetch_logbook_summary
+from cropkin.analytics.history import (
+    build_crop_history,
+    fetch_logbook_summary,
+    fetch_season_plantings,
+)
 from cropkin.analytics.peers import build_comparison, fetch_peer_medians
-from cropkin.analytics.periods import SeasonCalendar, build_calendar, build_period
+from cropkin.analytics.periods import build_calendar, build_period
 from cropkin.analytics.plantings import Planting, filter_counted_in_area
 from cropkin.analytics.practices import build_practices, compare_plots, compare_seasons
 from cropkin.analytics.prediction import build_season_yields, build_yield_change, predict_yield
@@ -24,6 +28,7 @@ from cropkin.analytics.schemas.responses import (
     CropAnalyticsResponse,
     CropPlotArea,
     PlotArea,
+    PlotSeason,
 )
 from cropkin.analytics.varieties import fetch_variety_sums
 from cropkin.analytics.weather_recommendations import fetch_weather_recommendations
@@ -56,9 +61,7 @@ def build_constants(owner: User) -> AnalyticsConstants:
     )
 
 
-def build_crop_plot_areas(
-    plantings: list[Planting], *, calendar: SeasonCalendar
-) -> list[CropPlotArea]:
+def build_crop_plot_areas(plantings: list[Planting]) -> list[CropPlotArea]:
     counted_plot_ids = {planting.plot.id for planting in filter_counted_in_area(plantings)}
     return [
         CropPlotArea(
@@ -67,13 +70,24 @@ def build_crop_plot_areas(
             area_m2=planting.area_m2,
             harvest_kg=planting.sums.harvest_kg,
             plot_area_m2=planting.plot.area_m2,
-            season=calendar.get_season(planting.last_at),
             has_own_area=planting.has_own_area,
             is_area_approximate=planting.is_area_approximate,
             is_counted=planting.plot.id in counted_plot_ids,
             whole_plot_share_percent=planting.whole_plot_share * 100,
         )
         for planting in plantings
+    ]
+
+
+def list_area_seasons(
+    plantings_by_season: dict[int, list[Planting]], *, period_seasons: range
+) -> list[PlotSeason]:
+    """Outside period_seasons, include each harvest without an own area, which affects the trend."""
+    return [
+        PlotSeason(plot_id=planting.plot.id, season=season)
+        for season, plantings in reversed(plantings_by_season.items())
+        for planting in plantings
+        if season in period_seasons or (planting.sums.harvest_kg and not planting.has_own_area)
     ]
 
 
@@ -89,7 +103,7 @@ async def get_analytics(
         key=lambda figures: (-figures.harvest_kg, figures.crop),
     )
     logbook = await fetch_logbook_summary(session, scope=scope)
-    charts = await fetch_charts(session, report=report, area_m2=totals.area_m2)
+    charts = await fetch_charts(session, report=report, figures=totals)
     cost_rows = await costs.fetch_cost_rows(session, conditions=conditions)
     variety_sums = await fetch_variety_sums(session, conditions=conditions)
     costed_crops = [figures.crop for figures in crops if figures.cost_per_kg_eur]
@@ -139,10 +153,11 @@ async def get_crop_analytics(
     figures = report.build_crop_figures(crop)
 
     conditions = scope.build_crop_conditions(crop)
-    charts = await fetch_charts(session, report=report, area_m2=figures.area_m2, crop=crop)
+    charts = await fetch_charts(session, report=report, figures=figures, crop=crop)
     cost_rows = await costs.fetch_cost_rows(session, conditions=conditions)
     cost_by_label = costs.sum_crop_costs(cost_rows, crop=crop, plantings=plantings)
-    history = await fetch_crop_history(session, report=report, crop=crop)
+    plantings_by_season = await fetch_season_plantings(session, report=report, crop=crop)
+    history = build_crop_history(plantings_by_season)
     medians = await fetch_peer_medians(
         session, user=owner, crops=[crop], metrics=list(ComparisonMetric), period=period
     )
@@ -161,7 +176,8 @@ async def get_crop_analytics(
         crop=crop,
         figures=figures,
         baseline=build_baseline_response(owner=owner, crop=crop, reference=references[crop]),
-        area_by_plot=build_crop_plot_areas(plantings, calendar=period.calendar),
+        area_by_plot=build_crop_plot_areas(plantings),
+        area_seasons=list_area_seasons(plantings_by_season, period_seasons=period.seasons),
         water_by_plot=report.list_water_balances(crop),
         months=charts.months,
         costs_by_label=list(costs.build_label_costs(cost_by_label)),

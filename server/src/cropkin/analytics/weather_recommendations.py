@@ -10,8 +10,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from cropkin.analytics.reports import Report
 from cropkin.analytics.schemas.recommendations import FrostForecast, RainForecast
+from cropkin.planner.weather_advice import list_weather_advice
 from cropkin.weather.schemas import FrostAdvice, SkipWateringAdvice, WeatherAdvice
-from cropkin.weather.service import list_weather_advice
 
 AdviceT = TypeVar("AdviceT", bound=WeatherAdvice)
 

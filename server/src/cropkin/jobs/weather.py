@@ -5,9 +5,9 @@ from sqlalchemy import ColumnElement, select
 from cropkin.accounts.models import AuthSession, User
 from cropkin.accounts.sessions import SESSION_LIFETIME
 from cropkin.jobs.context import JobContext
+from cropkin.planner.frost_warnings import send_frost_warning
 from cropkin.plots.models import Plot
 from cropkin.weather.cache import get_grid_cell
-from cropkin.weather.frost_warnings import send_frost_warning
 from cropkin.weather.refresh import ForecastRefresher
 
 RECENT_USE_PERIOD = timedelta(days=30)

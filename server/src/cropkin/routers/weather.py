@@ -4,6 +4,8 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from cropkin.accounts.records import get_owned_record
+from cropkin.planner.tender_crops import fetch_tender_crops
+from cropkin.planner.weather_advice import list_plot_advice, list_unfetched_cells
 from cropkin.plots.models import Plot
 from cropkin.routers.dependencies import (
     AppForecastRefresher,
@@ -14,7 +16,7 @@ from cropkin.routers.dependencies import (
 )
 from cropkin.weather.cache import get_grid_cell
 from cropkin.weather.models import CachedForecast
-from cropkin.weather.schemas import WeatherResponse, WeatherStatus
+from cropkin.weather.schemas import AdviceResponse, WeatherResponse, WeatherStatus
 from cropkin.weather.service import build_empty_weather, build_plot_weather
 
 router = APIRouter(tags=["weather"])
@@ -34,6 +36,7 @@ async def get_plot_weather(
         return build_empty_weather(WeatherStatus.NO_SOURCE)
 
     now = datetime.now(UTC)
+    tender_crops = await fetch_tender_crops(session, owner_id=user.id, plots=[plot], now=now)
     cell = get_grid_cell(plot.centroid)
     forecast = await session.get(CachedForecast, cell)
     if forecast is None or forecast.fetched_at is None or forecast.next_fetch_at <= now:
@@ -42,4 +45,28 @@ async def get_plot_weather(
         await refresher.refresh_cell(cell, client=services.weather_client)
         async with session_factory() as cache_session:
             forecast = await cache_session.get_one(CachedForecast, cell)
-    return build_plot_weather(plot, forecast, time_zone=user.time_zone, now=now)
+    return build_plot_weather(
+        plot, forecast, tender_crops=tender_crops[plot.id], time_zone=user.time_zone, now=now
+    )
+
+
+# The app refetches the routes tagged "analytics" when a plot or an activity changes.
+@router.get("/weather/advice", tags=["analytics"])
+async def get_weather_advice(
+    session: DatabaseSession,
+    session_factory: AppSessionFactory,
+    services: AppServices,
+    refresher: AppForecastRefresher,
+    user: CurrentUser,
+) -> AdviceResponse:
+    if services.weather_client is None:
+        return AdviceResponse(items=[])
+
+    cells = await list_unfetched_cells(session, owner=user)
+    # The commit returns the request's connection to the pool before the source is called.
+    await session.commit()
+    for cell in cells:
+        await refresher.refresh_cell(cell, client=services.weather_client)
+    async with session_factory() as cache_session:
+        items = await list_plot_advice(cache_session, owner=user, now=datetime.now(UTC))
+    return AdviceResponse(items=items)

@@ -1,7 +1,6 @@
 from datetime import date, datetime, timedelta
 from zoneinfo import ZoneInfo
 
-from cropkin.catalog.service import load_crops
 from cropkin.plots.models import Plot
 from cropkin.weather.schemas import ForecastDay, ForecastHour, FrostAdvice, SkipWateringAdvice
 
@@ -24,18 +23,10 @@ def build_watering_advice(plot: Plot, days: list[ForecastDay]) -> list[SkipWater
     ]
 
 
-def list_tender_crops(plot: Plot) -> list[str]:
-    catalog = load_crops()
-    return [
-        crop for crop in plot.crops if crop in catalog and catalog[crop].frost_tolerance == "tender"
-    ]
-
-
 def build_frost_advice(
-    plot: Plot, hours: list[ForecastHour], *, time_zone: str, now: datetime
+    plot: Plot, hours: list[ForecastHour], *, tender_crops: list[str], time_zone: str, now: datetime
 ) -> list[FrostAdvice]:
     """Covered plots are included, because an unheated tunnel freezes too."""
-    tender_crops = list_tender_crops(plot)
     if not tender_crops:
         return []
 

@@ -6,7 +6,7 @@ from zoneinfo import ZoneInfo
 from cropkin.core.dates import get_day_end, get_day_start
 from cropkin.weather.schemas import ForecastDay, ForecastHour
 
-WET_DAY_PRECIP_MM = 1
+MIN_DAILY_PRECIP_MM = 1
 
 
 def calculate_precip_within(hour: ForecastHour, *, start: datetime, end: datetime) -> float:
@@ -18,14 +18,14 @@ def calculate_precip_within(hour: ForecastHour, *, start: datetime, end: datetim
 
 
 def summarize_day(hours: list[ForecastHour], *, day: date, time_zone: str) -> ForecastDay:
-    """A wet day takes the symbol of its wettest period, and a dry day that of midday."""
+    """The symbol is midday's or, from MIN_DAILY_PRECIP_MM, that of the largest precip_mm."""
     start = get_day_start(day, time_zone=time_zone)
     end = get_day_end(day, time_zone=time_zone)
     day_hours = [hour for hour in hours if start <= hour.time < end]
     precip_amounts = [calculate_precip_within(hour, start=start, end=end) for hour in hours]
     precip_mm = round(sum(precip_amounts), 1)
 
-    if precip_mm >= WET_DAY_PRECIP_MM:
+    if precip_mm >= MIN_DAILY_PRECIP_MM:
         representative_hour = hours[precip_amounts.index(max(precip_amounts))]
     else:
         midday = start.replace(hour=12)

@@ -55,6 +55,17 @@ class FrostAdvice(Schema):
 WeatherAdvice = SkipWateringAdvice | FrostAdvice
 
 
+class PlotAdvice(Schema):
+    """The advice of one plot, and the time at which its forecast was fetched."""
+
+    fetched_at: datetime | None
+    advice: list[WeatherAdvice]
+
+
+class AdviceResponse(Schema):
+    items: list[PlotAdvice] = Field(description="One for each unarchived plot that has advice")
+
+
 class WeatherStatus(StrEnum):
     """pending: the first fetch is in progress. unavailable: it failed. no_source: none is set."""
 

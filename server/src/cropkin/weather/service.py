@@ -2,13 +2,9 @@
 
 from datetime import datetime, timedelta
 
-from sqlalchemy import select
-from sqlalchemy.ext.asyncio import AsyncSession
-
-from cropkin.accounts.models import User
 from cropkin.plots.models import Plot
 from cropkin.weather.advice import build_frost_advice, build_watering_advice
-from cropkin.weather.cache import get_grid_cell, load_forecasts, read_hours
+from cropkin.weather.cache import read_hours
 from cropkin.weather.days import summarize_days
 from cropkin.weather.models import CachedForecast
 from cropkin.weather.schemas import WeatherAdvice, WeatherResponse, WeatherStatus
@@ -21,7 +17,7 @@ def build_empty_weather(status: WeatherStatus) -> WeatherResponse:
 
 
 def build_plot_weather(
-    plot: Plot, forecast: CachedForecast, *, time_zone: str, now: datetime
+    plot: Plot, forecast: CachedForecast, *, tender_crops: list[str], time_zone: str, now: datetime
 ) -> WeatherResponse:
     if forecast.fetched_at is None:
         return build_empty_weather(
@@ -32,7 +28,9 @@ def build_plot_weather(
     days = summarize_days(hours, time_zone=time_zone, now=now)
     advice: list[WeatherAdvice] = []
     if now - forecast.fetched_at <= MAX_ADVICE_FORECAST_AGE:
-        advice += build_frost_advice(plot, hours, time_zone=time_zone, now=now)
+        advice += build_frost_advice(
+            plot, hours, tender_crops=tender_crops, time_zone=time_zone, now=now
+        )
         advice += build_watering_advice(plot, days)
     return WeatherResponse(
         status=WeatherStatus.OK,
@@ -41,22 +39,3 @@ def build_plot_weather(
         days=days,
         advice=sorted(advice, key=lambda item: item.date),
     )
-
-
-async def list_weather_advice(
-    session: AsyncSession, *, owner: User, now: datetime
-) -> list[WeatherAdvice]:
-    """Return the advice for all unarchived plots of owner, by date, in two queries."""
-    plots = (
-        await session.scalars(
-            select(Plot).where(Plot.owner_id == owner.id, ~Plot.archived).order_by(Plot.created_at)
-        )
-    ).all()
-    forecasts_by_cell = await load_forecasts(
-        session, cells=[get_grid_cell(plot.centroid) for plot in plots]
-    )
-    advice: list[WeatherAdvice] = []
-    for plot in plots:
-        if forecast := forecasts_by_cell.get(get_grid_cell(plot.centroid)):
-            advice += build_plot_weather(plot, forecast, time_zone=owner.time_zone, now=now).advice
-    return sorted(advice, key=lambda item: item.date)

@@ -104,7 +104,10 @@ class Operands(Schema):
 
 
 class Figures(Schema):
-    """savingsEur is floored at 0. marginEur, waterSavedL and co2SavedKg can be negative."""
+    """savingsEur is floored at 0. marginEur, waterSavedL and co2SavedKg can be negative.
+
+    waterLPerM2 = waterL ÷ waterAreaM2, which adds the watered, unharvested plots to areaM2.
+    """
 
     harvest_kg: JsonDecimal
     area_m2: JsonDecimal | None
@@ -120,6 +123,7 @@ class Figures(Schema):
     savings_eur: JsonDecimal | None
     is_above_baseline: bool
     water_l: JsonDecimal
+    water_area_m2: JsonDecimal
     water_l_per_m2: JsonDecimal | None
     water_saved_l: JsonDecimal | None
     co2e_kg: JsonDecimal | None

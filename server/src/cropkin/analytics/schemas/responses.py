@@ -47,14 +47,18 @@ class PlotArea(Schema):
 
 
 class CropPlotArea(PlotArea):
-    """season is the one to set in Plot.cropAreas. The crop's area sums the isCounted entries."""
+    """The crop's area sums the isCounted entries."""
 
     plot_area_m2: JsonDecimal
-    season: int
     has_own_area: bool
     is_area_approximate: bool
     is_counted: bool
     whole_plot_share_percent: JsonDecimal
+
+
+class PlotSeason(Schema):
+    plot_id: UUID
+    season: int
 
 
 class PeriodAnalytics(Schema):
@@ -86,12 +90,14 @@ class CropAnalyticsResponse(PeriodAnalytics):
     """seasonYields, prediction and seasonComparison cover all seasons, whatever the period.
 
     yieldChange and seasonComparison need a harvest in 2 seasons, and plotComparison on 2 plots.
+    areaSeasons lists the entries to offer for Plot.cropAreas, latest season first.
     """
 
     crop: str
     figures: CropFigures
     baseline: BaselineResponse
     area_by_plot: list[CropPlotArea]
+    area_seasons: list[PlotSeason]
     comparison: Comparison
     season_yields: list[SeasonYield]
     yield_change: YieldChange | None

@@ -6,9 +6,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from cropkin.accounts.models import User
 from cropkin.notifications.kinds import FrostWarning, NotificationKind
 from cropkin.notifications.service import send_notification
+from cropkin.planner.weather_advice import list_weather_advice
 from cropkin.weather.advice import NIGHT_START_HOUR
 from cropkin.weather.schemas import FrostAdvice
-from cropkin.weather.service import list_weather_advice
 
 # Local hours in which a grower can still cover crops.
 WARNING_HOURS = range(NIGHT_START_HOUR, 22)
