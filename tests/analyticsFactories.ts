@@ -41,6 +41,7 @@ export function buildFigures(
     savingsEur: 10,
     isAboveBaseline: false,
     waterL: 1000,
+    waterAreaM2: 100,
     waterLPerM2: 10,
     waterSavedL: 500,
     co2eKg: 0,
@@ -168,6 +169,7 @@ export function buildCropAnalytics(
       medianWaterLPerM2: null,
       metrics: [],
     },
+    areaSeasons: [],
     seasonYields: [],
     yieldChange: null,
     prediction: {

@@ -1,4 +1,5 @@
 import type {
+  AdviceResponse,
   ForecastHour,
   FrostAdvice,
   SkipWateringAdvice,
@@ -47,10 +48,17 @@ export function buildEmptyWeather(status: WeatherResponse['status']): WeatherRes
   return { status, fetchedAt: null, hours: [], days: [], advice: [] };
 }
 
-export function buildRainAdvice(date: string): SkipWateringAdvice {
-  return { code: 'skip_watering', plotId: 'plot-id', date, precipMm: 8 };
+export function buildRainAdvice(date: string, plotId = 'plot-id'): SkipWateringAdvice {
+  return { code: 'skip_watering', plotId, date, precipMm: 8 };
 }
 
-export function buildFrostAdvice(date: string): FrostAdvice {
-  return { code: 'frost', plotId: 'plot-id', date, minTempC: -0.2, crops: ['tomato'] };
+export function buildFrostAdvice(date: string, plotId = 'plot-id'): FrostAdvice {
+  return { code: 'frost', plotId, date, minTempC: -0.2, crops: ['tomato'] };
+}
+
+export function buildAdviceResponse(
+  advice: WeatherResponse['advice'],
+  fetchedAt = '2026-07-14T09:28:00+02:00',
+): AdviceResponse {
+  return { items: [{ fetchedAt, advice }] };
 }

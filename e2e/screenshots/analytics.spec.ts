@@ -1,6 +1,7 @@
 import type { Locator } from '@playwright/test';
 import escapeRegExp from 'lodash/escapeRegExp';
 
+import type { AnalyticsResponse } from '../../src/api/generated';
 import { Account } from '../support/Account';
 import { expect, test } from '../support/fixtures';
 
@@ -33,6 +34,13 @@ test('overview and crop of an amateur', async ({ phone, capture }) => {
   await captureFrom(t('analytics.gains.title'), 'analytics-gains');
   await captureFrom(t('analytics.ranking.title'), 'analytics-ranking');
   await captureFrom(t('analytics.crop.sectionTitle'), 'analytics-selected-crop');
+  await captureFrom(t('analytics.practices.title'), 'analytics-practices');
+  await phone
+    .getText(buildPattern(t('analytics.practices.bestPlot', { name: '' })))
+    .first()
+    .click();
+  await capture('analytics-practice-sheet');
+  await phone.press(t('common.close'));
   await captureFrom(t('analytics.breakdowns.costs'), 'analytics-breakdowns');
 
   await phone.press(t('analytics.crop.allFigures'));
@@ -47,6 +55,31 @@ test('overview and crop of an amateur', async ({ phone, capture }) => {
   await phone.press(t('common.close'));
   await phone.press(new RegExp(`^${t('analytics.lines.area')}`));
   await capture('analytics-area');
+});
+
+test('water, rain and frost recommendations', async ({ phone, capture }) => {
+  const { t } = phone;
+  // The fake forecast has frost only in winter.
+  await phone.page.route(/\/analytics\??$/, async (route) => {
+    const response = await route.fetch();
+    const json: AnalyticsResponse = await response.json();
+    const forecast = {
+      date: new Date().toLocaleDateString('en-CA', { timeZone: 'Europe/Paris' }),
+      plotId: json.areaByPlot[0]!.plotId,
+      plotNames: ['Kitchen garden', 'Raised beds'],
+    };
+    json.recommendations = [
+      { ...forecast, code: 'frost_forecast', minTempC: -1, crops: ['courgette', 'green_bean'] },
+      { ...forecast, code: 'rain_forecast', precipMm: 8 },
+      ...json.recommendations.filter(({ code }) => code === 'crop_water_above_baseline'),
+    ];
+    await route.fulfill({ response, json });
+  });
+  await phone.launch(await Account.signInSeeded('amateur'));
+  await phone.openTab('Analytics');
+  await expect(phone.getControl('heading', t('analytics.comparison.title'))).toBeVisible();
+  await scrollToTop(phone.getControl('heading', t('analytics.recommendations.title')));
+  await capture('analytics-recommendations');
 });
 
 test('overview of a professional, online and offline', async ({ phone, capture }) => {

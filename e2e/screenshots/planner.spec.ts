@@ -1,6 +1,10 @@
 import { addCalendarDays } from '../../src/domain/calendarDates';
 import type { Task } from '../../src/domain/records';
-import { buildFrostAdvice, buildRainAdvice, buildWeather } from '../../tests/weatherFactories';
+import {
+  buildAdviceResponse,
+  buildFrostAdvice,
+  buildRainAdvice,
+} from '../../tests/weatherFactories';
 import { Account } from '../support/Account';
 import { expect, test } from '../support/fixtures';
 
@@ -23,18 +27,21 @@ async function createPlannedAccount(today: string) {
     const dueDate = addCalendarDays(today, dayOffset);
     await account.createTask({ plotId: garden.id, dueDate, ...fields });
   }
-  return account;
+  return { account, garden, tunnel };
 }
 
 test('planner', async ({ phone, capture }) => {
   const { t } = phone;
   const today = new Date().toLocaleDateString('en-CA', { timeZone: 'Europe/Paris' });
-  const advice = [buildRainAdvice(today), buildFrostAdvice(today)];
-  const json = buildWeather({ advice, fetchedAt: new Date().toISOString() });
-  await phone.page.route('**/weather', async (route) =>
+  const { account, garden, tunnel } = await createPlannedAccount(today);
+  const advice = [buildRainAdvice(today, garden.id), buildFrostAdvice(today, tunnel.id)];
+  const json = buildAdviceResponse(advice, new Date().toISOString());
+  await phone.page.route('**/weather/advice', async (route) =>
     route.fulfill({ response: await route.fetch(), json }),
   );
-  await phone.launch(await createPlannedAccount(today));
+  await phone.launch(account);
+  await phone.getControl('button', /^Kitchen garden.*Tunnel$/).waitFor();
+  await capture('planner-frost-on-home');
   await phone.getText(t('planner.rainTag')).scrollIntoViewIfNeeded();
   await capture('planner-due-on-home');
   await phone.openTab('Planner');

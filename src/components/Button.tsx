@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from './AppText';
+import { ButtonRowContext } from './ButtonRowContext';
 import { Icon, type Glyph } from './Icon';
 import { PrimaryGradient } from './PrimaryGradient';
 import { Touchable } from './Touchable';
@@ -37,6 +38,7 @@ export function Button({
 }: Props): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isInRow = useContext(ButtonRowContext);
   const color = LABEL_COLORS[variant];
 
   return (
@@ -47,6 +49,7 @@ export function Button({
       onPress={() => onPress()}
       style={[
         styles.button,
+        isInRow && styles.fullHeight,
         variant === 'secondary' && styles.secondary,
         variant === 'danger' && styles.danger,
         style,
@@ -74,6 +77,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.card,
     overflow: 'hidden',
   },
+  fullHeight: { flexGrow: 1 },
   secondary: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.chipBorder },
   danger: { backgroundColor: colors.errorFill },
   label: { flexShrink: 1 },

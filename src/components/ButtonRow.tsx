@@ -1,6 +1,7 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ButtonRowContext } from './ButtonRowContext';
 import { spacing } from '../theme/tokens';
 
 type Props = { children: ReactNode };
@@ -9,12 +10,14 @@ type Props = { children: ReactNode };
 export function ButtonRow({ children }: Props): ReactNode {
   return (
     <View style={styles.row}>
-      {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
+      <ButtonRowContext value>
+        {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
+      </ButtonRowContext>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  row: { flexDirection: 'row', gap: spacing.sm },
   cell: { flexGrow: 1, flexShrink: 1, minWidth: '42%' },
 });

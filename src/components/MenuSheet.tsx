@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { Glyph } from './Icon';
-import { ListRow } from './ListRow';
+import { MenuRow } from './MenuRow';
 import { Sheet } from './Sheet';
 import type { LabeledAction } from './TextButton';
 
@@ -12,18 +12,8 @@ type Props = { title: string; items: MenuItem[]; onClose: () => void };
 export function MenuSheet({ title, items, onClose }: Props): ReactNode {
   return (
     <Sheet title={title} layout="rows" onClose={onClose}>
-      {items.map(({ label, icon, isDestructive, onPress }) => (
-        <ListRow
-          key={label}
-          title={label}
-          titleColor={isDestructive ? 'error' : undefined}
-          icon={icon}
-          trailing={null}
-          onPress={() => {
-            onClose();
-            onPress();
-          }}
-        />
+      {items.map((item) => (
+        <MenuRow key={item.label} item={item} onClose={onClose} />
       ))}
     </Sheet>
   );

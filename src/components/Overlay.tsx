@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, Modal, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
@@ -10,6 +10,10 @@ type Props = { onClose: () => void; children: ReactNode };
 /** A dimmed modal layer, open while mounted. A tap outside or Android's back button closes it. */
 export function Overlay({ onClose, children }: Props): ReactNode {
   const styles = useStyles();
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
+
   return (
     // No native animation: iOS refuses to present a modal while another is still animating out.
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>

@@ -2,9 +2,9 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { Card } from '../../../components/Card';
-import { useTheme } from '../../../theme/ThemeContext';
-import type { ToneName } from '../../../theme/themes';
+import { Card } from './Card';
+import { useTheme } from '../theme/ThemeContext';
+import type { ToneName } from '../theme/themes';
 
 type Props = { tone: ToneName; style?: StyleProp<ViewStyle>; children: ReactNode };
 

@@ -4,7 +4,7 @@ import uniq from 'lodash/uniq';
 
 import { addCalendarDays, countDaysBetween, DAYS_PER_WEEK } from './calendarDates';
 import type { Task } from './records';
-import { getNextDueDate, getNextOccurrenceId } from './taskRecurrence';
+import { getNextDueDate } from './taskRecurrence';
 import { isOpenTask, isOverdueTask, sumOpenMinutes } from './tasks';
 
 /** A projected entry is a future occurrence of `task`, which is not a record yet. */
@@ -37,12 +37,10 @@ export function buildAgenda(
     if (isOverdueTask(task, today)) agenda[today]?.push(entry);
   }
 
-  const taskIds = new Set(tasks.map((task) => task.id));
   const minDate = startDate > today ? startDate : addCalendarDays(today, 1);
   for (const task of openTasks) {
-    const { id, dueDate, repeatEveryDays } = task;
-    // The series of a reopened task continues from its existing next occurrence.
-    if (repeatEveryDays === null || taskIds.has(getNextOccurrenceId(id))) continue;
+    const { dueDate, repeatEveryDays } = task;
+    if (repeatEveryDays === null) continue;
     let index = countDaysBetween(startDate, getNextDueDate(dueDate, repeatEveryDays, minDate));
     for (; index < dayCount; index += repeatEveryDays) {
       days[index]?.push({ task, isProjected: true });

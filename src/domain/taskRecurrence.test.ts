@@ -1,4 +1,9 @@
-import { buildNextOccurrence, convertToInterval, getNextOccurrenceId } from './taskRecurrence';
+import {
+  buildNextOccurrence,
+  buildReopenedTask,
+  convertToInterval,
+  getNextOccurrenceId,
+} from './taskRecurrence';
 import { buildTask } from '../../tests/factories';
 
 const NOW = new Date('2026-07-14T09:40:00+02:00');
@@ -38,5 +43,29 @@ describe('buildNextOccurrence', () => {
 
   it('returns null for a task that does not repeat', () => {
     expect(buildNextOccurrence(buildTask({ status: 'done' }), NOW)).toBeNull();
+  });
+});
+
+describe('buildReopenedTask', () => {
+  const finishedTask = buildTask({ status: 'done', repeatEveryDays: 3, activityId: 'activity-id' });
+  const nextTask = buildNextOccurrence(finishedTask, NOW)!;
+
+  it('moves the open next occurrence back, with its edits and the linked activity', () => {
+    expect(buildReopenedTask(finishedTask, { ...nextTask, title: 'Edited' })).toMatchObject({
+      id: nextTask.id,
+      title: 'Edited',
+      dueDate: '2026-07-14',
+      activityId: 'activity-id',
+    });
+  });
+
+  it.each([
+    ['finished', { ...nextTask, status: 'done' }],
+    ['deleted', undefined],
+  ] as const)('returns a non-repeating copy when the next occurrence is %s', (_state, task) => {
+    const reopenedTask = buildReopenedTask(finishedTask, task);
+
+    expect(reopenedTask).toMatchObject({ status: 'open', repeatEveryDays: null });
+    expect([finishedTask.id, nextTask.id]).not.toContain(reopenedTask.id);
   });
 });

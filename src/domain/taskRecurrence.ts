@@ -1,4 +1,3 @@
-import memoize from 'lodash/memoize';
 import { v5 as createNameBasedUuid } from 'uuid';
 
 import {
@@ -8,7 +7,7 @@ import {
   formatCalendarDate,
 } from './calendarDates';
 import type { Task } from './records';
-import { getMaxDueDate } from './tasks';
+import { getMaxDueDate, isOpenTask } from './tasks';
 
 export type RepeatInterval = { count: number; unit: 'days' | 'weeks' };
 
@@ -16,9 +15,9 @@ export type RepeatInterval = { count: number; unit: 'days' | 'weeks' };
 const OCCURRENCE_NAMESPACE = 'c1f0b7de-5a43-4e8b-9d26-7b3e41a9f5c8';
 
 /** The server ignores a second create with the same id, so an occurrence has one successor. */
-export const getNextOccurrenceId = memoize((taskId: string): string =>
-  createNameBasedUuid(taskId, OCCURRENCE_NAMESPACE),
-);
+export function getNextOccurrenceId(taskId: string): string {
+  return createNameBasedUuid(taskId, OCCURRENCE_NAMESPACE);
+}
 
 export function convertToInterval(repeatEveryDays: number): RepeatInterval {
   return repeatEveryDays % DAYS_PER_WEEK === 0
@@ -52,5 +51,22 @@ export function buildNextOccurrence(finishedTask: Task, now: Date): Task | null 
     dueDate: nextDueDate < maxDueDate ? nextDueDate : maxDueDate,
     status: 'open',
     activityId: null,
+  };
+}
+
+/**
+ * Returns the open task that replaces `finishedTask`. For a repeating task, that is the open
+ * `nextTask` at the earlier due date or, without one, a copy that does not repeat. Either has
+ * another id, because the next occurrence id of `finishedTask` can be created only once.
+ */
+export function buildReopenedTask(finishedTask: Task, nextTask: Task | undefined): Task {
+  const { id, dueDate, repeatEveryDays, activityId } = finishedTask;
+  if (repeatEveryDays === null) return { ...finishedTask, status: 'open' };
+  if (nextTask && isOpenTask(nextTask)) return { ...nextTask, dueDate, activityId };
+  return {
+    ...finishedTask,
+    id: createNameBasedUuid(`${id}/reopened`, OCCURRENCE_NAMESPACE),
+    status: 'open',
+    repeatEveryDays: null,
   };
 }

@@ -20,3 +20,17 @@ it('keeps the local hour after a daylight saving change', () => {
 it('omits a reminder whose time has passed', () => {
   expect(listDailyReminders([buildTask({ dueDate: '2026-07-14' })], NOW)).toEqual([]);
 });
+
+it('includes the later occurrences of an overdue repeating task, from today', () => {
+  const task = buildTask({ dueDate: '2026-07-12', repeatEveryDays: 2 });
+
+  const reminders = listDailyReminders([task], new Date('2026-07-14T07:00:00+02:00'));
+
+  expect(reminders.slice(0, 3).map(({ date }) => date.getDate())).toEqual([14, 16, 18]);
+});
+
+it('omits an overdue task that does not repeat', () => {
+  const task = buildTask({ dueDate: '2026-07-12' });
+
+  expect(listDailyReminders([task], new Date('2026-07-14T07:00:00+02:00'))).toEqual([]);
+});

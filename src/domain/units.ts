@@ -7,6 +7,8 @@ import type { UnitSystem } from '../api/generated';
 /** The precision of quantities on the server. */
 export const STORED_DECIMALS = 6;
 
+export const M2_PER_HECTARE = 10_000;
+
 const KG_PER_POUND = 0.45359237;
 const LITERS_PER_GALLON = 3.785411784;
 const M2_PER_SQUARE_FOOT = 0.09290304;
@@ -36,9 +38,19 @@ export function convertToMetric(value: number, unit: MetricUnit, system: UnitSys
   return round(metricValue, STORED_DECIMALS);
 }
 
+/** Does not round, so that a number format rounds only once. */
+export function convertForDisplay(value: number, unit: MetricUnit, system: UnitSystem): number {
+  return system === 'metric' ? value : value / IMPERIAL_UNITS[unit].metricValue;
+}
+
 /** Rounds an imperial value to 4 decimals, so that it reads as it was typed. */
 export function convertFromMetric(value: number, unit: MetricUnit, system: UnitSystem): number {
-  return system === 'metric' ? value : round(value / IMPERIAL_UNITS[unit].metricValue, 4);
+  return system === 'metric' ? value : round(convertForDisplay(value, unit, system), 4);
+}
+
+/** Returns 'ha' from one hectare upward, or from one acre in the imperial system. */
+export function getAreaUnit(areaM2: number, system: UnitSystem): 'm²' | 'ha' {
+  return convertFromMetric(areaM2 / M2_PER_HECTARE, 'ha', system) >= 1 ? 'ha' : 'm²';
 }
 
 /** Returns 0 for an activity that is not a harvest. */

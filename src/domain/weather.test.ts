@@ -1,4 +1,10 @@
-import { buildForecast, groupAdviceByDate, listUrgentAdvice, sampleHours } from './weather';
+import {
+  buildForecast,
+  groupAdviceByDate,
+  listUrgentAdvice,
+  mergeFrostAdvice,
+  sampleHours,
+} from './weather';
 import {
   buildFrostAdvice,
   buildHour,
@@ -47,13 +53,13 @@ describe('groupAdviceByDate', () => {
   });
 
   it('omits past days', () => {
-    expect(Object.keys(groupAdviceByDate(weather, new Date('2026-07-15T08:00:00+02:00')))).toEqual([
-      '2026-07-16',
-    ]);
+    expect(
+      Object.keys(groupAdviceByDate([weather], new Date('2026-07-15T08:00:00+02:00'))),
+    ).toEqual(['2026-07-16']);
   });
 
   it('returns no advice from a forecast older than 48 hours', () => {
-    expect(groupAdviceByDate(weather, new Date('2026-07-16T09:29:00+02:00'))).toEqual({});
+    expect(groupAdviceByDate([weather], new Date('2026-07-16T09:29:00+02:00'))).toEqual({});
   });
 });
 
@@ -72,5 +78,19 @@ describe('listUrgentAdvice', () => {
     expect(
       listUrgentAdvice({ '2026-07-14': todayAdvice, '2026-07-15': tomorrowAdvice }, '2026-07-14'),
     ).toEqual(todayAdvice);
+  });
+});
+
+it('merges the frost advice of several plots', () => {
+  const advice = [
+    buildFrostAdvice('2026-07-14', 'first-plot'),
+    { ...buildFrostAdvice('2026-07-14', 'second-plot'), minTempC: -3, crops: ['basil', 'tomato'] },
+    buildRainAdvice('2026-07-14', 'third-plot'),
+  ];
+
+  expect(mergeFrostAdvice(advice)).toMatchObject({
+    minTempC: -3,
+    crops: ['tomato', 'basil'],
+    plotIds: ['first-plot', 'second-plot'],
   });
 });

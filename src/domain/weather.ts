@@ -1,7 +1,9 @@
 import groupBy from 'lodash/groupBy';
+import minBy from 'lodash/minBy';
+import uniq from 'lodash/uniq';
 
 import { addCalendarDays, formatCalendarDate } from './calendarDates';
-import type { ForecastDay, ForecastHour, WeatherResponse } from '../api/generated';
+import type { ForecastDay, ForecastHour, PlotAdvice, WeatherResponse } from '../api/generated';
 
 const HOUR_MS = 3_600_000;
 const STALE_AGE_MS = 6 * HOUR_MS;
@@ -9,6 +11,9 @@ const STALE_AGE_MS = 6 * HOUR_MS;
 const MAX_ADVICE_AGE_MS = 48 * HOUR_MS;
 
 export type WeatherAdvice = WeatherResponse['advice'][number];
+
+/** One item that applies to all of `plotIds`. */
+export type MergedAdvice = WeatherAdvice & { plotIds: string[] };
 
 /** Keyed by calendar date. */
 export type AdviceByDate = Partial<Record<string, WeatherAdvice[]>>;
@@ -56,14 +61,28 @@ export function sampleHours(hours: ForecastHour[], intervalHours: number): Forec
   return samples;
 }
 
-export function groupAdviceByDate(weather: WeatherResponse | undefined, now: Date): AdviceByDate {
-  if (!weather?.fetchedAt) return {};
-  if (now.getTime() - Date.parse(weather.fetchedAt) > MAX_ADVICE_AGE_MS) return {};
+export function groupAdviceByDate(items: PlotAdvice[], now: Date): AdviceByDate {
   const today = formatCalendarDate(now);
-  return groupBy(
-    weather.advice.filter(({ date }) => date >= today),
-    ({ date }) => date,
-  );
+  const minFetchTime = now.getTime() - MAX_ADVICE_AGE_MS;
+  const currentAdvice = items
+    .filter(({ fetchedAt }) => fetchedAt !== null && Date.parse(fetchedAt) >= minFetchTime)
+    .flatMap(({ advice }) => advice.filter(({ date }) => date >= today));
+  return groupBy(currentAdvice, ({ date }) => date);
+}
+
+/** Merges the frost items of one date, with their lowest minTempC and all their crops. */
+export function mergeFrostAdvice(advice: WeatherAdvice[]): MergedAdvice | undefined {
+  const items = advice.filter((item) => item.code === 'frost');
+  const minItem = minBy(items, (item) => item.minTempC);
+  const crops = uniq(items.flatMap((item) => item.crops));
+  return minItem && { ...minItem, crops, plotIds: items.map((item) => item.plotId) };
+}
+
+/** Merges the rain items of one date, with their lowest precipMm. */
+export function mergeRainAdvice(advice: WeatherAdvice[]): MergedAdvice | undefined {
+  const items = advice.filter((item) => item.code === 'skip_watering');
+  const minItem = minBy(items, (item) => item.precipMm);
+  return minItem && { ...minItem, plotIds: items.map((item) => item.plotId) };
 }
 
 /** Returns today's advice, and the first frost of the next two nights, which takes preparation. */

@@ -28,7 +28,7 @@ export function useForecast(plotId: string): ForecastState {
   const isOffline = useAppSelector(selectIsOffline);
   const hasSyncFailed = useAppSelector(selectHasSyncFailed);
   const now = useNow();
-  const adviceByDate = groupAdviceByDate(data, now);
+  const adviceByDate = groupAdviceByDate(data ? [data] : [], now);
 
   function getMissingReason(): MissingForecastReason {
     if (!isPlotSynced) return isOffline || hasSyncFailed ? 'unsynced' : 'loading';

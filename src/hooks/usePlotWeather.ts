@@ -6,7 +6,7 @@ import { api, type WeatherResponse } from '../api/generated';
 import { useAppSelector } from '../store/hooks';
 
 const PENDING_POLL_INTERVAL_MS = 3_000;
-const REFRESH_INTERVAL_MS = 15 * 60_000;
+export const WEATHER_REFRESH_INTERVAL_MS = 15 * 60_000;
 
 export type WeatherQuery = StoredQuery<WeatherResponse> & { isPlotSynced: boolean };
 
@@ -18,7 +18,7 @@ export function usePlotWeather(plotId: string | null | undefined): WeatherQuery 
   const { currentData } = api.endpoints.getPlotWeather.useQueryState(queryArgument);
   const query = api.useGetPlotWeatherQuery(queryArgument, {
     pollingInterval:
-      currentData?.status === 'pending' ? PENDING_POLL_INTERVAL_MS : REFRESH_INTERVAL_MS,
+      currentData?.status === 'pending' ? PENDING_POLL_INTERVAL_MS : WEATHER_REFRESH_INTERVAL_MS,
     skipPollingIfUnfocused: true,
   });
   const storedQuery = useStoredQuery(`weather/${plotId}`, query);

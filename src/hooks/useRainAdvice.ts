@@ -1,9 +1,7 @@
 import { useWeatherAdvice } from './useWeatherAdvice';
-import type { SkipWateringAdvice } from '../api/generated';
+import { mergeRainAdvice, type MergedAdvice } from '../domain/weather';
 
-export function useRainAdvice(
-  plotId: string | null | undefined,
-  date: string,
-): SkipWateringAdvice | undefined {
-  return useWeatherAdvice(plotId)[date]?.find((advice) => advice.code === 'skip_watering');
+export function useRainAdvice(plotIds: (string | null)[], date: string): MergedAdvice | undefined {
+  const dayAdvice = useWeatherAdvice()[date] ?? [];
+  return mergeRainAdvice(dayAdvice.filter(({ plotId }) => plotIds.includes(plotId)));
 }

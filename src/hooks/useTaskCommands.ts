@@ -7,14 +7,21 @@ import { useRecordCommands } from './useRecordCommands';
 import { useToast } from './useToast';
 import type { RecordChange } from '../domain/mutations';
 import type { Task } from '../domain/records';
-import { buildNextOccurrence } from '../domain/taskRecurrence';
+import {
+  buildNextOccurrence,
+  buildReopenedTask,
+  getNextOccurrenceId,
+} from '../domain/taskRecurrence';
 import { isOpenTask } from '../domain/tasks';
 import { useAppStore } from '../store/hooks';
 import { selectTasksById } from '../store/recordSelectors';
+import { deleteRecord } from '../sync/recordCommands';
 
 type TaskCommands = {
   /** Resolves to false when the phone could not store the change. */
   completeTask(task: Task): Promise<boolean>;
+  /** Confirms the completion of `task` in a toast that offers to undo it. */
+  showCompletionToast(task: Task): void;
   reopenTask(task: Task): Promise<void>;
   skipTask(task: Task): Promise<void>;
   postponeTask(task: Task, dueDate: string): Promise<void>;
@@ -29,30 +36,56 @@ export function useTaskCommands(): TaskCommands {
   const { formatDate } = useFormat();
   const { saveChanges, deleteWithUndo } = useRecordCommands();
 
-  function saveTask(record: Task, original: Task): Promise<boolean> {
+  function findTask(taskId: string): Task | undefined {
+    return selectTasksById(store.getState())[taskId];
+  }
+
+  function saveTask(record: Task, original: Task | undefined): Promise<boolean> {
     const changes: RecordChange[] = [{ kind: 'task', record, original }];
     const nextTask = isOpenTask(record) ? null : buildNextOccurrence(record, getNow());
-    if (nextTask && !(nextTask.id in selectTasksById(store.getState()))) {
-      changes.push({ kind: 'task', record: nextTask });
-    }
+    if (nextTask && !findTask(nextTask.id)) changes.push({ kind: 'task', record: nextTask });
     return saveChanges(changes);
   }
 
-  async function saveWithUndo(record: Task, original: Task, message: string): Promise<void> {
-    if (!(await saveTask(record, original))) return;
-    const onPress = (): void => void saveTask(original, record);
-    showToast({ message, action: { label: t('common.undo'), onPress } });
+  /** Resolves to null when the phone could not store the change. */
+  async function saveReopenedTask(finishedTask: Task): Promise<Task | null> {
+    const task = buildReopenedTask(finishedTask, findTask(getNextOccurrenceId(finishedTask.id)));
+    if (!(await saveTask(task, findTask(task.id)))) return null;
+    if (task.id !== finishedTask.id) {
+      await store
+        .dispatch(deleteRecord({ kind: 'task', record: finishedTask }))
+        .catch(() => showToast({ kind: 'error', message: t('common.sync.storageFailed') }));
+    }
+    return task;
+  }
+
+  function showUndoToast(message: string, undoChange: () => Promise<unknown>): void {
+    showToast({ message, action: { label: t('common.undo'), onPress: () => void undoChange() } });
   }
 
   return {
     completeTask: (task) => saveTask({ ...task, status: 'done' }, task),
-    reopenTask: (task) =>
-      saveWithUndo({ ...task, status: 'open' }, task, t('planner.toasts.reopened')),
-    skipTask: (task) =>
-      saveWithUndo({ ...task, status: 'skipped' }, task, t('planner.toasts.skipped')),
-    postponeTask(task, dueDate) {
+    showCompletionToast: (task) =>
+      showUndoToast(t('planner.toasts.completed'), () => saveReopenedTask(task)),
+    async reopenTask(finishedTask) {
+      const task = await saveReopenedTask(finishedTask);
+      if (!task) return;
+      const isRepeatRemoved =
+        finishedTask.repeatEveryDays !== null && task.repeatEveryDays === null;
+      const message = t(
+        isRepeatRemoved ? 'planner.toasts.reopenedOnce' : 'planner.toasts.reopened',
+      );
+      showUndoToast(message, () => saveTask({ ...task, status: finishedTask.status }, task));
+    },
+    async skipTask(task) {
+      if (!(await saveTask({ ...task, status: 'skipped' }, task))) return;
+      showUndoToast(t('planner.toasts.skipped'), () => saveReopenedTask(task));
+    },
+    async postponeTask(task, dueDate) {
+      const postponedTask = { ...task, dueDate };
+      if (!(await saveTask(postponedTask, task))) return;
       const message = t('planner.toasts.postponed', { date: formatDate(parseISO(dueDate)) });
-      return saveWithUndo({ ...task, dueDate }, task, message);
+      showUndoToast(message, () => saveTask(task, postponedTask));
     },
     deleteTask: (record) => deleteWithUndo({ kind: 'task', record }, t('planner.toasts.deleted')),
   };

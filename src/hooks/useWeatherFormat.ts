@@ -1,11 +1,14 @@
+import { useTranslation } from 'react-i18next';
+
 import { useCropCatalog } from './useCropCatalog';
 import { useFormat } from './useFormat';
 import { useLanguage } from './useLanguage';
-import { convertFromMetric, convertToMetric, getUnitSymbol } from '../domain/units';
+import { convertForDisplay } from '../domain/units';
 import { useAppSelector } from '../store/hooks';
 import { selectUnitSystem } from '../store/sessionSlice';
 
 const KM_PER_H_IN_M_PER_S = 3.6;
+const MAX_LISTED_NAME_COUNT = 5;
 
 type WeatherFormats = {
   /** "21°" */
@@ -14,12 +17,15 @@ type WeatherFormats = {
   formatTemperature(tempC: number): string;
   formatPrecipitation(precipMm: number): string;
   formatWindSpeed(speedMPerS: number): string;
+  /** Ends in "and 3 more" when `names` is longer than MAX_LISTED_NAME_COUNT. */
+  formatNameList(names: string[]): string;
   /** "tomatoes, courgettes" */
   formatCropList(cropIds: string[]): string;
 };
 
 export function useWeatherFormat(): WeatherFormats {
-  const { formatNumber } = useFormat();
+  const { t } = useTranslation();
+  const { formatMeasure, formatNumber } = useFormat();
   const { findCrop } = useCropCatalog();
   const pluralField = useLanguage() === 'fr' ? 'pluralFr' : 'pluralEn';
   const system = useAppSelector(selectUnitSystem);
@@ -30,19 +36,24 @@ export function useWeatherFormat(): WeatherFormats {
     return formatNumber(Math.round(isMetric ? tempC : (tempC * 9) / 5 + 32) || 0);
   }
 
+  function formatNameList(names: string[]): string {
+    const list = names.slice(0, MAX_LISTED_NAME_COUNT).join(', ');
+    const omittedCount = names.length - MAX_LISTED_NAME_COUNT;
+    return omittedCount > 0 ? t('weather.truncatedList', { list, count: omittedCount }) : list;
+  }
+
   return {
     formatDegrees: (tempC) => `${formatDegreeCount(tempC)}°`,
     formatTemperature: (tempC) => `${formatDegreeCount(tempC)}\u00a0${isMetric ? '°C' : '°F'}`,
-    formatPrecipitation(precipMm) {
-      // convertFromMetric rounds to 4 decimals, which would turn 0.31496 in into 0.32 in.
-      const amount = precipMm / convertToMetric(1, 'mm', system);
-      return `${formatNumber(amount, isMetric ? 1 : 2)}\u00a0${getUnitSymbol('mm', system)}`;
-    },
+    formatPrecipitation: (precipMm) => formatMeasure(precipMm, 'mm', isMetric ? 1 : 2),
     formatWindSpeed(speedMPerS) {
-      const speed = convertFromMetric(speedMPerS * KM_PER_H_IN_M_PER_S, 'km', system);
+      const speed = convertForDisplay(speedMPerS * KM_PER_H_IN_M_PER_S, 'km', system);
       return `${formatNumber(speed, 0)}\u00a0${isMetric ? 'km/h' : 'mph'}`;
     },
+    formatNameList,
     formatCropList: (cropIds) =>
-      cropIds.map((cropId) => findCrop(cropId)?.[pluralField].toLowerCase() ?? cropId).join(', '),
+      formatNameList(
+        cropIds.map((cropId) => findCrop(cropId)?.[pluralField].toLowerCase() ?? cropId),
+      ),
   };
 }

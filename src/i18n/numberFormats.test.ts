@@ -44,7 +44,9 @@ it.each([
   [0.75, '750 g', '1.65 lb'],
   [432.255, '432 kg', '953 lb'],
 ])('formats a weight of %d kg as %s or %s', (weightKg, ...expected) => {
-  expect([metric, imperial].map((formats) => normalizeSpaces(formats.formatWeight(weightKg)))).toEqual(expected);
+  expect(
+    [metric, imperial].map((formats) => normalizeSpaces(formats.formatWeight(weightKg))),
+  ).toEqual(expected);
 });
 
 it.each([
@@ -52,7 +54,9 @@ it.each([
   [5000, '5,000 m²', '1.24 ac'],
   [25_000, '2.5 ha', '6.18 ac'],
 ])('formats an area of %d m² as %s or %s', (areaM2, ...expected) => {
-  expect([metric, imperial].map((formats) => normalizeSpaces(formats.formatArea(areaM2)))).toEqual(expected);
+  expect([metric, imperial].map((formats) => normalizeSpaces(formats.formatArea(areaM2)))).toEqual(
+    expected,
+  );
 });
 
 it.each([
@@ -62,4 +66,8 @@ it.each([
   [119.6, '2 h'],
 ])('formats %d minutes as %s', (minutes, expected) => {
   expect(normalizeSpaces(metric.formatDuration(minutes))).toBe(expected);
+});
+
+it('rounds an imperial measure once', () => {
+  expect(normalizeSpaces(imperial.formatMeasure(8, 'mm'))).toBe('0.31 in');
 });

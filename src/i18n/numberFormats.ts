@@ -2,10 +2,16 @@ import type { TFunction } from 'i18next';
 import memoize from 'lodash/memoize';
 
 import type { QuantityUnit, UnitSystem } from '../api/generated';
-import { convertFromMetric, getUnitSymbol, type MetricUnit } from '../domain/units';
+import {
+  convertForDisplay,
+  convertFromMetric,
+  getAreaUnit,
+  getUnitSymbol,
+  M2_PER_HECTARE,
+  type MetricUnit,
+} from '../domain/units';
 
 const NO_BREAK_SPACE = '\u00a0';
-const M2_PER_HECTARE = 10_000;
 
 /** Measures take metric values, and show them in the user's unit system. */
 export type NumberFormats = {
@@ -46,12 +52,12 @@ export function createNumberFormats(
     formatMoney: (amountEur, fractionDigits = 2) =>
       getMoneyFormat(fractionDigits).format(amountEur),
     formatUnitPrice(amountEur, unit) {
-      const amount = formats.formatMoney(convertFromMetric(amountEur, `€/${unit}`, system));
+      const amount = formats.formatMoney(convertForDisplay(amountEur, `€/${unit}`, system));
       return `${amount}/${getUnitSymbol(unit, system)}`;
     },
     formatMeasure(value, unit, maxFractionDigits) {
       const number = formats.formatNumber(
-        convertFromMetric(value, unit, system),
+        convertForDisplay(value, unit, system),
         maxFractionDigits,
       );
       return number + NO_BREAK_SPACE + getUnitSymbol(unit, system);
@@ -65,7 +71,7 @@ export function createNumberFormats(
         ? formats.formatMeasure(weightKg * 1000, 'g', 1)
         : formats.formatMeasure(weightKg, 'kg', weightKg < 100 ? 2 : 0),
     formatArea: (areaM2) =>
-      convertFromMetric(areaM2 / M2_PER_HECTARE, 'ha', system) >= 1
+      getAreaUnit(areaM2, system) === 'ha'
         ? formats.formatMeasure(areaM2 / M2_PER_HECTARE, 'ha')
         : formats.formatMeasure(areaM2, 'm²', areaM2 < 100 ? 2 : 0),
     formatDuration(totalMinutes) {

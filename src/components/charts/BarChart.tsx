@@ -19,20 +19,35 @@ type Props = {
   bars: Bar[];
   selectedIndex: number;
   onSelect: (index: number) => void;
-  formatTick: (value: number) => string;
+  /** Shown above the axis. */
+  unit: string;
+  /** Formats a tick or the selected value, without `unit`. */
+  formatValue: (value: number) => string;
 };
 
 const CHART_HEIGHT = 120;
 const MIN_BAR_HEIGHT = 3;
 const TICK_HEIGHT = textVariants.tag.lineHeight;
+const VALUE_LABEL_WIDTH = 96;
+/** Gives the primary color a contrast above 3:1 on a card, in both themes. */
+const UNSELECTED_BAR_OPACITY = 0.72;
 
-export function BarChart({ bars, selectedIndex, onSelect, formatTick }: Props): ReactNode {
+export function BarChart({ bars, selectedIndex, onSelect, unit, formatValue }: Props): ReactNode {
   const styles = useStyles();
   const ticks = calculateAxisTicks(Math.max(...bars.map(({ value }) => value)));
 
   return (
     <View style={styles.chart}>
       <View aria-hidden style={styles.axis}>
+        <AppText
+          variant="tag"
+          color="secondary"
+          align="right"
+          allowFontScaling={false}
+          style={styles.unit}
+        >
+          {unit}
+        </AppText>
         {ticks.map((tick) => (
           <AppText
             key={tick}
@@ -42,7 +57,7 @@ export function BarChart({ bars, selectedIndex, onSelect, formatTick }: Props): 
             allowFontScaling={false}
             style={styles.regular}
           >
-            {formatTick(tick)}
+            {formatValue(tick)}
           </AppText>
         ))}
       </View>
@@ -63,9 +78,21 @@ export function BarChart({ bars, selectedIndex, onSelect, formatTick }: Props): 
               aria-label={description}
               aria-checked={isSelected}
               onPress={() => onSelect(index)}
-              style={styles.column}
+              style={[styles.column, isSelected && styles.selectedColumn]}
             >
               <View style={styles.track}>
+                {isSelected && (
+                  <AppText
+                    aria-hidden
+                    variant="tag"
+                    color="text"
+                    align="center"
+                    allowFontScaling={false}
+                    style={[styles.valueLabel, { bottom: height }]}
+                  >
+                    {formatValue(value)}
+                  </AppText>
+                )}
                 <View style={[styles.bar, isSelected && styles.selectedBar, { height }]} />
               </View>
               <AppText
@@ -85,7 +112,9 @@ export function BarChart({ bars, selectedIndex, onSelect, formatTick }: Props): 
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  chart: { flexDirection: 'row', gap: spacing.sm },
+  chart: { flexDirection: 'row', gap: spacing.sm, paddingTop: TICK_HEIGHT },
+  unit: { position: 'absolute', top: -TICK_HEIGHT, right: 0, width: spacing.xl },
+  valueLabel: { position: 'absolute', width: VALUE_LABEL_WIDTH, pointerEvents: 'none' },
   axis: { height: CHART_HEIGHT + TICK_HEIGHT, justifyContent: 'space-between' },
   columns: { flex: 1, flexDirection: 'row', marginTop: TICK_HEIGHT / 2 },
   grid: {
@@ -96,7 +125,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   column: { flex: 1, gap: spacing.xs },
   track: { height: CHART_HEIGHT, justifyContent: 'flex-end', alignItems: 'center' },
-  bar: { width: '68%', borderRadius: 5, backgroundColor: colors.chipBorder },
-  selectedBar: { backgroundColor: colors.primary },
+  bar: {
+    width: '68%',
+    borderRadius: 5,
+    backgroundColor: colors.primary,
+    opacity: UNSELECTED_BAR_OPACITY,
+  },
+  selectedColumn: { zIndex: 1 },
+  selectedBar: { opacity: 1 },
   regular: { fontWeight: '400' },
 }));

@@ -21,6 +21,7 @@ type Props<Values extends FieldValues, Output> = ControlledTextBoxProps<Values, 
 export function ControlledTextBox<Values extends FieldValues, Output>({
   control,
   name,
+  onChangeText,
   ...textBoxProps
 }: Props<Values, Output>): ReactNode {
   const {
@@ -33,7 +34,10 @@ export function ControlledTextBox<Values extends FieldValues, Output>({
       {...textBoxProps}
       ref={ref}
       value={value}
-      onChangeText={onChange}
+      onChangeText={(text) => {
+        onChange(text);
+        onChangeText?.(text);
+      }}
       onBlur={onBlur}
       isInvalid={error !== undefined}
     />

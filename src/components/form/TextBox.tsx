@@ -1,6 +1,8 @@
+import { useLocales } from 'expo-localization';
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
+import { useLanguage } from '../../hooks/useLanguage';
 import { createThemedStyles, useTheme } from '../../theme/ThemeContext';
 import { MAX_FONT_SCALE, radii, sizes, spacing, textVariants } from '../../theme/tokens';
 import { AppText } from '../AppText';
@@ -25,6 +27,7 @@ export function TextBox({
   trailing,
   isLarge = false,
   isInvalid = false,
+  onChangeText,
   onFocus,
   onBlur,
   ...inputProps
@@ -32,6 +35,12 @@ export function TextBox({
   const styles = useStyles();
   const theme = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const language = useLanguage();
+  const [{ decimalSeparator }] = useLocales();
+  // The iOS decimal keypad has only the separator of the device's region. In English, parseNumber
+  // would read that comma in `1,250` as a thousands separator.
+  const isCommaDecimal =
+    inputProps.inputMode === 'decimal' && language === 'en' && decimalSeparator === ',';
 
   return (
     <View style={[styles.box, isFocused && styles.focused, isInvalid && styles.invalid]}>
@@ -42,6 +51,9 @@ export function TextBox({
         keyboardAppearance={theme.name}
         maxFontSizeMultiplier={isLarge ? 1 : MAX_FONT_SCALE}
         {...inputProps}
+        onChangeText={(text) =>
+          onChangeText?.(isCommaDecimal && !text.includes('.') ? text.replaceAll(',', '.') : text)
+        }
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);

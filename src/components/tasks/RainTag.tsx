@@ -13,6 +13,6 @@ type Props = {
 
 export function RainTag({ plotId, date, fallback }: Props): ReactNode {
   const { t } = useTranslation();
-  const advice = useRainAdvice(plotId, date);
+  const advice = useRainAdvice([plotId], date);
   return advice ? <Tag tone="watering" icon="rainy" label={t('planner.rainTag')} /> : fallback;
 }

@@ -9,6 +9,7 @@ import { getWorkDate, isOpenTask, isOverdueTask } from '../../domain/tasks';
 import { joinDetails } from '../../domain/text';
 import { useFormat } from '../../hooks/useFormat';
 import { useAppSelector } from '../../store/hooks';
+import { selectPendingRecordIds } from '../../store/queueSlice';
 import { selectPlotsById } from '../../store/recordSelectors';
 import { selectLinkedActivity } from '../../store/taskSelectors';
 import { sizes, spacing } from '../../theme/tokens';
@@ -41,6 +42,7 @@ export function TaskRow({ task, today, projectedDate, onToggle, onPress }: Props
   const { formatDuration, formatQuantity, formatShortDay } = useFormat();
   const plotName = useAppSelector((state) => selectPlotsById(state)[task.plotId ?? '']?.name);
   const activity = useAppSelector((state) => selectLinkedActivity(state, task));
+  const isPending = useAppSelector((state) => selectPendingRecordIds(state).has(task.id));
   const { title, status, activityType, estMin, repeatEveryDays } = task;
   const isOpen = isOpenTask(task);
   const isOverdue = !projectedDate && isOverdueTask(task, today);
@@ -60,7 +62,7 @@ export function TaskRow({ task, today, projectedDate, onToggle, onPress }: Props
   }
 
   const subtitle = joinDetails([plotName, describeProgress()]);
-  const typeTile = activityType && isOpen && !isOverdue && (
+  const typeTile = activityType && isOpen && !isOverdue && !isPending && (
     <IconTile tone={activityType}>
       <ActivityIcon type={activityType} />
     </IconTile>
@@ -112,7 +114,8 @@ export function TaskRow({ task, today, projectedDate, onToggle, onPress }: Props
         </View>
         <View style={styles.tags}>
           {isOverdue && <Tag tone="warning" label={formatShortDay(parseISO(task.dueDate))} />}
-          <PendingTag recordId={task.id} fallback={typeIndicator} />
+          <PendingTag recordId={task.id} />
+          {typeIndicator}
         </View>
       </Touchable>
     </View>

@@ -19,7 +19,7 @@ import { selectPlotsById } from '../../store/recordSelectors';
 import { selectLinkedActivity } from '../../store/taskSelectors';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
-import { ListRow } from '../ListRow';
+import { MenuRow } from '../MenuRow';
 import type { MenuItem } from '../MenuSheet';
 import { RowGroup } from '../RowGroup';
 import { Sheet } from '../Sheet';
@@ -54,7 +54,7 @@ export function TaskSheet({
   const { dueDate, estMin, repeatEveryDays, activityType, crop, note } = task;
   const isOpen = isOpenTask(task);
   const wateredPlotId = isOpen && activityType === 'watering' ? task.plotId : null;
-  const rainAdvice = useRainAdvice(wateredPlotId, getWorkDate(task, today));
+  const rainAdvice = useRainAdvice([wateredPlotId], getWorkDate(task, today));
 
   const actions = compact<MenuItem>([
     isOpen
@@ -125,18 +125,8 @@ export function TaskSheet({
       ) : null}
       {rainAdvice && <AdviceBanner advice={rainAdvice} />}
       <RowGroup>
-        {actions.map(({ label, icon, isDestructive, onPress }) => (
-          <ListRow
-            key={label}
-            title={label}
-            titleColor={isDestructive ? 'error' : undefined}
-            icon={icon}
-            trailing={null}
-            onPress={() => {
-              onClose();
-              onPress();
-            }}
-          />
+        {actions.map((item) => (
+          <MenuRow key={item.label} item={item} onClose={onClose} />
         ))}
       </RowGroup>
     </Sheet>

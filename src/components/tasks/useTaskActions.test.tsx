@@ -64,7 +64,25 @@ describe('completing', () => {
     await pressControl('Pick', 'checkbox');
 
     await waitForTasks(api, [{ status: 'done' }, { status: 'open', dueDate: '2026-07-17' }]);
-    expect(api.getRequests('POST /tasks')).toHaveLength(1);
+  });
+
+  it('can be undone after the activity is declined', async () => {
+    await openWithTask();
+    await pressControl('Pick', 'checkbox');
+    await pressControl('Not now');
+
+    await pressControl('Undo');
+
+    expect(await screen.findByRole('checkbox', { name: 'Pick', checked: false })).toBeOnTheScreen();
+  });
+
+  it('offers no undo over the activity form', async () => {
+    await openWithTask();
+    await pressControl('Pick', 'checkbox');
+
+    await pressControl('Log the activity');
+
+    expect(screen.queryByText('Task done')).toBeNull();
   });
 
   it('offers no activity when the phone cannot store the change', async () => {
@@ -85,6 +103,25 @@ it('creates the next occurrence of a skipped task', async () => {
   await pressControl('Skip this time');
 
   await waitForTasks(api, [{ status: 'skipped' }, { status: 'open', dueDate: '2026-07-21' }]);
+});
+
+it('leaves one open occurrence when a skip is undone', async () => {
+  const { api } = await openWithTask({ repeatEveryDays: 7 });
+  await pressControl(/^Pick/);
+  await pressControl('Skip this time');
+  await waitForTasks(api, [{ status: 'skipped' }, { status: 'open' }]);
+
+  await pressControl('Undo');
+
+  await waitForTasks(api, [{ status: 'open', dueDate: '2026-07-14', repeatEveryDays: 7 }]);
+});
+
+it('says that a reopened occurrence of an ended series does not repeat', async () => {
+  await openWithTask({ status: 'done', repeatEveryDays: 7 });
+
+  await pressControl('Pick', 'checkbox');
+
+  expect(await screen.findByText(/without its repeat$/)).toBeOnTheScreen();
 });
 
 describe('postponing', () => {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PostponeSheet } from './PostponeSheet';
@@ -26,16 +26,24 @@ export function useTaskActions(): TaskActions {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const store = useAppStore();
-  const { completeTask, reopenTask } = useTaskCommands();
+  const { completeTask, reopenTask, showCompletionToast } = useTaskCommands();
   const [overlay, setOverlay] = useState<OverlayState>();
   const overlayTask = useAppSelector((state) => overlay && selectTasksById(state)[overlay.taskId]);
   const closeOverlay = (): void => setOverlay(undefined);
 
+  // AlertDialog calls onClose for both answers, so only the committed state identifies a decline.
+  const [declinedTask, setDeclinedTask] = useState<Task>();
+  const confirmCompletion = useEffectEvent(showCompletionToast);
+  useEffect(() => {
+    if (declinedTask) confirmCompletion(declinedTask);
+  }, [declinedTask]);
+
   async function toggleTask(task: Task): Promise<void> {
     if (!isOpenTask(task)) {
       await reopenTask(task);
-    } else if ((await completeTask(task)) && !selectLinkedActivity(store.getState(), task)) {
-      setOverlay({ kind: 'activityOffer', taskId: task.id });
+    } else if (await completeTask(task)) {
+      if (selectLinkedActivity(store.getState(), task)) showCompletionToast(task);
+      else setOverlay({ kind: 'activityOffer', taskId: task.id });
     }
   }
 
@@ -65,8 +73,14 @@ export function useTaskActions(): TaskActions {
             message={t('planner.activityOffer.message', { title: task.title })}
             confirmLabel={t('planner.actions.logActivity')}
             cancelLabel={t('planner.activityOffer.decline')}
-            onConfirm={() => openActivityForm(task)}
-            onClose={closeOverlay}
+            onConfirm={() => {
+              setDeclinedTask(undefined);
+              openActivityForm(task);
+            }}
+            onClose={() => {
+              closeOverlay();
+              setDeclinedTask(task);
+            }}
           />
         );
     }

@@ -4,17 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { countDaysBetween } from '../../domain/calendarDates';
-import type { WeatherAdvice } from '../../domain/weather';
+import type { MergedAdvice, WeatherAdvice } from '../../domain/weather';
 import { useFormat } from '../../hooks/useFormat';
 import { useToday } from '../../hooks/useToday';
 import { useWeatherFormat } from '../../hooks/useWeatherFormat';
+import { useAppSelector } from '../../store/hooks';
+import { selectActivePlots } from '../../store/recordSelectors';
 import { useTheme } from '../../theme/ThemeContext';
 import { radii, spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 
 type Props = {
-  advice: WeatherAdvice;
+  /** MergedAdvice also names its plots, unless the user has only one. */
+  advice: WeatherAdvice | MergedAdvice;
   /** Square corners, for a banner that spans the width of a card. */
   isFullWidth?: boolean;
   isMuted?: boolean;
@@ -30,10 +33,14 @@ export const ADVICE_APPEARANCES = {
 export function AdviceBanner({ advice, isFullWidth = false, isMuted = false }: Props): ReactNode {
   const { t } = useTranslation();
   const { tones } = useTheme();
-  const { formatCropList, formatPrecipitation, formatTemperature } = useWeatherFormat();
+  const { formatCropList, formatNameList, formatPrecipitation, formatTemperature } =
+    useWeatherFormat();
   const date = useFormat().formatDate(parseISO(advice.date));
   const day = RELATIVE_DAYS[countDaysBetween(useToday(), advice.date)] ?? 'later';
   const tone = isMuted ? 'neutral' : ADVICE_APPEARANCES[advice.code].tone;
+  const plots = useAppSelector(selectActivePlots);
+  const plotIds = 'plotIds' in advice && plots.length > 1 ? advice.plotIds : [];
+  const plotNames = plots.filter(({ id }) => plotIds.includes(id)).map(({ name }) => name);
 
   const [forecast, action] =
     advice.code === 'frost'
@@ -55,12 +62,19 @@ export function AdviceBanner({ advice, isFullWidth = false, isMuted = false }: P
       ]}
     >
       <Icon name={ADVICE_APPEARANCES[advice.code].icon} size={18} tone={tone} />
-      <AppText variant="caption" tone={tone} style={styles.message}>
-        <AppText variant="captionStrong" tone={tone}>
-          {forecast}
+      <View style={styles.message}>
+        <AppText variant="caption" tone={tone}>
+          <AppText variant="captionStrong" tone={tone}>
+            {forecast}
+          </AppText>
+          {` ${action}`}
         </AppText>
-        {` ${action}`}
-      </AppText>
+        {plotNames.length > 0 && (
+          <AppText variant="caption" color="secondary">
+            {formatNameList(plotNames)}
+          </AppText>
+        )}
+      </View>
     </View>
   );
 }

@@ -71,6 +71,8 @@ export const planner = {
     planned: 'Task planned for {{date}}',
     saved: 'Task saved',
     reopened: 'Task is back on your list',
+    reopenedOnce: 'Task is back on your list, without its repeat',
+    completed: 'Task done',
     skipped: 'Task skipped',
     postponed: 'Postponed to {{date}}',
     deleted: 'Task deleted',

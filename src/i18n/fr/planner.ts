@@ -74,6 +74,8 @@ export const planner: typeof english = {
     planned: 'Tâche prévue le {{date}}',
     saved: 'Tâche enregistrée',
     reopened: 'Tâche remise à faire',
+    reopenedOnce: 'Tâche remise à faire, sans répétition',
+    completed: 'Tâche terminée',
     skipped: 'Tâche ignorée',
     postponed: 'Reportée au {{date}}',
     deleted: 'Tâche supprimée',

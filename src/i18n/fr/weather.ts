@@ -47,6 +47,8 @@ export const weather: typeof english = {
     later: 'Risque de gel dans la nuit du {{date}}, jusqu’à {{temperature}}.',
     action: 'À protéger : {{crops}}.',
   },
+  truncatedList_one: '{{list}} et {{count}} autre',
+  truncatedList_other: '{{list}} et {{count}} autres',
   adviceTags: { skip_watering: 'Inutile d’arroser', frost: 'Protéger du gel nocturne' },
   noPlot: {
     title: 'La météo suit vos parcelles',

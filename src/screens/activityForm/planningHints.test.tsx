@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { openNewActivity } from '../../../tests/activityForm';
 import { buildPlot, buildTask } from '../../../tests/factories';
 import type { AppOptions } from '../../../tests/renderApp';
-import { buildRainAdvice, buildWeather } from '../../../tests/weatherFactories';
+import { buildAdviceResponse, buildRainAdvice } from '../../../tests/weatherFactories';
 
 const PLOT = buildPlot();
 const HARVEST_TASK_FIELDS = {
@@ -45,13 +45,29 @@ describe('harvest task offer', () => {
 });
 
 it('shows the rain advice for a watering', async () => {
-  const weather = buildWeather({ advice: [buildRainAdvice('2026-07-14')] });
+  const response = buildAdviceResponse([buildRainAdvice('2026-07-14', PLOT.id)]);
   const { pressControl } = await openNewActivity({
     plots: [PLOT],
-    configureApi: (api) => api.setResponse(`GET /plots/${PLOT.id}/weather`, weather),
+    configureApi: (api) => api.setResponse('GET /weather/advice', response),
   });
 
   await pressControl('Watering', 'radio');
+
+  expect(await screen.findByText(/You can skip watering/)).toBeOnTheScreen();
+});
+
+it('shows the rain advice of any of several watered plots', async () => {
+  const tunnel = buildPlot({ name: 'Tunnel', covered: true, createdAt: '2020-01-01T00:00:00Z' });
+  const response = buildAdviceResponse([buildRainAdvice('2026-07-14', PLOT.id)]);
+  const { pressControl } = await openNewActivity({
+    plots: [tunnel, PLOT],
+    configureApi: (api) => api.setResponse('GET /weather/advice', response),
+  });
+  await pressControl('Watering', 'radio');
+  await pressControl('Several plots');
+  await pressControl('Select all');
+
+  await pressControl('Apply');
 
   expect(await screen.findByText(/You can skip watering/)).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildFigures } from '../../../tests/analyticsFactories';
+import { buildAnalytics, buildFigures } from '../../../tests/analyticsFactories';
 import { buildPlot, CROPS } from '../../../tests/factories';
 import { buildErrorResponse } from '../../../tests/FakeApi';
 import { renderAnalytics } from '../../../tests/renderAnalytics';
@@ -72,6 +72,31 @@ it('shows the value of a pressed month', async () => {
   await pressControl(/^June 2026/, 'radio');
 
   expect(screen.getByText('2.5 kg')).toBeOnTheScreen();
+});
+
+it.each([
+  [45, 'min', '45'],
+  [150, 'h', '2.5'],
+])('labels a bar of %i minutes in %s', async (laborMin, expectedUnit, expectedValue) => {
+  const months = [{ ...buildAnalytics().months[0]!, laborMin }];
+  const { pressControl } = await renderAnalytics({
+    report: { months, totals: buildFigures({ laborMin }) },
+  });
+
+  await pressControl(/^Labou?r$/, 'radio');
+
+  expect(screen.getByRole('radio', { name: /^June 2026/ })).toHaveTextContent(`${expectedValue}J`);
+  // The labor tile shows the unit too.
+  expect(screen.getAllByText(expectedUnit, { includeHiddenElements: true })).toHaveLength(2);
+});
+
+it('explains water use with the area that includes the watered plots', async () => {
+  const totals = buildFigures({ areaM2: 10, waterAreaM2: 1010 });
+  const { pressControl } = await renderAnalytics({ report: { totals } });
+
+  await pressControl(/^Water,/);
+
+  expect(screen.getByText('1,010 m²')).toBeOnTheScreen();
 });
 
 it('lists every month as text', async () => {

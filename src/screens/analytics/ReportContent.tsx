@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ReportSkeleton } from './ReportSkeleton';
+import { selectUncountedEntryCount } from './selectUncountedEntryCount';
 import { api } from '../../api/generated';
 import { Banner } from '../../components/Banner';
 import { LoadError } from '../../components/LoadError';
@@ -10,8 +11,6 @@ import { StaleCopyBanner } from '../../components/StaleCopyBanner';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import type { StoredQuery } from '../../hooks/useStoredQuery';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectPendingMutations } from '../../store/queueSlice';
-import type { RootState } from '../../store/types';
 
 type Props<Report> = {
   query: StoredQuery<Report>;
@@ -19,11 +18,6 @@ type Props<Report> = {
   footer?: ReactNode;
   children: (report: Report) => ReactNode;
 };
-
-function selectUncountedEntryCount(state: RootState): number {
-  const mutations = selectPendingMutations(state).filter(({ kind }) => kind !== 'task');
-  return new Set(mutations.map(({ record }) => record.id)).size;
-}
 
 /** The scrolling body of an analytics screen, with its loading, error and offline states. */
 export function ReportContent<Report>({ query, footer, children }: Props<Report>): ReactNode {

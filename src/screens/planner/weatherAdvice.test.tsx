@@ -2,19 +2,23 @@ import { screen } from '@testing-library/react-native';
 
 import { buildPlot, buildTask } from '../../../tests/factories';
 import { openPlanner, pressControl } from '../../../tests/openPlanner';
-import { buildFrostAdvice, buildRainAdvice, buildWeather } from '../../../tests/weatherFactories';
+import {
+  buildAdviceResponse,
+  buildFrostAdvice,
+  buildRainAdvice,
+} from '../../../tests/weatherFactories';
 import type { WeatherAdvice } from '../../domain/weather';
 
 function openWithAdvice(advice: WeatherAdvice) {
-  const plot = buildPlot();
+  const plot = buildPlot({ name: 'Lower field', createdAt: '2026-02-01T00:00:00Z' });
   return openPlanner({
-    plots: [plot],
+    plots: [buildPlot({ createdAt: '2026-01-01T00:00:00Z' }), plot],
     tasks: [
       buildTask({ title: 'Water', plotId: plot.id, activityType: 'watering', repeatEveryDays: 2 }),
       buildTask({ title: 'Sow', plotId: plot.id, activityType: 'sowing' }),
     ],
     configureApi: (api) =>
-      api.setResponse(`GET /plots/${plot.id}/weather`, buildWeather({ advice: [advice] })),
+      api.setResponse('GET /weather/advice', buildAdviceResponse([{ ...advice, plotId: plot.id }])),
   });
 }
 
@@ -41,4 +45,15 @@ it('warns of frost on the selected day', async () => {
   expect(
     await screen.findByText(/^Risk of frost on the night of 16 July.*tomatoes/i),
   ).toBeOnTheScreen();
+});
+
+it('shows the rain tag on a pending task', async () => {
+  const { api } = await openWithAdvice(buildRainAdvice('2026-07-16'));
+  api.isOffline = true;
+  await pressControl('Water', 'checkbox');
+  await pressControl('Not now');
+
+  await pressControl(/^Thursday 16 July/);
+
+  expect(await screen.findByRole('button', { name: 'Rain: skip?' })).toHaveTextContent(/Pending/);
 });

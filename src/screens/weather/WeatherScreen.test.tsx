@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildPlot } from '../../../tests/factories';
 import { renderApp, type AppOptions } from '../../../tests/renderApp';
 import {
+  buildAdviceResponse,
   buildEmptyWeather,
   buildFrostAdvice,
   buildRainAdvice,
@@ -50,6 +51,23 @@ describe('the card on Home', () => {
     expect(
       await screen.findByText(`Risk of frost tonight, down to ${expected}. Protect your tomatoes.`),
     ).toBeOnTheScreen();
+  });
+
+  it('names another plot that has frost advice', async () => {
+    const tunnel = buildPlot({ name: 'Tunnel', createdAt: '2026-02-01T00:00:00Z' });
+    const response = buildAdviceResponse([buildFrostAdvice('2026-07-14', tunnel.id)]);
+
+    await renderApp({
+      plots: [plot, tunnel],
+      configureApi(api) {
+        api.setResponse(route, buildWeather());
+        api.setResponse('GET /weather/advice', response);
+      },
+    });
+
+    expect(await screen.findByRole('button', { name: /Risk of frost/ })).toHaveTextContent(
+      /Protect your tomatoes.Tunnel$/,
+    );
   });
 
   it('marks a forecast older than 6 hours', async () => {

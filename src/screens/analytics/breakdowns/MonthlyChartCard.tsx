@@ -9,7 +9,7 @@ import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { BarChart } from '../../../components/charts/BarChart';
 import { SegmentedControl } from '../../../components/SegmentedControl';
-import { convertFromMetric } from '../../../domain/units';
+import { convertForDisplay, getUnitSymbol } from '../../../domain/units';
 import { useFormat } from '../../../hooks/useFormat';
 import { useAppSelector } from '../../../store/hooks';
 import { selectUnitSystem } from '../../../store/sessionSlice';
@@ -30,17 +30,28 @@ export function MonthlyChartCard({ months, figures }: Props): ReactNode {
   const [pressedMonth, setPressedMonth] = useState<string>();
   const [isTable, setIsTable] = useState(false);
 
-  const { formatValue, convertValue } = {
+  const isLaborInHours = months.some(({ laborMin }) => laborMin >= 60);
+  const { unit, formatValue, convertValue } = {
     harvestKg: {
+      unit: getUnitSymbol('kg', system),
       formatValue: formats.formatHarvest,
-      convertValue: (value: number) => convertFromMetric(value, 'kg', system),
+      convertValue: (value: number) => convertForDisplay(value, 'kg', system),
     },
-    costEur: { formatValue: formats.formatMoney, convertValue: (value: number) => value },
+    costEur: {
+      unit: '€',
+      formatValue: formats.formatMoney,
+      convertValue: (value: number) => value,
+    },
     waterL: {
+      unit: getUnitSymbol('L', system),
       formatValue: (value: number) => formats.formatAmount(value, 'L'),
-      convertValue: (value: number) => convertFromMetric(value, 'L', system),
+      convertValue: (value: number) => convertForDisplay(value, 'L', system),
     },
-    laborMin: { formatValue: formats.formatLabor, convertValue: (value: number) => value / 60 },
+    laborMin: {
+      unit: isLaborInHours ? 'h' : 'min',
+      formatValue: formats.formatLabor,
+      convertValue: (value: number) => (isLaborInHours ? value / 60 : value),
+    },
   }[name];
   const bars = months.map((item) => {
     const date = parseISO(item.month);
@@ -105,7 +116,8 @@ export function MonthlyChartCard({ months, figures }: Props): ReactNode {
               bars={bars}
               selectedIndex={bars.indexOf(selectedBar)}
               onSelect={(index) => setPressedMonth(bars[index]?.month)}
-              formatTick={formats.formatDecimal}
+              unit={unit}
+              formatValue={formats.formatDecimal}
             />
           )}
         </>

@@ -8,10 +8,10 @@ import { CropImage } from '../../../components/art/CropImage';
 import { Icon } from '../../../components/Icon';
 import { useSeasons } from '../../../components/plots/useSeasons';
 import { Tag } from '../../../components/Tag';
+import { TintedCard } from '../../../components/TintedCard';
 import { Touchable } from '../../../components/Touchable';
 import { radii, spacing } from '../../../theme/tokens';
 import { FigureText } from '../figures/FigureText';
-import { TintedCard } from '../figures/TintedCard';
 import { useFigureFormats } from '../figures/useFigureFormats';
 
 type Props = {
@@ -54,7 +54,7 @@ export function CropHero({ figures, yieldChange, hint, onPress }: Props): ReactN
               </AppText>
             </View>
           )}
-          {/* An unfinished season that trails the last one may yet catch up, so it shows no fall. */}
+          {/* The yield of an unfinished season can still increase, so a decrease is hidden. */}
           {yieldChange &&
             (changePercent > 0 || (changePercent < 0 && yieldChange.latest.isFinished)) && (
               <Tag

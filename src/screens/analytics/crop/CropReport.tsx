@@ -31,7 +31,7 @@ export function CropReport({ report }: Props): ReactNode {
         onPress={() => setExplainedFigure('yieldKgPerM2')}
       />
       <BaselinePrompt crops={[figures]} />
-      <CropInsights report={report} recommendations={report.recommendations} />
+      <CropInsights report={report} />
       <CropSettings report={report} />
       <Section title={t('analytics.crop.allFigures')}>
         <MetricGrid figures={figures} onExplain={setExplainedFigure} />

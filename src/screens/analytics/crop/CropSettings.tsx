@@ -15,7 +15,7 @@ type Props = { report: CropAnalyticsResponse };
 
 /** The baseline and the area behind a crop's figures. Each row opens its editor. */
 export function CropSettings({
-  report: { crop, baseline, figures, areaByPlot },
+  report: { crop, baseline, figures, areaByPlot, areaSeasons },
 }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -60,7 +60,7 @@ export function CropSettings({
             figures.isAreaApproximate && t('analytics.area.approximateTag'),
           ])}
           trailing={editLabel}
-          onPress={() => navigation.navigate('CropArea', { crop, areaByPlot })}
+          onPress={() => navigation.navigate('CropArea', { crop, areaSeasons })}
         />
       )}
     </RowGroup>

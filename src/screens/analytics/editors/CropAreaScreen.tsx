@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { StaticScreenProps } from '@react-navigation/native';
+import uniq from 'lodash/uniq';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,11 +8,12 @@ import { z } from 'zod';
 
 import { EditorIntro } from './EditorIntro';
 import { useMeasureInput } from './useMeasureInput';
-import type { CropPlotArea } from '../../../api/generated';
+import type { PlotSeason } from '../../../api/generated';
 import { Button } from '../../../components/Button';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { TextField } from '../../../components/form/TextField';
 import { useDiscardGuard } from '../../../components/form/useDiscardGuard';
+import { useSingleSubmit } from '../../../components/form/useSingleSubmit';
 import { useSeasons } from '../../../components/plots/useSeasons';
 import { StackHeader } from '../../../components/StackHeader';
 import type { RecordChange } from '../../../domain/mutations';
@@ -24,11 +26,11 @@ import { selectPlotsById } from '../../../store/recordSelectors';
 
 type Props = StaticScreenProps<{
   crop: string;
-  areaByPlot: Pick<CropPlotArea, 'plotId' | 'season'>[];
+  areaSeasons: PlotSeason[];
 }>;
 
 export function CropAreaScreen({ route }: Props): ReactNode {
-  const { crop, areaByPlot } = route.params;
+  const { crop, areaSeasons } = route.params;
   const { t } = useTranslation();
   const { formatSeason } = useSeasons();
   const showToast = useToast();
@@ -36,38 +38,51 @@ export function CropAreaScreen({ route }: Props): ReactNode {
   const { saveChanges } = useRecordCommands();
   const plotsById = useAppSelector(selectPlotsById);
   const areaInput = useMeasureInput('m²', 'quantity');
-  const fields = areaByPlot.flatMap(({ plotId, season }) => {
+  const fields = areaSeasons.flatMap(({ plotId, season }) => {
     const plot = plotsById[plotId];
-    return plot ? [{ plot, season, areaM2: findCropAreaM2(plot.cropAreas, { crop, season }) }] : [];
+    if (!plot) return [];
+    const areaM2 = findCropAreaM2(plot.cropAreas, { crop, season });
+    return [{ name: `${plotId}_${season}`, plot, season, areaM2 }];
   });
-  const fieldSchemas = fields.map(({ plot, areaM2 }) => {
+  const fieldSchemas = fields.map(({ name, plot, areaM2 }) => {
     const schema = areaInput.createSchema(areaM2).superRefine((value, context) => {
       const message = findCropAreaError(plot, value);
       if (message) context.addIssue({ code: 'custom', message });
     });
-    return [plot.id, schema] as const;
+    return [name, schema] as const;
   });
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, setValue, formState } = useForm({
     resolver: zodResolver(z.object(Object.fromEntries(fieldSchemas))),
     defaultValues: Object.fromEntries(
-      fields.map(({ plot, areaM2 }) => [plot.id, areaInput.formatInput(areaM2)]),
+      fields.map(({ name, areaM2 }) => [name, areaInput.formatInput(areaM2)]),
     ),
   });
-  const { dirtyFields, isDirty, isSubmitting, submitCount } = formState;
+  const { dirtyFields, isDirty, isSubmitting, submitCount, touchedFields } = formState;
   const { discardDialog, closeForm } = useDiscardGuard(isDirty);
 
-  async function saveAreas(areasByPlotId: Record<string, number | null>): Promise<void> {
-    const changes = fields
-      .filter(({ plot }) => dirtyFields[plot.id])
-      .map(({ plot, season }): RecordChange => ({
-        kind: 'plot',
-        original: plot,
-        record: setCropArea(plot, { crop, season }, areasByPlotId[plot.id] ?? null),
-      }));
-    if (!(await saveChanges(changes))) return;
+  /** An area in only one season would make its yield incomparable with the earlier ones. */
+  function fillEarlierSeasons(plotId: string, editedSeason: number, text: string): void {
+    for (const { name, plot, season, areaM2 } of fields) {
+      if (plot.id === plotId && season < editedSeason && areaM2 === null && !touchedFields[name]) {
+        setValue(name, text, { shouldDirty: true, shouldValidate: submitCount > 0 });
+      }
+    }
+  }
+
+  const saveAreas = useSingleSubmit(async (areasByName: Record<string, number | null>) => {
+    const editedFields = fields.filter(({ name }) => dirtyFields[name]);
+    const changes = uniq(editedFields.map(({ plot }) => plot)).map((original): RecordChange => {
+      let record = original;
+      for (const { name, season } of editedFields.filter(({ plot }) => plot === original)) {
+        record = setCropArea(record, { crop, season }, areasByName[name] ?? null);
+      }
+      return { kind: 'plot', original, record };
+    });
+    if (!(await saveChanges(changes))) return false;
     closeForm();
     showToast({ message: t('analytics.area.saved') });
-  }
+    return true;
+  });
 
   return (
     <FormScreen
@@ -82,15 +97,16 @@ export function CropAreaScreen({ route }: Props): ReactNode {
       submitCount={submitCount}
     >
       <EditorIntro crop={crop} message={t('analytics.area.intro')} />
-      {fields.map(({ plot, season }) => (
+      {fields.map(({ name, plot, season }) => (
         <TextField
-          key={plot.id}
+          key={name}
           control={control}
-          name={plot.id}
+          name={name}
           label={t('analytics.area.field', { plot: plot.name, season: formatSeason(season) })}
           hint={t('analytics.area.hint', { area: formatMeasure(plot.areaM2, 'm²') })}
           suffix={areaInput.symbol}
           inputMode="decimal"
+          onChangeText={(text) => fillEarlierSeasons(plot.id, season, text)}
         />
       ))}
       {discardDialog}

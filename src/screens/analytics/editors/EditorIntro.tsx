@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 
 import { CropImage } from '../../../components/art/CropImage';
 import { ListRow } from '../../../components/ListRow';
+import { TintedCard } from '../../../components/TintedCard';
 import { useCropCatalog } from '../../../hooks/useCropCatalog';
 import { sizes } from '../../../theme/tokens';
-import { TintedCard } from '../figures/TintedCard';
 
 type Props = { crop: string; message: string };
 

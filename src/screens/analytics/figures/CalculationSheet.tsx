@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { CalculationLine } from './calculationLines';
-import { TintedCard } from './TintedCard';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
@@ -11,6 +10,7 @@ import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { Sheet } from '../../../components/Sheet';
 import type { LabeledAction } from '../../../components/TextButton';
+import { TintedCard } from '../../../components/TintedCard';
 import { spacing } from '../../../theme/tokens';
 
 type Props = {

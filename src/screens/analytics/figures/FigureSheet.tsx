@@ -22,14 +22,14 @@ export function FigureSheet({ name, report, onClose }: Props): ReactNode {
 
   function findAction(): LabeledAction | undefined {
     if (!('crop' in report)) return undefined;
-    const { crop, areaByPlot } = report;
+    const { crop, areaSeasons } = report;
     if (
       reason === 'approximate_area' ||
       (!reason && (name === 'yieldKgPerM2' || name === 'waterLPerM2'))
     ) {
       return {
         label: t('analytics.area.set'),
-        onPress: () => navigation.navigate('CropArea', { crop, areaByPlot }),
+        onPress: () => navigation.navigate('CropArea', { crop, areaSeasons }),
       };
     }
     if (name !== 'savingsEur' && name !== 'waterSavedL') return undefined;

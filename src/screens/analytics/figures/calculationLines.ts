@@ -1,7 +1,13 @@
 import type { TFunction } from 'i18next';
+import unionBy from 'lodash/unionBy';
 
 import type { FigureFormats, FigureName } from './figureFormats';
-import type { AnalyticsResponse, CropAnalyticsResponse, Figures } from '../../../api/generated';
+import type {
+  AnalyticsResponse,
+  CropAnalyticsResponse,
+  Figures,
+  PlotArea,
+} from '../../../api/generated';
 import { joinDetails } from '../../../domain/text';
 
 export type Report = AnalyticsResponse | CropAnalyticsResponse;
@@ -15,6 +21,8 @@ export type CalculationContext = {
   figures: Figures;
 };
 
+type AreaPart = Pick<PlotArea, 'plotId' | 'plotName' | 'areaM2'>;
+
 export function getFigures(report: Report): Figures {
   return 'totals' in report ? report.totals : report.figures;
 }
@@ -23,24 +31,33 @@ function listHarvest({ t, formats, figures }: CalculationContext): CalculationLi
   return [{ label: t('analytics.lines.harvest'), value: formats.formatHarvest(figures.harvestKg) }];
 }
 
-function listArea({
-  t,
-  formats: { formatAmount },
-  report,
-  figures,
-}: CalculationContext): CalculationLine[] {
-  if (figures.areaM2 === null) return [];
-  const plots =
-    'totals' in report ? report.areaByPlot : report.areaByPlot.filter((plot) => plot.isCounted);
-  return [
-    {
-      label: t('analytics.lines.area'),
-      detail: joinDetails(
-        plots.map((plot) => `${plot.plotName} ${formatAmount(plot.areaM2, 'm²')}`),
-      ),
-      value: formatAmount(figures.areaM2, 'm²'),
-    },
-  ];
+function listCountedPlots(report: Report): AreaPart[] {
+  return 'totals' in report
+    ? report.areaByPlot
+    : report.areaByPlot.filter((plot) => plot.isCounted);
+}
+
+function buildAreaLine(
+  { t, formats: { formatAmount } }: CalculationContext,
+  plots: AreaPart[],
+  areaM2: number,
+): CalculationLine {
+  return {
+    label: t('analytics.lines.area'),
+    detail: joinDetails(plots.map((plot) => `${plot.plotName} ${formatAmount(plot.areaM2, 'm²')}`)),
+    value: formatAmount(areaM2, 'm²'),
+  };
+}
+
+function listArea(context: CalculationContext): CalculationLine[] {
+  const { areaM2 } = context.figures;
+  return areaM2 === null ? [] : [buildAreaLine(context, listCountedPlots(context.report), areaM2)];
+}
+
+function listWaterArea(context: CalculationContext): CalculationLine[] {
+  const { report, figures } = context;
+  const plots = unionBy(listCountedPlots(report), report.waterByPlot, (plot) => plot.plotId);
+  return [buildAreaLine(context, plots, figures.waterAreaM2)];
 }
 
 function listCosts({ t, formats, figures }: CalculationContext): CalculationLine[] {
@@ -121,7 +138,7 @@ const LINE_BUILDERS = {
   costPerKgEur: [listCosts, listHarvest],
   revenueEur: [listRevenue],
   marginEur: [listRevenue, listCosts],
-  waterLPerM2: [listWater, listArea],
+  waterLPerM2: [listWater, listWaterArea],
   waterSavedL: [listBaselineWater, listWater],
   co2eKg: [listEmissions],
   co2SavedKg: [listShopFootprint, listEmissions],

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { UnitSystem } from '../../../api/generated';
-import { convertFromMetric, getUnitSymbol, type MetricUnit } from '../../../domain/units';
+import { convertForDisplay, getUnitSymbol, type MetricUnit } from '../../../domain/units';
 import type { NumberFormats } from '../../../i18n/numberFormats';
 
 export type FigureName =
@@ -60,11 +60,6 @@ export function createFigureFormats(
   base: NumberFormats,
   system: UnitSystem,
 ): FigureFormats {
-  /** convertFromMetric rounds, which would turn the smallest values into 0. */
-  function convertValue(value: number, unit: MetricUnit): number {
-    return convertFromMetric(value, unit, system) || (value > 0 ? Number.MIN_VALUE : 0);
-  }
-
   const formats: FigureFormats = {
     ...base,
     units: { weightUnit: getUnitSymbol('kg', system), areaUnit: getUnitSymbol('m²', system) },
@@ -73,7 +68,7 @@ export function createFigureFormats(
         ? `<${base.formatNumber(SMALLEST_VALUE, 4)}`
         : base.formatNumber(value, getFractionDigits(value)),
     formatAmount: (value, unit) =>
-      formats.formatDecimal(convertValue(value, unit)) +
+      formats.formatDecimal(convertForDisplay(value, unit, system)) +
       UNIT_SEPARATOR +
       getUnitSymbol(unit, system),
     formatHarvest: (weightKg) =>
@@ -81,7 +76,7 @@ export function createFigureFormats(
         ? base.formatQuantity(weightKg, 'kg')
         : formats.formatAmount(weightKg, 'kg'),
     formatPrice(amountEur, unit) {
-      const price = convertValue(amountEur, `€/${unit}`);
+      const price = convertForDisplay(amountEur, `€/${unit}`, system);
       if (isTooSmall(price)) return `<${base.formatMoney(SMALLEST_VALUE, 4)}`;
       return base.formatMoney(price, price !== 0 && Math.abs(price) < 0.01 ? 4 : 2);
     },

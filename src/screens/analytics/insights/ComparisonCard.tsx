@@ -7,6 +7,7 @@ import { ComparisonBars } from './ComparisonBars';
 import type { CropAnalyticsResponse } from '../../../api/generated';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { getRegionName } from '../../../domain/regions';
 import { useLanguage } from '../../../hooks/useLanguage';
 import { useAppSelector } from '../../../store/hooks';
 import { selectUser } from '../../../store/sessionSlice';
@@ -25,7 +26,7 @@ export function ComparisonCard({ report: { comparison, figures, constants } }: P
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const title = t('analytics.comparison.title');
   const subtitle = t(`analytics.comparison.peers.${skillLevel}`, {
-    region: language === 'fr' ? region?.nameFr : region?.nameEn,
+    region: region && getRegionName(region, language),
   });
   const minimumNote = t('analytics.comparison.minimum', { number: constants.minPeerCount });
 

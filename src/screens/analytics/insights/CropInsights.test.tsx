@@ -2,8 +2,17 @@ import { screen } from '@testing-library/react-native';
 
 import { buildCropAnalytics, buildSeasonYield } from '../../../../tests/analyticsFactories';
 import { renderAnalytics } from '../../../../tests/renderAnalytics';
+import type { FrostForecast } from '../../../api/generated';
 
 const { comparison, prediction } = buildCropAnalytics();
+const FROST_FORECAST: FrostForecast = {
+  code: 'frost_forecast',
+  date: '2026-07-15',
+  plotId: 'plot',
+  plotNames: ['Beds'],
+  minTempC: -5,
+  crops: ['tomato'],
+};
 
 it('compares the yield with the peer median', async () => {
   const metric = {
@@ -71,21 +80,30 @@ it('opens the logbook from a cost recommendation on the crop screen', async () =
   expect(await screen.findByRole('heading', { name: 'Logbook' })).toBeOnTheScreen();
 });
 
+it('offers "Set area" on an approximate prediction', async () => {
+  const points = [buildSeasonYield(2024, 5), buildSeasonYield(2025, 3)];
+
+  await renderAnalytics({
+    cropReport: { prediction: { ...prediction, status: 'ok', points, isAreaApproximate: true } },
+  });
+
+  expect(await screen.findByRole('button', { name: 'Set area' })).toBeOnTheScreen();
+});
+
+it('shows a recommendation of the selected crop once, under that crop', async () => {
+  const fields = { recommendations: [FROST_FORECAST] };
+
+  await renderAnalytics({ report: fields, cropReport: fields });
+
+  await screen.findByText('Too few peers');
+  expect(screen.getAllByText(/At risk: tomatoes/)).toHaveLength(1);
+  expect(screen.queryByText('Worth a look')).toBeNull();
+});
+
 it('gives a frost forecast in the units of the grower', async () => {
   await renderAnalytics({
     profile: { unitSystem: 'imperial' },
-    report: {
-      recommendations: [
-        {
-          code: 'frost_forecast',
-          date: '2026-07-15',
-          plotId: 'plot',
-          plotNames: ['Beds'],
-          minTempC: -5,
-          crops: ['tomato'],
-        },
-      ],
-    },
+    report: { recommendations: [FROST_FORECAST] },
   });
 
   expect(

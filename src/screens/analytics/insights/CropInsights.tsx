@@ -6,19 +6,19 @@ import { CardNotice } from './CardNotice';
 import { ComparisonCard } from './ComparisonCard';
 import { PredictionCard } from './PredictionCard';
 import { RecommendationList } from './RecommendationList';
-import type { Recommendation } from './useRecommendationContent';
 import type { CropAnalyticsResponse } from '../../../api/generated';
 import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
 import { useFigureFormats } from '../figures/useFigureFormats';
 
-type Props = { report: CropAnalyticsResponse; recommendations: Recommendation[] };
+type Props = { report: CropAnalyticsResponse };
 
-export function CropInsights({ report, recommendations }: Props): ReactNode {
+export function CropInsights({ report }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatPercent } = useFigureFormats();
-  const { crop, areaByPlot, constants } = report;
+  const { crop, areaSeasons, constants, recommendations } = report;
+  const openAreaEditor = (): void => navigation.navigate('CropArea', { crop, areaSeasons });
 
   return (
     <>
@@ -27,10 +27,7 @@ export function CropInsights({ report, recommendations }: Props): ReactNode {
           tone="neutral"
           icon="resize-outline"
           message={t('analytics.area.approximate')}
-          action={{
-            label: t('analytics.area.set'),
-            onPress: () => navigation.navigate('CropArea', { crop, areaByPlot }),
-          }}
+          action={{ label: t('analytics.area.set'), onPress: openAreaEditor }}
         />
       )}
       <ComparisonCard report={report} />
@@ -47,7 +44,7 @@ export function CropInsights({ report, recommendations }: Props): ReactNode {
           />
         </Card>
       )}
-      <PredictionCard prediction={report.prediction} />
+      <PredictionCard prediction={report.prediction} onSetArea={openAreaEditor} />
     </>
   );
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { CardNotice } from './CardNotice';
 import type { Prediction } from '../../../api/generated';
+import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { TrendChart, type TrendPoint } from '../../../components/charts/TrendChart';
 import { useSeasons } from '../../../components/plots/useSeasons';
@@ -16,9 +17,9 @@ import { splitUnit } from '../figures/figureFormats';
 import { FigureText } from '../figures/FigureText';
 import { useFigureFormats } from '../figures/useFigureFormats';
 
-type Props = { prediction: Prediction };
+type Props = { prediction: Prediction; onSetArea: () => void };
 
-export function PredictionCard({ prediction }: Props): ReactNode {
+export function PredictionCard({ prediction, onSetArea }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatSeason } = useSeasons();
   const { formatAmount, formatHarvest, formatFigure } = useFigureFormats();
@@ -81,6 +82,14 @@ export function PredictionCard({ prediction }: Props): ReactNode {
           icon="analytics-outline"
           title={value}
           message={t('analytics.prediction.minimum')}
+        />
+      )}
+      {hasTrend && isAreaApproximate && (
+        <Button
+          label={t('analytics.area.set')}
+          variant="secondary"
+          icon="resize-outline"
+          onPress={onSetArea}
         />
       )}
       {isSheetOpen && (

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useRecommendationContent, type Recommendation } from './useRecommendationContent';
 import { ListRow } from '../../../components/ListRow';
+import { TintedCard } from '../../../components/TintedCard';
 import { createThemedStyles } from '../../../theme/ThemeContext';
 import { radii, spacing } from '../../../theme/tokens';
-import { TintedCard } from '../figures/TintedCard';
 import { useCollapsedList } from '../useCollapsedList';
-import { useRecommendationContent, type Recommendation } from './useRecommendationContent';
 
 type Props = { recommendations: Recommendation[] };
 

@@ -36,7 +36,8 @@ export function useRecommendationContent(): (item: Recommendation) => Content {
   const navigation = useNavigation();
   const { getCropName } = useCropCatalog();
   const { formatDay } = useFormat();
-  const { formatCropList, formatPrecipitation, formatTemperature } = useWeatherFormat();
+  const { formatCropList, formatNameList, formatPrecipitation, formatTemperature } =
+    useWeatherFormat();
   const { formatAmount, formatMoney, formatPercent, formatPrice, units } = useFigureFormats();
 
   function openLogbook(crop: string): void {
@@ -100,7 +101,7 @@ export function useRecommendationContent(): (item: Recommendation) => Content {
           subtitle: t('analytics.recommendations.rain', {
             day: formatDay(parseISO(item.date)),
             amount: formatPrecipitation(item.precipMm),
-            plots: item.plotNames.join(', '),
+            plots: formatNameList(item.plotNames),
           }),
           onPress: () => navigation.navigate('Weather', { plotId: item.plotId }),
         };
@@ -113,7 +114,7 @@ export function useRecommendationContent(): (item: Recommendation) => Content {
             day: formatDay(parseISO(item.date)),
             temperature: formatTemperature(item.minTempC),
             crops: formatCropList(item.crops),
-            plots: item.plotNames.join(', '),
+            plots: formatNameList(item.plotNames),
           }),
           onPress: () => navigation.navigate('Weather', { plotId: item.plotId }),
         };

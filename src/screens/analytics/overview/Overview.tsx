@@ -12,16 +12,17 @@ import type { FigureName } from '../figures/figureFormats';
 import { FigureSheet } from '../figures/FigureSheet';
 import { GainList } from '../figures/GainList';
 import { MetricGrid } from '../figures/MetricGrid';
-import { RecommendationList } from '../insights/RecommendationList';
 import type { AnalyticsFilter } from '../queries';
 import { CropSection } from './CropSection';
 import { PracticeSection } from './PracticeSection';
 import { RankingSection } from './RankingSection';
+import { RecommendationSection } from './RecommendationSection';
 import { SavingsHero } from './SavingsHero';
 
 type Props = {
   report: AnalyticsResponse;
   filter: AnalyticsFilter;
+  /** The largest harvest is shown when this crop is not in the report. */
   selectedCrop?: string;
   onSelectCrop: (crop: string) => void;
 };
@@ -30,6 +31,7 @@ export function Overview({ report, filter, selectedCrop, onSelectCrop }: Props):
   const { t } = useTranslation();
   const [explainedFigure, setExplainedFigure] = useState<FigureName>();
   const { totals } = report;
+  const cropFigures = report.crops.find(({ crop }) => crop === selectedCrop) ?? report.crops[0];
 
   if (totals.missingReasons.areaM2 === 'no_activity') {
     return (
@@ -54,18 +56,17 @@ export function Overview({ report, filter, selectedCrop, onSelectCrop }: Props):
           onExplain={setExplainedFigure}
         />
       </Section>
-      {report.recommendations.length > 0 && (
-        <Section title={t('analytics.recommendations.title')}>
-          <RecommendationList recommendations={report.recommendations} />
-        </Section>
-      )}
       <RankingSection practices={report.practices} filter={filter} />
-      <CropSection
-        report={report}
-        filter={filter}
-        selectedCrop={selectedCrop}
-        onSelectCrop={onSelectCrop}
-      />
+      {cropFigures ? (
+        <CropSection
+          report={report}
+          filter={filter}
+          figures={cropFigures}
+          onSelectCrop={onSelectCrop}
+        />
+      ) : (
+        <RecommendationSection recommendations={report.recommendations} />
+      )}
       <PracticeSection comparisons={report.practices.plotComparisons} />
       <Breakdowns report={report} />
       {explainedFigure && (

@@ -1,20 +1,20 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { CropAnalyticsResponse } from '../../../api/generated';
 import { AppText } from '../../../components/AppText';
 import { LoadError } from '../../../components/LoadError';
 import { SkeletonRows } from '../../../components/SkeletonRows';
 import { useFormat } from '../../../hooks/useFormat';
+import type { StoredQuery } from '../../../hooks/useStoredQuery';
 import { CropInsights } from '../insights/CropInsights';
-import type { Recommendation } from '../insights/useRecommendationContent';
-import { useCropAnalytics, type AnalyticsFilter } from '../queries';
 
-type Props = { crop: string; filter: AnalyticsFilter; recommendations: Recommendation[] };
+type Props = { query: StoredQuery<CropAnalyticsResponse> };
 
-export function SelectedCropInsights({ crop, filter, recommendations }: Props): ReactNode {
+export function SelectedCropInsights({ query }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatAge } = useFormat();
-  const { data, fetchedAt, error, refetch } = useCropAnalytics(crop, filter);
+  const { data, fetchedAt, error, refetch } = query;
   if (!data)
     return error ? <LoadError error={error} onRetry={refetch} /> : <SkeletonRows rowCount={8} />;
 
@@ -25,7 +25,7 @@ export function SelectedCropInsights({ crop, filter, recommendations }: Props): 
           {t('analytics.crop.updated', { age: formatAge(fetchedAt) })}
         </AppText>
       )}
-      <CropInsights report={data} recommendations={recommendations} />
+      <CropInsights report={data} />
     </>
   );
 }

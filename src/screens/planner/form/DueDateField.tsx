@@ -3,7 +3,6 @@ import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import type { TaskFormControl } from './taskFormSchema';
 import { Chip } from '../../../components/Chip';
@@ -27,11 +26,6 @@ export function DueDateField({ control, today }: Props): ReactNode {
   const maximumDate = parseISO(getMaxDueDate(today));
   const label = t('planner.form.dueDate');
 
-  function openDialog(): void {
-    Keyboard.dismiss();
-    setIsDialogOpen(true);
-  }
-
   return (
     <Field label={label} errorKey={fieldState.error?.message}>
       <ChipRow wrap>
@@ -49,7 +43,7 @@ export function DueDateField({ control, today }: Props): ReactNode {
           icon="calendar-outline"
           label={isPreset ? t('planner.form.otherDate') : formatShortDay(parseISO(field.value))}
           isSelected={!isPreset}
-          onPress={openDialog}
+          onPress={() => setIsDialogOpen(true)}
         />
       </ChipRow>
       {isDialogOpen && (

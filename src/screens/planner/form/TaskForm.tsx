@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { parseISO } from 'date-fns/parseISO';
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -22,6 +22,7 @@ import { FormScreen } from '../../../components/form/FormScreen';
 import { RejectionBanner } from '../../../components/form/RejectionBanner';
 import { TextField } from '../../../components/form/TextField';
 import { useDiscardGuard } from '../../../components/form/useDiscardGuard';
+import { useSingleSubmit } from '../../../components/form/useSingleSubmit';
 import { RowGroup } from '../../../components/RowGroup';
 import type { Task } from '../../../domain/records';
 import { useFormat } from '../../../hooks/useFormat';
@@ -47,25 +48,21 @@ export function TaskForm({ header, initial, original, fixedMutationId }: Props):
   });
   const { field: typeField } = useController({ control, name: 'activityType' });
   const { discardDialog, closeForm } = useDiscardGuard(formState.isDirty);
-  const isSaving = useRef(false);
 
-  async function saveTask(fields: TaskFormOutput): Promise<void> {
-    if (isSaving.current) return;
-    isSaving.current = true;
+  const saveTask = useSingleSubmit(async (fields: TaskFormOutput) => {
     // A plot that was deleted or refused is unlinked, as the form shows it.
     const plotId = plotsById[fields.plotId ?? '']?.id ?? null;
     const record = { ...initial, ...fields, plotId };
     const isStored = await saveChanges([{ kind: 'task', record, original }], fixedMutationId);
-    // Save can still be pressed during the closing transition.
-    isSaving.current = isStored;
-    if (!isStored) return;
+    if (!isStored) return false;
 
     const date = formatDate(parseISO(record.dueDate));
     closeForm();
     showToast({
       message: original ? t('planner.toasts.saved') : t('planner.toasts.planned', { date }),
     });
-  }
+    return true;
+  });
 
   return (
     <FormScreen
