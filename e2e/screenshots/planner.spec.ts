@@ -40,7 +40,7 @@ test('planner', async ({ phone, capture }) => {
     route.fulfill({ response: await route.fetch(), json }),
   );
   await phone.launch(account);
-  await phone.getControl('button', /^Kitchen garden.*Tunnel$/).waitFor();
+  await phone.getControl('button', /^Kitchen garden.*Tunnel/).waitFor();
   await capture('planner-frost-on-home');
   await phone.getText(t('planner.rainTag')).scrollIntoViewIfNeeded();
   await capture('planner-due-on-home');

@@ -82,16 +82,11 @@ export function BarChart({ bars, selectedIndex, onSelect, unit, formatValue }: P
             >
               <View style={styles.track}>
                 {isSelected && (
-                  <AppText
-                    aria-hidden
-                    variant="tag"
-                    color="text"
-                    align="center"
-                    allowFontScaling={false}
-                    style={[styles.valueLabel, { bottom: height }]}
-                  >
-                    {formatValue(value)}
-                  </AppText>
+                  <View aria-hidden style={[styles.valueLabel, { bottom: height }]}>
+                    <AppText variant="tag" allowFontScaling={false} style={styles.value}>
+                      {formatValue(value)}
+                    </AppText>
+                  </View>
                 )}
                 <View style={[styles.bar, isSelected && styles.selectedBar, { height }]} />
               </View>
@@ -114,7 +109,14 @@ export function BarChart({ bars, selectedIndex, onSelect, unit, formatValue }: P
 const useStyles = createThemedStyles(({ colors }) => ({
   chart: { flexDirection: 'row', gap: spacing.sm, paddingTop: TICK_HEIGHT },
   unit: { position: 'absolute', top: -TICK_HEIGHT, right: 0, width: spacing.xl },
-  valueLabel: { position: 'absolute', width: VALUE_LABEL_WIDTH, pointerEvents: 'none' },
+  valueLabel: {
+    position: 'absolute',
+    width: VALUE_LABEL_WIDTH,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  // The label can overlap an adjacent, taller bar.
+  value: { paddingHorizontal: 2, borderRadius: 5, backgroundColor: colors.card },
   axis: { height: CHART_HEIGHT + TICK_HEIGHT, justifyContent: 'space-between' },
   columns: { flex: 1, flexDirection: 'row', marginTop: TICK_HEIGHT / 2 },
   grid: {

@@ -71,7 +71,7 @@ export function AdviceBanner({ advice, isFullWidth = false, isMuted = false }: P
         </AppText>
         {plotNames.length > 0 && (
           <AppText variant="caption" color="secondary">
-            {formatNameList(plotNames)}
+            {t('weather.advicePlots', { count: plotNames.length, list: formatNameList(plotNames) })}
           </AppText>
         )}
       </View>

@@ -44,6 +44,8 @@ export const weather = {
     later: 'Risk of frost on the night of {{date}}, down to {{temperature}}.',
     action: 'Protect your {{crops}}.',
   },
+  advicePlots_one: 'Plot: {{list}}',
+  advicePlots_other: 'Plots: {{list}}',
   truncatedList_one: '{{list}} and {{count}} more',
   truncatedList_other: '{{list}} and {{count}} more',
   adviceTags: { skip_watering: 'Skip watering', frost: 'Protect from night frost' },

@@ -66,7 +66,7 @@ describe('the card on Home', () => {
     });
 
     expect(await screen.findByRole('button', { name: /Risk of frost/ })).toHaveTextContent(
-      /Protect your tomatoes.Tunnel$/,
+      /Protect your tomatoes.Plot: Tunnel$/,
     );
   });
 
