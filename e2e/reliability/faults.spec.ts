@@ -114,6 +114,9 @@ test('a replay survives an unwritable media directory', async ({ deployment, sta
 test("a replay survives the phone's storage filling up", async ({ deployment, startReplay }) => {
   const replay = await startReplay();
   const { store, services } = replay.device;
+  // The sync warns once per queued write.
+  const { warn } = console;
+  console.warn = () => undefined;
 
   services.storage.isFull = true;
   const syncResult = await new Promise((resolve) =>
@@ -123,6 +126,7 @@ test("a replay survives the phone's storage filling up", async ({ deployment, st
     }),
   );
   services.storage.isFull = false;
+  console.warn = warn;
 
   expect(syncResult).toMatchObject({ isComplete: false });
   await expectLosslessReplay(replay, deployment);

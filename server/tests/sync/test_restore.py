@@ -77,3 +77,16 @@ async def test_revision_stays_a_safe_javascript_integer(grower, plot, finish_res
     await finish_restore(datetime(2127, 1, 1, tzinfo=UTC))
 
     assert (await grower.create_activity(plot))["revision"] <= MAX_SAFE_JAVASCRIPT_INTEGER
+
+
+async def test_import_undone_after_a_restore_syncs_as_a_tombstone(grower, plot, finish_restore):
+    await finish_restore()
+    form = {"plotId": plot["id"], "type": "harvest"}
+    files = {"file": b"Date,Crop,Weight (kg)\n2026-07-14,tomato,4.2\n"}
+    import_id = (await grower.post("/imports", data=form, files=files)).json()["id"]
+    activities, cursor = await pull_activities(grower)
+
+    await grower.send_command("DELETE", f"/imports/{import_id}")
+
+    [tombstone] = (await grower.get_json("/sync", cursor=cursor))["deleted"]
+    assert [tombstone["id"]] == get_ids(activities)
