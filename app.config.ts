@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
-import { withGradleProperties } from 'expo/config-plugins';
+import { withAndroidManifest, withGradleProperties } from 'expo/config-plugins';
 
 import englishPermissions from './assets/locales/en.json';
 import { version } from './package.json';
@@ -30,7 +30,17 @@ function withLargerAsyncStorage(config: ExpoConfig): ExpoConfig {
   });
 }
 
-export default withLargerAsyncStorage({
+/** Without a key, the Maps SDK crashes when a map mounts. This fails the native build instead. */
+function withRequiredAndroidMapsKey(config: ExpoConfig): ExpoConfig {
+  return withAndroidManifest(config, (manifestConfig) => {
+    if (!process.env.GOOGLE_MAPS_ANDROID_API_KEY && !manifestConfig.modRequest.introspect) {
+      throw new Error('GOOGLE_MAPS_ANDROID_API_KEY is required for an Android build');
+    }
+    return manifestConfig;
+  });
+}
+
+const appConfig: ExpoConfig = {
   name: 'Cropkin',
   slug: 'cropkin',
   version,
@@ -94,4 +104,6 @@ export default withLargerAsyncStorage({
       },
     ],
   ],
-});
+};
+
+export default withRequiredAndroidMapsKey(withLargerAsyncStorage(appConfig));

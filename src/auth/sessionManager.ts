@@ -11,6 +11,7 @@ import {
 import { buildAuthHeaders, type ApiError } from '../api/apiClient';
 import type { AuthResponse } from '../api/generated';
 import type { Services } from '../services/types';
+import { syncFinished } from '../store/connectionSlice';
 import { createSessionStore, type AppStore } from '../store/createSessionStore';
 import { selectUser } from '../store/sessionSlice';
 import type { AppThunk } from '../store/types';
@@ -35,11 +36,19 @@ export async function restoreSession(
 
   async function openSession(session: AuthResponse | null, lastEnd?: SessionEnd): Promise<void> {
     const store = await createSessionStore({ services, session, onUnauthorized: expireSession });
-    let isDeleting = false;
+    /** `unconfirmed` means that DELETE /me got no answer from the API, and may have committed. */
+    let deletionState: 'none' | 'inProgress' | 'unconfirmed' = 'none';
+    store.startListening({
+      actionCreator: syncFinished,
+      effect({ payload: { isComplete } }) {
+        if (isComplete && deletionState === 'unconfirmed') deletionState = 'none';
+      },
+    });
 
     async function expireSession(): Promise<void> {
       // A deletion revokes the token, so another request can get its 401 before DELETE /me returns.
-      if (isDeleting) return;
+      if (deletionState === 'inProgress') return;
+      if (deletionState === 'unconfirmed') return eraseAccount();
       store.abortRequests();
       const { email, hasPassword } = selectUser(store.getState());
       const expiredAccount = { email, hasPassword };
@@ -61,27 +70,33 @@ export async function restoreSession(
       await Promise.allSettled([
         deleteAccountCaches(services, session.user.id),
         services.downloads.deleteDownloads(),
+        services.clearMediaCaches(),
       ]);
     }
 
-    async function deleteAccount(): Promise<ApiError | undefined> {
+    async function eraseAccount(): Promise<void> {
       const userId = selectUser(store.getState()).id;
-      isDeleting = true;
-      const { error } = await store.dispatch((_dispatch, _getState, { apiClient }) =>
-        apiClient.sendRequest({ method: 'DELETE', url: '/me' }),
-      );
-      if (error) {
-        isDeleting = false;
-        if (error.status === 401) await expireSession();
-        return error;
-      }
       store.abortRequests();
       await markAccountForErasure(services, userId);
       await deleteCredentials(services);
       await openSession(null, { isAccountDeleted: true });
       await store.dispatch(waitForLocks());
       await eraseAccountData(services, userId);
-      return undefined;
+    }
+
+    async function deleteAccount(): Promise<ApiError | undefined> {
+      const previousState = deletionState;
+      deletionState = 'inProgress';
+      const { error } = await store.dispatch((_dispatch, _getState, { apiClient }) =>
+        apiClient.sendRequest({ method: 'DELETE', url: '/me' }),
+      );
+      if (!error) {
+        await eraseAccount();
+        return undefined;
+      }
+      deletionState = error.status === null ? 'unconfirmed' : previousState;
+      if (error.status === 401) await expireSession();
+      return error;
     }
 
     const key = session?.token ?? 'anonymous';

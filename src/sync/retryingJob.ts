@@ -1,3 +1,5 @@
+import { reportSyncException } from './reportSyncException';
+
 const FIRST_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 60_000;
 
@@ -25,7 +27,7 @@ export function createRetryingJob(runJob: () => Promise<boolean>): RetryingJob {
     isRunning = true;
     while (isRunRequested && !isStopped) {
       isRunRequested = false;
-      const isComplete = await runJob().catch(() => false);
+      const isComplete = await runJob().catch(reportSyncException);
       failureCount = isComplete ? 0 : failureCount + 1;
     }
     isRunning = false;

@@ -139,3 +139,16 @@ it('returns to sign-in and keeps the queue when the session had expired', async 
   expect(await screen.findByRole('heading', { name: 'Welcome back' })).toBeOnTheScreen();
   expect(photoFiles.photoIds).toContain('own-id');
 });
+
+it('erases the account when the response is lost and the token is then refused', async () => {
+  const { api, listKeys } = await openDeletion();
+  api.setHandler('DELETE /me', () => {
+    api.setHandler('GET /sync', () => buildErrorResponse(401));
+    return 'timeout';
+  });
+
+  await confirmDeletion();
+
+  await screen.findByText(CONFIRMATION);
+  await waitFor(async () => expect(await listKeys('own-id')).toEqual([]));
+});
