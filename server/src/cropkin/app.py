@@ -8,6 +8,7 @@ from fastapi.middleware.gzip import GZipMiddleware
 
 from cropkin.core import limits
 from cropkin.core.body_limit import BodyLimitMiddleware
+from cropkin.core.cache_control import NoStoreMiddleware
 from cropkin.core.database import create_database_engine, create_session_factory
 from cropkin.core.error_handlers import register_error_handlers
 from cropkin.core.errors import ErrorResponse
@@ -61,6 +62,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     app.add_middleware(BodyLimitMiddleware, max_bytes_by_path=MAX_UPLOAD_BYTES_BY_PATH)
     app.add_middleware(UploadAuthenticationMiddleware, paths=MAX_UPLOAD_BYTES_BY_PATH.keys())
     app.add_middleware(GZipMiddleware, compresslevel=4)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(AccessLogMiddleware)
     for router in ROUTERS:
         app.include_router(router)
