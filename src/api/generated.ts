@@ -2020,6 +2020,7 @@ export type SyncResponse = {
   deleted: DeletedRecord[];
   cursor: number;
   hasMore: boolean;
+  backupRevision?: number;
 };
 export type RowErrorCode =
   | "above_header"

@@ -14,3 +14,4 @@ def upgrade() -> None:
             "revision_offsets", sa.ARRAY(sa.BigInteger()), server_default="{0}", nullable=False
         ),
     )
+    op.add_column("users", sa.Column("backup_revision", sa.BigInteger(), nullable=True))

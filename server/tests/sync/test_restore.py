@@ -90,3 +90,12 @@ async def test_import_undone_after_a_restore_syncs_as_a_tombstone(grower, plot, 
 
     [tombstone] = (await grower.get_json("/sync", cursor=cursor))["deleted"]
     assert [tombstone["id"]] == get_ids(activities)
+
+
+async def test_sync_gives_the_last_revision_of_the_backup(grower, plot, finish_restore):
+    await finish_restore()
+    await grower.create_activity(plot)
+
+    page = await grower.get_json("/sync")
+
+    assert page["backupRevision"] == plot["revision"]

@@ -61,6 +61,8 @@ class User(Base):
     last_revision: Mapped[int] = mapped_column(BigInteger, default=0)
     # Newest first. Each restore from a backup adds one: see cropkin.sync.service.
     revision_offsets: Mapped[list[int]] = mapped_column(ARRAY(BigInteger), server_default="{0}")
+    # last_revision as the most recently restored backup held it.
+    backup_revision: Mapped[int | None] = mapped_column(BigInteger)
     created_at: Mapped[datetime] = mapped_column(server_default=func.now())
     deletion_requested_at: Mapped[datetime | None]
 

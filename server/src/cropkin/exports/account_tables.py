@@ -40,6 +40,7 @@ OMITTED_COLUMN_NAMES = {
     "last_revision",
     "revision",
     "revision_offsets",
+    "backup_revision",
     "checked_revision",
     "deduplication_key",
     "table_fingerprint",

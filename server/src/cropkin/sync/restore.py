@@ -21,6 +21,7 @@ async def start_revision_range(session: AsyncSession, *, now: datetime) -> None:
     offset = literal(minute_count * OFFSET_PER_MINUTE, BigInteger)
     await session.execute(
         update(User).values(
+            backup_revision=User.last_revision,
             last_revision=User.last_revision - User.revision_offsets[1] + offset,
             revision_offsets=func.array_prepend(offset, User.revision_offsets),
         )

@@ -1,5 +1,7 @@
 from uuid import UUID
 
+from pydantic import MISSING
+
 from cropkin.accounts.models import RecordKind
 from cropkin.activities.schemas import ActivityResponse
 from cropkin.core.schemas import Schema
@@ -20,3 +22,5 @@ class SyncResponse(Schema):
     deleted: list[DeletedRecord]
     cursor: int
     has_more: bool
+    # Present after a restore. A phone's row with a higher revision is not in the backup.
+    backup_revision: int | MISSING = MISSING

@@ -39,6 +39,11 @@ async def fetch_changes_json(session: AsyncSession, *, user: User, cursor: int) 
             **{f"offset_{index}": offset for index, offset in enumerate(offsets)},
         },
     )
-    arrays = "".join(f'"{name}":{array},' for name, array in result.mappings().one().items())
-    has_more = json.dumps(next_cursor < user.last_revision)
-    return f'{{{arrays}"cursor":{next_cursor},"hasMore":{has_more}}}'
+    json_by_field = {
+        **result.mappings().one(),
+        "cursor": next_cursor,
+        "hasMore": json.dumps(next_cursor < user.last_revision),
+    }
+    if user.backup_revision is not None:
+        json_by_field["backupRevision"] = user.backup_revision
+    return "{" + ",".join(f'"{name}":{value}' for name, value in json_by_field.items()) + "}"
