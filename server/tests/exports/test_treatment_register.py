@@ -25,7 +25,7 @@ async def test_lists_every_field_of_a_treatment(grower, plot):
 
     assert await fetch_csv_records(grower, "treatments") == [
         {
-            "SIRET": "01234567800012",
+            "SIRET": "'012 345 678 00012",
             "Date": "2026-07-14",
             "Time": "09:40",
             "Plot": "Kitchen garden",

@@ -12,14 +12,7 @@ from cropkin.catalog.schemas import Language
 from cropkin.core.cell_text import escape_cell_text
 from cropkin.exports.entries import Entry
 
-
-class Digits(NamedTuple):
-    """A validated identifier, written without the text marker so that programs can read it."""
-
-    text: str
-
-
-CsvValue = str | bool | int | Decimal | date | time | UUID | Digits | None
+CsvValue = str | bool | int | Decimal | date | time | UUID | None
 
 
 class CsvColumn(NamedTuple):
@@ -52,7 +45,7 @@ def format_cell(value: CsvValue, locale: CsvLocale) -> str:
         return locale.true_text if value else locale.false_text
     if isinstance(value, time):
         return value.isoformat("minutes")
-    return value.text if isinstance(value, Digits) else str(value)
+    return str(value)
 
 
 def write_csv(columns: Sequence[CsvColumn], entries: Iterable[Entry], language: Language) -> bytes:

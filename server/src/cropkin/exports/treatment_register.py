@@ -11,7 +11,7 @@ from cropkin.accounts.models import User
 from cropkin.activities.models import ActivityType, QuantityUnit
 from cropkin.activities.schemas import ActivityFilters
 from cropkin.exports import columns
-from cropkin.exports.csv_format import CsvColumn, Digits, write_csv
+from cropkin.exports.csv_format import CsvColumn, write_csv
 from cropkin.exports.entries import Entry, fetch_entries
 from cropkin.exports.schemas import RegisterExportQuery
 
@@ -58,8 +58,13 @@ def get_eppo_code(entry: Entry) -> str | None:
     return entry.catalog_crop.eppo_code if entry.catalog_crop else None
 
 
+def format_siret(entry: Entry) -> str | None:
+    siret = entry.owner.siret
+    return siret and f"{siret[:3]} {siret[3:6]} {siret[6:9]} {siret[9:]}"
+
+
 REGISTER_COLUMNS = [
-    CsvColumn("SIRET", "SIRET", lambda entry: Digits(entry.owner.siret or "")),
+    CsvColumn("SIRET", "SIRET", format_siret),
     columns.DATE,
     columns.TIME,
     columns.PLOT,
