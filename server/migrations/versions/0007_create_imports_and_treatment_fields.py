@@ -30,5 +30,6 @@ def upgrade() -> None:
         sa.Column("table_fingerprint", sa.BigInteger(), nullable=False),
         sa.Column("row_numbers", postgresql.JSONB(), nullable=False),
         sa.Column("row_fingerprints", postgresql.JSONB(), nullable=False),
+        sa.Column("source_fingerprints", postgresql.JSONB(), nullable=False),
         sa.ForeignKeyConstraint(["owner_id"], ["users.id"], ondelete="CASCADE"),
     )

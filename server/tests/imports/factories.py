@@ -16,12 +16,12 @@ def build_workbook(**rows_by_sheet_name):
 
 
 async def send_file(grower, plot, content, *, type="harvest", dry_run=False, **options):
-    """plot and type are the defaults, and None omits them."""
+    """plot and type are the defaults, and None omits them. Like the app, always send options."""
     parts = {
         "plotId": plot and plot["id"],
         "type": type,
         "dryRun": dry_run,
-        "options": options and json.dumps(options),
+        "options": json.dumps(options),
     }
     return await grower.post(
         "/imports",

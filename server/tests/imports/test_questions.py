@@ -41,6 +41,18 @@ QUESTION_CASES = [
         {"defaultYear": 2024},
         ("at", "2024-06-25T10:00:00Z"),
     ),
+    (
+        "default_unit",
+        "date,crop,quantity,unit,weight\n2026-06-25,radish,12,bunch,3.5",
+        {"defaultUnit": "kg"},
+        ("quantity", 3.5),
+    ),
+    (
+        "default_date",
+        "year,crop,kg\n2023,leek,1",
+        {"defaultDate": "2025-08-01"},
+        ("at", "2023-08-01T10:00:00Z"),
+    ),
     ("default_crop", "date,kg\n2026-06-25,1", {"defaultCrop": "leek"}, ("crop", "leek")),
     (
         "item_weight",
@@ -120,7 +132,7 @@ async def test_contradictory_dates_require_the_order(grower, plot):
 
 @pytest.mark.parametrize(("other_number", "expected"), [("2.5", 1500), ("2,5", 1.5)])
 async def test_other_numbers_set_the_decimal_separator(grower, plot, other_number, expected):
-    content = f"date\tcrop\tkg\n2026-06-25\tleek\t1,500\n2026-06-26\tleek\t{other_number}"
+    content = f'date,crop,g\n2026-06-25,leek,"1,500"\n2026-06-26,leek,"{other_number}"'
 
     assert (await import_file(grower, plot, content))["previewRows"][0]["quantity"] == expected
 
@@ -144,6 +156,10 @@ async def test_asks_the_weight_of_a_bunch_once_per_crop(grower, plot):
         ("TOMATO, SLICING", ("tomato", "Slicing")),
         ("TOMATO, CHERRY", ("cherry_tomato", None)),
         ("Pomme de terre Charlotte", ("potato", "Charlotte")),
+        ("Lemon cucumber", ("cucumber", "Lemon")),
+        ("Cherry Belle radish", ("radish", "Cherry Belle")),
+        ("Tomato Yellow Pear", ("tomato", "Yellow Pear")),
+        ("Potato onion", ("onion", "Potato")),
         ("chou fleur", ("cauliflower", None)),
         ("zuchini", ("courgette", None)),
         ("Yacon", (None, None)),

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import datetime, time
 from decimal import Decimal
 from textwrap import shorten
-from uuid import UUID, uuid4
+from uuid import uuid4
 from zoneinfo import ZoneInfo
 
 from pydantic import ValidationError
@@ -19,6 +19,7 @@ from cropkin.imports.crops import CropResolver
 from cropkin.imports.errors import RowError, RowErrorCode
 from cropkin.imports.options import ImportField
 from cropkin.imports.plots import PlotResolver
+from cropkin.imports.readers.measures import MeasureReader
 from cropkin.imports.readers.records import SourceRecord
 from cropkin.imports.rows import Row
 from cropkin.imports.vocabulary import METRIC_CONVERSIONS
@@ -70,6 +71,7 @@ class RecordConverter:
     owner: User
     crops: CropResolver
     plots: PlotResolver
+    measures: MeasureReader
 
     def convert_quantity(
         self, row: Row, record: SourceRecord, crop_id: str | None
@@ -77,7 +79,7 @@ class RecordConverter:
         """Return the stored quantity, unit and item count."""
         if record.quantity is None:
             return None, None, record.item_count
-        value, unit = record.quantity
+        value, unit, _ = record.quantity
         if unit in METRIC_CONVERSIONS:
             stored_unit, factor = METRIC_CONVERSIONS[unit]
             return value * factor, stored_unit, record.item_count
@@ -92,9 +94,11 @@ class RecordConverter:
             crop_id, chosen_variety = self.crops.resolve_crop(row, record.crop_name)
         quantity, unit, item_count = self.convert_quantity(row, record, crop_id)
         plot = record.plot
+        if isinstance(plot, str):
+            plot = self.plots.resolve_plot_id(row, plot, self.measures)
         values = {
             "id": uuid4(),
-            "plot_id": plot if isinstance(plot, UUID) else self.plots.resolve_plot_id(row, plot),
+            "plot_id": plot,
             "type": record.type,
             "at": build_timestamp(record, ZoneInfo(self.owner.time_zone)),
             "crop": crop_id,

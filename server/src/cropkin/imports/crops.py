@@ -6,7 +6,7 @@ from decimal import Decimal
 from difflib import get_close_matches
 
 from cropkin.catalog.schemas import Language
-from cropkin.catalog.service import build_crop_index, normalize_name
+from cropkin.catalog.service import build_crop_index, load_crops, normalize_name
 from cropkin.core import limits
 from cropkin.imports.errors import RowError, RowErrorCode
 from cropkin.imports.options import ImportField, ImportUnit
@@ -19,8 +19,13 @@ MIN_SPELLING_SIMILARITY = 0.82
 NAME_WORD = re.compile(r"\w[\w'’-]*")
 
 
-def suggest_crop(name: str, crop_index: Mapping[str, str]) -> tuple[str | None, str | None]:
+def is_fruit(crop_id: str) -> bool:
+    return load_crops()[crop_id].category == "fruit"
+
+
+def suggest_crop(name: str, language: Language) -> tuple[str | None, str | None]:
     """Return a catalog id and the rest of name as a variety: (tomato, Slicing)."""
+    crop_index = build_crop_index(language)
     # Inventories invert names: "TOMATO, CHERRY".
     head, _, qualifier = name.partition(",")
     inverted_name = normalize_keyword(f"{qualifier} {head}")
@@ -28,11 +33,20 @@ def suggest_crop(name: str, crop_index: Mapping[str, str]) -> tuple[str | None, 
         return crop_id, None
     words = NAME_WORD.findall(name)
     for word_count in range(len(words), 0, -1):
-        for start in range(len(words) - word_count + 1):
+        starts = list(range(len(words) - word_count + 1))
+        # English puts the crop last: "Potato onion".
+        if language is Language.ENGLISH and words == name.split():
+            starts.insert(0, starts.pop())
+        matches = []
+        for start in starts:
             phrase = normalize_keyword(" ".join(words[start : start + word_count]))
             if crop_id := crop_index.get(phrase) or crop_index.get(phrase.replace(" ", "-")):
-                variety = " ".join(words[:start] + words[start + word_count :])
-                return crop_id, (variety.title() if name.isupper() else variety) or None
+                matches.append((start, crop_id))
+        if matches:
+            # Varieties are named after fruits in either word order: "Tomato Yellow Pear".
+            start, crop_id = min(matches, key=lambda match: not qualifier and is_fruit(match[1]))
+            variety = " ".join(words[:start] + words[start + word_count :])
+            return crop_id, (variety.title() if name.isupper() else variety) or None
     spellings = get_close_matches(inverted_name, crop_index, n=1, cutoff=MIN_SPELLING_SIMILARITY)
     return (crop_index[spellings[0]] if spellings else None), None
 
@@ -46,7 +60,8 @@ class CropResolver:
         header = normalize_keyword(cells.table.get_header(ImportField.CROP))
         # "Endive" is one crop in a French file and another in an English one.
         is_french = header.startswith(FRENCH_CROP_HEADERS)
-        self.catalog_ids = build_crop_index(Language.FRENCH if is_french else language)
+        self.language = Language.FRENCH if is_french else language
+        self.catalog_ids = build_crop_index(self.language)
         self.known_ids = {**custom_crops, **self.catalog_ids}
         self.first_spellings: dict[str, str] = {}
         self.choices = {normalize_name(choice.name): choice for choice in cells.options.crops}
@@ -78,7 +93,7 @@ class CropResolver:
                 row, QuestionKind.CROP, status, subject=crop_id
             )
             if question.row_count == 1:
-                suggestion = suggest_crop(name, self.catalog_ids)
+                suggestion = suggest_crop(name, self.language)
                 question.suggested_crop, question.suggested_variety = suggestion
         if choice is None:
             return crop_id, None

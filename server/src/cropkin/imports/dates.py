@@ -2,10 +2,12 @@
 
 import re
 from collections.abc import Iterable
+from contextlib import suppress
 from datetime import date, datetime, time, timedelta
 
 from dateutil import parser
 
+from cropkin.core import limits
 from cropkin.imports.options import DateOrder
 from cropkin.imports.vocabulary import build_keyword_index, normalize_keyword
 
@@ -36,6 +38,8 @@ NUMERIC_DATE = re.compile(
 )
 DAY = r"(?:0?[1-9]|[12]\d|3[01])(?:st|nd|rd|th|er)?"
 YEAR = r"(?:\d{4}|\d{2})"
+DAY_NUMBER = re.compile(r"\d{1,2}")
+YEAR_NUMBER = re.compile(r"\d{4}")
 # dateutil alone would also read the range "3-5 June" as a date in 2003, and the month "Jun-25"
 # as a day.
 MONTH_NAME_DATE = re.compile(
@@ -72,13 +76,24 @@ def normalize_date_text(text: str) -> str:
     return re.sub(r" ?(?:utc|gmt|z)$", "+00:00", re.sub(r"([ap])\.m", r"\1m", keyword))
 
 
+def build_numeric_date(match: re.Match[str], order: DateOrder) -> date:
+    first, second = int(match["first"]), int(match["second"])
+    day, month = (first, second) if order is DateOrder.DAY_FIRST else (second, first)
+    year = PARSER_INFO.convertyear(int(match["year"])) if match["year"] else UNKNOWN_YEAR
+    return date(year, month, day)
+
+
 def list_date_orders(date_text: str) -> set[DateOrder]:
     """Return the possible orders of date_text, or none when the order has no effect."""
     match = NUMERIC_DATE.fullmatch(date_text)
     if match is None or int(match["first"]) == int(match["second"]):
         return set()
-    months = {DateOrder.DAY_FIRST: match["second"], DateOrder.MONTH_FIRST: match["first"]}
-    return {order for order, month in months.items() if int(month) <= len(FRENCH_MONTH_NAMES)}
+    orders = set()
+    for order in DateOrder:
+        with suppress(ValueError):
+            build_numeric_date(match, order)
+            orders.add(order)
+    return orders
 
 
 def detect_date_order(date_texts: Iterable[str]) -> DateOrder | None:
@@ -103,10 +118,7 @@ def parse_date(date_text: str, order: DateOrder) -> datetime:
         return SERIAL_EPOCH + timedelta(seconds=round(timedelta(day_count).total_seconds()))
     if match := NUMERIC_DATE.fullmatch(date_text):
         # dateutil treats dayfirst as a hint, and would swap an impossible month silently.
-        first, second = int(match["first"]), int(match["second"])
-        day, month = (first, second) if order is DateOrder.DAY_FIRST else (second, first)
-        year = PARSER_INFO.convertyear(int(match["year"])) if match["year"] else UNKNOWN_YEAR
-        date_text = f"{date(year, month, day)}{match['time'] or ''}"
+        date_text = f"{build_numeric_date(match, order)}{match['time'] or ''}"
     if YEAR_FIRST_DATE.match(date_text):
         return parse_with_default(date_text, date.min)
 
@@ -114,6 +126,19 @@ def parse_date(date_text: str, order: DateOrder) -> datetime:
     if not (has_month and MONTH_NAME_DATE.fullmatch(date_text)):
         raise ValueError(f"{date_text!r} does not name one day of a month")
     return parse_with_default(date_text, date(UNKNOWN_YEAR, 1, 1))
+
+
+def parse_month(keyword: str) -> int:
+    month = int(keyword) if DAY_NUMBER.fullmatch(keyword) else PARSER_INFO.month(keyword)
+    if not month or month > len(FRENCH_MONTH_NAMES):
+        raise ValueError(f"{keyword!r} is not a month")
+    return month
+
+
+def parse_year(keyword: str) -> int:
+    if not (YEAR_NUMBER.fullmatch(keyword) and limits.MIN_YEAR <= int(keyword) < limits.MAX_YEAR):
+        raise ValueError(f"{keyword!r} is not a supported year")
+    return int(keyword)
 
 
 def parse_time(text: str) -> time:

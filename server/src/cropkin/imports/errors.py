@@ -28,10 +28,14 @@ class RowErrorCode(StrEnum):
 class RowError(Exception):
     """Excludes one row from the import."""
 
-    def __init__(self, code: RowErrorCode, field: ImportField | None = None) -> None:
+    def __init__(
+        self, code: RowErrorCode, field: ImportField | None = None, column_index: int | None = None
+    ) -> None:
+        """column_index defaults to the primary column of field."""
         super().__init__(code)
         self.code = code
         self.field = field
+        self.column_index = column_index
 
 
 class FileError(InvalidFieldError):

@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Mapping, Sequence
+from decimal import Decimal
 from typing import NamedTuple
 
 from cropkin.core import limits
@@ -60,6 +61,20 @@ def find_quantity_unit(header: str) -> ImportUnit | None:
     return None if is_rate_header(header) else find_header_unit(header, vocabulary.UNITS_BY_KEYWORD)
 
 
+def is_weight_header(header: str) -> bool:
+    return not vocabulary.WEIGHT_WORDS.isdisjoint(split_header(header))
+
+
+def is_dose_header(header: str) -> bool:
+    return not vocabulary.DOSE_WORDS.isdisjoint(split_header(header))
+
+
+def find_dose_area_m2(header: str) -> Decimal | None:
+    """Return 10,000 for "Dose (L/ha)"."""
+    area_m2 = find_header_unit(header, vocabulary.M2_BY_AREA_KEYWORD)
+    return area_m2 if is_dose_header(header) else None
+
+
 def match_header_name(header: str) -> HeaderMatch | None:
     """Try the whole name, then the name without units or qualifiers: "Total weight in kg"."""
     words = split_header(BRACKETED_TEXT.sub(" ", header[: limits.MAX_LABEL_LENGTH]))
@@ -72,6 +87,9 @@ def match_header_name(header: str) -> HeaderMatch | None:
                 return HeaderMatch(FIELDS_BY_HEADER[candidate], HEADER_RANKS[candidate])
     if "date" in words:
         return HeaderMatch(ImportField.DATE)
+    # "Number of crates" is a count, whereas "Crate number" is an identifier.
+    if words and words[0] in vocabulary.NUMBER_WORDS:
+        words = words[1:]
     if set(words) <= UNIT_WORDS | qualifiers:
         if find_quantity_unit(header):
             return HeaderMatch(ImportField.QUANTITY)
@@ -89,14 +107,14 @@ def match_header(header: str) -> HeaderMatch | None:
     if field is ImportField.SALE_PRICE:
         # Without a weight unit, the price could be a total or a price per bunch.
         return header_match if unit in (ImportUnit.KILOGRAM, ImportUnit.POUND) else None
+    if field is ImportField.NOTE or is_dose_header(header):
+        # The lowest priority: the leftmost note is used, and any quantity before a dose.
+        return HeaderMatch(field, len(HEADER_RANKS) + 1)
     is_amount = field in (ImportField.QUANTITY, ImportField.COST, ImportField.LABOR)
     if is_amount and is_rate_header(header):
         return None
     if field is ImportField.QUANTITY and CURRENCY_WORDS.intersection(split_header(header)):
         return None
-    if field is ImportField.NOTE:
-        # Its names are equally specific, so the leftmost column is used.
-        return HeaderMatch(field)
     if field is ImportField.QUANTITY and unit in vocabulary.METRIC_CONVERSIONS:
         # A measured quantity is preferred to a count, and pounds to their remainder in ounces.
         return HeaderMatch(field, -1 if unit is ImportUnit.OUNCE else -2)

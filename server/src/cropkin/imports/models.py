@@ -29,3 +29,5 @@ class Import(Base):
     row_numbers: Mapped[list[int]] = mapped_column(JSONB, deferred=True)
     # In any other table, each of these skips one row with the same values.
     row_fingerprints: Mapped[list[int]] = mapped_column(JSONB, deferred=True)
+    # The same without defaults, to recognize a corrected file. Empty when nothing needs correcting.
+    source_fingerprints: Mapped[list[int]] = mapped_column(JSONB, deferred=True)

@@ -1,13 +1,12 @@
 """Reads numbers as they are typed in English and French, with or without units."""
 
 import re
-from collections.abc import Iterable, Mapping
+import unicodedata
+from collections.abc import Mapping
 from decimal import Decimal
 from functools import lru_cache
 
 from cropkin.imports.options import DecimalSeparator
-from cropkin.imports.rows import Cell
-from cropkin.imports.vocabulary import normalize_keyword
 
 MAX_AMOUNT_LENGTH = 50
 CACHE_SIZE = 4_096
@@ -23,11 +22,16 @@ NUMBER_FORMATS = {
     ]
 }
 NUMBER = r"[-+]?[.,]?\d(?:[\d .,']*\d)?(?:e[-+]?\d+)?"
-UNIT = r"(?:m[23]$|ft2$|[a-z€$£][a-z/]*)"
+UNIT = r"(?:m[23]$|ft2$|[a-z]+/m2$|[a-z€$£][a-z/]*)"
 # "€12.50", "1,5 kg", "2 lb 3 oz" or "1h30".
 AMOUNT = re.compile(
     rf"(?P<prefix>[€$£]|eur)? ?(?P<number>{NUMBER}) ?"
     rf"(?:(?P<unit>{UNIT})[.,]? ?(?:(?P<minor_number>{NUMBER}) ?(?P<minor_unit>{UNIT})?)?)?"
+)
+
+# "1½" or "1 1/2". Other denominators are more often a date or a ratio.
+FRACTION = re.compile(
+    r"(?:(\d{1,9}) ?)?([¼½¾⅓⅔⅛⅜⅝⅞])|(?:(\d{1,9}) )?(1/[23]|[13]/4|[1357]/8)(?![\d/.,])"
 )
 
 
@@ -55,12 +59,25 @@ def split_amount(keyword: str) -> list[tuple[str, str]]:
     return pairs
 
 
-def detect_decimal_separators(cells: Iterable[Cell]) -> set[DecimalSeparator]:
-    """Return the separators proven by a number that has one reading, such as 1,5."""
-    separators: set[DecimalSeparator] = set()
-    for cell in cells:
-        if isinstance(cell, str):
-            for number_text, _ in split_amount(normalize_keyword(cell)):
-                if len(readings := list_readings(number_text)) == 1:
-                    separators.update(readings)
-    return separators
+def is_ambiguous_number(number_text: str) -> bool:
+    return len(set(list_readings(number_text).values())) > 1
+
+
+def expand_fraction(text: str) -> str:
+    """Write a leading fraction with 4 decimals, which cannot be read as a group of thousands."""
+    match = FRACTION.match(text)
+    if match is None:
+        return text
+    numerator, denominator = re.findall(r"\d", match[4] or unicodedata.normalize("NFKC", match[2]))
+    value = int(match[1] or match[3] or 0) + Decimal(numerator) / Decimal(denominator)
+    return f"{value:.4f}{text[match.end() :]}"
+
+
+def combine_column_values(major: Decimal, minor: Decimal, *, ratio: int) -> Decimal | None:
+    """Return the total in the major unit, or None when the two columns contradict each other.
+
+    minor is either a remainder (1 h, 30 min) or the same amount again (1.5 h, 90 min).
+    """
+    if minor < ratio and not major % 1:
+        return major + minor / ratio
+    return minor / ratio if 2 * abs(major * ratio - minor) < ratio else None

@@ -1,5 +1,6 @@
 """What the user can correct or answer about a file."""
 
+from collections.abc import Mapping
 from dataclasses import dataclass
 from enum import StrEnum, auto
 from typing import Self
@@ -59,6 +60,14 @@ class ImportUnit(StrEnum):
     HEAD = "head"
     CRATE = "crate"
     PUNNET = "punnet"
+
+
+STANDARD_UNITS_BY_TYPE = {
+    ActivityType.HARVEST: ImportUnit.KILOGRAM,
+    ActivityType.WATERING: ImportUnit.LITER,
+    ActivityType.FERTILIZING: ImportUnit.KILOGRAM,
+    ActivityType.SOWING: ImportUnit.GRAM,
+}
 
 
 class DateOrder(StrEnum):
@@ -137,3 +146,5 @@ class ImportRequest:
     default_plot_id: UUID | None
     default_type: ActivityType | None
     options: ImportOptions
+    # Replaces the `default_unit` question in a table that has no unit in any cell.
+    units_by_type: Mapping[ActivityType, ImportUnit]

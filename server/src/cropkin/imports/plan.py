@@ -1,8 +1,8 @@
 """Decides the outcome of every row. It has no database access, and runs off the event loop."""
 
-from collections import Counter
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
+from typing import NamedTuple
 
 from cropkin.accounts.models import User
 from cropkin.activities.models import Activity
@@ -10,13 +10,14 @@ from cropkin.core import limits
 from cropkin.imports.batch import ActivityBatch
 from cropkin.imports.conversion import RecordConverter
 from cropkin.imports.crops import CropResolver
-from cropkin.imports.errors import RowError
+from cropkin.imports.errors import RowError, RowErrorCode
 from cropkin.imports.models import Import
 from cropkin.imports.options import ImportField, ImportRequest
 from cropkin.imports.plots import NewPlot, PlotResolver
 from cropkin.imports.questions import QuestionLog
 from cropkin.imports.readers.cells import CellReader
-from cropkin.imports.readers.records import RecordReader
+from cropkin.imports.readers.records import Fingerprints, RecordReader, SourceRecord
+from cropkin.imports.repeats import RepeatFilter
 from cropkin.imports.rows import Row, calculate_fingerprint
 from cropkin.imports.schemas import (
     ImportPreviewRow,
@@ -31,6 +32,7 @@ from cropkin.plots.models import Plot
 PREVIEW_ROW_COUNT = 20
 # A table without any of these has not been recognized.
 IDENTIFYING_FIELDS = {ImportField.CROP, ImportField.QUANTITY, ImportField.TYPE}
+NON_RECORD_CODES = {RowErrorCode.TOTAL_ROW, RowErrorCode.REPEATED_HEADER}
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -43,31 +45,40 @@ class AccountSnapshot:
     activity_ids: set[str]
 
 
-class ImportPlan:
-    def __init__(self, table: Table, request: ImportRequest, account: AccountSnapshot) -> None:
-        self.table = table
-        self.options = request.options
-        self.questions = QuestionLog()
-        self.cells = CellReader(table, request.options, self.questions)
-        self.reader = RecordReader(self.cells, request)
-        self.plots = PlotResolver(self.reader.measures, account.plots)
-        crops = CropResolver(
-            self.cells, language=account.owner.language, custom_crops=account.custom_crops
-        )
-        self.converter = RecordConverter(account.owner, crops, self.plots)
+class ParsedRow(NamedTuple):
+    table: Table
+    converter: RecordConverter
+    row: Row
+    record: SourceRecord
+    fingerprints: Fingerprints
 
-        self.table_fingerprint = calculate_fingerprint(table.sheet.rows)
-        self.known_activity_ids = account.activity_ids
+
+class ImportPlan:
+    def __init__(
+        self, first_table: Table, request: ImportRequest, account: AccountSnapshot
+    ) -> None:
+        self.first_table = first_table
+        self.sheet = first_table.sheet
+        self.request = request
+        self.account = account
+        self.questions = QuestionLog()
+        cells = CellReader(first_table, request.options, self.questions)
+        self.plots = PlotResolver(cells, account.plots)
+        self.crops = CropResolver(
+            cells, language=account.owner.language, custom_crops=account.custom_crops
+        )
+
+        self.table_fingerprint = calculate_fingerprint(self.sheet.rows)
         self.known_row_numbers: set[int] = set()
-        self.known_fingerprints: Counter[int] = Counter()
+        self.other_imports: list[Import] = []
         for earlier_import in account.imports:
             if earlier_import.table_fingerprint == self.table_fingerprint:
                 self.known_row_numbers.update(earlier_import.row_numbers)
             else:
-                self.known_fingerprints.update(earlier_import.row_fingerprints)
+                self.other_imports.append(earlier_import)
 
         self.batch = ActivityBatch(time_zone=account.owner.time_zone)
-        self.fingerprints_by_row_number: dict[int, int] = {}
+        self.fingerprints_by_row_number: dict[int, Fingerprints] = {}
         self.preview_rows: list[ImportPreviewRow] = []
         self.errors: list[ImportRowError] = []
         self.skipped_count = 0
@@ -76,9 +87,15 @@ class ImportPlan:
         context = {"row": row.number, "plot_name": self.plots.names_by_id[activity.plot_id]}
         self.preview_rows.append(ImportPreviewRow.model_validate(vars(activity) | context))
 
-    def add_error(self, row: Row, error: RowError) -> None:
-        header = self.table.get_header(error.field) if error.field else ""
-        value = self.table.get_cell(row, error.field) if error.field else " ".join(row.list_texts())
+    def add_error(self, table: Table, row: Row, error: RowError) -> None:
+        # In a pending row, the error may come from a placeholder.
+        if self.questions.is_pending(row):
+            return
+        index = error.column_index
+        if index is None and error.field:
+            index = table.get_primary_index(error.field)
+        header = "" if index is None else table.section.headers[index]
+        value = row.get_cell(index) if error.field else " ".join(row.list_texts())
         self.errors.append(
             ImportRowError(
                 row=row.number,
@@ -89,41 +106,62 @@ class ImportPlan:
             )
         )
 
-    def add_record(self, row: Row) -> None:
-        self.table.check_row_layout(row)
-        record = self.reader.read_record(row)
-        fingerprint = record.calculate_fingerprint()
-        if self.known_fingerprints[fingerprint] and not self.questions.is_pending(row):
-            # One earlier row accounts for one row here, so further identical rows are kept.
-            self.known_fingerprints[fingerprint] -= 1
+    def add_record(self, parsed_row: ParsedRow, repeats: RepeatFilter) -> None:
+        table, converter, row, record, fingerprints = parsed_row
+        if not self.questions.is_pending(row) and repeats.consume_match(fingerprints):
             self.skipped_count += 1
             return
-        activity = self.converter.convert_record(row, record, revision=self.batch.activity_count)
+        try:
+            activity = converter.convert_record(row, record, revision=self.batch.activity_count)
+        except RowError as error:
+            self.add_error(table, row, error)
+            return
         if not self.questions.is_pending(row):
             self.batch.add_activity(activity)
-            self.fingerprints_by_row_number[row.number] = fingerprint
+            self.fingerprints_by_row_number[row.number] = fingerprints
             if len(self.preview_rows) < PREVIEW_ROW_COUNT:
                 self.add_preview_row(row, activity)
 
-    def add_row(self, row: Row) -> None:
-        """Count row as exactly one of imported, skipped, pending or an error."""
-        if self.table.sheet.has_alternatives:
-            self.questions.require_answer(
-                row, QuestionKind.SHEET_NAME, self.options.sheet_name, placeholder=""
-            )
-        activity_id = self.table.get_cell(row, ImportField.ACTIVITY_ID)
-        if row.number in self.known_row_numbers or activity_id in self.known_activity_ids:
-            if not self.questions.is_pending(row):
-                self.skipped_count += 1
-        elif IDENTIFYING_FIELDS.isdisjoint(self.table.column_indexes) and not self.options.columns:
-            self.questions.record_question(row, QuestionKind.COLUMNS, QuestionStatus.REQUIRED)
-        else:
-            try:
-                self.add_record(row)
-            except RowError as error:
-                # In a pending row, the error may come from a placeholder.
+    def parse_rows(self, table: Table) -> Iterator[ParsedRow]:
+        """Count each row that is not yielded as exactly one of skipped, pending or an error."""
+        options = self.request.options
+        reader = RecordReader(CellReader(table, options, self.questions), self.request)
+        converter = RecordConverter(self.account.owner, self.crops, self.plots, reader.measures)
+        is_recognized = (
+            options.columns or IDENTIFYING_FIELDS & self.first_table.column_indexes.keys()
+        )
+        for row in table.section.records_above_header:
+            self.add_error(table, row, RowError(RowErrorCode.ABOVE_HEADER))
+        for row in table.section.later_header_rows:
+            self.add_error(table, row, RowError(RowErrorCode.REPEATED_HEADER))
+        for row in table.rows:
+            if self.sheet.has_alternatives:
+                self.questions.require_answer(
+                    row, QuestionKind.SHEET_NAME, options.sheet_name, placeholder=""
+                )
+            activity_id = table.get_cell(row, ImportField.ACTIVITY_ID)
+            if row.number in self.known_row_numbers or activity_id in self.account.activity_ids:
                 if not self.questions.is_pending(row):
-                    self.add_error(row, error)
+                    self.skipped_count += 1
+            elif not is_recognized:
+                self.questions.record_question(row, QuestionKind.COLUMNS, QuestionStatus.REQUIRED)
+            else:
+                try:
+                    table.check_row_layout(row)
+                    record = reader.read_record(row)
+                except RowError as error:
+                    self.add_error(table, row, error)
+                else:
+                    yield ParsedRow(table, converter, row, record, record.calculate_fingerprints())
+
+    def list_source_fingerprints(self) -> list[int]:
+        """Return [] for a file that is imported whole: under other defaults, its rows are new."""
+        is_partial = self.skipped_count or any(
+            error.code not in NON_RECORD_CODES for error in self.errors
+        )
+        return (
+            [row.source for row in self.fingerprints_by_row_number.values()] if is_partial else []
+        )
 
     def list_new_plots(self) -> list[NewPlot]:
         return [plot for plot in self.plots.new_plots.values() if plot.id in self.batch.plot_ids]
@@ -134,11 +172,11 @@ class ImportPlan:
             imported_count=self.batch.activity_count,
             skipped_count=self.skipped_count,
             pending_count=len(self.questions.pending_row_numbers),
-            errors=self.errors,
+            errors=sorted(self.errors, key=lambda error: error.row),
             questions=self.questions.list_questions(),
-            sheet_names=list(self.table.sheet.workbook_sheet_names),
-            sheet_name=self.table.sheet.name,
-            columns=list(self.table.describe_columns()),
+            sheet_names=list(self.sheet.workbook_sheet_names),
+            sheet_name=self.sheet.name,
+            columns=list(self.first_table.describe_columns()),
             totals=self.batch.build_totals(),
             preview_rows=self.preview_rows,
             new_plot_names=[plot.name for plot in self.list_new_plots()],
@@ -146,8 +184,12 @@ class ImportPlan:
         )
 
 
-def build_plan(table: Table, request: ImportRequest, account: AccountSnapshot) -> ImportPlan:
-    plan = ImportPlan(table, request, account)
-    for row in table.rows:
-        plan.add_row(row)
+def build_plan(
+    tables: Sequence[Table], request: ImportRequest, account: AccountSnapshot
+) -> ImportPlan:
+    plan = ImportPlan(tables[0], request, account)
+    parsed_rows = [parsed_row for table in tables for parsed_row in plan.parse_rows(table)]
+    repeats = RepeatFilter(plan.other_imports, (row.fingerprints for row in parsed_rows))
+    for parsed_row in parsed_rows:
+        plan.add_record(parsed_row, repeats)
     return plan

@@ -9,6 +9,7 @@ from cropkin.core import limits
 from cropkin.core.schemas import SMALLEST_QUANTITY
 from cropkin.imports.errors import RowError, RowErrorCode
 from cropkin.imports.options import ImportField
+from cropkin.imports.readers.cells import CellReader
 from cropkin.imports.readers.measures import MeasureReader
 from cropkin.imports.rows import Row
 from cropkin.imports.schemas import QuestionKind, QuestionStatus
@@ -25,24 +26,25 @@ class NewPlot:
 
 
 class PlotResolver:
-    def __init__(self, measures: MeasureReader, plots: Sequence[Plot]) -> None:
+    def __init__(self, cells: CellReader, plots: Sequence[Plot]) -> None:
         """Among plots with the same name, the first is used."""
-        self.measures = measures
-        self.questions = measures.cells.questions
+        self.questions = cells.questions
         self.existing_ids = {normalize_keyword(plot.name): plot.id for plot in reversed(plots)}
         self.names_by_id = {plot.id: plot.name for plot in plots}
-        self.choices = {normalize_keyword(item.name): item for item in measures.cells.options.plots}
+        self.choices = {normalize_keyword(item.name): item for item in cells.options.plots}
         self.new_plots: dict[str, NewPlot] = {}
 
-    def build_new_plot(self, row: Row, name: str, chosen_area_m2: Decimal | None) -> NewPlot:
+    def build_new_plot(
+        self, row: Row, name: str, chosen_area_m2: Decimal | None, measures: MeasureReader
+    ) -> NewPlot:
         if len(self.new_plots) >= limits.MAX_IMPORT_NEW_NAMES:
             raise RowError(RowErrorCode.TOO_MANY_NAMES, ImportField.PLOT)
-        area_m2 = chosen_area_m2 or self.measures.read_area_m2(row, ImportField.PLOT_AREA)
+        area_m2 = chosen_area_m2 or measures.read_area_m2(row, ImportField.PLOT_AREA)
         if area_m2 is not None and not SMALLEST_QUANTITY <= area_m2 <= limits.MAX_NUMBER:
             raise RowError(RowErrorCode.OUT_OF_RANGE, ImportField.PLOT_AREA)
         return NewPlot(uuid4(), name, area_m2)
 
-    def resolve_plot_id(self, row: Row, name: str) -> UUID:
+    def resolve_plot_id(self, row: Row, name: str, measures: MeasureReader) -> UUID:
         key = normalize_keyword(name)
         choice = self.choices.get(key)
         if choice and choice.plot_id:
@@ -54,7 +56,8 @@ class PlotResolver:
             return self.existing_ids[key]
 
         if key not in self.new_plots:
-            self.new_plots[key] = self.build_new_plot(row, name, choice.area_m2 if choice else None)
+            chosen_area_m2 = choice.area_m2 if choice else None
+            self.new_plots[key] = self.build_new_plot(row, name, chosen_area_m2, measures)
         plot = self.new_plots[key]
         self.names_by_id[plot.id] = plot.name
         if choice or plot.area_m2 is None:

@@ -41,6 +41,8 @@ class QuestionLog:
             )
         question.row_count += 1
         if status is QuestionStatus.REQUIRED:
+            # Earlier rows may have recorded the same question as optional.
+            question.status = status
             self.pending_row_numbers.add(row.number)
         return question
 
@@ -62,6 +64,22 @@ class QuestionLog:
         status = QuestionStatus.REQUIRED if answer is None else QuestionStatus.ANSWERED
         self.record_question(row, kind, status, subject=subject, unit=unit, sample=sample)
         return placeholder if answer is None else answer
+
+    def confirm_inference(
+        self,
+        row: Row,
+        kind: QuestionKind,
+        answer: AnswerT | None,
+        *,
+        inferred: AnswerT | None,
+        placeholder: AnswerT,
+        sample: str,
+    ) -> AnswerT:
+        """Like require_answer, but inferred makes the question optional."""
+        if answer is None and inferred is not None:
+            self.record_question(row, kind, QuestionStatus.OPTIONAL, sample=sample)
+            return inferred
+        return self.require_answer(row, kind, answer, placeholder=placeholder, sample=sample)
 
     def is_pending(self, row: Row) -> bool:
         return row.number in self.pending_row_numbers

@@ -2,7 +2,7 @@
 
 import re
 import unicodedata
-from collections.abc import Iterable, Iterator, Sequence
+from collections.abc import Iterable, Iterator, Mapping, Sequence
 from datetime import time, timedelta
 from decimal import Decimal
 from hashlib import blake2b
@@ -20,6 +20,8 @@ INVISIBLE_CHARACTERS = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\x7f\u200b\ufeff]
 
 # A numeric workbook cell is a Decimal, which has no separator to interpret.
 Cell = str | Decimal
+# Maps the row number and column index of a range's top cell to its last row number.
+MergedRanges = Mapping[tuple[int, int], int]
 
 
 class Row(NamedTuple):
@@ -40,6 +42,7 @@ class Sheet(NamedTuple):
     workbook_sheet_names: Sequence[str] = ()
     # True when several sheets of the workbook hold dated records.
     has_alternatives: bool = False
+    merged_ranges: MergedRanges | None = None
 
 
 def clean_text(text: str) -> str:

@@ -24,7 +24,7 @@ from cropkin.imports.plan import AccountSnapshot, ImportPlan, build_plan
 from cropkin.imports.plots import NewPlot
 from cropkin.imports.rows import clean_text
 from cropkin.imports.schemas import ImportQuestion, ImportResult, QuestionStatus
-from cropkin.imports.table import build_table
+from cropkin.imports.table import build_tables
 from cropkin.plots.models import Plot, PlotKind
 from cropkin.plots.schemas import PlotCreate
 from cropkin.plots.service import create_plot
@@ -37,8 +37,12 @@ async def fetch_account_snapshot(
         select(Plot).where(Plot.owner_id == owner.id).order_by(Plot.archived, Plot.created_at)
     )
     custom_crops = await session.scalars(select(CustomCrop).where(CustomCrop.owner_id == owner.id))
+    # An import whose activities have all been deleted counts as undone.
+    active_import_ids = select(Activity.import_id).where(Activity.owner_id == owner.id)
     imports = await session.scalars(
-        select(Import).where(Import.owner_id == owner.id).options(undefer("*"))
+        select(Import)
+        .where(Import.owner_id == owner.id, Import.id.in_(active_import_ids))
+        .options(undefer("*"))
     )
     id_statement = select(cast(Activity.id, Text)).where(Activity.owner_id == owner.id)
     return AccountSnapshot(
@@ -57,11 +61,10 @@ async def plan_import(session: AsyncSession, *, owner: User, request: ImportRequ
     sheet = await run_in_threadpool(
         read_sheet, request.content, sheet_name=request.options.sheet_name
     )
-    table = await run_in_threadpool(build_table, sheet, request.options.columns)
-    account = await fetch_account_snapshot(
-        session, owner=owner, with_activity_ids=ImportField.ACTIVITY_ID in table.column_indexes
-    )
-    return await run_in_threadpool(build_plan, table, request, account)
+    tables = await run_in_threadpool(build_tables, sheet, request.options.columns)
+    has_activity_ids = any(ImportField.ACTIVITY_ID in table.column_indexes for table in tables)
+    account = await fetch_account_snapshot(session, owner=owner, with_activity_ids=has_activity_ids)
+    return await run_in_threadpool(build_plan, tables, request, account)
 
 
 async def preview_import(
@@ -125,7 +128,8 @@ async def run_import(session: AsyncSession, *, owner: User, request: ImportReque
             created_plot_ids=[plot.id for plot in plan.list_new_plots()],
             table_fingerprint=plan.table_fingerprint,
             row_numbers=list(plan.fingerprints_by_row_number),
-            row_fingerprints=list(plan.fingerprints_by_row_number.values()),
+            row_fingerprints=[row.resolved for row in plan.fingerprints_by_row_number.values()],
+            source_fingerprints=plan.list_source_fingerprints(),
         )
     )
     result.id = plan.batch.import_id

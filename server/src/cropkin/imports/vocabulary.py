@@ -41,12 +41,12 @@ FIELDS_BY_HEADER = build_keyword_index(
         "veg, veggie, plant, plante, species, espece, produce, fruit, item",
         ImportField.VARIETY: "variety, varieties, variete, cultivar",
         ImportField.QUANTITY: "weight, poids, wt, pesee, quantity, quantite, qty, qte, yield, "
-        "rendement, volume, harvest, harvested, recolte, production, amount",
+        "rendement, volume, harvest, harvested, recolte, production, amount, dose, dosage",
         ImportField.UNIT: "unit, unite, uom, unit measure, unite mesure, weight unit, "
         "quantity unit",
-        ImportField.ITEM_COUNT: "item count, nombre pieces",
+        ImportField.ITEM_COUNT: "item count, nombre pieces, nombre",
         ImportField.LABOR: "labor, labour, main oeuvre, labor time, labour time, time spent, "
-        "temps travail, temps passe, temps, duration, duree, travail",
+        "temps travail, temps passe, temps, duration, duree, travail, hours, heures",
         ImportField.COST: "cost, cout, expense, depense, frais",
         ImportField.COST_LABEL: "cost label, libelle cout",
         ImportField.SALE_PRICE: "sale price, selling price, prix vente, price, prix",
@@ -63,6 +63,11 @@ FIELDS_BY_HEADER = build_keyword_index(
     }
 )
 FRENCH_CROP_HEADERS = ("culture", "legume", "plante", "espece")
+YEAR_HEADERS = {"year", "annee", "an", "season", "saison", "campagne"}
+MONTH_HEADERS = {"month", "mois"}
+WEIGHT_WORDS = {"weight", "weights", "poids", "wt", "pesee"}
+DOSE_WORDS = {"dose", "doses", "dosage"}
+NUMBER_WORDS = {"number", "no", "nombre", "nb", "nbre"}
 HEADER_STOP_WORDS = {"d", "de", "du", "des", "l", "la", "le", "en", "of", "the", "in"}
 HEADER_QUALIFIERS = {"name", "nom", "total", "totale", "net", "picked"}
 HEADER_QUALIFIERS |= {"harvest", "harvested", "recolte", "recoltee", "recoltes", "recoltees"}
@@ -117,6 +122,11 @@ METRIC_CONVERSIONS = {
     ImportUnit.CUBIC_METER: (QuantityUnit.LITER, Decimal(1000)),
     ImportUnit.GALLON: (QuantityUnit.LITER, Decimal("3.785411784")),
 }
+COUNT_UNITS = set(ImportUnit) - METRIC_CONVERSIONS.keys()
+COUNT_UNITS_BY_KEYWORD = {
+    keyword: unit for keyword, unit in UNITS_BY_KEYWORD.items() if unit in COUNT_UNITS
+}
+SCALED_UNITS = {"cl": (ImportUnit.MILLILITER, 10), "dl": (ImportUnit.MILLILITER, 100)}
 LABOR_UNITS_BY_KEYWORD = build_keyword_index(
     {
         LaborUnit.MINUTES: "min, mins, mn, m, minute, minutes",
@@ -139,3 +149,4 @@ BOOLEANS_BY_KEYWORD = build_keyword_index(
     {True: "yes, y, true, oui, vrai, x, 1", False: "no, n, false, non, faux, 0"}
 )
 EMPTY_KEYWORDS = {"", "-", "--", "na", "n/a", "null"}
+DITTO_KEYWORDS = {'"', "''", "“", "”", "〃", "»", "//", "idem", "id", "ditto", "same"}

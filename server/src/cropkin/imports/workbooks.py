@@ -1,13 +1,17 @@
 import re
 from contextlib import closing
+from functools import lru_cache
 from io import BytesIO
 from itertools import islice
 from zipfile import ZipFile
 
-from openpyxl import Workbook, load_workbook
+from openpyxl import Workbook
+from openpyxl.reader.excel import ExcelReader
+from openpyxl.utils import column_index_from_string
 
 from cropkin.core import limits
 from cropkin.core.errors import InvalidFieldError
+from cropkin.imports import vocabulary
 from cropkin.imports.errors import (
     EmptyFileError,
     FileError,
@@ -16,12 +20,29 @@ from cropkin.imports.errors import (
     UnsupportedFileError,
 )
 from cropkin.imports.headers import HEADER_SEARCH_ROW_COUNT, MAX_READ_ROW_COUNT, find_header_fields
+from cropkin.imports.numbers import is_ambiguous_number
 from cropkin.imports.options import ImportField
-from cropkin.imports.rows import MAX_SPREADSHEET_ROW_NUMBER, Row, Sheet, iterate_rows
+from cropkin.imports.rows import (
+    MAX_SPREADSHEET_ROW_NUMBER,
+    MergedRanges,
+    Row,
+    Sheet,
+    convert_cell,
+    iterate_rows,
+)
 
 ROW_END_TAG = re.compile(rb"</(?:\w{1,20}:)?row>")
 # openpyxl streams rows, but holds one row, and each other XML part, in memory as a whole.
 MAX_TAGS_PER_SEGMENT = 1_000_000
+MERGED_RANGE = re.compile(rb"""mergeCell\s+ref=["']([A-Z]{1,2})(\d{1,7}):[A-Z]{1,3}(\d{1,7})""")
+# 0.0" kg" or 0\ \k\g. A comma after the digits would scale the displayed number.
+SUFFIXED_NUMBER_FORMAT = re.compile(r'(?:General|[#0,.]*[#0])((?:"[^"]*"|\\.| )+)(?:;|$)')
+SUFFIX_KEYWORDS = {
+    *vocabulary.UNITS_BY_KEYWORD,
+    *vocabulary.SCALED_UNITS,
+    *vocabulary.LABOR_UNITS_BY_KEYWORD,
+    *vocabulary.M2_BY_AREA_KEYWORD,
+}
 
 
 def check_expanded_size(archive: ZipFile) -> None:
@@ -41,11 +62,46 @@ def check_expanded_size(archive: ZipFile) -> None:
             )
 
 
+@lru_cache
+def find_format_unit(number_format: str) -> str | None:
+    match = SUFFIXED_NUMBER_FORMAT.match(number_format)
+    keyword = vocabulary.normalize_keyword(re.sub(r'["\\]', "", match[1])) if match else ""
+    return keyword if keyword.partition("/")[0] in SUFFIX_KEYWORDS else None
+
+
+def append_format_unit(value: float, number_format: str) -> float | str:
+    unit = find_format_unit(number_format[: limits.MAX_LABEL_LENGTH])
+    if unit is None:
+        return value
+    number_text = str(convert_cell(value))
+    # A fourth decimal keeps 1.125 from being read as thousands.
+    return f"{number_text}{'0' if is_ambiguous_number(number_text) else ''} {unit}"
+
+
+def read_merged_ranges(reader: ExcelReader, sheet_name: str) -> MergedRanges:
+    """Scan the raw XML, because a read-only worksheet does not expose its merged cells."""
+    paths = {sheet.name: relation.target for sheet, relation in reader.parser.find_sheets()}
+    matches = MERGED_RANGE.finditer(reader.archive.read(paths[sheet_name]))
+    return {
+        (int(match[2]), column_index_from_string(match[1].decode()) - 1): int(match[3])
+        for match in matches
+    }
+
+
 def read_worksheet_rows(workbook: Workbook, name: str, *, max_count: int) -> list[Row]:
     worksheet = workbook[name]
     # The declared dimensions can be too small, which would hide rows.
     worksheet.reset_dimensions()
-    return list(islice(iterate_rows(worksheet.iter_rows(values_only=True)), max_count))
+    records = (
+        [
+            append_format_unit(cell.value, cell.number_format)
+            if isinstance(cell.value, int | float) and cell.has_style
+            else cell.value
+            for cell in cells
+        ]
+        for cells in worksheet.iter_rows()
+    )
+    return list(islice(iterate_rows(records), max_count))
 
 
 def select_sheet(workbook: Workbook, *, sheet_name: str | None) -> Sheet:
@@ -79,9 +135,11 @@ def read_workbook(content: bytes, *, sheet_name: str | None) -> Sheet:
         with ZipFile(BytesIO(content)) as archive:
             check_expanded_size(archive)
         # With defusedxml installed, openpyxl refuses XML entity declarations.
-        workbook = load_workbook(BytesIO(content), read_only=True, data_only=True, keep_links=False)
-        with closing(workbook):
-            return select_sheet(workbook, sheet_name=sheet_name)
+        reader = ExcelReader(BytesIO(content), read_only=True, data_only=True, keep_links=False)
+        reader.read()
+        with closing(reader.wb) as workbook:
+            sheet = select_sheet(workbook, sheet_name=sheet_name)
+            return sheet._replace(merged_ranges=read_merged_ranges(reader, str(sheet.name)))
     except InvalidFieldError:
         raise
     except Exception as error:

@@ -13,7 +13,7 @@ from cropkin.core.rate_limits import enforce_rate_limit
 from cropkin.core.schemas import Schema
 from cropkin.imports import service, undo
 from cropkin.imports.models import Import
-from cropkin.imports.options import ImportOptions, ImportRequest
+from cropkin.imports.options import STANDARD_UNITS_BY_TYPE, ImportOptions, ImportRequest
 from cropkin.imports.schemas import ImportResult, ImportSummary
 from cropkin.routers.dependencies import CurrentUser, DatabaseSession
 
@@ -55,6 +55,7 @@ async def import_spreadsheet(
         default_plot_id=form.plot_id,
         default_type=form.type,
         options=form.options or ImportOptions(),
+        units_by_type=STANDARD_UNITS_BY_TYPE if form.options is None else {},
     )
     if form.dry_run:
         return await service.preview_import(session, owner=user, request=request)

@@ -7,14 +7,16 @@ from decimal import ROUND_HALF_UP, Decimal
 from cropkin.imports import vocabulary
 from cropkin.imports.errors import RowError, RowErrorCode
 from cropkin.imports.headers import find_header_unit, split_header
+from cropkin.imports.numbers import combine_column_values
 from cropkin.imports.options import ImportField, ImportUnit, LaborUnit
-from cropkin.imports.readers.cells import Amount, CellReader
+from cropkin.imports.readers.cells import Amount, CellReader, convert_to_text
 from cropkin.imports.rows import Row
 from cropkin.imports.schemas import QuestionKind
 from cropkin.imports.vocabulary import LABOR_UNITS_BY_KEYWORD, M2_BY_AREA_KEYWORD
 
 CENT = Decimal("0.01")
-MINUTES_BY_LABOR_UNIT = {LaborUnit.MINUTES: 1, LaborUnit.HOURS: 60}
+MINUTES_PER_HOUR = 60
+MINUTES_BY_LABOR_UNIT = {LaborUnit.MINUTES: 1, LaborUnit.HOURS: MINUTES_PER_HOUR}
 CLOCK_DURATION = re.compile(r"(\d{1,4}):([0-5]\d)(?::[0-5]\d)?")
 
 
@@ -22,7 +24,10 @@ class MeasureReader:
     def __init__(self, cells: CellReader) -> None:
         self.cells = cells
         get_header = cells.table.get_header
-        self.labor_unit = find_header_unit(get_header(ImportField.LABOR), LABOR_UNITS_BY_KEYWORD)
+        self.labor_units = {
+            index: find_header_unit(header, LABOR_UNITS_BY_KEYWORD)
+            for index, header in cells.table.get_headers(ImportField.LABOR).items()
+        }
         self.price_unit = find_header_unit(
             get_header(ImportField.SALE_PRICE), vocabulary.UNITS_BY_KEYWORD
         )
@@ -36,31 +41,49 @@ class MeasureReader:
             if vocabulary.OTHER_CURRENCY_KEYWORDS.intersection(split_header(get_header(field)))
         }
 
-    def select_labor_unit(self, row: Row, amount: Amount) -> LaborUnit:
+    def select_labor_unit(self, row: Row, index: int, amount: Amount) -> LaborUnit:
         if amount.unit_keyword in LABOR_UNITS_BY_KEYWORD:
             return LABOR_UNITS_BY_KEYWORD[amount.unit_keyword]
         if amount.unit_keyword:
-            raise RowError(RowErrorCode.UNKNOWN_UNIT, ImportField.LABOR)
-        return self.labor_unit or self.cells.questions.require_answer(
+            raise RowError(RowErrorCode.UNKNOWN_UNIT, ImportField.LABOR, index)
+        return self.labor_units[index] or self.cells.questions.require_answer(
             row,
             QuestionKind.LABOR_UNIT,
             self.cells.options.labor_unit,
             placeholder=LaborUnit.MINUTES,
-            sample=self.cells.read_text(row, ImportField.LABOR),
+            sample=convert_to_text(row.get_cell(index)),
         )
 
-    def read_labor_minutes(self, row: Row) -> int:
-        if match := CLOCK_DURATION.fullmatch(self.cells.read_text(row, ImportField.LABOR)):
-            return int(match[1]) * 60 + int(match[2])
-        amounts = self.cells.read_amounts(row, ImportField.LABOR)
+    def read_labor_column(self, row: Row, index: int) -> Decimal:
+        """Return minutes."""
+        if match := CLOCK_DURATION.fullmatch(convert_to_text(row.get_cell(index))):
+            return Decimal(match[1]) * MINUTES_PER_HOUR + int(match[2])
+        amounts = self.cells.read_amounts(row, ImportField.LABOR, index)
         # The 30 of "1h30" has no unit.
         amounts[1:] = [Amount(value, keyword or "min") for value, keyword in amounts[1:]]
         minutes = sum(
-            amount.value * MINUTES_BY_LABOR_UNIT[self.select_labor_unit(row, amount)]
+            amount.value * MINUTES_BY_LABOR_UNIT[self.select_labor_unit(row, index, amount)]
             for amount in amounts
             if amount.value
         )
-        return int(Decimal(minutes).to_integral_value(ROUND_HALF_UP))
+        return Decimal(minutes)
+
+    def read_labor_minutes(self, row: Row) -> int:
+        """Use the first filled column, unless one holds hours and another minutes."""
+        values = {
+            unit: self.read_labor_column(row, index) for index, unit in self.labor_units.items()
+        }
+        minutes = next(filter(None, values.values()), Decimal(0))
+        if values.get(LaborUnit.HOURS) and values.get(LaborUnit.MINUTES):
+            hours = combine_column_values(
+                values[LaborUnit.HOURS] / MINUTES_PER_HOUR,
+                values[LaborUnit.MINUTES],
+                ratio=MINUTES_PER_HOUR,
+            )
+            if hours is None:
+                raise RowError(RowErrorCode.CONFLICTING_UNITS, ImportField.LABOR)
+            minutes = hours * MINUTES_PER_HOUR
+        return int(minutes.to_integral_value(ROUND_HALF_UP))
 
     def read_money(self, row: Row, field: ImportField) -> Decimal | None:
         """Return euros, rounded to cents. A sale price is per kilogram."""

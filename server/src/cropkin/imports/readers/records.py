@@ -1,6 +1,7 @@
 from dataclasses import dataclass
 from datetime import date, time
 from decimal import Decimal
+from typing import NamedTuple
 from uuid import UUID
 
 from cropkin.activities.models import ActivityType
@@ -8,7 +9,8 @@ from cropkin.activities.validation import TYPES_REQUIRING_CROP
 from cropkin.catalog.service import normalize_name
 from cropkin.imports import vocabulary
 from cropkin.imports.errors import RowError, RowErrorCode
-from cropkin.imports.options import ImportField, ImportRequest
+from cropkin.imports.headers import find_header_unit
+from cropkin.imports.options import ImportField, ImportRequest, ImportUnit
 from cropkin.imports.readers.cells import CellReader
 from cropkin.imports.readers.measures import MeasureReader
 from cropkin.imports.readers.quantities import QuantityReader, SourceQuantity
@@ -26,11 +28,20 @@ TREATMENT_FIELDS = {
 }
 
 
+class Fingerprints(NamedTuple):
+    """Equal for the same row in another file format, number format or letter case."""
+
+    # Independent of the default date, plot, type and unit.
+    source: int
+    resolved: int
+
+
 @dataclass(kw_only=True)
 class SourceRecord:
     """The values of one row with defaults applied, before its crop and plot are resolved."""
 
     day: date
+    is_day_defaulted: bool
     time_of_day: time | None
     type: ActivityType
     # The name in the file, or the id of the default plot.
@@ -48,13 +59,21 @@ class SourceRecord:
     treatment: dict[str, object]
     note: str
 
-    def calculate_fingerprint(self) -> int:
-        """Equal for the same row in another file format, number format or letter case."""
-        quantity = self.quantity and (self.quantity.value.normalize(), self.quantity.unit)
-        texts = [str(self.plot), self.crop_name, self.variety, self.product, self.note]
-        values = [self.day, str(self.time_of_day), self.type, quantity, self.labor_min]
-        return calculate_fingerprint(
-            [*values, self.cost_eur or None, *(text and normalize_name(text) for text in texts)]
+    def calculate_fingerprints(self) -> Fingerprints:
+        texts = [self.crop_name, self.variety, self.product, self.note]
+        values = [
+            str(self.time_of_day),
+            self.quantity and self.quantity.value.normalize(),
+            self.labor_min,
+            self.cost_eur or None,
+            normalize_name(self.plot) if isinstance(self.plot, str) else None,
+            *(text and normalize_name(text) for text in texts),
+        ]
+        plot_id = self.plot if isinstance(self.plot, UUID) else None
+        unit = self.quantity and self.quantity.unit
+        return Fingerprints(
+            source=calculate_fingerprint([*values, None if self.is_day_defaulted else self.day]),
+            resolved=calculate_fingerprint([*values, self.day, plot_id, self.type, unit]),
         )
 
 
@@ -63,8 +82,10 @@ class RecordReader:
         self.cells = cells
         self.request = request
         self.timestamps = TimestampReader(cells)
-        self.quantities = QuantityReader(cells)
         self.measures = MeasureReader(cells)
+        self.quantities = QuantityReader(self.measures, request.units_by_type)
+        count_header = cells.table.get_header(ImportField.ITEM_COUNT)
+        self.count_unit = find_header_unit(count_header, vocabulary.COUNT_UNITS_BY_KEYWORD)
         self.has_treatment_columns = not TREATMENT_FIELDS.isdisjoint(cells.table.column_indexes)
 
     def read_type(self, row: Row) -> ActivityType:
@@ -112,15 +133,24 @@ class RecordReader:
         is_compost = self.cells.read_choice(
             row, ImportField.COMPOST, vocabulary.BOOLEANS_BY_KEYWORD, RowErrorCode.INVALID_VALUE
         )
+        plot = self.read_plot(row)
+        crop_name = self.read_crop_name(row, activity_type)
+        quantity = self.quantities.read_quantity(row, activity_type)
+        item_count = self.measures.read_integer(
+            row, ImportField.ITEM_COUNT, unit_keywords=vocabulary.COUNT_UNITS_BY_KEYWORD
+        )
+        if quantity is None and item_count and activity_type is ActivityType.HARVEST:
+            quantity = SourceQuantity(Decimal(item_count), self.count_unit or ImportUnit.UNIT)
         return SourceRecord(
             day=day,
+            is_day_defaulted=row.get_cell(self.timestamps.date_index) == "",
             time_of_day=time_of_day,
             type=activity_type,
-            plot=self.read_plot(row),
-            crop_name=self.read_crop_name(row, activity_type),
+            plot=plot,
+            crop_name=crop_name,
             variety=self.cells.read_text(row, ImportField.VARIETY),
-            quantity=self.quantities.read_quantity(row, activity_type),
-            item_count=self.measures.read_integer(row, ImportField.ITEM_COUNT),
+            quantity=quantity,
+            item_count=item_count or (quantity.item_count if quantity else None),
             labor_min=self.measures.read_labor_minutes(row),
             cost_eur=self.measures.read_money(row, ImportField.COST),
             cost_label=self.cells.read_text(row, ImportField.COST_LABEL),

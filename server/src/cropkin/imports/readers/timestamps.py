@@ -1,11 +1,14 @@
+from collections.abc import Callable
 from datetime import date, datetime, time
 from functools import cache
 
+from dateutil.relativedelta import relativedelta
+
 from cropkin.core import limits
-from cropkin.imports import dates
+from cropkin.imports import dates, vocabulary
 from cropkin.imports.errors import RowError, RowErrorCode
 from cropkin.imports.options import DateOrder, ImportField
-from cropkin.imports.readers.cells import CellReader
+from cropkin.imports.readers.cells import CellReader, convert_to_keyword, convert_to_text
 from cropkin.imports.rows import Row
 from cropkin.imports.schemas import QuestionKind
 
@@ -19,6 +22,18 @@ class TimestampReader:
         self.normalize_date_text = cache(dates.normalize_date_text)
         self.parse_date = cache(dates.parse_date)
         self.parse_time = cache(dates.parse_time)
+        self.list_date_orders = cache(dates.list_date_orders)
+        self.date_index: int | None = None
+        self.month_index: int | None = None
+        self.year_index: int | None = None
+        for index, header in cells.table.get_headers(ImportField.DATE).items():
+            keyword = vocabulary.normalize_keyword(header)
+            if keyword in vocabulary.YEAR_HEADERS:
+                self.year_index = index
+            elif keyword in vocabulary.MONTH_HEADERS:
+                self.month_index = index
+            else:
+                self.date_index = index
         date_cells = cells.table.collect_cells(ImportField.DATE)
         self.detected_order = dates.detect_date_order(
             self.normalize_date_text(str(cell)) for cell in date_cells
@@ -26,26 +41,51 @@ class TimestampReader:
 
     def select_order(self, row: Row, date_text: str) -> DateOrder:
         chosen_order = self.cells.options.date_order
-        if self.detected_order or not dates.list_date_orders(date_text):
+        orders = self.list_date_orders(date_text)
+        if not orders or orders == {self.detected_order}:
             return chosen_order or self.detected_order or DateOrder.DAY_FIRST
-        return self.cells.questions.require_answer(
+        return self.cells.questions.confirm_inference(
             row,
             QuestionKind.DATE_ORDER,
             chosen_order,
+            inferred=self.detected_order,
             placeholder=DateOrder.DAY_FIRST,
             sample=date_text,
         )
+
+    def read_date_part(
+        self, row: Row, index: int | None, parse: Callable[[str], int]
+    ) -> int | None:
+        keyword = convert_to_keyword(row.get_cell(index))
+        try:
+            return parse(keyword) if keyword else None
+        except ValueError as error:
+            raise RowError(RowErrorCode.INVALID_DATE, ImportField.DATE, index) from error
+
+    def read_default_date(self, row: Row) -> date:
+        """The row's own year and month replace those of the default."""
+        year = self.read_date_part(row, self.year_index, dates.parse_year)
+        month = self.read_date_part(row, self.month_index, dates.parse_month)
+        day = self.cells.apply_default(
+            row, ImportField.DATE, self.cells.options.default_date, placeholder=PLACEHOLDER_DATE
+        )
+        return day + relativedelta(year=year, month=month) if year or month else day
 
     def parse_date_cell(self, row: Row, text: str) -> datetime:
         if len(text) > limits.MAX_LABEL_LENGTH:
             raise ValueError(f"date exceeds {limits.MAX_LABEL_LENGTH} characters")
         date_text = self.normalize_date_text(text)
+        if dates.DAY_NUMBER.fullmatch(date_text) and (
+            month := self.read_date_part(row, self.month_index, dates.parse_month)
+        ):
+            date_text = str(date(dates.UNKNOWN_YEAR, month, int(date_text)))
         timestamp = self.parse_date(date_text, self.select_order(row, date_text))
         # Raises ValueError for an offset of 24 hours or more, which dateutil accepts.
         timestamp.utcoffset()
         if timestamp.year != dates.UNKNOWN_YEAR:
             return timestamp
-        year = self.cells.questions.require_answer(
+        year = self.read_date_part(row, self.year_index, dates.parse_year)
+        year = year or self.cells.questions.require_answer(
             row,
             QuestionKind.DEFAULT_YEAR,
             self.cells.options.default_year,
@@ -63,13 +103,11 @@ class TimestampReader:
 
     def read_timestamp(self, row: Row) -> tuple[date, time | None]:
         """The time has a tzinfo only when the cell has an offset."""
-        if not self.cells.read_keyword(row, ImportField.DATE):
-            default_date = self.cells.apply_default(
-                row, ImportField.DATE, self.cells.options.default_date, placeholder=PLACEHOLDER_DATE
-            )
-            return default_date, self.read_time_column(row)
+        cell = row.get_cell(self.date_index)
+        if not convert_to_keyword(cell):
+            return self.read_default_date(row), self.read_time_column(row)
         try:
-            timestamp = self.parse_date_cell(row, self.cells.read_text(row, ImportField.DATE))
+            timestamp = self.parse_date_cell(row, convert_to_text(cell))
         except ValueError as error:
             raise RowError(RowErrorCode.INVALID_DATE, ImportField.DATE) from error
         if not limits.MIN_YEAR <= timestamp.year < limits.MAX_YEAR:

@@ -1,0 +1,84 @@
+from io import BytesIO
+
+import pytest
+from openpyxl import load_workbook
+
+from tests.imports.factories import build_workbook, import_file, preview_file, select_values
+
+FIRST_TABLE = "date,crop,weight (kg),cost\n2025-06-25,leek,2,15\n\n"
+
+
+def build_formatted_workbook(rows, *, merged_ranges=(), number_formats=()):
+    workbook = load_workbook(BytesIO(build_workbook(log=rows)))
+    for cell_range in merged_ranges:
+        workbook.active.merge_cells(cell_range)
+    for coordinate, number_format in number_formats:
+        workbook.active[coordinate].number_format = number_format
+    buffer = BytesIO()
+    workbook.save(buffer)
+    return buffer.getvalue()
+
+
+@pytest.mark.parametrize(
+    "second_table",
+    [
+        "Date,Crop,Weight (g),Cost\n2026-06-25,basil,500,4",
+        "cost,date,crop,kg\n4,2026-06-25,basil,0.5",
+        "DATE,CROP,WEIGHT (KG),COST\n2026-06-25,basil,0.5,4",
+        "date,crop,weight,cost\n,,g,€\n2026-06-25,basil,500,4",
+        "date,crop,note,g,cost\n2026-06-25,basil,Thin,500,4",
+    ],
+)
+async def test_a_stacked_table_is_read_with_its_own_header(grower, plot, second_table):
+    result = await import_file(grower, plot, FIRST_TABLE + second_table)
+
+    assert (result["totals"]["harvestKg"], result["totals"]["costEur"]) == (2.5, 19)
+    assert select_values(result["errors"], "row", "code") == [(4, "repeated_header")]
+
+
+async def test_a_column_choice_applies_by_name_to_a_stacked_table(grower, plot):
+    content = f"{FIRST_TABLE}Cost,date,crop,kg\n4,2026-06-25,basil,0.5"
+
+    result = await import_file(grower, plot, content, columns=[{"index": 3, "field": None}])
+
+    assert (result["importedCount"], result["totals"]["costEur"]) == (2, 0)
+
+
+async def test_a_merged_date_and_plot_apply_to_each_row(grower, plot):
+    await grower.create_plot(name="North")
+    rows = [
+        ["plot", "date", "crop", "kg"],
+        ["North", "2026-06-25", "leek", 2],
+        [None, None, "pea", 3],
+    ]
+    content = build_formatted_workbook(rows, merged_ranges=["A2:A3", "B2:B3"])
+
+    result = await preview_file(grower, plot, content)
+
+    expected = [("North", "2026-06-25T10:00:00Z")] * 2
+    assert select_values(result["previewRows"], "plotName", "at") == expected
+
+
+async def test_a_merged_cost_counts_once(grower, plot):
+    rows = [["date", "crop", "kg", "cost"], ["2026-06-25", "leek", 2, 15], ["2026-06-25", "pea", 3]]
+    content = build_formatted_workbook(rows, merged_ranges=["D2:D3"])
+
+    result = await preview_file(grower, plot, content)
+
+    assert (result["importedCount"], result["totals"]["costEur"]) == (2, 15)
+
+
+async def test_reads_the_unit_of_a_number_format(grower, plot):
+    rows = [["date", "crop", "weight"], ["2026-06-25", "leek", 1.125], ["2026-06-25", "pea", 300]]
+    number_formats = [("C2", '0.000" kg"'), ("C3", r"#,##0\ \g")]
+    content = build_formatted_workbook(rows, number_formats=number_formats)
+
+    result = await preview_file(grower, plot, content)
+
+    assert select_values(result["previewRows"], "quantity", "unit") == [(1.125, "kg"), (300, "g")]
+
+
+async def test_a_remark_beyond_the_last_header_keeps_its_row(grower, plot):
+    result = await import_file(grower, plot, "date,crop,kg\n2026-06-25,leek,2,very thin")
+
+    assert result["totals"]["harvestKg"] == 2
