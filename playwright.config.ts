@@ -24,6 +24,7 @@ export default defineConfig<{ fontScale: number }>({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e/tests' },
+    { name: 'benchmark', testDir: 'e2e/benchmarks', timeout: 900_000 },
     { name: 'screenshots-light', testDir: 'e2e/screenshots', use: { viewport: LARGE_PHONE } },
     {
       name: 'screenshots-dark-french',
