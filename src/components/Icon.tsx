@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ComponentProps, ReactNode } from 'react';
+import { memo, type ComponentProps, type ReactNode } from 'react';
 
 import { useTheme } from '../theme/ThemeContext';
 import type { ColorName, ToneName } from '../theme/themes';
@@ -14,7 +14,12 @@ type Props = {
   tone?: ToneName;
 };
 
-export function Icon({ name, size = 20, color = 'text', tone }: Props): ReactNode {
+export const Icon = memo(function Icon({
+  name,
+  size = 20,
+  color = 'text',
+  tone,
+}: Props): ReactNode {
   const { colors, tones } = useTheme();
   return (
     <Ionicons
@@ -24,4 +29,4 @@ export function Icon({ name, size = 20, color = 'text', tone }: Props): ReactNod
       color={tone ? tones[tone].foreground : colors[color]}
     />
   );
-}
+});

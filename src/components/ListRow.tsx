@@ -43,7 +43,13 @@ export function ListRow({
       <View style={styles.texts}>
         <AppText variant="bodyStrong" color={titleColor} numberOfLines={numberOfLines}>
           {title}
-{titleDetail ? <AppText variant="caption" color="secondary" style={styles.titleDetail}>{` · ${titleDetail}`}</AppText> : null}
+          {titleDetail ? (
+            <AppText
+              variant="caption"
+              color="secondary"
+              style={styles.titleDetail}
+            >{` · ${titleDetail}`}</AppText>
+          ) : null}
         </AppText>
         {subtitle ? (
           <AppText variant="caption" color="muted" numberOfLines={numberOfLines}>

@@ -10,14 +10,17 @@ import { selectUser } from './sessionSlice';
 import type { RootState } from './types';
 import type { RecordKind } from '../api/generated';
 import { applyMutation } from '../domain/mutations';
-import type { RecordOf } from '../domain/records';
+import type { Activity, RecordOf } from '../domain/records';
 import { compareStrings } from '../domain/text';
 
 type RecordsById<Kind extends RecordKind> = Record<string, RecordOf<Kind>>;
 
-function createRecordsSelector<Kind extends RecordKind>(
+/** The records that differ from the snapshot, by id. A deleted one is undefined. */
+type PendingRecords<Kind extends RecordKind> = Map<string, RecordOf<Kind> | undefined>;
+
+function createPendingRecordsSelector<Kind extends RecordKind>(
   kind: Kind,
-): (state: RootState) => RecordsById<Kind> {
+): (state: RootState) => PendingRecords<Kind> {
   const selectTable = (state: RootState): RecordsById<Kind> => state.snapshot.tables[kind];
   // A mutation of another kind leaves the result's identity, and so its screens, untouched.
   const selectMutationsOfKind = createSelector(
@@ -27,14 +30,33 @@ function createRecordsSelector<Kind extends RecordKind>(
   );
 
   return createSelector([selectTable, selectMutationsOfKind], (table, mutations) => {
-    const records = { ...table };
+    const records: PendingRecords<Kind> = new Map();
     for (const mutation of mutations) {
-      const record = applyMutation(records[mutation.record.id], mutation);
-      if (record) records[record.id] = record;
-      else delete records[mutation.record.id];
+      const { id } = mutation.record;
+      const record = applyMutation(records.has(id) ? records.get(id) : table[id], mutation);
+      if (record === table[id]) records.delete(id);
+      else records.set(id, record);
     }
     return records;
   });
+}
+
+function createRecordsSelector<Kind extends RecordKind>(
+  kind: Kind,
+): (state: RootState) => RecordsById<Kind> {
+  const selectTable = (state: RootState): RecordsById<Kind> => state.snapshot.tables[kind];
+  return createSelector(
+    [selectTable, createPendingRecordsSelector(kind)],
+    (table, pendingRecords) => {
+      if (pendingRecords.size === 0) return table;
+      const records = { ...table };
+      for (const [id, record] of pendingRecords) {
+        if (record) records[id] = record;
+        else delete records[id];
+      }
+      return records;
+    },
+  );
 }
 
 export const selectPlotsById = createRecordsSelector('plot');
@@ -55,11 +77,28 @@ export const selectDefaultPlot = createSelector(
   (plots) => maxBy(plots, (plot) => plot.madeDefaultAt) ?? plots[0],
 );
 
-/** Newest first. Timestamps are in UTC, so they sort as text. */
-export const selectActivities = createSelector([selectActivitiesById], (activities) =>
-  Object.values(activities).sort(
-    (first, second) => compareStrings(second.at, first.at) || compareStrings(first.id, second.id),
-  ),
+/** Timestamps are in UTC, so they sort as text. */
+function compareActivities(first: Activity, second: Activity): number {
+  return compareStrings(second.at, first.at) || compareStrings(first.id, second.id);
+}
+
+const selectSnapshotActivities = createSelector(
+  [(state: RootState) => state.snapshot.tables.activity],
+  (table): Activity[] => Object.values(table).sort(compareActivities),
+);
+
+/** Newest first. Pending records are inserted in place, so a save does not sort the history. */
+export const selectActivities = createSelector(
+  [selectSnapshotActivities, createPendingRecordsSelector('activity')],
+  (snapshotActivities, pendingRecords) => {
+    if (pendingRecords.size === 0) return snapshotActivities;
+    const activities = snapshotActivities.filter(({ id }) => !pendingRecords.has(id));
+    for (const activity of compact([...pendingRecords.values()])) {
+      const index = activities.findIndex((other) => compareActivities(activity, other) < 0);
+      activities.splice(index < 0 ? activities.length : index, 0, activity);
+    }
+    return activities;
+  },
 );
 
 /** The grower's crops: recently logged ones first, then those of the plots and the profile. */

@@ -38,6 +38,8 @@ type Props = {
 
 // By default FlashList anchors the first visible row, which hides a row inserted above it.
 const VISIBLE_CONTENT_POSITION = { disabled: true };
+/** FlashList's default on iOS and Android. Each filter change renders every row within it. */
+const DRAW_DISTANCE = 250;
 
 function getItemKey(item: DayListItem): string {
   return item.kind === 'day' ? String(item.day.date.getTime()) : item.activity.id;
@@ -76,20 +78,22 @@ export function ActivityList({ days, filter, scrollTarget, header }: Props): Rea
     openRowRef.current = row;
   }, []);
 
-  function renderItem({ item }: { item: DayListItem }): ReactElement {
-    return item.kind === 'day' ? (
-      <View style={styles.dayHeading}>
-        <Section
-          title={format.formatDay(item.day.date)}
-          summary={formatTotals(calculateTotals([item.day]), format)}
-        />
-      </View>
-    ) : (
-      <RowGroupItem isFirst={item.isFirst} isLast={item.isLast}>
-        <SwipeableActivityRow activity={item.activity} onSwipeStart={closeOtherRow} />
-      </RowGroupItem>
-    );
-  }
+  const renderItem = useCallback(
+    ({ item }: { item: DayListItem }): ReactElement =>
+      item.kind === 'day' ? (
+        <View style={styles.dayHeading}>
+          <Section
+            title={format.formatDay(item.day.date)}
+            summary={formatTotals(calculateTotals([item.day]), format)}
+          />
+        </View>
+      ) : (
+        <RowGroupItem isFirst={item.isFirst} isLast={item.isLast}>
+          <SwipeableActivityRow activity={item.activity} onSwipeStart={closeOtherRow} />
+        </RowGroupItem>
+      ),
+    [format, closeOtherRow],
+  );
 
   return (
     <FlashList
@@ -100,6 +104,7 @@ export function ActivityList({ days, filter, scrollTarget, header }: Props): Rea
       keyExtractor={getItemKey}
       getItemType={getItemType}
       renderItem={renderItem}
+      drawDistance={DRAW_DISTANCE}
       ListHeaderComponent={header}
       maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
       refreshControl={refreshControl}
