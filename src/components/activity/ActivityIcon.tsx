@@ -1,8 +1,8 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactNode } from 'react';
 
 import type { ActivityType } from '../../api/generated';
 import { useTheme } from '../../theme/ThemeContext';
+import { PathIcon } from '../PathIcon';
 
 type Props = { type: ActivityType; size?: number };
 
@@ -17,5 +17,5 @@ const GLYPHS = {
 
 export function ActivityIcon({ type, size = 24 }: Props): ReactNode {
   const color = useTheme().tones[type].foreground;
-  return <MaterialCommunityIcons aria-hidden name={GLYPHS[type]} size={size} color={color} />;
+  return <PathIcon name={GLYPHS[type]} size={size} color={color} />;
 }
