@@ -36,6 +36,12 @@ async def test_a_stacked_table_is_read_with_its_own_header(grower, plot, second_
     assert select_values(result["errors"], "row", "code") == [(4, "repeated_header")]
 
 
+async def test_an_undated_record_with_header_words_does_not_start_a_table(grower, plot):
+    content = "date,plot,crop,kg,note\n,Garden,,,check date\n2026-06-26,,leek,3,"
+
+    assert (await preview_file(grower, plot, content))["totals"]["harvestKg"] == 3
+
+
 async def test_a_column_choice_applies_by_name_to_a_stacked_table(grower, plot):
     content = f"{FIRST_TABLE}Cost,date,crop,kg\n4,2026-06-25,basil,0.5"
 

@@ -41,7 +41,8 @@ def is_header_row(row: Row) -> bool:
     # Excludes nearly every data row before the slower header matching.
     if any(NON_YEAR_NUMBER.search(str(cell)) for cell in row.cells):
         return False
-    fields = headers.match_row_fields(row)
+    # "Garden" and "Field" are also plot names.
+    fields = headers.match_row_fields(row) - {ImportField.PLOT}
     return len(fields) > 1 and not fields.isdisjoint({ImportField.DATE, ImportField.CROP})
 
 
