@@ -30,4 +30,4 @@ class Import(Base):
     # In any other table, each of these skips one row with the same values.
     row_fingerprints: Mapped[list[int]] = mapped_column(JSONB, deferred=True)
     # The same without defaults, to recognize a corrected file. Empty when nothing needs correcting.
-    source_fingerprints: Mapped[list[int]] = mapped_column(JSONB, deferred=True)
+    source_fingerprints: Mapped[list[int]] = mapped_column(JSONB, default=list, deferred=True)
