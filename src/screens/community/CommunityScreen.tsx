@@ -54,6 +54,7 @@ export function CommunityScreen(): ReactNode {
       <View style={styles.content}>
         {section === 'groups' && <GroupBrowser />}
         <View
+          collapsable={false}
           aria-hidden={section !== 'feed'}
           style={[StyleSheet.absoluteFill, section !== 'feed' && styles.hidden]}
         >

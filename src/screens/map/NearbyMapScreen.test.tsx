@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   getCurrentPositionAsync,
   getForegroundPermissionsAsync,
@@ -76,6 +76,20 @@ describe('location', () => {
     await screen.findByText('Offline. The map is centred on Brittany and shows your plots.');
     expect(screen.getByLabelText('Kitchen garden')).toBeOnTheScreen();
     expect(getCurrentPositionAsync).not.toHaveBeenCalled();
+  });
+
+  it('locates the device on reconnection', async () => {
+    setDeviceLocation({ lat: 48.26, lng: -2.8 });
+    const { api, pressButton, restartApp } = await renderHome('granted');
+    api.isOffline = true;
+    await restartApp();
+    await pressButton('Map');
+    await screen.findByText(/^Offline. The map is centred/);
+
+    api.isOffline = false;
+    await act(() => jest.runOnlyPendingTimersAsync());
+
+    await waitFor(() => expect(getCurrentPositionAsync).toHaveBeenCalledTimes(1));
   });
 });
 

@@ -27,7 +27,7 @@ export type MapOrigin = {
 };
 
 /**
- * Locates the device on mount only when it is online and permission is already granted.
+ * Locates the device once it is online, if permission is already granted.
  * `onLocate` receives the result of each attempt: the device position, or undefined.
  */
 export function useMapOrigin(
@@ -69,7 +69,7 @@ export function useMapOrigin(
       if (state === 'active') checkPermission();
     });
     return () => subscription.remove();
-  }, []);
+  }, [isOffline]);
 
   return {
     coordinate: location.coordinate ?? regionCentroid,
