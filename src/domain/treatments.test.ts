@@ -31,6 +31,13 @@ describe('getTreatmentDefaults', () => {
     expect(getTreatmentDefaults(selection, [tomatoUse, activity]).preHarvestIntervalDays).toBe(14);
   });
 
+  it('returns only the authorization number for another crop', () => {
+    expect(getTreatmentDefaults({ ...selection, crop: 'tomato' }, [activity])).toEqual({
+      ...EMPTY_TREATMENT,
+      authorizationNumber: '1234567',
+    });
+  });
+
   it('returns no detail for a new product', () => {
     expect(getTreatmentDefaults({ ...selection, product: 'Sulfur' }, [activity])).toEqual(
       EMPTY_TREATMENT,

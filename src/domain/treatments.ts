@@ -32,8 +32,8 @@ export function listProductUses(activities: Activity[], product: string): Activi
 }
 
 /**
- * Returns the details last recorded for a product, from the same crop if possible. Area and growth
- * stage come only from the same crop on the same plot. `activities` is sorted newest first.
+ * Returns the details last recorded for a product. Target and interval require the same crop, and
+ * area and growth stage also the same plot. `activities` is sorted newest first.
  */
 export function getTreatmentDefaults(
   { product, plotIds, crop }: TreatmentSelection,
@@ -44,7 +44,9 @@ export function getTreatmentDefaults(
   const plotUse = cropUses.find(({ plotId }) => plotIds.length === 1 && plotId === plotIds[0]);
   return {
     ...EMPTY_TREATMENT,
-    ...(cropUses[0] ?? uses[0])?.treatment,
+    ...cropUses[0]?.treatment,
+    authorizationNumber:
+      uses.map(({ treatment }) => treatment?.authorizationNumber).find(Boolean) ?? null,
     treatedAreaM2: plotUse?.treatment?.treatedAreaM2 ?? null,
     growthStage: plotUse?.treatment?.growthStage ?? null,
   };

@@ -22,7 +22,7 @@ type TreatmentFormats = {
 
 export function useTreatmentFormat(): TreatmentFormats {
   const { t } = useTranslation();
-  const { formatDate, formatQuantity } = useFormat();
+  const { formatDate, formatQuantity, formatWeight } = useFormat();
   const { findCrop, getCropName } = useCropCatalog();
   const unitSystem = useAppSelector(selectUnitSystem);
 
@@ -53,8 +53,10 @@ export function useTreatmentFormat(): TreatmentFormats {
     formatDose(activity) {
       const dose = calculateDosePerHectare(activity);
       if (!dose) return null;
-      const hectaresPerUnit = convertToMetric(1, 'ha', unitSystem);
-      return `${formatQuantity(dose.quantity * hectaresPerUnit, dose.unit)}/${getUnitSymbol('ha', unitSystem)}`;
+      const quantity = dose.quantity * convertToMetric(1, 'ha', unitSystem);
+      const amount =
+        dose.unit === 'kg' ? formatWeight(quantity) : formatQuantity(quantity, dose.unit);
+      return `${amount}/${getUnitSymbol('ha', unitSystem)}`;
     },
   };
 }

@@ -190,7 +190,22 @@ export const imports = {
       too_many_names: 'The file has too many new crop or plot names.',
     },
   },
+  formats: {
+    title: 'Dates and numbers',
+    dateOrder: 'Order of dates',
+    decimalSeparator: 'Decimal separator',
+    detected: 'As detected',
+    day_first: 'Day first',
+    month_first: 'Month first',
+    comma: 'Comma',
+    point: 'Point',
+  },
   fileErrors: {
+    malformed_csv: {
+      title: 'A quotation mark is out of place',
+      message:
+        'Check the quotation marks from row {{row}}, or save the file as an Excel workbook (.xlsx), and choose it again.',
+    },
     unsupported_file: {
       title: 'This file cannot be read',
       message:
@@ -216,6 +231,7 @@ export const imports = {
     },
   },
   progress: {
+    cannotStop: 'The import is under way. You can undo it once it is done.',
     title: 'Importing',
     upload: 'Sending the file',
     import: 'Adding the activities',

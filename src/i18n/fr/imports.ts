@@ -193,7 +193,22 @@ export const imports: typeof english = {
       too_many_names: 'Le fichier contient trop de nouveaux noms de cultures ou de parcelles.',
     },
   },
+  formats: {
+    title: 'Dates et nombres',
+    dateOrder: 'Ordre des dates',
+    decimalSeparator: 'Séparateur décimal',
+    detected: 'Automatique',
+    day_first: 'Jour d’abord',
+    month_first: 'Mois d’abord',
+    comma: 'Virgule',
+    point: 'Point',
+  },
   fileErrors: {
+    malformed_csv: {
+      title: 'Un guillemet est mal placé',
+      message:
+        'Vérifiez les guillemets à partir de la ligne {{row}}, ou enregistrez le fichier en classeur Excel (.xlsx), puis choisissez-le à nouveau.',
+    },
     unsupported_file: {
       title: 'Ce fichier est illisible',
       message:
@@ -219,6 +234,7 @@ export const imports: typeof english = {
     },
   },
   progress: {
+    cannotStop: 'L’import est en cours. Vous pourrez l’annuler une fois terminé.',
     title: 'Import en cours',
     upload: 'Envoi du fichier',
     import: 'Ajout des activités',

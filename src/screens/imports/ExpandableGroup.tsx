@@ -4,14 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/RowGroup';
 
-type Props = { initialCount: number; children: ReactNode };
+type Props = { minCount: number; children: ReactNode };
 
 const PAGE_SIZE = 20;
 
 /** A RowGroup that mounts its rows a page at a time. */
-export function ExpandableGroup({ initialCount, children }: Props): ReactNode {
+export function ExpandableGroup({ minCount, children }: Props): ReactNode {
   const { t } = useTranslation();
-  const [visibleCount, setVisibleCount] = useState(initialCount);
+  const [visibleCount, setVisibleCount] = useState(minCount);
+  if (visibleCount < minCount) setVisibleCount(minCount);
   const rows = Children.toArray(children);
   const hiddenCount = rows.length - visibleCount;
   const isTruncated = hiddenCount > 1;

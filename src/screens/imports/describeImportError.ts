@@ -10,6 +10,7 @@ export type ImportError = ApiError | SerializedError;
 
 const FILE_ERROR_CODES = [
   'unsupported_file',
+  'malformed_csv',
   'empty_file',
   'file_too_large',
   'too_many_rows',
@@ -37,6 +38,11 @@ export function formatLimits({
 
 export function describeImportError(t: TFunction, formats: Formats, error: ImportError): string {
   const fileErrorCode = findFileErrorCode(error);
+  if (fileErrorCode === 'malformed_csv') {
+    // The field of this error is "file.<row>".
+    const row = 'fields' in error ? error.fields[0]?.field.split('.')[1] : undefined;
+    return t('imports.fileErrors.malformed_csv.message', { row });
+  }
   if (fileErrorCode) return t(`imports.fileErrors.${fileErrorCode}.message`, formatLimits(formats));
   return error.code === 'plot_pending' ? t('imports.review.plotPending') : describeError(t, error);
 }

@@ -62,6 +62,7 @@ export function ChoiceQuestion({ kind, question, answers, onAnswer }: Props): Re
         title={title}
         options={options.map(({ value, label }) => ({ value: String(value), label }))}
         value={answers[name]?.toString()}
+        onClear={() => onAnswer({ [name]: null })}
         onChange={(text) =>
           onAnswer({ [name]: options.find(({ value }) => String(value) === text)?.value })
         }

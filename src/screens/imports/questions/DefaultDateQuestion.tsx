@@ -26,6 +26,7 @@ export function DefaultDateQuestion({ question, answers, onAnswer }: QuestionPro
         isSelected={date !== null}
         onPress={() => setIsDialogOpen(true)}
       />
+      {date && <Chip label={t('common.clear')} onPress={() => onAnswer({ defaultDate: null })} />}
       {isDialogOpen && (
         <DateTimeDialog
           title={t('imports.fields.date')}

@@ -29,6 +29,7 @@ export function DefaultPlotQuestion({ question, answers, onAnswer }: QuestionPro
         title={title}
         options={plots.map(({ id, name }) => ({ value: id, label: name }))}
         value={answers.plotId}
+        onClear={() => onAnswer({ plotId: null })}
         onChange={(plotId) => onAnswer({ plotId })}
       />
       <Chip icon="add" label={t('imports.plots.newPlot')} onPress={() => setIsSheetOpen(true)} />

@@ -11,6 +11,8 @@ type Props<Value extends string> = {
   options: Option<Value>[];
   value: Value | null | undefined;
   onChange: (value: Value) => void;
+  /** Called for a press on the selected chip. */
+  onClear?: () => void;
 };
 
 const MAX_CHIP_COUNT = 6;
@@ -22,6 +24,7 @@ export function OptionChips<Value extends string>({
   options,
   value,
   onChange,
+  onClear,
 }: Props<Value>): ReactNode {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -39,7 +42,7 @@ export function OptionChips<Value extends string>({
             role="radio"
             label={option.label}
             isSelected={option.value === value}
-            onPress={() => onChange(option.value)}
+            onPress={() => (option.value === value ? onClear?.() : onChange(option.value))}
           />
         ))}
       {isTruncated && (

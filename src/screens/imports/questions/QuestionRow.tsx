@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import { useContext, useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { ImportQuestion } from '../../../api/generated';
 import { AppText } from '../../../components/AppText';
 import { ChipRow } from '../../../components/ChipRow';
+import { ErrorScrollContext } from '../../../components/form/ErrorScrollContext';
 import { Icon } from '../../../components/Icon';
 import { joinDetails } from '../../../domain/text';
 import { spacing } from '../../../theme/tokens';
@@ -21,9 +22,16 @@ type Props = {
 export function QuestionRow({ title, question, children }: Props): ReactNode {
   const { t } = useTranslation();
   const { buildCount } = useImportFormat();
+  const errorScroll = useContext(ErrorScrollContext);
+  const viewRef = useRef<View>(null);
+  const isRequired = question?.status === 'required';
+
+  useEffect(() => {
+    if (isRequired && viewRef.current) errorScroll?.scrollToError(viewRef.current);
+  }, [isRequired, errorScroll]);
 
   return (
-    <View role="group" aria-label={title} style={styles.row}>
+    <View ref={viewRef} collapsable={false} role="group" aria-label={title} style={styles.row}>
       <View style={styles.heading}>
         <View style={styles.texts}>
           <AppText variant="bodyStrong">{title}</AppText>
@@ -37,7 +45,7 @@ export function QuestionRow({ title, question, children }: Props): ReactNode {
           )}
         </View>
         <View style={styles.status}>
-          {question?.status === 'required' && <Icon name="help-circle" size={24} tone="warning" />}
+          {isRequired && <Icon name="help-circle" size={24} tone="warning" />}
           {question?.status === 'answered' && (
             <Icon name="checkmark-circle" size={24} tone="primary" />
           )}

@@ -22,6 +22,7 @@ type Props = AnswerProps & { result: ImportResult };
 
 /** A file can raise each of these once per name, so each has a section of its own. */
 const LIST_KINDS = ['plot', 'crop', 'item_weight'] as const;
+const MIN_VISIBLE_COUNT = 4;
 
 export function QuestionSections({
   result: { questions, sheetNames, sheetName },
@@ -103,6 +104,9 @@ export function QuestionSections({
         </Section>
       )}
       {LIST_KINDS.filter((kind) => listQuestions(kind).length > 0).map((kind) => {
+        const firstRequiredIndex = listQuestions(kind).findIndex(
+          ({ status }) => status === 'required',
+        );
         const number = countRequiredQuestions(listQuestions(kind));
         return (
           <Section
@@ -111,7 +115,7 @@ export function QuestionSections({
             summary={number > 0 ? t('imports.questions.requiredCount', { number }) : undefined}
             action={kind === 'crop' && suggestions.length > 0 ? acceptAction : undefined}
           >
-            <ExpandableGroup initialCount={4}>
+            <ExpandableGroup minCount={Math.max(MIN_VISIBLE_COUNT, firstRequiredIndex + 1)}>
               {listQuestions(kind).map(renderQuestion)}
             </ExpandableGroup>
           </Section>

@@ -55,7 +55,7 @@ export function TotalsSection({
         )}
       </ChipRow>
       {totals.crops.length > 0 && (
-        <ExpandableGroup initialCount={4}>
+        <ExpandableGroup minCount={4}>
           {totals.crops.map(({ crop, activityCount, harvestKg }) => (
             <ListRow
               key={crop}

@@ -27,7 +27,7 @@ export function ColumnSection({ columns, answers, onAnswer }: Props): ReactNode 
 
   return (
     <Section title={t('imports.columns.title')} summary={t('imports.columns.hint')}>
-      <ExpandableGroup initialCount={8}>
+      <ExpandableGroup minCount={8}>
         {columns.map((column) => (
           <ListRow
             key={column.index}

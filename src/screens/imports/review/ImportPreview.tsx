@@ -5,9 +5,9 @@ import { ColumnSection } from './ColumnSection';
 import { SampleRow } from './SampleRow';
 import type { ImportResult } from '../../../api/generated';
 import { Banner } from '../../../components/Banner';
-import { ScrollContent } from '../../../components/ScrollContent';
 import { Section } from '../../../components/Section';
 import { ExpandableGroup } from '../ExpandableGroup';
+import { FormatSection } from '../questions/FormatSection';
 import { QuestionSections } from '../questions/QuestionSections';
 import type { AnswerProps } from '../questions/types';
 import { ResultHero } from '../result/ResultHero';
@@ -19,24 +19,25 @@ type Props = AnswerProps & { fileName: string; result: ImportResult };
 export function ImportPreview({ fileName, result, ...answerProps }: Props): ReactNode {
   const { t } = useTranslation();
   return (
-    <ScrollContent>
+    <>
       <ResultHero fileName={fileName} result={result} />
       {result.questions.some(({ kind }) => kind === 'columns') && (
         <Banner tone="warning" icon="grid-outline" message={t('imports.columns.unrecognized')} />
       )}
       <QuestionSections result={result} {...answerProps} />
       <RowErrorSection errors={result.errors} />
-      <ColumnSection columns={result.columns} {...answerProps} />
       <TotalsSection result={result} />
+      <ColumnSection columns={result.columns} {...answerProps} />
       {result.previewRows.length > 0 && (
         <Section title={t('imports.review.sampleRows')}>
-          <ExpandableGroup initialCount={4}>
+          <ExpandableGroup minCount={4}>
             {result.previewRows.map((row) => (
               <SampleRow key={row.row} row={row} />
             ))}
           </ExpandableGroup>
         </Section>
       )}
-    </ScrollContent>
+      <FormatSection questions={result.questions} {...answerProps} />
+    </>
   );
 }

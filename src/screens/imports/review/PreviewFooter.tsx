@@ -5,7 +5,6 @@ import type { ImportResult } from '../../../api/generated';
 import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
-import { ScreenFooter } from '../../../components/ScreenFooter';
 import { countRequiredQuestions } from '../../../domain/importAnswers';
 import { useFormat } from '../../../hooks/useFormat';
 import { describeImportError, type ImportError } from '../describeImportError';
@@ -19,6 +18,7 @@ type Props = {
   previewError?: ImportError;
   importError?: ImportError;
   onRetry: () => void;
+  onShowQuestion: () => void;
   onConfirm: () => void;
 };
 
@@ -28,6 +28,7 @@ export function PreviewFooter({
   previewError,
   importError,
   onRetry,
+  onShowQuestion,
   onConfirm,
 }: Props): ReactNode {
   const { t } = useTranslation();
@@ -44,9 +45,11 @@ export function PreviewFooter({
     if (questionCount > 0) {
       return (
         <Button
-          disabled
+          variant="secondary"
+          icon="help-circle-outline"
+          disabled={result.questions.every(({ kind }) => kind === 'columns')}
           label={t('imports.review.questionsLeft', { count: questionCount })}
-          onPress={onConfirm}
+          onPress={onShowQuestion}
         />
       );
     }
@@ -68,7 +71,7 @@ export function PreviewFooter({
   }
 
   return (
-    <ScreenFooter>
+    <>
       {error && (
         <Banner
           tone="error"
@@ -82,6 +85,6 @@ export function PreviewFooter({
         </AppText>
       )}
       {renderButton()}
-    </ScreenFooter>
+    </>
   );
 }
