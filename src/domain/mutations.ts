@@ -115,10 +115,10 @@ function buildPostBody({ id, text, photoUrls, activityId, groups }: QueuedPost):
 }
 
 export function buildRequestBody(mutation: Mutation): object | undefined {
+  if (mutation.operation === 'delete') return undefined;
   if (mutation.kind === 'post') return buildPostBody(mutation.record);
 
   const { operation, record, changedFields, addedPhotoUrls, removedPhotoUrls } = mutation;
-  if (operation === 'delete') return undefined;
   if (operation === 'create') return record;
   return {
     ...pick(record, changedFields),

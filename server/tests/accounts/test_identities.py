@@ -3,6 +3,7 @@ import asyncio
 import pytest
 
 from tests.accounts.factories import EMAIL, get_user_id
+from tests.responses import get_error
 
 
 async def test_a_subject_keeps_its_account_when_its_email_changes(sign_in_with_provider):
@@ -51,7 +52,6 @@ async def test_a_vouched_address_links_to_its_account(
     [
         ("apple", {"email_verified": "false"}),
         ("apple", {"email_verified": None}),
-        ("google", {"email_verified": True}),
         ("google", {"email_verified": False, "hd": "example.com"}),
     ],
 )
@@ -64,6 +64,16 @@ async def test_an_unvouched_address_gets_a_separate_account_without_an_email(
 
     assert get_user_id(response) != str(grower.user.id)
     assert response.json()["user"]["email"] is None
+
+
+async def test_a_verified_but_unvouched_address_with_an_account_is_refused(
+    sign_in_with_provider, create_grower
+):
+    await create_grower(email=EMAIL)
+
+    response = await sign_in_with_provider("google", email_verified=True)
+
+    assert get_error(response) == (409, "email_taken")
 
 
 async def test_the_name_of_a_first_apple_sign_in_is_kept(sign_in_with_provider):

@@ -81,7 +81,7 @@ async def test_metadata_is_removed(grower, size):
     assert [segment_name for segment_name, _ in image.applist] == ["APP0"]
 
 
-@pytest.mark.parametrize(("size", "expected"), [("full", (2048, 1024)), ("thumbnail", (640, 320))])
+@pytest.mark.parametrize(("size", "expected"), [("full", (2048, 1024)), ("thumbnail", (1024, 512))])
 async def test_large_photo_is_scaled_down(grower, size, expected):
     url = await grower.upload_photo(build_jpeg((4200, 2100)))
 

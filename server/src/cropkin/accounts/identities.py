@@ -2,15 +2,16 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import exists, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from cropkin.accounts.credentials import claim_verified_email
 from cropkin.accounts.identity_tokens import VerifiedIdentity
-from cropkin.accounts.models import AppleToken, Identity, User
+from cropkin.accounts.models import IS_ACTIVE_USER, AppleToken, Identity, User
 from cropkin.catalog.schemas import Language
 from cropkin.core import limits
+from cropkin.core.errors import ConflictError
 
 
 async def authenticate_identity(
@@ -26,7 +27,7 @@ async def authenticate_identity(
             Identity.provider == identity.provider,
             Identity.subject == identity.subject,
             # Evaluated again after the lock is granted, which excludes a concurrent deletion.
-            User.deletion_requested_at.is_(None),
+            IS_ACTIVE_USER,
         )
         .with_for_update(key_share=True, of=User)
     )
@@ -35,6 +36,11 @@ async def authenticate_identity(
 
     if identity.verified_email:
         user = await claim_verified_email(session, email=identity.verified_email, language=language)
+    elif identity.claimed_email and await session.scalar(
+        select(exists().where(User.email == identity.claimed_email))
+    ):
+        # A second, empty account would look like lost data.
+        raise ConflictError("email_taken", "the email claim belongs to an existing account")
     else:
         user = User(language=language)
         session.add(user)

@@ -56,6 +56,8 @@ class VerifiedIdentity:
     subject: str
     # None unless the provider is authoritative for the address.
     verified_email: str | None
+    # An address that the provider verified once, and that may since have changed owner.
+    claimed_email: str | None
     name: str | None
 
 
@@ -113,5 +115,6 @@ async def verify_identity_token(
         provider=provider.name,
         subject=claims.sub,
         verified_email=get_verified_email(claims, provider=provider.name),
+        claimed_email=claims.email if claims.email_verified else None,
         name=claims.name,
     )

@@ -82,6 +82,9 @@ class User(Base):
         return self.region.position if self.region else None
 
 
+IS_ACTIVE_USER = User.deletion_requested_at.is_(None)
+
+
 class AuthSession(Base):
     __tablename__ = "auth_sessions"
 

@@ -21,7 +21,7 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from cropkin.accounts.models import SkillLevel, User
+from cropkin.accounts.models import IS_ACTIVE_USER, SkillLevel, User
 from cropkin.activities.models import Activity
 from cropkin.analytics.models import PeerSnapshot
 from cropkin.analytics.periods import Period
@@ -43,7 +43,7 @@ IS_PEER = and_(
     User.region_code == bindparam("region_code"),
     User.skill_level == bindparam("skill_level"),
     User.peer_comparison_opt_in,
-    User.deletion_requested_at.is_(None),
+    IS_ACTIVE_USER,
     User.id.is_distinct_from(bindparam("caller_id")),
 )
 IS_SNAPSHOT_OF_PERIOD = PeerSnapshot.period_starts_at == bindparam("starts_at")

@@ -5,14 +5,13 @@ from sqlalchemy import case, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Bundle
 
-from cropkin.accounts.models import User
+from cropkin.accounts.models import IS_ACTIVE_USER, User
 from cropkin.community.schemas import PublicUser
 from cropkin.core.errors import NotFoundError
 from cropkin.core.pagination import Page
 
 DELETED_USER_NAME = "deleted user"
 
-IS_ACTIVE_USER = User.deletion_requested_at.is_(None)
 DELETED_USER_IDS = select(User.id).where(~IS_ACTIVE_USER).correlate(None)
 # The fields of PublicUser.
 PUBLIC_USER_COLUMNS: Bundle[object] = Bundle(

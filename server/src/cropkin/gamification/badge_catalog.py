@@ -6,15 +6,14 @@ from importlib.resources import files
 from cropkin.accounts.models import UnitSystem, User
 from cropkin.catalog.schemas import Language
 from cropkin.core.schemas import Schema
+from cropkin.core.units import KG_PER_POUND
 from cropkin.gamification.badge_metrics import BadgeMetric
-
-KILOGRAMS_PER_POUND = 0.45359237
 
 
 def format_weight(weight_kg: int, *, reader: User) -> str:
     """Round pounds up, so that harvesting the stated weight earns the badge."""
     if reader.unit_system is UnitSystem.IMPERIAL:
-        text = f"{math.ceil(weight_kg / KILOGRAMS_PER_POUND):,} lb"
+        text = f"{math.ceil(weight_kg / KG_PER_POUND):,} lb"
     else:
         text = f"{weight_kg:,} kg"
     return text.replace(",", "\u00a0") if reader.language is Language.FRENCH else text

@@ -22,12 +22,11 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from cropkin.accounts.models import User
+from cropkin.accounts.models import IS_ACTIVE_USER, User
 from cropkin.activities.models import Activity
 from cropkin.analytics.periods import get_month_start
 from cropkin.analytics.sums import TIMESTAMP_ARRAY
 from cropkin.catalog.service import load_crops
-from cropkin.community.public_users import IS_ACTIVE_USER
 from cropkin.core.dates import get_day_start
 from cropkin.gamification.models import LeaderboardEntry, LeaderboardMonth
 

@@ -6,6 +6,7 @@ from typing import TypeVar
 
 from cropkin.activities.models import ActivityType, QuantityUnit
 from cropkin.catalog.service import normalize_name
+from cropkin.core.units import KG_PER_POUND
 from cropkin.imports.options import ImportField, ImportUnit, LaborUnit
 
 ValueT = TypeVar("ValueT")
@@ -108,7 +109,6 @@ UNITS_BY_KEYWORD = build_keyword_index(
         ImportUnit.PUNNET: "punnet, punnets, barquette, barquettes",
     }
 )
-KG_PER_POUND = Decimal("0.45359237")
 OUNCES_PER_POUND = 16
 # The stored unit and the factor to it. The other members of ImportUnit are counts.
 METRIC_CONVERSIONS = {

@@ -3,7 +3,7 @@ from datetime import datetime, timedelta
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import distinct_on
 
-from cropkin.accounts.models import User
+from cropkin.accounts.models import IS_ACTIVE_USER, User
 from cropkin.analytics.peer_snapshots import PeerGroup, refresh_snapshots
 from cropkin.analytics.periods import Period, SeasonCalendar, build_calendar, build_period
 from cropkin.jobs.context import JobContext
@@ -28,7 +28,7 @@ async def refresh_peer_snapshots(context: JobContext) -> None:
         # A period's bounds depend on the time zone of the user who requests it.
         users = await session.scalars(
             select(User)
-            .where(User.peer_comparison_opt_in, User.deletion_requested_at.is_(None))
+            .where(User.peer_comparison_opt_in, IS_ACTIVE_USER)
             .ext(distinct_on(User.region_code, User.skill_level, User.time_zone))
         )
     for user in users:

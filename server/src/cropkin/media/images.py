@@ -12,7 +12,7 @@ from cropkin.media.schemas import PhotoSize
 
 # The JPEG decoder also opens the MPO files that phone cameras write.
 ACCEPTED_FORMATS = ["JPEG", "PNG", "WEBP"]
-MAX_EDGE_PIXELS = {PhotoSize.FULL: 2048, PhotoSize.THUMBNAIL: 640}
+MAX_EDGE_PIXELS = {PhotoSize.FULL: 2048, PhotoSize.THUMBNAIL: 1024}
 JPEG_QUALITY = 85
 
 

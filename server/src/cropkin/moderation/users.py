@@ -6,9 +6,9 @@ from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from cropkin.accounts.models import User
+from cropkin.accounts.models import IS_ACTIVE_USER, User
 from cropkin.community.models import Suspension
-from cropkin.community.public_users import IS_ACTIVE_USER, build_user_page, get_active_user
+from cropkin.community.public_users import build_user_page, get_active_user
 from cropkin.community.schemas import PublicUser
 from cropkin.core.errors import ApiError, NotFoundError
 from cropkin.core.pagination import Page, PageQuery, fetch_page
