@@ -28,7 +28,7 @@ async function startPreview(): Promise<void> {
     photoFiles: await createFakePhotoFiles(),
     documents: fakeDocuments,
     downloads: fakeDownloads,
-    reminders: new FakeReminders(),
+    reminders: new FakeReminders(sessionStorage.getItem('denyReminders') ? 'denied' : undefined),
     identityProviders: createFakeIdentityProviders(httpClient),
     // A page cannot clear the browser's cache.
     clearMediaCaches: async () => undefined,
