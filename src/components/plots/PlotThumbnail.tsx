@@ -1,4 +1,3 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Polygon } from 'react-native-svg';
@@ -8,6 +7,7 @@ import type { Plot } from '../../domain/records';
 import { useTheme } from '../../theme/ThemeContext';
 import { IconTile } from '../IconTile';
 import { getPolygonStyle } from '../map/getPolygonStyle';
+import { PathIcon } from '../PathIcon';
 
 type Props = Pick<Plot, 'polygon' | 'kind'> & { size: number };
 
@@ -38,7 +38,7 @@ export function PlotThumbnail({ polygon, kind, size }: Props): ReactNode {
           </Svg>
         </View>
       )}
-      <MaterialCommunityIcons
+      <PathIcon
         name={vertices ? 'sprout' : KIND_GLYPHS[kind]}
         size={vertices ? size / 4 : size / 2}
         color={strokeColor}

@@ -1,7 +1,7 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactNode } from 'react';
 
 import type { ActivityType, PlaceKind } from '../../api/generated';
+import { PathIcon } from '../../components/PathIcon';
 import type { MapItem } from '../../domain/mapItems';
 import { useTheme } from '../../theme/ThemeContext';
 import type { ToneName } from '../../theme/themes';
@@ -35,8 +35,7 @@ export function MapItemIcon({ symbol, isOnFill = false }: Props): ReactNode {
   const { colors, tones } = useTheme();
   const { glyph, tone } = SYMBOLS[symbol];
   return (
-    <MaterialCommunityIcons
-      aria-hidden
+    <PathIcon
       name={glyph}
       size={isOnFill ? 20 : 24}
       color={isOnFill ? colors.card : tones[tone].foreground}
