@@ -1,12 +1,11 @@
 """Creates and migrates the databases used in development, tests and benchmarks."""
 
-from alembic import command
-from alembic.config import Config
 from sqlalchemy import URL, Connection, NullPool, create_engine, make_url, text
 from sqlalchemy.exc import ArgumentError, DBAPIError
 
 from cropkin.core.database import parse_database_url
-from dev.settings import SERVER_DIRECTORY, DevSettings
+from cropkin.migrations.runner import apply_migrations
+from dev.settings import DevSettings
 
 EXPECTED_URL_FORMAT = "postgresql://USER:PASSWORD@HOST:PORT/DATABASE"
 
@@ -41,10 +40,6 @@ def connect_to_maintenance_database(database_url: str) -> Connection:
     return engine.connect()
 
 
-def build_alembic_config(database_url: str) -> Config:
-    return Config(SERVER_DIRECTORY / "alembic.ini", attributes={"database_url": database_url})
-
-
 def create_database(connection: Connection, *, database_name: str, reset: bool) -> None:
     quoted_name = connection.dialect.identifier_preparer.quote(database_name)
     if reset:
@@ -69,4 +64,4 @@ def prepare_database(database_url: str, *, reset: bool = False) -> None:
         raise DatabaseSetupError(
             f"Cannot use DATABASE_URL={public_url}; start PostgreSQL or correct it ({cause})"
         ) from error
-    command.upgrade(build_alembic_config(database_url), "head")
+    apply_migrations(database_url)

@@ -10,6 +10,7 @@ from sqlalchemy import NullPool
 from cropkin.core.database import create_database_engine, create_session_factory
 from cropkin.core.errors import NotFoundError
 from cropkin.core.settings import DatabaseSettings
+from cropkin.migrations.runner import apply_migrations
 from cropkin.moderation.users import set_moderator_role
 from cropkin.sync.restore import start_revision_range
 
@@ -17,6 +18,7 @@ from cropkin.sync.restore import start_revision_range
 def parse_arguments() -> argparse.Namespace:
     parser = argparse.ArgumentParser(prog="python -m cropkin.cli", description=__doc__)
     commands = parser.add_subparsers(dest="command", required=True)
+    commands.add_parser("migrate", help="apply the pending database migrations")
     for action in ("grant", "revoke"):
         command = commands.add_parser(f"{action}-moderator", help=f"{action} the moderator role")
         command.add_argument("email", metavar="EMAIL")
@@ -26,7 +28,11 @@ def parse_arguments() -> argparse.Namespace:
 
 async def run_command(arguments: argparse.Namespace) -> str:
     """Return the line to print."""
-    engine = create_database_engine(DatabaseSettings().database_url, poolclass=NullPool)
+    database_url = DatabaseSettings().database_url
+    if arguments.command == "migrate":
+        apply_migrations(database_url)
+        return "The database schema is up to date"
+    engine = create_database_engine(database_url, poolclass=NullPool)
     async with create_session_factory(engine).begin() as session:
         if arguments.command == "finish-restore":
             await start_revision_range(session, now=datetime.now(UTC))
