@@ -67,11 +67,11 @@ class ActivityFactory:
     def add_jitter(self, value: float) -> float:
         return value * self.random.uniform(0.88, 1.12)
 
-    def pick_time(self, day: date) -> datetime:
+    def generate_time(self, day: date) -> datetime:
         local_time = time(self.random.randint(8, 17), self.random.randrange(0, 60, 5))
         return datetime.combine(day, local_time, TIME_ZONE)
 
-    def pick_variety(self, crop: Crop) -> str | None:
+    def choose_variety(self, crop: Crop) -> str | None:
         return self.random.choice(VARIETIES[crop.id]) if crop.id in VARIETIES else None
 
     def build_cost_line(self, label: str, amount_eur: float) -> CostLine:
@@ -106,7 +106,7 @@ class ActivityFactory:
             at,
             minutes=area_m2 * 3,
             crop=crop.id,
-            variety=self.pick_variety(crop),
+            variety=self.choose_variety(crop),
             quantity=max(1, round(area_m2 * density)),
             unit=unit,
             costs=costs,
@@ -124,7 +124,7 @@ class ActivityFactory:
             at,
             minutes=weight_kg * 4,
             crop=crop.id,
-            variety=self.pick_variety(crop),
+            variety=self.choose_variety(crop),
             quantity=quantity,
             unit=unit,
             item_count=step_count if item_weight_g else None,

@@ -1,4 +1,4 @@
-"""Still lifes of produce on a wooden table, seen from above."""
+"""Top-down images of produce on a wooden table."""
 
 import math
 from cmath import rect

@@ -21,7 +21,7 @@ METERS_PER_DEGREE = 111_195
 SITE_ROTATION_DEGREES = 18
 
 
-def offset_from_home(owner: User, east_m: float, north_m: float) -> CoordinateJson:
+def calculate_offset_position(owner: User, east_m: float, north_m: float) -> CoordinateJson:
     if owner.home_lat is None or owner.home_lng is None:
         raise ValueError(f"owner {owner.email} has no home location")
     meters_per_lng_degree = METERS_PER_DEGREE * math.cos(math.radians(owner.home_lat))
@@ -44,8 +44,10 @@ def build_plot(random: Random, layout: PlotLayout, *, owner: User, seasons: rang
         name=layout.name,
         kind=layout.kind,
         area_m2=Decimal(area_m2),
-        centroid=offset_from_home(owner, outline.centroid.x, outline.centroid.y),
-        polygon=[offset_from_home(owner, *point) for point in outline.exterior.coords[:-1]],
+        centroid=calculate_offset_position(owner, outline.centroid.x, outline.centroid.y),
+        polygon=[
+            calculate_offset_position(owner, *point) for point in outline.exterior.coords[:-1]
+        ],
         is_location_defaulted=False,
         crops=list(layout.crop_weights),
         crop_areas=[

@@ -17,8 +17,8 @@ HARVEST_DAYS_AGO = [0, 1, 3, 5, 6]
 HARVEST_SHARE = 0.04
 
 
-def pick_recent_time(factory: ActivityFactory, *, now: datetime, days_ago: int) -> datetime:
-    at = factory.pick_time(now.date() - timedelta(days=days_ago))
+def generate_recent_time(factory: ActivityFactory, *, now: datetime, days_ago: int) -> datetime:
+    at = factory.generate_time(now.date() - timedelta(days=days_ago))
     day_start = get_day_start(now.date(), time_zone=TIME_ZONE.key)
     return min(at, max(day_start, now - timedelta(minutes=factory.random.randint(10, 90))))
 
@@ -46,7 +46,7 @@ def schedule_recent_days(
     for days_ago, crop_id in zip(HARVEST_DAYS_AGO, crop_ids, strict=False):
         factory, crop, area_m2 = ripe_plantings[crop_id]
         yield factory.build_harvest(
-            pick_recent_time(factory, now=now, days_ago=days_ago),
+            generate_recent_time(factory, now=now, days_ago=days_ago),
             crop,
             weight_kg=area_m2 * get_yield_kg_m2(crop) * HARVEST_SHARE,
         )
@@ -54,11 +54,11 @@ def schedule_recent_days(
     # Lettuce is sown in trays, and covered plots are watered, all year.
     factory = next(item for item in factories if "lettuce" in item.plot.crops)
     yield factory.build_sowing(
-        pick_recent_time(factory, now=now, days_ago=2), load_crops()["lettuce"], area_m2=2
+        generate_recent_time(factory, now=now, days_ago=2), load_crops()["lettuce"], area_m2=2
     )
     factory = max(factories, key=lambda item: item.plot.covered)
-    yield factory.build_watering(pick_recent_time(factory, now=now, days_ago=0))
+    yield factory.build_watering(generate_recent_time(factory, now=now, days_ago=0))
 
     for days_ago in [1, *random.sample(range(4, 21), random.randint(1, 4))]:
         factory, _, _ = random.choice(plantings)
-        yield factory.build_maintenance(pick_recent_time(factory, now=now, days_ago=days_ago))
+        yield factory.build_maintenance(generate_recent_time(factory, now=now, days_ago=days_ago))

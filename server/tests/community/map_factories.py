@@ -10,7 +10,7 @@ from cropkin.core.geo import EARTH_RADIUS_KM
 CENTER = {"lat": 48.1, "lng": -1.7}
 
 
-def move_north(position, distance_km):
+def offset_latitude(position, distance_km):
     lat = position["lat"] + math.degrees(distance_km / EARTH_RADIUS_KM)
     return {"lat": lat, "lng": position["lng"]}
 

@@ -2,7 +2,7 @@ import pytest
 
 from cropkin.core.geo import snap_to_grid
 from cropkin.core.schemas import Coordinate
-from tests.community.map_factories import CENTER, mark_account_deleted, move_north
+from tests.community.map_factories import CENTER, mark_account_deleted, offset_latitude
 from tests.responses import get_ids
 
 CELL_CENTER = snap_to_grid(Coordinate(**CENTER)).model_dump()
@@ -24,7 +24,7 @@ async def test_an_item_holds_only_public_fields_at_the_grid_position(
     [post] = await grower.list_items("/posts", authorId=str(grower.user.id))
     public_names = ["id", "type", "crop", "variety", "quantity", "unit", "note", "photoUrls"]
 
-    [item] = await list_nearby(other_grower, move_north(CELL_CENTER, 6))
+    [item] = await list_nearby(other_grower, offset_latitude(CELL_CENTER, 6))
 
     assert item == {
         **{name: activity[name] for name in public_names},
@@ -43,14 +43,14 @@ async def test_an_item_holds_only_public_fields_at_the_grid_position(
 async def test_the_radius_is_measured_to_the_grid_position(
     other_grower, activity, distance_km, expected_count
 ):
-    items = await list_nearby(other_grower, move_north(CELL_CENTER, distance_km))
+    items = await list_nearby(other_grower, offset_latitude(CELL_CENTER, distance_km))
 
     assert len(items) == expected_count
 
 
 async def test_a_page_holds_the_latest_shares_sorted_by_distance(grower, plot):
     _oldest, nearer, farther = [
-        await grower.create_activity(plot, shared=True, **move_north(CENTER, distance_km))
+        await grower.create_activity(plot, shared=True, **offset_latitude(CENTER, distance_km))
         for distance_km in [0, 5, 10]
     ]
 

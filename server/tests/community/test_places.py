@@ -5,7 +5,7 @@ from tests.community.map_factories import (
     build_place_body,
     create_place,
     mark_account_deleted,
-    move_north,
+    offset_latitude,
 )
 from tests.responses import get_error, get_field_errors, get_ids
 
@@ -16,7 +16,7 @@ async def place(grower):
 
 
 async def test_another_grower_sees_the_place_without_its_author(place, other_grower):
-    places = await other_grower.list_items("/places", **move_north(CENTER, 3.2))
+    places = await other_grower.list_items("/places", **offset_latitude(CENTER, 3.2))
 
     assert places == [
         place | {"addedBy": None, "isOwn": False, "distanceKm": 3.2, "isReportedByViewer": False}
@@ -95,7 +95,7 @@ async def test_a_suspended_user_cannot_edit_a_place(grower, place, moderator):
 
 async def test_pages_run_from_nearest_to_farthest_across_ties(grower):
     for distance_km in [9, 4, 1, 4]:
-        await create_place(grower, **move_north(CENTER, distance_km))
+        await create_place(grower, **offset_latitude(CENTER, distance_km))
 
     page = await grower.get_json("/places", **CENTER, limit=2)
     places = page["items"] + await grower.list_items("/places", **CENTER, cursor=page["nextCursor"])

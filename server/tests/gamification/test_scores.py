@@ -9,10 +9,10 @@ from tests.gamification.factories import WATERING, insert_imported_activity
 
 @pytest.fixture
 def run_nightly_job(run_job):
-    async def run_on_day(day="2026-07-20"):
+    async def run_leaderboard_job(day="2026-07-20"):
         await run_job(recompute_leaderboards, datetime.fromisoformat(f"{day}T02:10Z"))
 
-    return run_on_day
+    return run_leaderboard_job
 
 
 async def list_scores(grower, board_key="region:FR-BRE:2026-07"):

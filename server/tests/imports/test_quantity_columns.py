@@ -4,7 +4,7 @@ from tests.imports.factories import find_questions, import_file, preview_file, s
 from tests.responses import get_error
 
 
-async def send_without_options(grower, plot, content, activity_type):
+async def post_import_without_options(grower, plot, content, activity_type):
     parts = {"plotId": plot["id"], "type": activity_type}
     return await grower.post("/imports", data=parts, files={"file": ("log.csv", content)})
 
@@ -19,7 +19,7 @@ async def test_a_request_without_options_uses_the_unit_of_the_type(
 ):
     content = "date;culture;quantité\n25/06/2026;Mâche;1,5".encode(encoding)
 
-    await send_without_options(grower, plot, content, activity_type)
+    await post_import_without_options(grower, plot, content, activity_type)
 
     activities = await grower.list_items("/activities")
     assert select_values(activities, "at", "crop", "quantity", "unit") == [
@@ -30,7 +30,7 @@ async def test_a_request_without_options_uses_the_unit_of_the_type(
 async def test_the_unit_of_the_type_is_not_assumed_beside_written_units(grower, plot):
     content = b"date,crop,weight\n2026-06-25,leek,500 g\n2026-06-25,leek,300"
 
-    response = await send_without_options(grower, plot, content, "harvest")
+    response = await post_import_without_options(grower, plot, content, "harvest")
 
     assert get_error(response) == (422, "import_default_unit_required")
 

@@ -18,12 +18,12 @@ FROSTY_HOURS = [
 def run_weather_job(run_job, services):
     """Returns the cells that the job requested."""
 
-    async def run_with_frosty_forecast(at=None):
+    async def run_job_with_frost(at=None):
         services.weather_client = StubWeatherClient(FROSTY_HOURS)
         await run_job(refresh_weather, at)
         return services.weather_client.requested_cells
 
-    return run_with_frosty_forecast
+    return run_job_with_frost
 
 
 async def test_each_cell_is_fetched_once(grower, other_grower, run_weather_job):

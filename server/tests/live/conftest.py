@@ -19,13 +19,13 @@ def api_url(settings):
 async def open_socket(api_url):
     async with AsyncExitStack() as exit_stack:
 
-        async def connect_and_send(first_message):
+        async def open_socket_with_message(first_message):
             url = f"{api_url.replace('http', 'ws', 1)}/live"
             socket = await exit_stack.enter_async_context(connect(url, proxy=None))
             await socket.send(first_message)
             return socket
 
-        yield connect_and_send
+        yield open_socket_with_message
 
 
 @pytest.fixture

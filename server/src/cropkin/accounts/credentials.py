@@ -29,7 +29,7 @@ async def claim_verified_email(session: AsyncSession, *, email: str, language: L
     )
     user = result.scalar_one()
     if user.email_verified_at is None:
-        # Sign-up proves nothing, so the password and sessions may be someone else's.
+        # Sign-up does not verify email, so the password and sessions may be another person's.
         user.email_verified_at = datetime.now(UTC)
         user.password_hash = None
         await revoke_sessions(session, AuthSession.user_id == user.id)

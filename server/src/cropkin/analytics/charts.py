@@ -10,7 +10,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from cropkin.activities.models import Activity, ActivityType
 from cropkin.analytics.figures import estimate_co2e
-from cropkin.analytics.formulas import ZERO, calculate_shares, round_to_cents, sort_descending
+from cropkin.analytics.formulas import (
+    ZERO,
+    calculate_shares,
+    round_to_cents,
+    sort_amounts_descending,
+)
 from cropkin.analytics.production import Production
 from cropkin.analytics.references import CropReferences
 from cropkin.analytics.reports import Report
@@ -57,7 +62,7 @@ def build_type_labor(labor_by_type: dict[str, Decimal]) -> list[TypeLabor]:
     shares = calculate_shares(labor_by_type)
     return [
         TypeLabor(type=ActivityType(key), labor_min=labor_min, share_percent=shares[key] * 100)
-        for key, labor_min in sort_descending(labor_by_type)
+        for key, labor_min in sort_amounts_descending(labor_by_type)
         if labor_min
     ]
 

@@ -10,7 +10,7 @@ from sqlalchemy import Numeric, Text, column, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from cropkin.activities.models import Activity
-from cropkin.analytics.formulas import calculate_shares, round_to_cents, sort_descending
+from cropkin.analytics.formulas import calculate_shares, round_to_cents, sort_amounts_descending
 from cropkin.analytics.models import HAS_COSTS
 from cropkin.analytics.plantings import Planting
 from cropkin.analytics.schemas.figures import LabelCost
@@ -69,7 +69,7 @@ async def fetch_cost_rows(
     labels: dict[str, str] = {}
     label_by_spelling = {
         spelling: labels.setdefault(normalize_name(spelling), spelling)
-        for spelling, _ in sort_descending(sum_by_label(rows))
+        for spelling, _ in sort_amounts_descending(sum_by_label(rows))
     }
     return [
         CostRow(label_by_spelling[spelling], crop, plot_id, cost_eur)
@@ -81,7 +81,7 @@ async def fetch_cost_rows(
 def build_label_costs(cost_by_label: Mapping[str, Decimal]) -> Iterator[LabelCost]:
     """Yield the largest cost first."""
     shares = calculate_shares(cost_by_label)
-    for label, cost_eur in sort_descending(cost_by_label):
+    for label, cost_eur in sort_amounts_descending(cost_by_label):
         yield LabelCost(
             label=label, cost_eur=round_to_cents(cost_eur), share_percent=shares[label] * 100
         )

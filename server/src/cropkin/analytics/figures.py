@@ -99,26 +99,26 @@ def build_co2_operands(production: Production, *, references: CropReferences) ->
 def build_missing_reasons(
     production: Production, *, profit: Profit, operands: Operands, water_saved_l: Decimal | None
 ) -> MissingReasons:
-    def explain_none(value: Decimal | None, reason: MissingReason) -> MissingReason | None:
+    def get_reason(value: Decimal | None, reason: MissingReason) -> MissingReason | None:
         return reason if value is None else None
 
-    no_harvest = explain_none(production.yield_kg_per_m2, MissingReason.NO_HARVEST)
-    no_watering = explain_none(production.water_l_per_m2, MissingReason.NO_WATERING_IN_LITERS)
-    no_quantity = explain_none(estimate_co2e(production.sums), MissingReason.NO_INPUT_QUANTITY)
-    no_costs = explain_none(production.logged_cost_eur, MissingReason.NO_COSTS)
-    no_baseline = explain_none(operands.savings.baseline_cost_eur, MissingReason.NO_BASELINE)
-    no_footprint = explain_none(operands.co2.shop_co2e_kg, MissingReason.NO_FOOTPRINT)
-    no_margin = explain_none(profit.margin_eur, no_harvest or MissingReason.NO_PRICE)
+    no_harvest = get_reason(production.yield_kg_per_m2, MissingReason.NO_HARVEST)
+    no_watering = get_reason(production.water_l_per_m2, MissingReason.NO_WATERING_IN_LITERS)
+    no_quantity = get_reason(estimate_co2e(production.sums), MissingReason.NO_INPUT_QUANTITY)
+    no_costs = get_reason(production.logged_cost_eur, MissingReason.NO_COSTS)
+    no_baseline = get_reason(operands.savings.baseline_cost_eur, MissingReason.NO_BASELINE)
+    no_footprint = get_reason(operands.co2.shop_co2e_kg, MissingReason.NO_FOOTPRINT)
+    no_margin = get_reason(profit.margin_eur, no_harvest or MissingReason.NO_PRICE)
     return MissingReasons(
         area_m2=None if production.area_m2 else MissingReason.NO_ACTIVITY,
         yield_kg_per_m2=no_harvest,
         cost_per_kg_eur=no_harvest or no_costs,
-        revenue_eur=explain_none(profit.revenue_eur, no_harvest or MissingReason.NO_PRICE),
+        revenue_eur=get_reason(profit.revenue_eur, no_harvest or MissingReason.NO_PRICE),
         margin_eur=no_margin,
         margin_per_m2_eur=no_margin,
         savings_eur=no_harvest or no_baseline,
         water_l_per_m2=no_watering,
-        water_saved_l=explain_none(water_saved_l, no_watering or MissingReason.APPROXIMATE_AREA),
+        water_saved_l=get_reason(water_saved_l, no_watering or MissingReason.APPROXIMATE_AREA),
         co2e_kg=no_quantity,
         co2_saved_kg=no_harvest or no_footprint or no_quantity,
     )

@@ -42,7 +42,7 @@ def calculate_shares(weights: Mapping[str, Decimal]) -> dict[str, Decimal]:
     return {key: weight / total if total else ZERO for key, weight in weights.items()}
 
 
-def sort_descending(amounts: Mapping[str, Decimal]) -> list[tuple[str, Decimal]]:
+def sort_amounts_descending(amounts: Mapping[str, Decimal]) -> list[tuple[str, Decimal]]:
     return sorted(amounts.items(), key=lambda item: (-item[1], item[0]))
 
 

@@ -33,7 +33,7 @@ class BodyLimitMiddleware:
                     HTTPStatus.REQUEST_ENTITY_TOO_LARGE, f"request body exceeds {max_bytes} bytes"
                 )
 
-        async def receive_within_limit() -> Message:
+        async def receive_limited_body() -> Message:
             nonlocal received_bytes
             check_size(declared_bytes)
             message = await receive()
@@ -41,4 +41,4 @@ class BodyLimitMiddleware:
             check_size(received_bytes)
             return message
 
-        await self.app(scope, receive_within_limit, send)
+        await self.app(scope, receive_limited_body, send)

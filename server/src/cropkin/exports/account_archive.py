@@ -60,7 +60,7 @@ async def build_account_archive(
     session: AsyncSession, *, user: User, media_directory: Path, temporary_directory: Path
 ) -> ZipStream:
     """The archive reads its files during iteration, so temporary_directory must outlive it."""
-    # Holds back writes from other devices, so that every exported activity has its plot.
+    # Blocks writes from other devices, so that every exported activity has its plot.
     await lock_user(session, user)
     archive = ZipStream(sized=True)
     archive.add(README_TEXTS[user.language], "README.txt")

@@ -45,7 +45,7 @@ def get_sort_key(item: ChallengeResponse) -> tuple[bool, bool, bool, Decimal, in
 
 
 async def ensure_current_challenges(session: AsyncSession, *, today: date) -> None:
-    """Cover a new database, on which the job has not run yet."""
+    """Create the challenges of the month of today if create_challenges has not run yet."""
     is_current = exists().where(Challenge.start_date <= today, Challenge.end_date >= today)
     if not await session.scalar(select(is_current)):
         await create_month_challenges(session, month_start=get_month_start(today))

@@ -15,11 +15,11 @@ logger = logging.getLogger(__name__)
 
 async def purge_account(context: JobContext, *, user_id: UUID) -> None:
     """Every table of user data cascades from users."""
-    # The whole directory goes, because a rolled-back upload leaves files without a row.
+    # Remove the whole directory, because a rolled-back upload leaves files without a row.
     photo_directory = context.settings.media_directory / str(user_id)
     async with context.begin_transaction() as session:
         await session.execute(delete(User).where(User.id == user_id))
-        # Files go before the commit, so that an interrupted run leaves the user for the next.
+        # Remove the files before the commit, so that the next run retries an interrupted purge.
         if photo_directory.exists():
             await asyncio.to_thread(shutil.rmtree, photo_directory)
 

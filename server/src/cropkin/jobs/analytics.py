@@ -23,7 +23,7 @@ def list_recent_periods(calendar: SeasonCalendar, *, now: datetime) -> set[Perio
 
 
 async def refresh_peer_snapshots(context: JobContext) -> None:
-    """Leave to a request only the snapshots of peers who have written since the last run."""
+    """Precompute snapshots, so that a request refreshes only those invalidated since this run."""
     async with context.begin_transaction() as session:
         # A period's bounds depend on the time zone of the user who requests it.
         users = await session.scalars(

@@ -52,7 +52,7 @@ async def delete_orphaned_photos(context: JobContext) -> None:
             .where(Photo.created_at <= context.started_at - MIN_ORPHANED_PHOTO_AGE, ~is_referenced)
             .returning(Photo)
         )
-        # Files go before the commit, so that an interrupted run leaves their rows for the next.
+        # Remove the files before the commit, so that the next run retries after an interruption.
         for photo in photos:
             for size in PhotoSize:
                 path = get_photo_path(photo, size=size, media_directory=media_directory)

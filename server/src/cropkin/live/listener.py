@@ -19,7 +19,7 @@ CONNECTION_OPTIONS = {
     "application_name": APPLICATION_NAME,
     "autocommit": True,
     "connect_timeout": 5,
-    # The connection never writes, so only TCP keepalives detect a peer that has gone.
+    # The connection never writes, so only TCP keepalives detect a dead peer.
     "keepalives_idle": 30,
     "keepalives_interval": 10,
     "keepalives_count": 3,

@@ -16,7 +16,7 @@ MAX_EDGE_PIXELS = {PhotoSize.FULL: 2048, PhotoSize.THUMBNAIL: 1024}
 JPEG_QUALITY = 85
 
 
-def scale_down(image: Image.Image, *, max_edge: int) -> Image.Image:
+def downscale_image(image: Image.Image, *, max_edge: int) -> Image.Image:
     """Unlike Image.thumbnail, never round the short edge of a narrow image to 0."""
     scale = min(1, max_edge / max(image.size))
     size = (max(1, round(image.width * scale)), max(1, round(image.height * scale)))
@@ -38,7 +38,7 @@ def convert_to_upright_rgba(source_image: Image.Image) -> Image.Image:
     if image.mode == "I;16":
         # Image.convert clips 16-bit values instead of scaling them.
         image = image.point(lambda value: value / 256).convert("L")
-    image = scale_down(image, max_edge=MAX_EDGE_PIXELS[PhotoSize.FULL]).convert("RGBA")
+    image = downscale_image(image, max_edge=MAX_EDGE_PIXELS[PhotoSize.FULL]).convert("RGBA")
     # exif_transpose writes the other tags back, and raises if one of them is malformed.
     image.info.clear()
     image.getexif()[ExifTags.Base.Orientation] = read_orientation(source_image)
@@ -69,7 +69,7 @@ def encode_photo_sizes(file: BinaryIO) -> dict[PhotoSize, bytes]:
 
     jpeg_by_size = {}
     for size, max_edge in MAX_EDGE_PIXELS.items():
-        image = scale_down(image, max_edge=max_edge)
+        image = downscale_image(image, max_edge=max_edge)
         buffer = BytesIO()
         image.save(buffer, "JPEG", quality=JPEG_QUALITY)
         jpeg_by_size[size] = buffer.getvalue()

@@ -28,7 +28,7 @@ from cropkin.use_cases.mail_codes import redeem_code, send_code
 from cropkin.use_cases.provider_sign_in import authenticate_with_provider
 
 SIGN_INS_PER_EMAIL_AND_IP_PER_HOUR = 30
-# Out of reach of one client, which could otherwise lock the owner of the address out.
+# Above the per-IP limit, so that one client cannot lock out the owner of the address.
 SIGN_INS_PER_EMAIL_PER_HOUR = 300
 
 router = APIRouter(prefix="/auth", tags=["auth"])

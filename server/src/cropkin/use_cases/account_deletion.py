@@ -16,7 +16,7 @@ PURGE_DELAY = timedelta(days=7)
 
 
 async def request_account_deletion(session: AsyncSession, *, user: User) -> None:
-    """End all access and free the address. The caller holds the row lock of user."""
+    """Revoke all access and clear user.email. The caller holds the row lock of user."""
     user.deletion_requested_at = datetime.now(UTC)
     user.email = None
     user.email_verified_at = None

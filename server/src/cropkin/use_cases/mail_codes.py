@@ -19,9 +19,9 @@ from cropkin.core.rate_limits import decrement_rate_limit, enforce_rate_limit, r
 logger = logging.getLogger(__name__)
 
 CODE_LIMIT_WINDOW = timedelta(days=1)
-# Bounds slow guessing.
+# Limits a brute-force search across many codes.
 MAX_UNUSED_CODES_PER_EMAIL = 15
-# Keeps one client from using up the codes of another person's address.
+# Prevents one client from exhausting MAX_UNUSED_CODES_PER_EMAIL.
 MAX_UNUSED_CODES_PER_EMAIL_AND_IP = 5
 MIN_PERMANENT_SMTP_STATUS = 500
 

@@ -4,6 +4,7 @@ import re
 from collections.abc import Collection
 from decimal import ROUND_HALF_UP, Decimal
 
+from cropkin.core.units import KG_PER_POUND
 from cropkin.imports import vocabulary
 from cropkin.imports.errors import RowError, RowErrorCode
 from cropkin.imports.headers import find_header_unit, split_header
@@ -95,7 +96,7 @@ class MeasureReader:
             if currency.endswith("/kg"):
                 currency = currency.removesuffix("/kg")
             elif self.price_unit is ImportUnit.POUND:
-                euros /= vocabulary.KG_PER_POUND
+                euros /= KG_PER_POUND
         if currency in vocabulary.OTHER_CURRENCY_KEYWORDS or field in self.other_currency_fields:
             raise RowError(RowErrorCode.UNSUPPORTED_CURRENCY, field)
         if currency and currency not in vocabulary.EURO_KEYWORDS:
