@@ -1,15 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildPlot } from './factories';
+import { pressControl } from './pressControl';
 import { renderApp, type AppOptions } from './renderApp';
 
 /** Renders the app, and adds the actions of the activity form. */
 export async function renderFormApp(options: AppOptions = {}) {
   const app = await renderApp({ plots: [buildPlot()], ...options });
-
-  async function pressControl(name: string | RegExp, role = 'button') {
-    await app.user.press((await screen.findAllByRole(role, { name })).at(-1)!);
-  }
 
   async function waitForActivities(expectedCount: number) {
     const getRequests = () => app.api.getRequests('POST /activities');

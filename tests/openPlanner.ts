@@ -1,11 +1,5 @@
-import { screen, userEvent } from '@testing-library/react-native';
-
+import { pressControl } from './pressControl';
 import { renderApp, type AppOptions } from './renderApp';
-
-/** Of several matches, presses the last: a sheet or dialog comes after the screen under it. */
-export async function pressControl(name: string | RegExp, role = 'button') {
-  await userEvent.press((await screen.findAllByRole(role, { name })).at(-1)!);
-}
 
 export async function openPlanner(options?: AppOptions) {
   const app = await renderApp(options);

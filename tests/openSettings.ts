@@ -1,7 +1,7 @@
 import { buildPlot } from './factories';
 import { buildErrorResponse } from './FakeApi';
 import { FakeStorage } from './fakeDevice';
-import { pressControl } from './openPlanner';
+import { pressControl } from './pressControl';
 import { renderApp, type AppOptions } from './renderApp';
 import { buildSaveMutation } from '../src/domain/mutations';
 import { createAccountStorage } from '../src/store/jsonStorage';

@@ -1,6 +1,5 @@
-import { screen } from '@testing-library/react-native';
-
 import { buildAnalytics, buildCropAnalytics } from './analyticsFactories';
+import { pressControl } from './pressControl';
 import { renderApp, type AppOptions } from './renderApp';
 import type { AnalyticsResponse, CropAnalyticsResponse } from '../src/api/generated';
 
@@ -19,9 +18,6 @@ export async function renderAnalytics({ report, cropReport, ...options }: Analyt
       options.configureApi?.(api);
     },
   });
-  async function pressControl(name: string | RegExp, role = 'button') {
-    await app.user.press(await screen.findByRole(role, { name }));
-  }
   await pressControl('Analytics', 'tab');
   return { ...app, pressControl };
 }

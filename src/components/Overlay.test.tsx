@@ -1,6 +1,7 @@
 import { Keyboard } from 'react-native';
 
-import { openPlanner, pressControl } from '../../tests/openPlanner';
+import { openPlanner } from '../../tests/openPlanner';
+import { pressControl } from '../../tests/pressControl';
 
 it('dismisses the keyboard when it opens', async () => {
   await openPlanner();

@@ -14,14 +14,18 @@ import {
   type PlotLocation,
 } from './plots';
 import type { Plot } from './records';
-import { convertFromMetric, convertToMetric } from './units';
-import type { Language, UnitSystem, UserResponse } from '../api/generated';
+import {
+  convertFromMetric,
+  convertToMetric,
+  getAreaUnit,
+  M2_PER_HECTARE,
+  type InputSettings,
+} from './units';
+import type { UnitSystem, UserResponse } from '../api/generated';
 
 export const AREA_UNITS = ['m²', 'ha'] as const;
 
 type AreaUnit = (typeof AREA_UNITS)[number];
-
-type InputSettings = { language: Language; unitSystem: UnitSystem };
 
 type AreaInput = { area: string; areaUnit: AreaUnit };
 
@@ -32,7 +36,7 @@ export type PlotFormValues = Pick<Plot, 'name' | 'kind' | 'covered' | 'crops'> &
     cropAreaEdits: (CropSeason & { area: string })[];
   };
 
-const M2_PER_UNIT = { 'm²': 1, ha: 10_000 };
+const M2_PER_UNIT = { 'm²': 1, ha: M2_PER_HECTARE };
 /** The 6 decimals of a stored area, in hectares. */
 const MAX_INPUT_DECIMALS = 10;
 
@@ -63,7 +67,7 @@ export function formatAreaInput(
   { language, unitSystem }: InputSettings,
   maxDecimals = MAX_INPUT_DECIMALS,
 ): AreaInput {
-  const areaUnit = convertFromM2(areaM2, 'ha', unitSystem) >= 1 ? 'ha' : 'm²';
+  const areaUnit = getAreaUnit(areaM2, unitSystem);
   const value = round(convertFromM2(areaM2, areaUnit, unitSystem), maxDecimals);
   return { area: formatNumberInput(areaM2 > 0 ? value : null, language), areaUnit };
 }

@@ -1,16 +1,9 @@
-import sumBy from 'lodash/sumBy';
-
-import { sumCostsEur } from './money';
+import { calculateActivityTotals, type ActivityTotals } from './activityTotals';
 import type { Activity } from './records';
 import { getSeason } from './seasons';
-import { getHarvestKg } from './units';
 import type { Region } from '../api/generated';
 
-export type PlotSummary = {
-  harvestKg: number;
-  waterL: number;
-  costEur: number;
-  laborMin: number;
+export type PlotSummary = Omit<ActivityTotals, 'activityCount'> & {
   /** Not limited to the season. */
   lastWateredAt: string | null;
 };
@@ -24,14 +17,9 @@ export function summarizePlot(
   const seasonActivities = activities.filter(
     ({ at }) => getSeason(new Date(at), region) === season,
   );
-  const waterings = seasonActivities.filter(
-    ({ type, unit }) => type === 'watering' && unit === 'L',
-  );
+  const { activityCount, ...totals } = calculateActivityTotals(seasonActivities);
   return {
-    harvestKg: sumBy(seasonActivities, getHarvestKg),
-    waterL: sumBy(waterings, ({ quantity }) => quantity ?? 0),
-    costEur: sumCostsEur(seasonActivities.flatMap(({ costs }) => costs)),
-    laborMin: sumBy(seasonActivities, 'laborMin'),
+    ...totals,
     lastWateredAt: activities.find(({ type }) => type === 'watering')?.at ?? null,
   };
 }

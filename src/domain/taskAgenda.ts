@@ -8,7 +8,7 @@ import { getNextDueDate } from './taskRecurrence';
 import { isOpenTask, isOverdueTask, sumOpenMinutes } from './tasks';
 
 /** A projected entry is a future occurrence of `task`, which is not a record yet. */
-export type AgendaEntry = { task: Task; isProjected: boolean };
+type AgendaEntry = { task: Task; isProjected: boolean };
 
 /** Keyed by calendar date. */
 export type Agenda = Record<string, AgendaEntry[]>;

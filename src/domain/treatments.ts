@@ -4,10 +4,8 @@ import sumBy from 'lodash/sumBy';
 
 import type { Activity, Plot } from './records';
 import { normalizeName } from './text';
-import { STORED_DECIMALS } from './units';
+import { M2_PER_HECTARE, STORED_DECIMALS } from './units';
 import type { QuantityUnit, Treatment } from '../api/generated';
-
-export const M2_PER_HECTARE = 10_000;
 
 export const EMPTY_TREATMENT: Treatment = {
   authorizationNumber: null,

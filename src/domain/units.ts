@@ -2,7 +2,10 @@
 import round from 'lodash/round';
 
 import type { Activity } from './records';
-import type { UnitSystem } from '../api/generated';
+import type { Language, UnitSystem } from '../api/generated';
+
+/** Determines how a form formats and parses its number fields. */
+export type InputSettings = { language: Language; unitSystem: UnitSystem };
 
 /** The precision of quantities on the server. */
 export const STORED_DECIMALS = 6;

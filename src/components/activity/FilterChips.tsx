@@ -4,7 +4,6 @@ import union from 'lodash/union';
 import uniq from 'lodash/uniq';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import type { ActivityFilter } from '../../domain/activityFilters';
 import type { DateRange } from '../../domain/dateRanges';
@@ -70,10 +69,7 @@ export function FilterChips({ names, filter, onChange }: Props): ReactNode {
         aria-label={isSelected ? t('logbook.labeledValue', { label: title, value }) : title}
         isSelected={isSelected}
         trailingIcon="chevron-down"
-        onPress={() => {
-          Keyboard.dismiss();
-          setOpenSheet(name);
-        }}
+        onPress={() => setOpenSheet(name)}
       />
     );
   }

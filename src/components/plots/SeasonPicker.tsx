@@ -1,7 +1,7 @@
 import { Picker } from '@react-native-picker/picker';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Platform, View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { useSeasons } from './useSeasons';
 import { createThemedStyles, useTheme } from '../../theme/ThemeContext';
@@ -55,10 +55,7 @@ export function SeasonPicker({ seasons, value, onChange }: Props): ReactNode {
       <ListRow
         title={getLabel(value)}
         trailing={<Icon name="chevron-down" size={18} color="muted" />}
-        onPress={() => {
-          Keyboard.dismiss();
-          setDraft(value);
-        }}
+        onPress={() => setDraft(value)}
       />
       {draft !== null && (
         <Sheet

@@ -3,7 +3,6 @@ import xor from 'lodash/xor';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { CatalogPlaceholder } from './CatalogPlaceholder';
 import type { ProfileControl } from './useProfileForm';
@@ -49,11 +48,6 @@ export function MainCropsField({ control }: Props): ReactNode {
     onChange(cropIds);
   }
 
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setIsSheetOpen(true);
-  }
-
   return (
     <Field label={label} errorKey={error?.message}>
       {catalog.cropIds.length > 0 ? (
@@ -73,7 +67,11 @@ export function MainCropsField({ control }: Props): ReactNode {
               onPress={() => selectCrops(xor(selectedIds, [cropId]))}
             />
           ))}
-          <Chip icon="search" label={t('onboarding.profile.moreCrops')} onPress={openSheet} />
+          <Chip
+            icon="search"
+            label={t('onboarding.profile.moreCrops')}
+            onPress={() => setIsSheetOpen(true)}
+          />
         </ChipRow>
       ) : (
         <CatalogPlaceholder

@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { CatalogPlaceholder } from './CatalogPlaceholder';
 import { RegionSheet } from './RegionSheet';
@@ -34,17 +33,12 @@ export function RegionField({ control }: Props): ReactNode {
     ? `${getRegionName(region, language)}, ${getCountryName(region, language)}`
     : t('onboarding.profile.chooseRegion');
 
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setIsSheetOpen(true);
-  }
-
   return (
     <Field label={label} hint={t('onboarding.profile.regionHint')} errorKey={error?.message}>
       {data ? (
         <Touchable
           aria-label={`${label}, ${valueText}`}
-          onPress={openSheet}
+          onPress={() => setIsSheetOpen(true)}
           style={[styles.select, error && styles.invalid]}
         >
           <Icon name="earth-outline" color="primary" />

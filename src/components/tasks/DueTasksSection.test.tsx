@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildPlot, buildTask } from '../../../tests/factories';
-import { pressControl } from '../../../tests/openPlanner';
+import { pressControl } from '../../../tests/pressControl';
 import { renderApp } from '../../../tests/renderApp';
 
 const plots = [buildPlot()];

@@ -2,8 +2,9 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildPlot, buildTask } from '../../../tests/factories';
 import type { FakeApi } from '../../../tests/FakeApi';
-import { openPlanner, pressControl } from '../../../tests/openPlanner';
+import { openPlanner } from '../../../tests/openPlanner';
 import { pickDateTime } from '../../../tests/pickDateTime';
+import { pressControl } from '../../../tests/pressControl';
 import type { Task } from '../../domain/records';
 
 const TUNNEL = buildPlot({ name: 'Tunnel', createdAt: '2026-02-01T00:00:00Z' });

@@ -1,5 +1,5 @@
 import { StackActions } from '@react-navigation/native';
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -28,6 +28,7 @@ import { DurationRow } from '../../components/form/DurationRow';
 import { FormScreen } from '../../components/form/FormScreen';
 import { RejectionBanner } from '../../components/form/RejectionBanner';
 import { useDiscardGuard } from '../../components/form/useDiscardGuard';
+import { useSingleSubmit } from '../../components/form/useSingleSubmit';
 import { usePhotoPicker } from '../../components/photos/usePhotoPicker';
 import { HarvestRestrictionBanner } from '../../components/plots/HarvestRestrictionBanner';
 import { RowGroup } from '../../components/RowGroup';
@@ -43,6 +44,8 @@ type Props = {
   focusQuantity: boolean;
   showTreatmentDetails: boolean;
 };
+
+type NextStep = 'leave' | 'addAnother';
 
 export function ActivityForm({
   header,
@@ -67,7 +70,6 @@ export function ActivityForm({
   const { discardDialog, closeForm, closeFormWith } = useDiscardGuard(isDirty);
   const saveActivity = useSaveActivity(target);
   const harvestWarning = useHarvestWarning(control, initial);
-  const isSaving = useRef(false);
   const [hasSavedEntry, setHasSavedEntry] = useState(false);
   // Read once, so that chips keep their positions during a series of entries.
   const [initialHistory] = useState(useAppSelector(selectActivities));
@@ -77,12 +79,8 @@ export function ActivityForm({
     else closeFormWith(StackActions.popTo('Tabs', { screen: 'Logbook' }));
   }
 
-  async function submitForm(
-    nextStep: 'leave' | 'addAnother',
-    { isConfirmed = false } = {},
-  ): Promise<void> {
-    if (isSaving.current) return;
-    isSaving.current = true;
+  /** Resolves to true when the form closes. */
+  async function saveEntry(nextStep: NextStep, { isConfirmed = false } = {}): Promise<boolean> {
     let savedActivities: Activity[] = [];
     await form.handleSubmit(async (output) => {
       if (harvestWarning.requiresConfirmation && !isConfirmed) {
@@ -91,20 +89,19 @@ export function ActivityForm({
         savedActivities = await saveActivity(output);
       }
     })();
-
-    const isSaved = savedActivities.length > 0;
-    // The buttons can still be pressed during the closing transition.
-    isSaving.current = isSaved && nextStep === 'leave';
-    if (!isSaved) return;
+    if (savedActivities.length === 0) return false;
 
     photoPicker.commitPhotos();
     if (nextStep === 'leave') {
       leaveForm();
-    } else {
-      setHasSavedEntry(true);
-      startNextEntry();
+      return true;
     }
+    setHasSavedEntry(true);
+    startNextEntry();
+    return false;
   }
+
+  const submitForm = useSingleSubmit(saveEntry);
 
   // Saving an untouched follow-up entry would only duplicate the previous one.
   const isUntouchedFollowUp = hasSavedEntry && !isDirty;

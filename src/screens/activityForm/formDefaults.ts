@@ -2,15 +2,11 @@ import isNil from 'lodash/isNil';
 import omitBy from 'lodash/omitBy';
 import pick from 'lodash/pick';
 
-import {
-  convertToFormValues,
-  EMPTY_ACTIVITY,
-  type FormValues,
-  type InputSettings,
-} from './formValues';
+import { convertToFormValues, EMPTY_ACTIVITY, type FormValues } from './formValues';
 import { getDefaultTreatmentValues } from './treatmentValues';
 import { getActivityRules } from '../../domain/activityRules';
 import type { Activity, Plot } from '../../domain/records';
+import type { InputSettings } from '../../domain/units';
 
 export type FormEnvironment = InputSettings & {
   /** The activity being edited or fixed. */

@@ -1,12 +1,10 @@
 import { convertToTreatmentValues, type TreatmentValues } from './treatmentValues';
-import type { ActivityType, Language, QuantityUnit, UnitSystem } from '../../api/generated';
+import type { ActivityType, QuantityUnit } from '../../api/generated';
 import { getActivityRules } from '../../domain/activityRules';
 import { getItemWeightG } from '../../domain/countedHarvests';
 import { formatMoneyInput, formatNumberInput } from '../../domain/numbers';
 import type { Activity } from '../../domain/records';
-import { convertFromMetric } from '../../domain/units';
-
-export type InputSettings = { language: Language; unitSystem: UnitSystem };
+import { convertFromMetric, type InputSettings } from '../../domain/units';
 
 /** Numbers are the text of their fields, in the user's language and unit system. */
 export type FormValues = {

@@ -3,7 +3,7 @@ import isEqual from 'lodash/isEqual';
 import { z } from 'zod';
 
 import type { FormEnvironment } from './formDefaults';
-import type { FormValues, InputSettings } from './formValues';
+import type { FormValues } from './formValues';
 import { optionalLabelSchema } from './labelSchemas';
 import type { ActivityType, Treatment } from '../../api/generated';
 import { limits } from '../../domain/limits.generated';
@@ -11,8 +11,8 @@ import { formatNumberInput } from '../../domain/numbers';
 import { createOptionalNumberSchema } from '../../domain/numberSchemas';
 import { AREA_UNITS, formatAreaInput } from '../../domain/plotForm';
 import type { Activity } from '../../domain/records';
-import { EMPTY_TREATMENT, getTreatmentDefaults, M2_PER_HECTARE } from '../../domain/treatments';
-import { convertToMetric } from '../../domain/units';
+import { EMPTY_TREATMENT, getTreatmentDefaults } from '../../domain/treatments';
+import { convertToMetric, M2_PER_HECTARE, type InputSettings } from '../../domain/units';
 
 const TEXT_FIELD_NAMES = [
   'authorizationNumber',

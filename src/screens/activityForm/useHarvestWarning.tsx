@@ -1,7 +1,6 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import type { FormControl } from './useActivityForm';
 import { AlertDialog } from '../../components/AlertDialog';
@@ -41,10 +40,7 @@ export function useHarvestWarning(control: FormControl, stored?: Activity): Harv
   return {
     restriction,
     requiresConfirmation: restriction !== undefined && !isUnchanged,
-    requestConfirmation(onConfirm) {
-      Keyboard.dismiss();
-      setRequest({ onConfirm });
-    },
+    requestConfirmation: (onConfirm) => setRequest({ onConfirm }),
     dialog: request && restriction && (
       <AlertDialog
         icon="hourglass-outline"

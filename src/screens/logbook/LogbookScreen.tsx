@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ActivityList, type ScrollTarget } from './ActivityList';
 import { EmptyLogbook } from './EmptyLogbook';
@@ -54,11 +54,6 @@ export function LogbookScreen({ route }: Props): ReactNode {
     setIsSearchOpen(!isSearchOpen);
   }
 
-  function openExport(): void {
-    Keyboard.dismiss();
-    setIsExportOpen(true);
-  }
-
   useSavedActivityListener((activity) => {
     const matches = filterDays(groupActivitiesByDay([activity]), filter, { catalog, plotsById });
     if (matches.length === 0) clearFilter();
@@ -76,7 +71,7 @@ export function LogbookScreen({ route }: Props): ReactNode {
                 icon="share-outline"
                 label={t('imports.export.activities.title')}
                 disabled={days.length === 0}
-                onPress={openExport}
+                onPress={() => setIsExportOpen(true)}
               />
               <IconButton
                 icon={isSearchOpen ? 'close' : 'search-outline'}

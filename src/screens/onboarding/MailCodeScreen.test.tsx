@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildErrorResponse } from '../../../tests/FakeApi';
-import { pressControl } from '../../../tests/openPlanner';
+import { pressControl } from '../../../tests/pressControl';
 import { renderApp } from '../../../tests/renderApp';
 
 const CODE_BUTTON = 'E-mail me a code instead';

@@ -12,7 +12,7 @@ import { findPasswordErrorKey, newPasswordSchema } from '../../auth/passwordForm
 import { useSessionControls } from '../../auth/SessionContext';
 import { Button } from '../../components/Button';
 import { FormScreen } from '../../components/form/FormScreen';
-import { PasswordField } from '../../components/form/PasswordField';
+import { NewPasswordField } from '../../components/form/NewPasswordField';
 import { SubmitError } from '../../components/form/SubmitError';
 import { StackHeader } from '../../components/StackHeader';
 import { describeError } from '../../i18n/describeError';
@@ -84,13 +84,7 @@ export function NewPasswordForm({ session }: Props): ReactNode {
         title={t('onboarding.newPassword.title')}
         subtitle={t(`onboarding.newPassword.${session.user.hasPassword ? 'replaces' : 'missing'}`)}
       />
-      <PasswordField
-        control={control}
-        name="newPassword"
-        label={t('account.password.new')}
-        isNewPassword
-        onSubmitEditing={isSubmitting ? undefined : () => submitForm()}
-      />
+      <NewPasswordField control={control} name="newPassword" onSubmit={submitForm} />
       <Button
         variant="plain"
         label={t('onboarding.newPassword.skip')}

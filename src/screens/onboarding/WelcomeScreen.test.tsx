@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { APP_CONFIG } from '../../../tests/appConfig';
 import { buildErrorResponse } from '../../../tests/FakeApi';
-import { pressControl } from '../../../tests/openPlanner';
+import { pressControl } from '../../../tests/pressControl';
 import { renderApp } from '../../../tests/renderApp';
 import { appleIdentityProvider } from '../../services/native/appleIdentityProvider';
 import { googleIdentityProvider } from '../../services/native/googleIdentityProvider';

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildTask } from '../../../tests/factories';
-import { openPlanner, pressControl } from '../../../tests/openPlanner';
+import { openPlanner } from '../../../tests/openPlanner';
+import { pressControl } from '../../../tests/pressControl';
 
 function listTaskTitles() {
   return screen.queryAllByRole('checkbox').map(({ props }) => props.accessibilityLabel);

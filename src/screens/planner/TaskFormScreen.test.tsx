@@ -2,8 +2,9 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildPlot, buildTask } from '../../../tests/factories';
 import { buildErrorResponse } from '../../../tests/FakeApi';
-import { openPlanner, pressControl } from '../../../tests/openPlanner';
+import { openPlanner } from '../../../tests/openPlanner';
 import { pickDateTime } from '../../../tests/pickDateTime';
+import { pressControl } from '../../../tests/pressControl';
 import type { AppOptions } from '../../../tests/renderApp';
 
 async function fillField(label: string, text: string) {

@@ -1,6 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useController, useWatch, type FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -17,6 +17,7 @@ import { FormScreen } from '../../components/form/FormScreen';
 import { RejectionBanner } from '../../components/form/RejectionBanner';
 import { TextField } from '../../components/form/TextField';
 import { useDiscardGuard } from '../../components/form/useDiscardGuard';
+import { useSingleSubmit } from '../../components/form/useSingleSubmit';
 import { useSeasons } from '../../components/plots/useSeasons';
 import { RowGroup } from '../../components/RowGroup';
 import { StackHeader } from '../../components/StackHeader';
@@ -46,7 +47,6 @@ export function PlotEditorScreen({ route }: Props): ReactNode {
   const { initial, original } = useEditedRecord(selectPlotsById, route.params);
   const [initialPlot] = useState(() => initial ?? createBlankPlot(user, randomUUID(), getNow()));
   const [cropAreaSeason, setCropAreaSeason] = useState(useSeasons().currentSeason);
-  const hasSaveStarted = useRef(false);
 
   const { control, formState, getValues, handleSubmit, setFocus } = usePlotForm(
     initialPlot,
@@ -60,17 +60,12 @@ export function PlotEditorScreen({ route }: Props): ReactNode {
   const crops = useWatch({ control, name: 'crops' });
   const { discardDialog, closeForm } = useDiscardGuard(formState.isDirty);
 
-  async function savePlot(record: Plot): Promise<void> {
-    // A second tap can arrive before the button renders as disabled.
-    if (hasSaveStarted.current) return;
-    hasSaveStarted.current = true;
-    if (await saveChanges([{ kind: 'plot', record, original }], fixedMutationId)) {
-      closeForm();
-      showToast({ message: t('plots.toasts.saved') });
-    } else {
-      hasSaveStarted.current = false;
-    }
-  }
+  const savePlot = useSingleSubmit(async (record: Plot) => {
+    if (!(await saveChanges([{ kind: 'plot', record, original }], fixedMutationId))) return false;
+    closeForm();
+    showToast({ message: t('plots.toasts.saved') });
+    return true;
+  });
 
   function showInvalidSeason(errors: FieldErrors<PlotFormValues>): void {
     const edit = getValues('cropAreaEdits').find((_, index) => errors.cropAreaEdits?.[index]);

@@ -1,14 +1,12 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
+import { TintedCard } from '../../components/TintedCard';
 import type { PlotSummary } from '../../domain/plotSummary';
 import { useFormat } from '../../hooks/useFormat';
-import { useTheme } from '../../theme/ThemeContext';
 import { spacing } from '../../theme/tokens';
 
 type Props = { summary: PlotSummary };
@@ -18,7 +16,6 @@ export function PlotFigures({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatWeight, formatMeasure, formatMoney, formatDuration } = useFormat();
-  const { colors, tones } = useTheme();
   const figures = [
     { name: 'picked', icon: 'basket-outline', tone: 'harvest', value: formatWeight(harvestKg) },
     {
@@ -33,13 +30,8 @@ export function PlotFigures({
   return (
     <View style={styles.grid}>
       {figures.map(({ name, icon, tone, value }) => (
-        <Card key={name} accessible isPadded={false} style={styles.card}>
-          <LinearGradient
-            colors={[tones[tone].background, colors.card]}
-            start={{ x: 0, y: 0 }}
-            end={{ x: 1, y: 1 }}
-            style={styles.content}
-          >
+        <TintedCard key={name} tone={tone} style={styles.card}>
+          <View accessible style={styles.content}>
             <View style={styles.labelRow}>
               <Icon name={icon} size={18} tone={tone} />
               <AppText variant="caption" color="secondary">
@@ -49,8 +41,8 @@ export function PlotFigures({
             <AppText variant="figure" tone={tone}>
               {value}
             </AppText>
-          </LinearGradient>
-        </Card>
+          </View>
+        </TintedCard>
       ))}
     </View>
   );

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { pressControl } from '../../../tests/openPlanner';
 import { openSettings } from '../../../tests/openSettings';
+import { pressControl } from '../../../tests/pressControl';
 
 async function enterSiret(text: string) {
   const app = await openSettings({ profile: { skillLevel: 'pro', siret: '11111111111111' } });

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { pressControl } from '../../../tests/openPlanner';
 import { openSettings } from '../../../tests/openSettings';
+import { pressControl } from '../../../tests/pressControl';
 
 function openSettingsWithPreferences() {
   let preferences = { isOptedOut: false };

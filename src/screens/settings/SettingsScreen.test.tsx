@@ -2,8 +2,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Appearance, Linking } from 'react-native';
 
 import { APP_CONFIG } from '../../../tests/appConfig';
-import { pressControl } from '../../../tests/openPlanner';
 import { openSettings, openSettingsWithQueue } from '../../../tests/openSettings';
+import { pressControl } from '../../../tests/pressControl';
 import { setDeviceLocation } from '../../../tests/setDeviceLocation';
 import { themes } from '../../theme/themes';
 

@@ -1,5 +1,6 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent } from 'react';
+import { Keyboard } from 'react-native';
 
 import type { DateTimeDialogProps } from '../types';
 
@@ -37,7 +38,10 @@ export function AndroidDateTimeDialog({
     });
   });
 
-  useEffect(() => openDateDialog(), []);
+  useEffect(() => {
+    Keyboard.dismiss();
+    openDateDialog();
+  }, []);
 
   return null;
 }

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
 import compact from 'lodash/compact';
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -15,6 +15,7 @@ import { Button } from '../../../components/Button';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { TextField } from '../../../components/form/TextField';
 import { useDiscardGuard } from '../../../components/form/useDiscardGuard';
+import { useSingleSubmit } from '../../../components/form/useSingleSubmit';
 import { PhotoField } from '../../../components/photos/PhotoField';
 import { usePhotoPicker } from '../../../components/photos/usePhotoPicker';
 import { limits } from '../../../domain/limits.generated';
@@ -58,25 +59,23 @@ export function PostForm({ groupId, fixedMutationId, header, joinedGroups }: Pro
   const { field: photosField } = useController({ control, name: 'photoUrls' });
   const photoPicker = usePhotoPicker(photosField.value, photosField.onChange);
   const { discardDialog, closeForm } = useDiscardGuard(formState.isDirty);
-  const isSaving = useRef(false);
   const warningCode = isSuspended ? 'posting_suspended' : rejected?.rejectionCode;
 
-  async function queuePost({ groupIds, activityId, ...content }: PostFormValues): Promise<void> {
-    if (isSaving.current) return;
-    isSaving.current = true;
-    const record = {
-      ...content,
-      id: draft?.id ?? randomUUID(),
-      createdAt: getNow().toISOString(),
-      activityId: activitiesById[activityId ?? '']?.id ?? null,
-      groups: joinedGroups.filter(({ id }) => groupIds.includes(id)),
-    };
-    // Stays true after a save, since the button can be pressed during the closing transition.
-    isSaving.current = await saveChanges([{ kind: 'post', record }], fixedMutationId);
-    if (!isSaving.current) return;
-    photoPicker.commitPhotos();
-    closeForm();
-  }
+  const queuePost = useSingleSubmit(
+    async ({ groupIds, activityId, ...content }: PostFormValues) => {
+      const record = {
+        ...content,
+        id: draft?.id ?? randomUUID(),
+        createdAt: getNow().toISOString(),
+        activityId: activitiesById[activityId ?? '']?.id ?? null,
+        groups: joinedGroups.filter(({ id }) => groupIds.includes(id)),
+      };
+      if (!(await saveChanges([{ kind: 'post', record }], fixedMutationId))) return false;
+      photoPicker.commitPhotos();
+      closeForm();
+      return true;
+    },
+  );
 
   return (
     <FormScreen

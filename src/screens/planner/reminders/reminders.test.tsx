@@ -4,7 +4,8 @@ import { Linking } from 'react-native';
 
 import { FakeReminders } from '../../../../dev/fakes/FakeReminders';
 import { buildPlot, buildTask } from '../../../../tests/factories';
-import { openPlanner, pressControl } from '../../../../tests/openPlanner';
+import { openPlanner } from '../../../../tests/openPlanner';
+import { pressControl } from '../../../../tests/pressControl';
 import { renderApp } from '../../../../tests/renderApp';
 
 async function openWithReminders(reminders: FakeReminders) {

@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildErrorResponse } from '../../../../tests/FakeApi';
-import { pressControl } from '../../../../tests/openPlanner';
 import { openSettings, openSettingsWithQueue } from '../../../../tests/openSettings';
+import { pressControl } from '../../../../tests/pressControl';
 import type { Downloads } from '../../../services/types';
 
 const downloadUntilAborted: Downloads['downloadFile'] = ({ signal, onProgress }) =>

@@ -11,6 +11,7 @@ import { findPasswordErrorKey, newPasswordSchema } from '../../../auth/passwordF
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { FormScreen } from '../../../components/form/FormScreen';
+import { NewPasswordField } from '../../../components/form/NewPasswordField';
 import { PasswordField } from '../../../components/form/PasswordField';
 import { SubmitError } from '../../../components/form/SubmitError';
 import { useDiscardGuard } from '../../../components/form/useDiscardGuard';
@@ -97,13 +98,7 @@ export function ChangePasswordScreen({ route }: Props): ReactNode {
           onSubmitEditing={() => setFocus('newPassword')}
         />
       )}
-      <PasswordField
-        control={control}
-        name="newPassword"
-        label={t('account.password.new')}
-        isNewPassword
-        onSubmitEditing={isSubmitting ? undefined : () => submitForm()}
-      />
+      <NewPasswordField control={control} name="newPassword" onSubmit={submitForm} />
       {discardDialog}
     </FormScreen>
   );

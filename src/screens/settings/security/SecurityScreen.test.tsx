@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { pressControl } from '../../../../tests/openPlanner';
 import { openSettings } from '../../../../tests/openSettings';
+import { pressControl } from '../../../../tests/pressControl';
 
 const SECURITY = { providers: [], otherSessionCount: 2, isCurrentPasswordRequired: true };
 
