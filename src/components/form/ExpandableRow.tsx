@@ -9,29 +9,47 @@ type Props = {
   title: string;
   /** Shown while the row is collapsed. */
   summary: string;
+  /** Shown while the row is expanded. */
+  hint?: string;
+  isInitiallyExpanded?: boolean;
   /** Expands the row, which stays expanded once the error is fixed. */
   hasError: boolean;
   children: ReactNode;
 };
 
 /** A row of a RowGroup that expands to show optional fields. */
-export function ExpandableRow({ icon, title, summary, hasError, children }: Props): ReactNode {
-  const [isExpanded, setIsExpanded] = useState(false);
+export function ExpandableRow({
+  icon,
+  title,
+  summary,
+  hint,
+  isInitiallyExpanded = false,
+  hasError,
+  children,
+}: Props): ReactNode {
+  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
+  const [wasToggled, setWasToggled] = useState(false);
   if (hasError && !isExpanded) setIsExpanded(true);
+
+  function toggleExpansion(): void {
+    setIsExpanded(!isExpanded);
+    setWasToggled(true);
+  }
 
   return (
     <>
       <ListRow
         icon={icon}
         title={title}
+        subtitle={isExpanded ? hint : undefined}
         value={isExpanded ? undefined : summary}
         aria-expanded={isExpanded}
-        onPress={() => setIsExpanded(!isExpanded)}
+        onPress={toggleExpansion}
         trailing={
           <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="muted" />
         }
       />
-      {isExpanded && <RowDetails scrollsIntoView={!hasError}>{children}</RowDetails>}
+      {isExpanded && <RowDetails scrollsIntoView={wasToggled && !hasError}>{children}</RowDetails>}
     </>
   );
 }

@@ -158,7 +158,7 @@ export function ActivityForm({
         )
       )}
       {hasTreatmentDetails(type, initial) && (
-        <TreatmentDetails control={control} isAlwaysOpen={showTreatmentDetails} />
+        <TreatmentDetails control={control} isInitiallyExpanded={showTreatmentDetails} />
       )}
       <RowGroup>
         {rules.hasCompostFlag && <CompostRow control={control} />}

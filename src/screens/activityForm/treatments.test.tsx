@@ -21,6 +21,20 @@ describe('treatment details', () => {
     expect(screen.getByRole('button', { name: /^Treatment details/ })).toBeCollapsed();
   });
 
+  it('start expanded for a professional', async () => {
+    await openTreatmentForm();
+
+    expect(screen.getByRole('button', { name: /^Treatment details/ })).toBeExpanded();
+  });
+
+  it('can be collapsed by a professional', async () => {
+    const { pressControl } = await openTreatmentForm();
+
+    await pressControl(/^Treatment details/);
+
+    expect(screen.queryByLabelText('Authorization number')).toBeNull();
+  });
+
   it('are saved with an area in hectares', async () => {
     const { fillField, pressControl, saveActivity } = await openTreatmentForm();
     await fillField('Authorization number', '1234567');
