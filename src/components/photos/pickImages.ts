@@ -1,5 +1,6 @@
 import {
   getMediaLibraryPermissionsAsync,
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   PermissionStatus,
@@ -9,7 +10,7 @@ import {
 
 export type PhotoSource = 'camera' | 'library';
 
-type PickResult = ImagePickerAsset[] | 'denied';
+export type PickResult = ImagePickerAsset[] | 'denied';
 
 async function pickFromCamera(): Promise<PickResult> {
   const { granted } = await requestCameraPermissionsAsync();
@@ -37,4 +38,11 @@ async function pickFromLibrary(selectionLimit: number): Promise<PickResult> {
 /** Resolves to an empty list on cancel. Older Android pickers ignore `selectionLimit`. */
 export function pickImages(source: PhotoSource, selectionLimit: number): Promise<PickResult> {
   return source === 'camera' ? pickFromCamera() : pickFromLibrary(selectionLimit);
+}
+
+/** Resolves to the result of a picker that was open when Android destroyed the app, if any. */
+export async function readPendingImages(): Promise<ImagePickerAsset[]> {
+  const result = await getPendingResultAsync();
+  if (result && 'code' in result) throw new Error(result.message);
+  return result?.assets ?? [];
 }

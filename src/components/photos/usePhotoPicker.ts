@@ -1,8 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 import type { ImagePickerAsset } from 'expo-image-picker';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 
-import { pickImages, type PhotoSource } from './pickImages';
+import { pickImages, readPendingImages, type PhotoSource, type PickResult } from './pickImages';
 import { limits } from '../../domain/limits.generated';
 import { getPhotoId, getPhotoUrl } from '../../domain/photos';
 import { useServices } from '../../services/ServicesContext';
@@ -20,16 +20,27 @@ export type PhotoPicker = {
   commitPhotos(): void;
 };
 
+/** Persists a form while the system picker is open, since Android can then destroy the app. */
+export type FormRecovery = {
+  /** The `unsavedPhotoIds` of the draft, when the form was restored from one. */
+  restoredPhotoIds?: string[];
+  writeDraft(unsavedPhotoIds: string[]): Promise<void>;
+  deleteDraft(): Promise<void>;
+};
+
 /** The state of a PhotoField. Call it in the form, whose lifetime the unsaved files share. */
 export function usePhotoPicker(
   photoUrls: string[],
   onChange: (photoUrls: string[]) => void,
+  recovery?: FormRecovery,
 ): PhotoPicker {
   const { photoFiles } = useServices();
-  const unsavedPhotoIds = useRef(new Set<string>());
+  const unsavedPhotoIds = useRef(new Set(recovery?.restoredPhotoIds));
+  const hasStoredDraft = useRef(false);
   const isMounted = useRef(false);
   const [isImporting, setIsImporting] = useState(false);
   const [errorCode, setErrorCode] = useState<PhotoErrorCode | null>(null);
+  const remainingCount = limits.MAX_PHOTOS - photoUrls.length;
 
   const deleteUnsavedFile = useCallback(
     (photoId: string): void => {
@@ -45,7 +56,7 @@ export function usePhotoPicker(
     isMounted.current = true;
     return () => {
       isMounted.current = false;
-      photoIds.forEach(deleteUnsavedFile);
+      if (!hasStoredDraft.current) photoIds.forEach(deleteUnsavedFile);
     };
   }, [deleteUnsavedFile]);
 
@@ -70,12 +81,22 @@ export function usePhotoPicker(
     }
   }
 
-  async function addPhotos(source: PhotoSource): Promise<void> {
-    const remainingCount = limits.MAX_PHOTOS - photoUrls.length;
+  async function openPicker(source: PhotoSource): Promise<PickResult> {
+    await recovery?.writeDraft([...unsavedPhotoIds.current]);
+    hasStoredDraft.current = recovery !== undefined;
+    try {
+      return await pickImages(source, remainingCount);
+    } finally {
+      hasStoredDraft.current = false;
+      await recovery?.deleteDraft();
+    }
+  }
+
+  async function addPhotos(source: PhotoSource, getImages = openPicker): Promise<void> {
     setErrorCode(null);
     setIsImporting(true);
     try {
-      const images = await pickImages(source, remainingCount);
+      const images = await getImages(source);
       if (images === 'denied') {
         setErrorCode(`${source}Denied`);
         return;
@@ -88,6 +109,11 @@ export function usePhotoPicker(
       setIsImporting(false);
     }
   }
+
+  const addPendingPhotos = useEffectEvent(() => {
+    if (recovery?.restoredPhotoIds) void addPhotos('camera', readPendingImages);
+  });
+  useEffect(() => addPendingPhotos(), []);
 
   return {
     photoUrls,

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useFormRecovery, type ActivityDraft } from './activityDraft';
 import { CompostRow } from './sections/CompostRow';
 import { CostsRow } from './sections/CostsRow';
 import { CountField } from './sections/CountField';
@@ -41,6 +42,7 @@ type Props = {
   header: ReactNode;
   target: SaveTarget;
   prefill?: Partial<Activity>;
+  draft?: ActivityDraft;
   focusQuantity: boolean;
   showTreatmentDetails: boolean;
 };
@@ -51,6 +53,7 @@ export function ActivityForm({
   header,
   target,
   prefill,
+  draft,
   focusQuantity,
   showTreatmentDetails,
 }: Props): ReactNode {
@@ -59,6 +62,7 @@ export function ActivityForm({
   const { form, changeSelection, changeProduct, toggleCountMode, startNextEntry } = useActivityForm(
     initial,
     prefill,
+    draft?.values,
   );
   const { control } = form;
   const { isDirty, submitCount } = form.formState;
@@ -66,11 +70,13 @@ export function ActivityForm({
   const rules = getActivityRules(type, initial);
 
   const { field: photosField } = useController({ control, name: 'photoUrls' });
-  const photoPicker = usePhotoPicker(photosField.value, photosField.onChange);
-  const { discardDialog, closeForm, closeFormWith } = useDiscardGuard(isDirty);
+  const recovery = useFormRecovery(form.getValues, draft);
+  const photoPicker = usePhotoPicker(photosField.value, photosField.onChange, recovery);
+  const [hasSavedEntry, setHasSavedEntry] = useState(false);
+  const hasUnsavedDraft = draft !== undefined && !hasSavedEntry;
+  const { discardDialog, closeForm, closeFormWith } = useDiscardGuard(isDirty || hasUnsavedDraft);
   const saveActivity = useSaveActivity(target);
   const harvestWarning = useHarvestWarning(control, initial);
-  const [hasSavedEntry, setHasSavedEntry] = useState(false);
   // Read once, so that chips keep their positions during a series of entries.
   const [initialHistory] = useState(useAppSelector(selectActivities));
 

@@ -2,6 +2,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { ActivityDraft } from './activityDraft';
 import { ActivityForm } from './ActivityForm';
 import { NoPlotMessage } from './NoPlotMessage';
 import MagnifierImage from '../../../assets/illustrations/magnifier.svg';
@@ -22,6 +23,7 @@ import { selectUser } from '../../store/sessionSlice';
 type Props = StaticScreenProps<
   | (EditorParams & {
       prefill?: Partial<Activity>;
+      draft?: ActivityDraft;
       focusQuantity?: boolean;
       showTreatmentDetails?: boolean;
       taskId?: string;
@@ -58,6 +60,7 @@ export function ActivityFormScreen({ route: { params = {} } }: Props): ReactNode
         header={header}
         target={{ initial, original, fixedMutationId, taskId }}
         prefill={prefill}
+        draft={params.draft}
         focusQuantity={focusQuantity}
         showTreatmentDetails={params.showTreatmentDetails ?? isProfessional}
       />

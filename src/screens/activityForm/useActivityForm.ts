@@ -29,7 +29,11 @@ type ActivityFormState = {
   startNextEntry(): void;
 };
 
-export function useActivityForm(stored?: Activity, prefill?: Partial<Activity>): ActivityFormState {
+export function useActivityForm(
+  stored?: Activity,
+  prefill?: Partial<Activity>,
+  draftValues?: FormValues,
+): ActivityFormState {
   const getNow = useClock();
   const defaultPlot = useAppSelector(selectDefaultPlot);
   const environment: FormEnvironment = {
@@ -40,7 +44,9 @@ export function useActivityForm(stored?: Activity, prefill?: Partial<Activity>):
     activities: useAppSelector(selectActivities),
   };
 
-  const [defaultValues] = useState(() => buildInitialValues(environment, defaultPlot?.id, prefill));
+  const [defaultValues] = useState(
+    () => draftValues ?? buildInitialValues(environment, defaultPlot?.id, prefill),
+  );
   const form = useForm<FormValues, unknown, FormOutput>({
     defaultValues,
     resolver: (values, context, options) =>
