@@ -13,7 +13,7 @@ export async function openSettings(options?: AppOptions) {
   return app;
 }
 
-/** Launches with one queued plot, whose replay the server answers with `status`. */
+/** Launches with one queued plot, whose replay gets a response with `status`. */
 export async function openSettingsWithQueue(status: number) {
   const storage = new FakeStorage();
   const mutation = { ...buildSaveMutation({ kind: 'plot', record: buildPlot() })!, id: 1 };

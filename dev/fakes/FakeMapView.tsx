@@ -44,7 +44,7 @@ export function FakeMapView({
   useImperativeHandle(ref, () => ({ moveCamera }));
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    // A screen that lies behind another has no size.
+    // A hidden screen has a layout size of 0.
     if (layout.width === 0 || layout.height === 0) return;
     setSize(layout);
     onRegionChange?.(createMapViewport(region, layout).visibleRegion);

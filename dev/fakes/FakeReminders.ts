@@ -3,7 +3,7 @@ import type { Reminder, ReminderPermission, Reminders } from '../../src/services
 /** Keeps reminders in memory and delivers none. */
 export class FakeReminders implements Reminders {
   scheduledReminders: Reminder[] = [];
-  /** What the user answers to the system prompt. */
+  /** The result of the permission prompt. */
   promptAnswer: ReminderPermission = 'granted';
 
   private readonly pressListeners = new Set<() => void>();

@@ -19,7 +19,7 @@ export function getClientPosition(event: MouseEvent): Offset {
   return { x: event.clientX, y: event.clientY };
 }
 
-/** Returns DOM handlers that tell a press, a long press and a drag apart. */
+/** Returns DOM handlers that distinguish a press, a long press and a drag. */
 export function usePointerGesture({
   onPress,
   onLongPress,

@@ -27,7 +27,7 @@ export type ApiClient = {
 type ApiClientOptions = {
   httpClient: AxiosInstance;
   token: string | null;
-  /** `clockOffsetMs` is the server's clock minus the phone's, when the response tells it. */
+  /** `clockOffsetMs` is the server's clock minus the phone's, if the Date header is usable. */
   onResponse: (clockOffsetMs: number | null) => void;
   onUnreachable: () => void;
   onUnauthorized: () => void;
@@ -35,7 +35,7 @@ type ApiClientOptions = {
 
 const MAX_CLOCK_SAMPLE_DURATION_MS = 10_000;
 
-/** A proxy or a captive portal can respond with any status, which says nothing about the request. */
+/** A proxy or a captive portal can respond with any status, regardless of the request. */
 const INTERMEDIARY_ERROR: ApiError = { status: 502, code: 'service_unavailable', fields: [] };
 
 function isImage({ headers }: AxiosResponse): boolean {

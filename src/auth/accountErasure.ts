@@ -5,14 +5,14 @@ import { readQueue } from '../store/queueStorage';
 
 const PENDING_ERASURE_KEY_PREFIX = 'pendingErasures/';
 
-/** Lets the next launch finish an erasure that is interrupted. A failed write only loses that. */
+/** Lets the next launch resume an interrupted erasure. A failed write is ignored. */
 export function markAccountForErasure({ storage }: Services, userId: string): Promise<void> {
   return createDeviceStorage(storage)
     .writeValue(PENDING_ERASURE_KEY_PREFIX + userId, true)
     .catch(() => undefined);
 }
 
-/** Erases what this phone holds of userId. The queues and photos of other accounts are kept. */
+/** Erases the local data of userId. The queues and photos of other accounts are kept. */
 export async function eraseAccountData(services: Services, userId: string): Promise<void> {
   const { storage, photoFiles, downloads, reminders, clearMediaCaches } = services;
   const accountStorage = createAccountStorage(storage, userId);

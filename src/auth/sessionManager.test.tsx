@@ -13,7 +13,7 @@ const USER_B = buildUser({ email: 'b@example.com', displayName: 'Allotment 12' }
 const PLOT = buildPlot({ name: 'Tunnel of A' });
 const NO_CHANGES = { plots: [], activities: [], tasks: [], deleted: [], cursor: 0, hasMore: false };
 
-/** Queues 3 activities for USER_A, and answers their replay with a 401. */
+/** Queues 3 activities for USER_A, and responds to their replay with a 401. */
 async function renderExpiredSession() {
   const app = await renderApp({ profile: USER_A, plots: [PLOT] });
   const { api, device } = app;

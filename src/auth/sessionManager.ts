@@ -36,7 +36,7 @@ export async function restoreSession(
 
   async function openSession(session: AuthResponse | null, lastEnd?: SessionEnd): Promise<void> {
     const store = await createSessionStore({ services, session, onUnauthorized: expireSession });
-    /** `unconfirmed` means that DELETE /me got no answer from the API, and may have committed. */
+    /** `unconfirmed` means that DELETE /me got no response from the API, and may have committed. */
     let deletionState: 'none' | 'inProgress' | 'unconfirmed' = 'none';
     store.startListening({
       actionCreator: syncFinished,
@@ -103,7 +103,7 @@ export async function restoreSession(
     onChange({ ...lastEnd, key, store, startSession, signOut, deleteAccount });
   }
 
-  // A failure must not block the launch. The next one tries again.
+  // A failure must not block the launch. The next launch retries.
   await resumePendingErasures(services).catch(() => undefined);
   await openSession(await readSession(services), {
     expiredAccount: await readExpiredAccount(services),

@@ -9,7 +9,7 @@ export type DayListItem =
   | { kind: 'day'; day: ActivityDay }
   | { kind: 'activity'; activity: Activity; isFirst: boolean; isLast: boolean };
 
-/** Without its fraction and zone, a timestamp sorts before every spelling of the same second. */
+/** Without its fraction and zone, a timestamp sorts before every format of the same second. */
 const TIMESTAMP_SECONDS_LENGTH = 'YYYY-MM-DDTHH:mm:ss'.length;
 
 /** `activities` is ordered newest first, so only the first timestamp of each day is parsed. */

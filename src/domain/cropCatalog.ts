@@ -26,7 +26,7 @@ export function createCropCatalog(crops: Crop[], language: Language): CropCatalo
   const ownLanguageTerms = new Set(crops.flatMap((crop) => listTerms(crop, language)));
   const termsById = new Map(
     crops.map((crop) => {
-      // "Endive" is a different crop in English and in French, so the user's language wins.
+      // "Endive" is a different crop in English and in French, so the user's language has priority.
       const otherLanguageTerms = listTerms(crop, language === 'fr' ? 'en' : 'fr').filter(
         (term) => !ownLanguageTerms.has(term),
       );

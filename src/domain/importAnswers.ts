@@ -1,4 +1,4 @@
-/** What the user has corrected or answered about a file. Each function returns a new object. */
+/** The user's corrections and answers for a file. Each function returns a new object. */
 import unionBy from 'lodash/unionBy';
 
 import type {

@@ -42,7 +42,7 @@ export type MutationDraft = TaggedRecord & {
 /** Ids ascend in queue order. */
 export type Mutation = MutationDraft & { id: number };
 
-/** Fields that mean something only together: 750 from one device and kg from another is wrong. */
+/** Fields that are sent together, so that `quantity` and `unit` never come from two devices. */
 const COUPLED_FIELDS: Record<QueuedKind, string[][]> = {
   plot: [['centroid', 'polygon', 'isLocationDefaulted']],
   activity: [

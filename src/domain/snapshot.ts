@@ -5,7 +5,7 @@ export const RECORD_KINDS: readonly RecordKind[] = ['plot', 'activity', 'task'];
 
 export type Row<Kind extends RecordKind = RecordKind> = RecordOf<Kind> & { revision: number };
 
-/** The server's rows as the phone last saw them, by id. */
+/** The last rows received from the server, by id. */
 export type Tables = { [Kind in RecordKind]: Record<string, Row<Kind>> };
 
 export type ServerChanges = {

@@ -7,7 +7,7 @@ import type { ForecastDay, ForecastHour, PlotAdvice, WeatherResponse } from '../
 
 const HOUR_MS = 3_600_000;
 const STALE_AGE_MS = 6 * HOUR_MS;
-/** The server applies the same limit, but a stored copy keeps aging offline. */
+/** The server applies the same limit, but a stored copy can exceed it offline. */
 const MAX_ADVICE_AGE_MS = 48 * HOUR_MS;
 
 export type WeatherAdvice = WeatherResponse['advice'][number];

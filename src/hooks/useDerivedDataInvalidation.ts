@@ -21,7 +21,7 @@ function startInvalidation(store: AppStore): void {
     predicate: (_action, { snapshot: { tables } }, { snapshot: previous }) =>
       tables.activity !== previous.tables.activity || tables.plot !== previous.tables.plot,
     async effect(_action, { cancelActiveListeners, condition }) {
-      // Each change cancels the wait of the one before it, so a long replay causes one request.
+      // Changes are debounced, so a long replay causes one request.
       cancelActiveListeners();
       await condition(syncFinished.match, SYNC_TIMEOUT_MS);
       invalidateDerivedData();

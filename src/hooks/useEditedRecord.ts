@@ -12,9 +12,9 @@ import type { RootState } from '../store/types';
 export type EditorParams = { recordId?: string; fixedMutationId?: number };
 
 type EditedRecord<Value> = {
-  /** What the form shows first. Absent for a new record. */
+  /** The form's initial record. Absent for a new record. */
   initial?: Value;
-  /** What the save is compared with. Absent when the save creates the record. */
+  /** The base of the save's diff. Absent when the save creates the record. */
   original?: Value;
 };
 

@@ -16,7 +16,7 @@ import { selectOpenTasks } from '../store/taskSelectors';
 
 /**
  * The function returns the toast for a new activity. After a sowing, it extends `confirmation` with
- * the offer of a harvest task, which a toast makes without delaying the next entry.
+ * an action that creates a harvest task. A toast does not block the next entry.
  */
 export function useHarvestOffer(): (activity: Activity, confirmation: string) => ToastContent {
   const { t } = useTranslation();

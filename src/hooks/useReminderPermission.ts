@@ -14,7 +14,7 @@ type ReminderPermissionState = {
   requestPermission(): Promise<ReminderPermission>;
 };
 
-/** Passes the answer to every mounted user of the hook. */
+/** Passes the result to every mounted instance of the hook. */
 const permissionAnswered = createAction<ReminderPermission>('reminders/permissionAnswered');
 
 export function useReminderPermission(): ReminderPermissionState {

@@ -139,7 +139,7 @@ export type Documents = {
   deleteDocument(file: PickedDocument): void;
 };
 
-/** What the entry point provides to the app. */
+/** The dependencies that the entry point injects into the app. */
 export type Services = {
   httpClient: AxiosInstance;
   storage: KeyValueStorage;

@@ -11,7 +11,7 @@ type PostsState = {
   postsById: Record<string, PostResponse | null>;
   /** The posts that this phone has published since launch, newest first. */
   publishedIds: string[];
-  /** The last unanswered request for each post. */
+  /** The last pending request for each post. */
   pendingLikes: Record<string, LikeRequest>;
 };
 

@@ -5,7 +5,7 @@ import differenceBy from 'lodash/differenceBy';
 import type { JsonStorage } from './jsonStorage';
 import type { Mutation } from '../domain/mutations';
 
-// One key per mutation: a save writes only itself, and a damaged value affects no other.
+// One key per mutation: a save writes only itself, and a corrupt value affects no other.
 export const QUEUE_KEY_PREFIX = 'queue/';
 
 function getMutationKey(mutation: Mutation): string {

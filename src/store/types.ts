@@ -8,7 +8,7 @@ import type { Services } from '../services/types';
 
 export type RootState = ReturnType<typeof rootReducer>;
 
-/** What the thunks of one session share. */
+/** The dependencies shared by the thunks of one session. */
 export type SessionResources = {
   services: Services;
   apiClient: ApiClient;

@@ -10,7 +10,7 @@ export type FailureKind =
   /** The server will never accept this request. */
   | 'rejected';
 
-// These say nothing about the request's content, so dropping it would lose work.
+// These statuses do not depend on the request body, so the mutation stays queued.
 const TRANSIENT_STATUSES = [408, 429];
 const ROUTING_CODES = ['route_not_found', 'method_not_allowed'];
 

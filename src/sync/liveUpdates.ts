@@ -73,7 +73,7 @@ export function startLiveUpdates(): AppThunk<() => void> {
       if (appState === 'active') socket.openSocket();
     });
 
-    // A socket whose network has gone can stay open without ever receiving anything.
+    // After a network loss, the socket can stay half-open and receive no message.
     let previousNetwork: string | undefined;
     const stopNetworkListener = NetInfo.addEventListener(({ type, isConnected }) => {
       const network = `${type} ${isConnected}`;

@@ -12,7 +12,7 @@ import type { AppThunk } from '../store/types';
 
 const REVALIDATION_PAGE_SIZE = 50;
 
-/** Shows the like at once. Requests are sent in sequence, so that the last tap wins. */
+/** Shows the like at once. Requests are sent in sequence, so that the last tap sets the state. */
 export function setPostLike(
   postId: string,
   isLiked: boolean,

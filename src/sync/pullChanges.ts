@@ -49,7 +49,7 @@ function recoverFromRestore(): AppThunk<Promise<boolean>> {
   };
 }
 
-/** Resolves to false when the pull must be tried again. */
+/** Resolves to false when the pull must be retried. */
 export function pullChanges(): AppThunk<Promise<boolean>> {
   return (dispatch, getState, { apiClient, locks }) =>
     locks.pull.runExclusive(async () => {

@@ -1,4 +1,4 @@
-/** What screens dispatch to change records. Each promise resolves once the phone has stored it. */
+/** The thunks that change records. Each promise resolves once the change is persisted. */
 import compact from 'lodash/compact';
 import difference from 'lodash/difference';
 

@@ -4,7 +4,7 @@ import { api } from '../api/generated';
 import { cropsReceived, selectCatalogCrops } from '../store/catalogSlice';
 import type { AppThunk } from '../store/types';
 
-/** Resolves to false when the request must be tried again. */
+/** Resolves to false when the request must be retried. */
 export function refreshCatalog(): AppThunk<Promise<boolean>> {
   return async (dispatch, getState) => {
     const { data } = await dispatch(

@@ -100,7 +100,7 @@ function sendMutation(mutation: Mutation): AppThunk<Promise<'done' | FailureKind
   };
 }
 
-/** Tries each sendable mutation once. Resolves to false when one must be tried again. */
+/** Tries each sendable mutation once. Resolves to false when one must be retried. */
 export function replayQueue(): AppThunk<Promise<boolean>> {
   return (dispatch, getState, { locks }) =>
     locks.replay.runExclusive(async () => {

@@ -9,7 +9,7 @@ export type RetryingJob = {
   stopJob(): void;
 };
 
-/** Exponential backoff. The jitter spreads out the phones that an outage made fail together. */
+/** Exponential backoff. The jitter keeps clients from retrying simultaneously after an outage. */
 export function calculateRetryDelayMs(failureCount: number): number {
   const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
   return delayMs * (0.5 + Math.random() / 2);

@@ -4,7 +4,7 @@ import { reportSyncException } from './reportSyncException';
 import { syncFinished } from '../store/connectionSlice';
 import type { AppThunk } from '../store/types';
 
-/** Exchanges records with the server once. Resolves to false when something must be tried again. */
+/** Exchanges records with the server once. Resolves to false when something must be retried. */
 export function synchronizeRecords(): AppThunk<Promise<boolean>> {
   return async (dispatch, getState) => {
     const pullRecords = (): Promise<boolean> => dispatch(pullChanges()).catch(reportSyncException);

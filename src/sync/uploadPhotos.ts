@@ -37,7 +37,7 @@ async function uploadPhoto(
   return error ? classifyError(error) : 'done';
 }
 
-/** Resolves to false when the upload must be tried again. */
+/** Resolves to false when the upload must be retried. */
 function settlePhoto(photoUrl: string): AppThunk<Promise<boolean>> {
   return async (dispatch, _getState, resources) => {
     const outcome = await uploadPhoto(photoUrl, resources, (fraction) =>
@@ -63,7 +63,7 @@ function settlePhoto(photoUrl: string): AppThunk<Promise<boolean>> {
 
 /**
  * Tries each pending photo once, apart from the replay so that a slow upload delays only its own
- * entry. Resolves to false when one must be tried again.
+ * entry. Resolves to false when one must be retried.
  */
 export function uploadPhotos(): AppThunk<Promise<boolean>> {
   return (dispatch, getState, { locks }) =>
