@@ -2,7 +2,6 @@ import {
   BottomTabBarHeightCallbackContext,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
-import { useDraftNavigation } from '../screens/activityForm/activityDraft';
 import { useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,6 +9,7 @@ import { View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
+import { useDraftNavigation } from '../screens/activityForm/activityDraft';
 import { createThemedStyles } from '../theme/ThemeContext';
 import { radii, sizes, spacing } from '../theme/tokens';
 

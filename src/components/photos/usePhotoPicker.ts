@@ -38,7 +38,8 @@ export function usePhotoPicker(
   const unsavedPhotoIds = useRef(new Set(recovery?.restoredPhotoIds));
   const hasStoredDraft = useRef(false);
   const isMounted = useRef(false);
-  const [isImporting, setIsImporting] = useState(false);
+  const isRestored = recovery?.restoredPhotoIds !== undefined;
+  const [isImporting, setIsImporting] = useState(isRestored);
   const [errorCode, setErrorCode] = useState<PhotoErrorCode | null>(null);
   const remainingCount = limits.MAX_PHOTOS - photoUrls.length;
 
@@ -62,8 +63,9 @@ export function usePhotoPicker(
 
   /** Imports in sequence, since each decoded image takes tens of megabytes. */
   async function importImages(images: ImagePickerAsset[]): Promise<void> {
+    if (images.length > remainingCount) setErrorCode('limitExceeded');
     const importedUrls: string[] = [];
-    for (const image of images) {
+    for (const image of images.slice(0, remainingCount)) {
       const photoId = randomUUID();
       try {
         await photoFiles.importPhoto(photoId, image);
@@ -92,17 +94,16 @@ export function usePhotoPicker(
     }
   }
 
-  async function addPhotos(source: PhotoSource, getImages = openPicker): Promise<void> {
+  async function addPhotos(source: PhotoSource): Promise<void> {
     setErrorCode(null);
     setIsImporting(true);
     try {
-      const images = await getImages(source);
+      const images = await openPicker(source);
       if (images === 'denied') {
         setErrorCode(`${source}Denied`);
         return;
       }
-      if (images.length > remainingCount) setErrorCode('limitExceeded');
-      await importImages(images.slice(0, remainingCount));
+      await importImages(images);
     } catch {
       setErrorCode('importFailed');
     } finally {
@@ -111,7 +112,11 @@ export function usePhotoPicker(
   }
 
   const addPendingPhotos = useEffectEvent(() => {
-    if (recovery?.restoredPhotoIds) void addPhotos('camera', readPendingImages);
+    if (!isRestored) return;
+    readPendingImages()
+      .then(importImages)
+      .catch(() => setErrorCode('importFailed'))
+      .finally(() => setIsImporting(false));
   });
   useEffect(() => addPendingPhotos(), []);
 

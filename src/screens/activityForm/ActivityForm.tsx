@@ -85,12 +85,12 @@ export function ActivityForm({
     else closeFormWith(StackActions.popTo('Tabs', { screen: 'Logbook' }));
   }
 
-  /** Resolves to true when the form closes. */
-  async function saveEntry(nextStep: NextStep, { isConfirmed = false } = {}): Promise<boolean> {
+  /** Without `onConfirm`, the harvest warning has already been confirmed. */
+  const saveEntry = useSingleSubmit(async (nextStep: NextStep, onConfirm?: () => void) => {
     let savedActivities: Activity[] = [];
     await form.handleSubmit(async (output) => {
-      if (harvestWarning.requiresConfirmation && !isConfirmed) {
-        harvestWarning.requestConfirmation(() => void submitForm(nextStep, { isConfirmed: true }));
+      if (harvestWarning.requiresConfirmation && onConfirm) {
+        harvestWarning.requestConfirmation(onConfirm);
       } else {
         savedActivities = await saveActivity(output);
       }
@@ -105,9 +105,11 @@ export function ActivityForm({
     setHasSavedEntry(true);
     startNextEntry();
     return false;
-  }
+  });
 
-  const submitForm = useSingleSubmit(saveEntry);
+  function submitForm(nextStep: NextStep): Promise<void> {
+    return saveEntry(nextStep, () => void saveEntry(nextStep));
+  }
 
   // Saving an untouched follow-up entry would only duplicate the previous one.
   const isUntouchedFollowUp = hasSavedEntry && !isDirty;
