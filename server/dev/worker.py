@@ -36,7 +36,7 @@ def main() -> None:
             "--quiet",
             "worker",
             "--pool=solo",
-            "--loglevel=INFO",
+            "--loglevel=WARNING",
             "--beat",
             # The in-memory scheduler publishes no missed jobs at startup, when the worker is
             # still creating the broker's tables.
