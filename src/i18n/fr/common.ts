@@ -22,7 +22,7 @@ export const common: typeof english = {
   yesterday: 'Hier',
   tomorrow: 'Demain',
   justNow: 'à l’instant',
-  noResults: 'Aucun résultat pour « {{query}} »',
+  noResults: 'Aucun résultat pour « {{query}} »',
   loadFailed: 'Le chargement a échoué',
   profileButton: 'Profil et réglages',
   unitCount_one: '{{number}} unité',
@@ -52,7 +52,7 @@ export const common: typeof english = {
   skillLevels: { amateur: 'Amateur', pro: 'Professionnel' },
   cropPicker: {
     search: 'Rechercher une culture',
-    addCustom: 'Ajouter « {{name}} » à vos cultures',
+    addCustom: 'Ajouter « {{name}} » à vos cultures',
   },
   plotPicker: { search: 'Rechercher une parcelle', archived: 'Archivée' },
   recovery: {
@@ -61,7 +61,7 @@ export const common: typeof english = {
     action: 'Revenir à l’accueil',
   },
   discard: {
-    title: 'Abandonner vos modifications ?',
+    title: 'Abandonner vos modifications ?',
     message: 'Ce que vous avez saisi ici n’est pas enregistré.',
     confirm: 'Abandonner',
     cancel: 'Continuer la saisie',
