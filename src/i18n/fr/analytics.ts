@@ -208,7 +208,7 @@ export const analytics: typeof english = {
   resources: {
     title: 'Optimisation des ressources',
     comingSoon: 'Bientôt disponible',
-    message: 'Cropkin s’appuiera sur votre carnet pour vous montrer où économiser.',
+    message: 'Cropkin s’appuiera sur votre journal pour vous montrer où économiser.',
     water: 'Eau',
     fertilizer: 'Engrais',
     labor: 'Temps de travail',

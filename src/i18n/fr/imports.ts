@@ -9,7 +9,7 @@ export const imports: typeof english = {
   chooseAnotherFile: 'Choisir un autre fichier',
   pickFailed: 'Ce fichier n’a pas pu être ouvert. Réessayez ou choisissez-en un autre.',
   start: {
-    title: 'Importer un tableau',
+    title: 'Importer un tableur',
     heading: 'Retrouvez vos saisons passées',
     message: 'Avec deux saisons de récoltes, Cropkin peut prévoir la suivante.',
     sample: 'Un exemple de fichier, avec des colonnes pour la date, la culture et la quantité',
