@@ -10,7 +10,10 @@ async function openLogbook(phone: Phone, harvestCount = 0) {
   const account = await Account.signUp();
   const plot = await account.createPlot();
   for (let dayCount = 1; dayCount <= harvestCount; dayCount++) {
-    await account.createActivity(plot, { at: subDays(new Date(), dayCount).toISOString(), quantity: dayCount });
+    await account.createActivity(plot, {
+      at: subDays(new Date(), dayCount).toISOString(),
+      quantity: dayCount,
+    });
   }
   await phone.launch(account);
   await phone.getControl('button', 'Add activity').waitFor();
@@ -25,7 +28,9 @@ async function logWatering(phone: Phone) {
   await phone.press('Save');
 }
 
-test('acceptance check 5: a watering logged in airplane mode is pending until it syncs', async ({ phone }) => {
+test('acceptance check 5: a watering logged in airplane mode is pending until it syncs', async ({
+  phone,
+}) => {
   const account = await openLogbook(phone);
   const row = phone.getControl('button', /Watering · Kitchen garden/);
   await phone.setAirplaneMode(true);
@@ -41,7 +46,10 @@ test('acceptance check 5: a watering logged in airplane mode is pending until it
   expect(await account.listActivities()).toMatchObject([{ type: 'watering', quantity: 120 }]);
 });
 
-test('an offline activity with two photos reaches a second phone after a restart', async ({ phone, secondPhone }) => {
+test('an offline activity with two photos reaches a second phone after a restart', async ({
+  phone,
+  secondPhone,
+}) => {
   const account = await openLogbook(phone);
   await phone.setAirplaneMode(true);
   await phone.press('Add activity');
@@ -79,9 +87,10 @@ test('a swipe deletes only its own row', async ({ phone }) => {
 
 test('a saved activity is scrolled into the viewport', async ({ phone }) => {
   await openLogbook(phone, 20);
-  await phone.getText('Yesterday').hover();
+  const latestRow = phone.getControl('button', /Harvest · .*\s1\skg/);
+  await latestRow.hover();
   await phone.page.mouse.wheel(0, 1500);
-  await expect(phone.getText('Yesterday')).not.toBeInViewport();
+  await expect(latestRow).not.toBeInViewport();
 
   await logWatering(phone);
 
