@@ -1,19 +1,12 @@
-import type { Locator } from '@playwright/test';
 import escapeRegExp from 'lodash/escapeRegExp';
 
 import type { AnalyticsResponse } from '../../src/api/generated';
 import { Account } from '../support/Account';
 import { expect, test } from '../support/fixtures';
+import { scrollToTop } from '../support/scrollToTop';
 
 function buildPattern(text: string) {
   return new RegExp(escapeRegExp(text).replace(/\s/g, '\\s'));
-}
-
-function scrollToTop(locator: Locator) {
-  return locator.last().evaluate((element) => {
-    element.style.scrollMarginTop = '20px';
-    element.scrollIntoView();
-  });
 }
 
 test('overview and crop of an amateur', async ({ phone, capture }) => {

@@ -1,5 +1,6 @@
 import { Account } from '../support/Account';
 import { test } from '../support/fixtures';
+import { scrollToTop } from '../support/scrollToTop';
 
 test('home with a history', async ({ phone, capture }) => {
   await phone.launch(await Account.signInSeeded('amateur'));
@@ -27,6 +28,6 @@ test('home and logbook of a new account', async ({ phone, capture }) => {
 
   await account.createPlot();
   await phone.setAirplaneMode(false);
-  await phone.getText(t('home.recent.emptyTitle')).waitFor();
+  await scrollToTop(phone.getText(t('home.recent.emptyTitle')));
   await capture('home-no-activity');
 });

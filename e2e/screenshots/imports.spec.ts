@@ -1,5 +1,6 @@
 import { test } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
+import { scrollToTop } from '../support/scrollToTop';
 import { openImportScreen, pickFile } from '../support/spreadsheets';
 
 const CSV = `Date;Crop;Quantity;Unit;Plot;Cost;Weather
@@ -15,7 +16,7 @@ late summer;Onion;3;kg;Lower field;;
 11/09/2024;Leek;0;kg;Lower field;;`;
 
 function scrollToHeading(phone: Phone, name: string) {
-  return phone.getControl('heading', name).evaluate((heading) => heading.scrollIntoView());
+  return scrollToTop(phone.getControl('heading', name));
 }
 
 test('import steps', async ({ phone, capture }) => {

@@ -1,5 +1,6 @@
 import { Account } from '../support/Account';
 import { expect, test } from '../support/fixtures';
+import { scrollToTop } from '../support/scrollToTop';
 
 test('settings', async ({ phone, capture }) => {
   const { t } = phone;
@@ -41,6 +42,7 @@ test('settings', async ({ phone, capture }) => {
   await phone.press(t('settings.signOut.action'));
   await capture('settings-sign-out');
   await phone.press(t('common.cancel'));
+  await scrollToTop(phone.getControl('heading', t('settings.sync.title')));
   await capture('settings-offline');
 });
 
@@ -59,5 +61,6 @@ test('settings with a pending entry', async ({ phone, capture }) => {
   await expect(phone.getText(t('settings.signOut.pendingTitle'))).toBeVisible();
   await capture('settings-sign-out-pending');
   await phone.press(t('common.cancel'));
+  await scrollToTop(phone.getControl('heading', t('settings.sync.title')));
   await capture('settings-pending');
 });

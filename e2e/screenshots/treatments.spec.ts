@@ -3,6 +3,7 @@ import { subDays } from 'date-fns/subDays';
 import { buildTreatment } from '../../tests/treatmentFactories';
 import { Account } from '../support/Account';
 import { test } from '../support/fixtures';
+import { scrollToTop } from '../support/scrollToTop';
 
 test('treatment screens', async ({ phone, capture }) => {
   const { t } = phone;
@@ -34,7 +35,7 @@ test('treatment screens', async ({ phone, capture }) => {
   await phone.press(/^(Potato|Pomme de terre)$/, 'radio');
   await phone.press('Bordeaux mixture');
   await phone.press(t('treatments.form.wholeArea'));
-  await phone.getText(t('treatments.details')).evaluate((title) => title.scrollIntoView());
+  await scrollToTop(phone.getText(t('treatments.details')));
   await capture('treatments-form');
   await phone.press(t('common.save'));
   await phone.press(t('imports.export.treatments.title'));

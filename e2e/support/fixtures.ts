@@ -8,7 +8,7 @@ type Fixtures = {
   phone: Phone;
   /** A phone with storage of its own. */
   secondPhone: Phone;
-  /** Saves screenshots/<variant>/<name>.png. */
+  /** Saves screenshots/<variant>/<name>.png once no loading skeleton is visible. */
   capture: (name: string) => Promise<void>;
 };
 
@@ -31,9 +31,14 @@ export const test = baseTest.extend<Fixtures>({
     await context.close();
   },
 
-  async capture({ page, fontScale }, provide, { project }) {
+  async capture({ phone, fontScale }, provide, { project }) {
     const variant = project.name.replace('screenshots-', '');
-    await provide((name) => captureScreen(page, `screenshots/${variant}/${name}.png`, fontScale));
+    const skeletons = phone.getControl('progressbar', new RegExp(`^${phone.t('common.loading')}`));
+    await provide(async (name) => {
+      // A paged list always has a skeleton after its last loaded row.
+      await expect(skeletons.first()).not.toBeInViewport();
+      await captureScreen(phone.page, `screenshots/${variant}/${name}.png`, fontScale);
+    });
   },
 });
 
