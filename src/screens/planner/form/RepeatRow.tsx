@@ -49,7 +49,7 @@ export function RepeatRow({ control }: Props): ReactNode {
       summary={describeInterval(repeatEveryDays)}
       hasError={fieldState.invalid}
     >
-      <ChipRow>
+      <ChipRow wrap>
         {PRESET_DAY_COUNTS.map((dayCount) => (
           <Chip
             key={String(dayCount)}
