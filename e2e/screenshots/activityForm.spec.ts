@@ -1,11 +1,12 @@
-import { Account } from '../support/Account';
+import { signUpGrower } from '../support/community';
 import { expect, test } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
+import { scrollToTop } from '../support/scrollToTop';
 
 const LAST_SEASON = `${new Date().getFullYear() - 1}-07-01T08:00:00Z`;
 
 async function openForm(phone: Phone) {
-  const account = await Account.signUp();
+  const account = await signUpGrower();
   const tunnel = await account.createPlot({ name: 'Tunnel', crops: ['tomato', 'cucumber'] });
   await account.createPlot({ name: 'Kitchen garden', crops: ['radish', 'leek', 'carrot'] });
   await account.createPlot({
@@ -28,7 +29,7 @@ async function openForm(phone: Phone) {
 async function toggleRow(phone: Phone, title: string) {
   const row = phone.getControl('button', new RegExp(`^${title}`));
   await row.click();
-  await row.evaluate((element) => element.scrollIntoView({ block: 'start' }));
+  await scrollToTop(row);
 }
 
 test('harvest', async ({ phone, capture }) => {
@@ -101,7 +102,7 @@ test('other types', async ({ phone, capture }) => {
 });
 
 test('edit', async ({ phone, capture }) => {
-  const account = await Account.signUp();
+  const account = await signUpGrower();
   await account.createActivity(await account.createPlot(), {
     variety: 'Marmande',
     quantity: 750,
@@ -120,7 +121,7 @@ test('edit', async ({ phone, capture }) => {
 });
 
 test('no plot', async ({ phone, capture }) => {
-  const account = await Account.signUp();
+  const account = await signUpGrower();
   await account.createActivity(await account.createPlot({ archived: true }));
   await phone.launch(account);
   await phone.openTab('Logbook');

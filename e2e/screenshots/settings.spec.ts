@@ -35,6 +35,7 @@ test('settings', async ({ phone, capture }) => {
   );
   await phone.press(t('common.save'));
   await expect(phone.getText(t('settings.profileSaved'))).toBeVisible();
+  await scrollToTop(phone.getText(/^Community Orchard/));
   await capture('settings-long-name');
   await expect(phone.getText(t('settings.profileSaved'))).toBeHidden();
 
