@@ -3,10 +3,19 @@ import escapeRegExp from 'lodash/escapeRegExp';
 import type { AnalyticsResponse } from '../../src/api/generated';
 import { Account } from '../support/Account';
 import { expect, test } from '../support/fixtures';
+import type { Phone } from '../support/Phone';
 import { scrollToTop } from '../support/scrollToTop';
 
 function buildPattern(text: string) {
   return new RegExp(escapeRegExp(text).replace(/\s/g, '\\s'));
+}
+
+/** Waits for the report, and for the plot filter that appears after the first sync. */
+async function openSeededAnalytics(phone: Phone, accountName: 'amateur' | 'pro') {
+  await phone.launch(await Account.signInSeeded(accountName));
+  await phone.openTab('Analytics');
+  await phone.getControl('heading', phone.t('analytics.comparison.title')).waitFor();
+  await phone.getControl('button', phone.t('analytics.filter.byPlot')).waitFor();
 }
 
 test('overview and crop of an amateur', async ({ phone, capture }) => {
@@ -15,9 +24,7 @@ test('overview and crop of an amateur', async ({ phone, capture }) => {
     await scrollToTop(phone.getControl('heading', heading));
     await capture(name);
   }
-  await phone.launch(await Account.signInSeeded('amateur'));
-  await phone.openTab('Analytics');
-  await expect(phone.getControl('heading', t('analytics.comparison.title'))).toBeVisible();
+  await openSeededAnalytics(phone, 'amateur');
   await capture('analytics-overview');
   await phone.press(buildPattern(t('analytics.figures.savingsEur')));
   await capture('analytics-calculation');
@@ -68,18 +75,14 @@ test('water, rain and frost recommendations', async ({ phone, capture }) => {
     ];
     await route.fulfill({ response, json });
   });
-  await phone.launch(await Account.signInSeeded('amateur'));
-  await phone.openTab('Analytics');
-  await expect(phone.getControl('heading', t('analytics.comparison.title'))).toBeVisible();
+  await openSeededAnalytics(phone, 'amateur');
   await scrollToTop(phone.getControl('heading', t('analytics.recommendations.title')));
   await capture('analytics-recommendations');
 });
 
 test('overview of a professional, online and offline', async ({ phone, capture }) => {
   const { t } = phone;
-  await phone.launch(await Account.signInSeeded('pro'));
-  await phone.openTab('Analytics');
-  await expect(phone.getControl('heading', t('analytics.comparison.title'))).toBeVisible();
+  await openSeededAnalytics(phone, 'pro');
   await capture('analytics-pro');
   await scrollToTop(phone.getControl('heading', t('analytics.gains.title')));
   await capture('analytics-pro-gains');

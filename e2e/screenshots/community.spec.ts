@@ -8,8 +8,7 @@ test('feed, post and profile', async ({ phone, capture }) => {
   const { t, page } = phone;
   await openFeed(phone, await Account.signInSeeded('amateur'));
   const card = page.getByRole('article').first();
-  await card.waitFor();
-  await page.waitForLoadState('networkidle');
+  await card.locator('img').first().waitFor();
   await capture('community-feed');
 
   await card.getByRole('button', { name: t('community.post.options') }).click();

@@ -17,6 +17,8 @@ async function providePhone(page: Page, locale = '', provide: (phone: Phone) => 
   const pageErrors: Error[] = [];
   page.on('pageerror', (error) => pageErrors.push(error));
   await provide(new Phone(page, locale.startsWith('fr') ? 'fr' : 'en'));
+  // A route handler that is still running at teardown would fail the test.
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
   expect(pageErrors).toEqual([]);
 }
 

@@ -118,6 +118,5 @@ test.describe('in America/New_York', () => {
     await expect
       .poll(() => account.getJson('/activities', { from: '2026-06-10', to: '2026-06-10' }))
       .toMatchObject({ items: [{ at: expect.stringMatching(/^2026-06-11T01:00/) }] });
-    await page.unrouteAll({ behavior: 'ignoreErrors' });
   });
 });
