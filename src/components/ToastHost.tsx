@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
-import { ShowToastContext, ToastHeightContext, type ToastContent } from '../hooks/useToast';
+import { ShowToastContext, ToastHeightContext, type ToastContent } from '../hooks/useShowToast';
 import { createThemedStyles } from '../theme/ThemeContext';
 import { radii, sizes, spacing } from '../theme/tokens';
 

@@ -25,7 +25,11 @@ it('groups all 25 hours of the day on which daylight saving time ends', () => {
 });
 
 it('marks the first and last activity of each day', () => {
-  const days = groupTimestamps('2026-07-02T10:00:00Z', '2026-07-02T09:00:00Z', '2026-07-01T09:00:00Z');
+  const days = groupTimestamps(
+    '2026-07-02T10:00:00Z',
+    '2026-07-02T09:00:00Z',
+    '2026-07-01T09:00:00Z',
+  );
 
   expect(flattenDays(days)).toMatchObject([
     { kind: 'day' },

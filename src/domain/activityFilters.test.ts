@@ -19,7 +19,9 @@ it.each([
   ['2026-06-30T18:00', true],
   ['2026-07-01T00:00', false],
 ])('matches local time %s against 1 to 30 June: %s', (localTime, expected) => {
-  expect(matchActivity({ at: new Date(localTime).toISOString() }, { dateRange: JUNE })).toBe(expected);
+  expect(matchActivity({ at: new Date(localTime).toISOString() }, { dateRange: JUNE })).toBe(
+    expected,
+  );
 });
 
 it('treats an absent date bound as open', () => {
@@ -33,7 +35,9 @@ it('accepts any of the selected types', () => {
 });
 
 it('requires every field of the filter to match', () => {
-  expect(matchActivity({ type: 'harvest' }, { types: ['harvest'], plotIds: ['other'] })).toBe(false);
+  expect(matchActivity({ type: 'harvest' }, { types: ['harvest'], plotIds: ['other'] })).toBe(
+    false,
+  );
 });
 
 it('excludes a whole-plot activity from a crop filter', () => {

@@ -9,7 +9,11 @@ function listShortcutCrops(crops: string[]) {
 }
 
 it('orders by frequency, then by recency', () => {
-  expect(listShortcutCrops(['leek', 'carrot', 'tomato', 'tomato'])).toEqual(['tomato', 'leek', 'carrot']);
+  expect(listShortcutCrops(['leek', 'carrot', 'tomato', 'tomato'])).toEqual([
+    'tomato',
+    'leek',
+    'carrot',
+  ]);
 });
 
 it('returns at most 6 activities', () => {

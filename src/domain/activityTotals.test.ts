@@ -5,7 +5,9 @@ import { buildActivity, buildPlot } from '../../tests/factories';
 
 function sumActivities(...activities: Partial<Activity>[]) {
   const plot = buildPlot();
-  return calculateTotals(groupActivitiesByDay(activities.map((fields) => buildActivity(plot, fields))));
+  return calculateTotals(
+    groupActivitiesByDay(activities.map((fields) => buildActivity(plot, fields))),
+  );
 }
 
 it('adds harvests in g and kg', () => {

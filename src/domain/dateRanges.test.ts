@@ -14,7 +14,11 @@ it.each([
   ['thisYear', '2026-01-01', '2026-12-31'],
   ['lastYear', '2025-01-01', '2025-12-31'],
 ] as const)('resolves %s on 31 March to %s through %s', (preset, start, end) => {
-  expect(buildPresetRange(preset, NOW)).toEqual({ preset, startDate: parseDay(start), endDate: parseDay(end) });
+  expect(buildPresetRange(preset, NOW)).toEqual({
+    preset,
+    startDate: parseDay(start),
+    endDate: parseDay(end),
+  });
 });
 
 it('removes the preset when a bound is set', () => {

@@ -2,7 +2,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ToastHeightContext } from './useToast';
+import { ToastHeightContext } from './useShowToast';
 import { sizes } from '../theme/tokens';
 
 /** Returns 0 on a screen outside the tabs. */

@@ -7,7 +7,7 @@ import { useClock } from './useClock';
 import { useCropCatalog } from './useCropCatalog';
 import { useFormat } from './useFormat';
 import { useRecordCommands } from './useRecordCommands';
-import { useToast, type ToastContent } from './useToast';
+import { useShowToast, type ToastContent } from './useShowToast';
 import { formatCalendarDate } from '../domain/calendarDates';
 import type { Activity, Task } from '../domain/records';
 import { EMPTY_TASK, getFirstHarvestDate } from '../domain/tasks';
@@ -22,7 +22,7 @@ export function useHarvestOffer(): (activity: Activity, confirmation: string) =>
   const { t } = useTranslation();
   const store = useAppStore();
   const getNow = useClock();
-  const showToast = useToast();
+  const showToast = useShowToast();
   const { formatDate } = useFormat();
   const { findCrop, getCropName } = useCropCatalog();
   const { saveChanges } = useRecordCommands();

@@ -2,7 +2,7 @@ import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useToast } from './useToast';
+import { useShowToast } from './useShowToast';
 import type { RecordChange, TaggedRecord } from '../domain/mutations';
 import { useAppDispatch } from '../store/hooks';
 import type { AppThunk } from '../store/types';
@@ -18,7 +18,7 @@ type RecordCommands = {
 export function useRecordCommands(): RecordCommands {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const showToast = useToast();
+  const showToast = useShowToast();
 
   return useMemo((): RecordCommands => {
     async function runCommand(command: AppThunk<Promise<void>>): Promise<boolean> {

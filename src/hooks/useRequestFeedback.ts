@@ -1,7 +1,7 @@
 import type { SerializedError } from '@reduxjs/toolkit';
 import { useTranslation } from 'react-i18next';
 
-import { useToast } from './useToast';
+import { useShowToast } from './useShowToast';
 import type { ApiError } from '../api/apiClient';
 import { api } from '../api/generated';
 import type { ApiTag } from '../api/pagedApi';
@@ -21,7 +21,7 @@ export function useRequestFeedback(): (
 ) => Promise<boolean> {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const showToast = useToast();
+  const showToast = useShowToast();
 
   return async function trackRequest(request, { message, staleTags } = {}) {
     const { error } = await request;

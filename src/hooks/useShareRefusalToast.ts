@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { useToast } from './useToast';
+import { useShowToast } from './useShowToast';
 import type { ActivityWriteResponse } from '../api/generated';
 import { useActionListener } from '../store/hooks';
 import { mutationSynced } from '../sync/events';
 
 export function useShareRefusalToast(): void {
   const { t } = useTranslation();
-  const showToast = useToast();
+  const showToast = useShowToast();
 
   useActionListener(mutationSynced, ({ mutation, response }) => {
     if (mutation.kind !== 'activity') return;

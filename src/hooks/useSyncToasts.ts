@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { useToast } from './useToast';
+import { useShowToast } from './useShowToast';
 import { describeError } from '../i18n/describeError';
 import { useActionListener } from '../store/hooks';
 import { mutationRejected, photoSettled } from '../sync/events';
 
 export function useSyncToasts(): void {
   const { t } = useTranslation();
-  const showToast = useToast();
+  const showToast = useShowToast();
 
   useActionListener(mutationRejected, ({ mutation, code }) => {
     const reason = describeError(t, { code }, 'invalid_input');

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useClock } from './useClock';
 import { useFormat } from './useFormat';
 import { useRecordCommands } from './useRecordCommands';
-import { useToast } from './useToast';
+import { useShowToast } from './useShowToast';
 import type { RecordChange } from '../domain/mutations';
 import type { Task } from '../domain/records';
 import {
@@ -32,7 +32,7 @@ export function useTaskCommands(): TaskCommands {
   const { t } = useTranslation();
   const store = useAppStore();
   const getNow = useClock();
-  const showToast = useToast();
+  const showToast = useShowToast();
   const { formatDate } = useFormat();
   const { saveChanges, deleteWithUndo } = useRecordCommands();
 

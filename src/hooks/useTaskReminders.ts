@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useReminderPermission } from './useReminderPermission';
 import { useReminderPreference } from './useReminderPreference';
-import { useToast } from './useToast';
+import { useShowToast } from './useShowToast';
 import { useToday } from './useToday';
 import { listDailyReminders } from '../domain/taskReminders';
 import { joinDetails } from '../domain/text';
@@ -17,7 +17,7 @@ const MAX_TITLE_COUNT = 5;
 /** Keeps the phone's scheduled reminders equal to the open tasks. */
 export function useTaskReminders(): void {
   const { t } = useTranslation();
-  const showToast = useToast();
+  const showToast = useShowToast();
   const { reminders } = useServices();
   const openTasks = useAppSelector(selectOpenTasks);
   const { permission } = useReminderPermission();

@@ -11,10 +11,25 @@ import upperFirst from 'lodash/upperFirst';
 const MINUTE_MS = 60_000;
 
 const LOCALES = {
-  'en-GB': { dateLocale: enGB, weekdayPattern: 'EEEE', dayPattern: 'd MMMM', datePattern: 'd MMM yyyy' },
-  'en-US': { dateLocale: enUS, weekdayPattern: 'EEEE,', dayPattern: 'MMMM d', datePattern: 'MMM d, yyyy' },
+  'en-GB': {
+    dateLocale: enGB,
+    weekdayPattern: 'EEEE',
+    dayPattern: 'd MMMM',
+    datePattern: 'd MMM yyyy',
+  },
+  'en-US': {
+    dateLocale: enUS,
+    weekdayPattern: 'EEEE,',
+    dayPattern: 'MMMM d',
+    datePattern: 'MMM d, yyyy',
+  },
   // Before a month name, the French locale applies the ordinal token to day 1 only.
-  'fr-FR': { dateLocale: fr, weekdayPattern: 'EEEE', dayPattern: 'do MMMM', datePattern: 'd MMM yyyy' },
+  'fr-FR': {
+    dateLocale: fr,
+    weekdayPattern: 'EEEE',
+    dayPattern: 'do MMMM',
+    datePattern: 'd MMM yyyy',
+  },
 };
 
 export type LocaleTag = keyof typeof LOCALES;

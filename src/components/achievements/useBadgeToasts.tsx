@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BadgeMedal } from './BadgeMedal';
 import type { ActivityWriteResponse, EarnedBadge } from '../../api/generated';
-import { useToast } from '../../hooks/useToast';
+import { useShowToast } from '../../hooks/useShowToast';
 import { useActionListener } from '../../store/hooks';
 import { mutationSynced } from '../../sync/events';
 
@@ -13,7 +13,7 @@ const MEDAL_SIZE = 40;
 
 export function useBadgeToasts(): void {
   const { t } = useTranslation();
-  const showToast = useToast();
+  const showToast = useShowToast();
   const announcedCodes = useRef(new Set<string>());
   const [pendingBadges, setPendingBadges] = useState<EarnedBadge[]>([]);
 

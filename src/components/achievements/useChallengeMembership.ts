@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { api, type ChallengeResponse } from '../../api/generated';
-import { useToast } from '../../hooks/useToast';
+import { useShowToast } from '../../hooks/useShowToast';
 import { describeError } from '../../i18n/describeError';
 
 type ChallengeMembership = { isSaving: boolean; toggleMembership(): Promise<void> };
@@ -10,7 +10,7 @@ const CLOSED_ERROR_CODES = ['challenge_ended', 'challenge_not_found'];
 
 export function useChallengeMembership({ id, isJoined }: ChallengeResponse): ChallengeMembership {
   const { t } = useTranslation();
-  const showToast = useToast();
+  const showToast = useShowToast();
   const [joinChallenge, joinRequest] = api.useJoinChallengeMutation();
   const [leaveChallenge, leaveRequest] = api.useLeaveChallengeMutation();
 

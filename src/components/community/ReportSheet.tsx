@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { ApiError } from '../../api/apiClient';
 import { limits } from '../../domain/limits.generated';
 import { REPORT_REASON_CODES } from '../../domain/reportReasons';
-import { useToast } from '../../hooks/useToast';
+import { useShowToast } from '../../hooks/useShowToast';
 import { describeError } from '../../i18n/describeError';
 import { AppText } from '../AppText';
 import { Banner } from '../Banner';
@@ -26,7 +26,7 @@ const REASON_KINDS = [...REPORT_REASON_CODES, 'other'] as const;
 
 export function ReportSheet({ title, sendReport, onClose }: Props): ReactNode {
   const { t } = useTranslation();
-  const showToast = useToast();
+  const showToast = useShowToast();
   const [selectedKind, setSelectedKind] = useState<(typeof REASON_KINDS)[number]>();
   const [customReason, setCustomReason] = useState('');
   const [isSending, setIsSending] = useState(false);

@@ -7,7 +7,7 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ToastHeightContext } from '../../hooks/useToast';
+import { ToastHeightContext } from '../../hooks/useShowToast';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { sizes, spacing } from '../../theme/tokens';
 import { Screen } from '../Screen';

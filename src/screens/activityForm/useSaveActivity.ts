@@ -13,7 +13,7 @@ import { useCropCatalog } from '../../hooks/useCropCatalog';
 import { useFormat } from '../../hooks/useFormat';
 import { useHarvestOffer } from '../../hooks/useHarvestOffer';
 import { useRecordCommands } from '../../hooks/useRecordCommands';
-import { useToast } from '../../hooks/useToast';
+import { useShowToast } from '../../hooks/useShowToast';
 import { useAppSelector } from '../../store/hooks';
 import { selectPlotsById, selectTasksById } from '../../store/recordSelectors';
 import { selectLinkedActivity } from '../../store/taskSelectors';
@@ -37,7 +37,7 @@ export function useSaveActivity({
   const { formatQuantity } = useFormat();
   const { getCropName } = useCropCatalog();
   const { saveChanges } = useRecordCommands();
-  const showToast = useToast();
+  const showToast = useShowToast();
   const plotsById = useAppSelector(selectPlotsById);
   const addHarvestOffer = useHarvestOffer();
   const unlinkedTask = useAppSelector((state) => {

@@ -16,14 +16,14 @@ import { useDiscardGuard } from '../../components/form/useDiscardGuard';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import { mergeAnswers, type ImportAnswers } from '../../domain/importAnswers';
-import { useToast } from '../../hooks/useToast';
+import { useShowToast } from '../../hooks/useShowToast';
 import type { PickedDocument } from '../../services/types';
 
 type Props = { file: PickedDocument };
 
 export function ImportFlow({ file }: Props): ReactNode {
   const { t } = useTranslation();
-  const showToast = useToast();
+  const showToast = useShowToast();
   const [answers, setAnswers] = useState<ImportAnswers>({});
   const [sentAnswers, setSentAnswers] = useState(answers);
   const [scrollRequestCount, setScrollRequestCount] = useState(0);

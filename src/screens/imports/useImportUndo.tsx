@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useImportFormat } from './useImportFormat';
 import { api } from '../../api/generated';
 import { AlertDialog } from '../../components/AlertDialog';
-import { useToast } from '../../hooks/useToast';
+import { useShowToast } from '../../hooks/useShowToast';
 import { describeError } from '../../i18n/describeError';
 import { useAppDispatch } from '../../store/hooks';
 import { syncRequested } from '../../sync/events';
@@ -25,7 +25,7 @@ export function useImportUndo(
   const { t } = useTranslation();
   const { buildCount } = useImportFormat();
   const dispatch = useAppDispatch();
-  const showToast = useToast();
+  const showToast = useShowToast();
   const [sendUndo, { isLoading, isSuccess }] = api.useUndoImportMutation();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
 

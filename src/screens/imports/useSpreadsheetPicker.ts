@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useToast } from '../../hooks/useToast';
+import { useShowToast } from '../../hooks/useShowToast';
 import { useServices } from '../../services/ServicesContext';
 
 /** Android's file providers give a CSV file any of these types. The server reads the content. */
@@ -18,7 +18,7 @@ const MIME_TYPES = [
 export function useSpreadsheetPicker(): () => Promise<void> {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const showToast = useToast();
+  const showToast = useShowToast();
   const { documents } = useServices();
   const isPicking = useRef(false);
 

@@ -12,7 +12,7 @@ import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import { StateMessage } from '../../components/StateMessage';
 import { useContentPadding } from '../../hooks/useContentPadding';
-import { useToast } from '../../hooks/useToast';
+import { useShowToast } from '../../hooks/useShowToast';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectRejectedMutations } from '../../store/queueSlice';
 import type { AppThunk } from '../../store/types';
@@ -23,7 +23,7 @@ import { spacing } from '../../theme/tokens';
 export function NotSavedScreen(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const showToast = useToast();
+  const showToast = useShowToast();
   const padding = useContentPadding();
   const mutations = useAppSelector(selectRejectedMutations);
   const [discardedId, setDiscardedId] = useState<number>();

@@ -8,7 +8,7 @@ import { ReportSheet } from '../../components/community/ReportSheet';
 import { IconButton } from '../../components/IconButton';
 import { MenuSheet, type MenuItem } from '../../components/MenuSheet';
 import { Tag } from '../../components/Tag';
-import { useToast } from '../../hooks/useToast';
+import { useShowToast } from '../../hooks/useShowToast';
 import { describeError } from '../../i18n/describeError';
 
 type Props = {
@@ -20,7 +20,7 @@ type Props = {
 export function PlaceMenuButton({ place, onActionComplete }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const showToast = useToast();
+  const showToast = useShowToast();
   const [overlay, setOverlay] = useState<'menu' | 'remove' | 'report'>();
   const [deletePlace, { isLoading: isDeleting }] = api.useDeletePlaceMutation();
   const [reportPlace] = api.useReportPlaceMutation();

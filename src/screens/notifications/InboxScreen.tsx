@@ -16,7 +16,7 @@ import { StaleCopyBanner } from '../../components/StaleCopyBanner';
 import { StateMessage } from '../../components/StateMessage';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useStoredQuery } from '../../hooks/useStoredQuery';
-import { useToast } from '../../hooks/useToast';
+import { useShowToast } from '../../hooks/useShowToast';
 import { useToday } from '../../hooks/useToday';
 import { describeError } from '../../i18n/describeError';
 import { spacing } from '../../theme/tokens';
@@ -26,7 +26,7 @@ const STORED_ITEM_COUNT = 30;
 export function InboxScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const showToast = useToast();
+  const showToast = useShowToast();
   const today = useToday();
   const query = usePagedQuery('listNotifications', {}, { tag: 'notifications' });
   const latestItems = useMemo(() => query.items?.slice(0, STORED_ITEM_COUNT), [query.items]);

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { api, type NotificationKind } from '../../api/generated';
 import type { StoredQuery } from '../../hooks/useStoredQuery';
-import { useToast } from '../../hooks/useToast';
+import { useShowToast } from '../../hooks/useShowToast';
 import { describeError } from '../../i18n/describeError';
 
 type MutedKinds = Pick<StoredQuery<unknown>, 'error' | 'refetch'> & {
@@ -16,7 +16,7 @@ type MutedKinds = Pick<StoredQuery<unknown>, 'error' | 'refetch'> & {
 
 export function useMutedKinds(): MutedKinds {
   const { t } = useTranslation();
-  const showToast = useToast();
+  const showToast = useShowToast();
   const { data, error, refetch } = api.useGetNotificationPreferencesQuery();
   const [savePreferences] = api.useSetNotificationPreferencesMutation();
   const [draftKinds, setDraftKinds] = useState<NotificationKind[]>();

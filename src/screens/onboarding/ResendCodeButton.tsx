@@ -7,7 +7,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { SubmitError } from '../../components/form/SubmitError';
 import { useLanguage } from '../../hooks/useLanguage';
-import { useToast } from '../../hooks/useToast';
+import { useShowToast } from '../../hooks/useShowToast';
 import { describeError } from '../../i18n/describeError';
 
 type Props = { email: string; onSent: () => void };
@@ -17,7 +17,7 @@ const RESEND_DELAY_SECONDS = 30;
 export function ResendCodeButton({ email, onSent }: Props): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const showToast = useToast();
+  const showToast = useShowToast();
   const [requestCode, { isLoading, error }] = api.useRequestSignInCodeMutation();
   const { remainingSeconds, restartCountdown } = useCountdown(RESEND_DELAY_SECONDS);
 

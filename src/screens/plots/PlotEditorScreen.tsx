@@ -29,7 +29,7 @@ import type { Plot } from '../../domain/records';
 import { useClock } from '../../hooks/useClock';
 import { useEditedRecord, type EditorParams } from '../../hooks/useEditedRecord';
 import { useRecordCommands } from '../../hooks/useRecordCommands';
-import { useToast } from '../../hooks/useToast';
+import { useShowToast } from '../../hooks/useShowToast';
 import { useAppSelector } from '../../store/hooks';
 import { selectPlotsById } from '../../store/recordSelectors';
 import { selectUser } from '../../store/sessionSlice';
@@ -40,7 +40,7 @@ type Props = StaticScreenProps<(EditorParams & { pickedLocation?: PlotLocation }
 export function PlotEditorScreen({ route }: Props): ReactNode {
   const { fixedMutationId, pickedLocation } = route.params ?? {};
   const { t } = useTranslation();
-  const showToast = useToast();
+  const showToast = useShowToast();
   const getNow = useClock();
   const { saveChanges } = useRecordCommands();
   const user = useAppSelector(selectUser);

@@ -9,7 +9,7 @@ import { IconButton } from '../../components/IconButton';
 import { MenuSheet, type MenuItem } from '../../components/MenuSheet';
 import type { Plot } from '../../domain/records';
 import { useRecordCommands } from '../../hooks/useRecordCommands';
-import { useToast } from '../../hooks/useToast';
+import { useShowToast } from '../../hooks/useShowToast';
 import { useAppSelector } from '../../store/hooks';
 import { selectDefaultPlot } from '../../store/recordSelectors';
 
@@ -18,7 +18,7 @@ type Props = { plot: Plot; activityCount: number };
 export function PlotMenu({ plot, activityCount }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const showToast = useToast();
+  const showToast = useShowToast();
   const { deleteWithUndo } = useRecordCommands();
   const { makeDefault, archivePlot, restorePlot } = usePlotCommands();
   const isDefault = useAppSelector(selectDefaultPlot)?.id === plot.id;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Plot } from '../../domain/records';
 import { useClock } from '../../hooks/useClock';
 import { useRecordCommands } from '../../hooks/useRecordCommands';
-import { useToast } from '../../hooks/useToast';
+import { useShowToast } from '../../hooks/useShowToast';
 
 type PlotCommands = Record<
   'makeDefault' | 'archivePlot' | 'restorePlot',
@@ -13,7 +13,7 @@ type PlotCommands = Record<
 export function usePlotCommands(): PlotCommands {
   const { t } = useTranslation();
   const { saveChanges } = useRecordCommands();
-  const showToast = useToast();
+  const showToast = useShowToast();
   const getNow = useClock();
 
   async function updatePlot(plot: Plot, fields: Partial<Plot>, message: string): Promise<void> {

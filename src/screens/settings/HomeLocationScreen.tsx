@@ -15,7 +15,7 @@ import { StackHeader } from '../../components/StackHeader';
 import { getStartRegion } from '../../domain/plotRegions';
 import { findHomeCoordinate, getDefaultLocation } from '../../domain/plots';
 import { useBottomInset } from '../../hooks/useBottomInset';
-import { useToast } from '../../hooks/useToast';
+import { useShowToast } from '../../hooks/useShowToast';
 import { useServices } from '../../services/ServicesContext';
 import { useAppSelector } from '../../store/hooks';
 import { selectUser } from '../../store/sessionSlice';
@@ -26,7 +26,7 @@ export function HomeLocationScreen(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const showToast = useToast();
+  const showToast = useShowToast();
   const { MapView } = useServices();
   const paddingBottom = useBottomInset() + spacing.md;
   const user = useAppSelector(selectUser);

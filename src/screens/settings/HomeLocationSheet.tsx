@@ -7,14 +7,14 @@ import { Button } from '../../components/Button';
 import { HomeLocationBanner } from '../../components/profile/HomeLocationBanner';
 import { useHomeLocation } from '../../components/profile/useHomeLocation';
 import { Sheet } from '../../components/Sheet';
-import { useToast } from '../../hooks/useToast';
+import { useShowToast } from '../../hooks/useShowToast';
 
 type Props = { hasLocation: boolean; onClose: () => void };
 
 export function HomeLocationSheet({ hasLocation, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const showToast = useToast();
+  const showToast = useShowToast();
   const { isSaving, error, saveDeviceLocation, removeLocation } = useHomeLocation();
 
   async function runCommand(command: () => Promise<boolean>, message: string): Promise<void> {

@@ -40,7 +40,7 @@ export function ProfileSection(): ReactNode {
         <ListRow
           icon="person-outline"
           title={t('settings.editProfile')}
-          onPress={() => navigation.navigate('EditProfile')}
+          onPress={() => navigation.navigate('ProfileEditor')}
         />
         <ListRow
           icon="location-outline"

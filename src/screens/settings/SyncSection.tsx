@@ -8,7 +8,7 @@ import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { useFormat } from '../../hooks/useFormat';
-import { useToast } from '../../hooks/useToast';
+import { useShowToast } from '../../hooks/useShowToast';
 import { useAppSelector, useAppStore } from '../../store/hooks';
 import { selectMutations, selectRejectedMutations } from '../../store/queueSlice';
 import { syncRequested } from '../../sync/events';
@@ -21,7 +21,7 @@ export function SyncSection(): ReactNode {
   const { formatNumber } = useFormat();
   const navigation = useNavigation();
   const store = useAppStore();
-  const showToast = useToast();
+  const showToast = useShowToast();
   const rejectedCount = useAppSelector(selectRejectedMutations).length;
   const [isSyncing, setIsSyncing] = useState(false);
 

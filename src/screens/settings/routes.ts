@@ -1,7 +1,7 @@
 import { AboutScreen } from './about/AboutScreen';
 import { DeleteAccountScreen } from './data/DeleteAccountScreen';
 import { ExportAccountScreen } from './data/ExportAccountScreen';
-import { EditProfileScreen } from './EditProfileScreen';
+import { ProfileEditorScreen } from './ProfileEditorScreen';
 import { HomeLocationScreen } from './HomeLocationScreen';
 import { ChangePasswordScreen } from './security/ChangePasswordScreen';
 import { SecurityScreen } from './security/SecurityScreen';
@@ -9,7 +9,7 @@ import { SettingsScreen } from './SettingsScreen';
 
 export const settingsScreens = {
   Settings: SettingsScreen,
-  EditProfile: EditProfileScreen,
+  ProfileEditor: ProfileEditorScreen,
   HomeLocation: HomeLocationScreen,
   Security: SecurityScreen,
   ChangePassword: ChangePasswordScreen,

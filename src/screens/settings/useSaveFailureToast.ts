@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { useToast } from '../../hooks/useToast';
+import { useShowToast } from '../../hooks/useShowToast';
 import { describeError } from '../../i18n/describeError';
 
 /** Returns a function that reports a setting which the server has not stored. */
 export function useSaveFailureToast(): (error: { code?: string }) => void {
   const { t } = useTranslation();
-  const showToast = useToast();
+  const showToast = useShowToast();
   return (error) =>
     showToast({
       kind: 'error',

@@ -70,7 +70,7 @@ export function RegisterSummary({
           tone="warning"
           icon="business-outline"
           message={t('treatments.register.siretMissing')}
-          action={{ label: t('common.add'), onPress: () => navigation.navigate('EditProfile') }}
+          action={{ label: t('common.add'), onPress: () => navigation.navigate('ProfileEditor') }}
         />
       )}
     </>

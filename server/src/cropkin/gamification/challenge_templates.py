@@ -45,7 +45,7 @@ CHALLENGE_TEMPLATES = [
     ChallengeTemplate(
         "logbook",
         "{month} logbook challenge",
-        "Défi carnet {month}",
+        "Défi journal {month}",
         ChallengeMetric.ACTIVITIES_COUNT,
         amateur_target=12,
         pro_target=60,
@@ -77,7 +77,7 @@ CHALLENGE_TEMPLATES = [
     ChallengeTemplate(
         "tomato",
         "{month} tomato diary",
-        "Carnet des tomates {month}",
+        "Journal des tomates {month}",
         ChallengeMetric.ACTIVITIES_COUNT,
         amateur_target=6,
         pro_target=20,

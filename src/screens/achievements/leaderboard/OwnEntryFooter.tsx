@@ -7,7 +7,7 @@ import { api, type LeaderboardResponse } from '../../../api/generated';
 import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
 import { useBottomInset } from '../../../hooks/useBottomInset';
-import { useToast } from '../../../hooks/useToast';
+import { useShowToast } from '../../../hooks/useShowToast';
 import { describeError } from '../../../i18n/describeError';
 import { createThemedStyles } from '../../../theme/ThemeContext';
 import { spacing } from '../../../theme/tokens';
@@ -18,7 +18,7 @@ type Props = { leaderboard: LeaderboardResponse; isPastMonth: boolean };
 export function OwnEntryFooter({ leaderboard, isPastMonth }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const showToast = useToast();
+  const showToast = useShowToast();
   const paddingBottom = useBottomInset() + spacing.sm;
   const [setPreferences] = api.useSetLeaderboardPreferencesMutation();
   const { items, ownEntry, isOptedOut } = leaderboard;

@@ -13,7 +13,7 @@ import { FormScreen } from '../../../components/form/FormScreen';
 import { TextField } from '../../../components/form/TextField';
 import { useDiscardGuard } from '../../../components/form/useDiscardGuard';
 import { StackHeader } from '../../../components/StackHeader';
-import { useToast } from '../../../hooks/useToast';
+import { useShowToast } from '../../../hooks/useShowToast';
 import { describeError } from '../../../i18n/describeError';
 import { useFigureFormats } from '../figures/useFigureFormats';
 
@@ -21,7 +21,7 @@ type Props = { baseline: BaselineResponse };
 
 export function BaselineForm({ baseline }: Props): ReactNode {
   const { t } = useTranslation();
-  const showToast = useToast();
+  const showToast = useShowToast();
   const { formatAmount, formatUnitPrice } = useFigureFormats();
   const [setBaseline, { isLoading: isSaving }] = api.useSetBaselineMutation();
   const [resetBaseline, { isLoading: isResetting }] = api.useResetBaselineMutation();

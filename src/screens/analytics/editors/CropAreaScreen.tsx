@@ -20,7 +20,7 @@ import type { RecordChange } from '../../../domain/mutations';
 import { findCropAreaError, findCropAreaM2, setCropArea } from '../../../domain/plots';
 import { useFormat } from '../../../hooks/useFormat';
 import { useRecordCommands } from '../../../hooks/useRecordCommands';
-import { useToast } from '../../../hooks/useToast';
+import { useShowToast } from '../../../hooks/useShowToast';
 import { useAppSelector } from '../../../store/hooks';
 import { selectPlotsById } from '../../../store/recordSelectors';
 
@@ -33,7 +33,7 @@ export function CropAreaScreen({ route }: Props): ReactNode {
   const { crop, areaSeasons } = route.params;
   const { t } = useTranslation();
   const { formatSeason } = useSeasons();
-  const showToast = useToast();
+  const showToast = useShowToast();
   const { formatMeasure } = useFormat();
   const { saveChanges } = useRecordCommands();
   const plotsById = useAppSelector(selectPlotsById);

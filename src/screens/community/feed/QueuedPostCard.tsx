@@ -8,7 +8,7 @@ import { ContentHeading } from '../../../components/community/ContentHeading';
 import { PostBody } from '../../../components/community/PostBody';
 import { buildActivityPreview } from '../../../domain/feed';
 import type { QueuedPost } from '../../../domain/records';
-import { useToast } from '../../../hooks/useToast';
+import { useShowToast } from '../../../hooks/useShowToast';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectActivitiesById } from '../../../store/recordSelectors';
 import { selectUser } from '../../../store/sessionSlice';
@@ -19,7 +19,7 @@ type Props = { post: QueuedPost };
 export function QueuedPostCard({ post }: Props): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const showToast = useToast();
+  const showToast = useShowToast();
   const user = useAppSelector(selectUser);
   const activity = useAppSelector((state) => selectActivitiesById(state)[post.activityId ?? '']);
   const [isConfirming, setIsConfirming] = useState(false);

@@ -28,7 +28,7 @@ import type { Task } from '../../../domain/records';
 import { useFormat } from '../../../hooks/useFormat';
 import { useLanguage } from '../../../hooks/useLanguage';
 import { useRecordCommands } from '../../../hooks/useRecordCommands';
-import { useToast } from '../../../hooks/useToast';
+import { useShowToast } from '../../../hooks/useShowToast';
 import { useToday } from '../../../hooks/useToday';
 import { useAppSelector } from '../../../store/hooks';
 import { selectPlotsById } from '../../../store/recordSelectors';
@@ -38,7 +38,7 @@ type Props = { header: ReactNode; initial: Task; original?: Task; fixedMutationI
 export function TaskForm({ header, initial, original, fixedMutationId }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
-  const showToast = useToast();
+  const showToast = useShowToast();
   const { saveChanges } = useRecordCommands();
   const plotsById = useAppSelector(selectPlotsById);
   const today = useToday();

@@ -4,11 +4,11 @@ import { Linking } from 'react-native';
 
 import { ListRow } from '../../../components/ListRow';
 import { useContactEmail } from '../../../hooks/useContactEmail';
-import { useToast } from '../../../hooks/useToast';
+import { useShowToast } from '../../../hooks/useShowToast';
 
 export function ContactRow(): ReactNode {
   const { t } = useTranslation();
-  const showToast = useToast();
+  const showToast = useShowToast();
   const email = useContactEmail();
 
   function openMailApp(): void {

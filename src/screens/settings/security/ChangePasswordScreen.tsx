@@ -16,7 +16,7 @@ import { PasswordField } from '../../../components/form/PasswordField';
 import { SubmitError } from '../../../components/form/SubmitError';
 import { useDiscardGuard } from '../../../components/form/useDiscardGuard';
 import { StackHeader } from '../../../components/StackHeader';
-import { useToast } from '../../../hooks/useToast';
+import { useShowToast } from '../../../hooks/useShowToast';
 import { describeError } from '../../../i18n/describeError';
 import { useAppSelector } from '../../../store/hooks';
 import { selectUser } from '../../../store/sessionSlice';
@@ -31,7 +31,7 @@ const changeSchema = resetSchema.extend({
 export function ChangePasswordScreen({ route }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const showToast = useToast();
+  const showToast = useShowToast();
   const { hasPassword } = useAppSelector(selectUser);
   const [changePassword] = api.useChangePasswordMutation();
   const [isCurrentRequired, setIsCurrentRequired] = useState(

@@ -8,14 +8,14 @@ import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { Section } from '../../../components/Section';
-import { useToast } from '../../../hooks/useToast';
+import { useShowToast } from '../../../hooks/useShowToast';
 import { describeError } from '../../../i18n/describeError';
 
 type Props = { otherSessionCount: number };
 
 export function DevicesSection({ otherSessionCount }: Props): ReactNode {
   const { t } = useTranslation();
-  const showToast = useToast();
+  const showToast = useShowToast();
   const [signOutOtherDevices, { isLoading }] = api.useSignOutOtherDevicesMutation();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const hasOtherSessions = otherSessionCount > 0;

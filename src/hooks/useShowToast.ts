@@ -13,8 +13,8 @@ export const ShowToastContext = createContext<((toast: ToastContent) => void) | 
 /** The height of the visible toast, or 0. */
 export const ToastHeightContext = createContext(0);
 
-export function useToast(): (toast: ToastContent) => void {
+export function useShowToast(): (toast: ToastContent) => void {
   const showToast = useContext(ShowToastContext);
-  if (!showToast) throw new Error('useToast requires a ToastHost ancestor');
+  if (!showToast) throw new Error('useShowToast requires a ToastHost ancestor');
   return showToast;
 }

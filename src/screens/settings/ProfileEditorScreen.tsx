@@ -10,12 +10,12 @@ import { useDiscardGuard } from '../../components/form/useDiscardGuard';
 import { ProfileFields } from '../../components/profile/ProfileFields';
 import { useProfileForm } from '../../components/profile/useProfileForm';
 import { StackHeader } from '../../components/StackHeader';
-import { useToast } from '../../hooks/useToast';
+import { useShowToast } from '../../hooks/useShowToast';
 
-export function EditProfileScreen(): ReactNode {
+export function ProfileEditorScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const showToast = useToast();
+  const showToast = useShowToast();
   const { form, saveError, saveProfile } = useProfileForm();
   const { isDirty, isSubmitting, submitCount } = form.formState;
   const { discardDialog, closeForm } = useDiscardGuard(isDirty);
