@@ -8,6 +8,7 @@ from functools import partial
 import bcrypt
 import pytest
 from httpx import ASGITransport, AsyncClient
+from sqlalchemy import text
 
 from cropkin.accounts.sessions import issue_token
 from cropkin.app import create_app
@@ -19,6 +20,9 @@ from dev.settings import DevSettings
 from tests.factories import Grower, build_user
 
 BASE_URL = "http://api.test"
+DELETE_ALL_ROWS = text(
+    ";".join(f"DELETE FROM {table.name}" for table in reversed(Base.metadata.sorted_tables))
+)
 
 
 @pytest.fixture(autouse=True)
@@ -27,8 +31,8 @@ def reduce_bcrypt_cost(monkeypatch):
 
 
 @pytest.fixture(scope="session")
-def settings(tmp_path_factory):
-    database_url = derive_database_url("test")
+def settings(tmp_path_factory, worker_id):
+    database_url = derive_database_url(f"test_{worker_id}")
     prepare_database(database_url, reset=True)
     return DevSettings(
         database_url=database_url,
@@ -72,8 +76,7 @@ async def session_factory(app, services):
     """Opens sessions on the test database, which is emptied after the test."""
     yield app.state.session_factory
     async with app.state.session_factory.begin() as session:
-        for table in reversed(Base.metadata.sorted_tables):
-            await session.execute(table.delete())
+        await session.execute(DELETE_ALL_ROWS)
 
 
 @pytest.fixture
