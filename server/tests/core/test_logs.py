@@ -128,9 +128,7 @@ async def test_refused_mail_is_logged_without_its_recipient(anonymous_client, se
 
     await anonymous_client.post("/auth/code", json={"email": EMAIL})
 
-    assert find_logged_values(caplog.text, "SMTPRecipientsRefused", EMAIL) == [
-        "SMTPRecipientsRefused"
-    ]
+    assert find_logged_values(caplog.text, "status 550", EMAIL) == ["status 550"]
 
 
 def test_failed_job_is_logged_with_its_id_and_without_its_message(

@@ -55,7 +55,7 @@ Label = Annotated[str, constrain_text(max_length=limits.MAX_LABEL_LENGTH)]
 Note = Annotated[str, constrain_text(max_length=limits.MAX_NOTE_LENGTH)]
 
 SMALLEST_QUANTITY = Decimal("0.000001")
-SMALLEST_DEGREES = 1e-9
+SMALLEST_DEGREES = 1e-50
 
 # Pydantic writes a Decimal as a JSON string by default; the API uses JSON numbers.
 _AS_FLOAT = PlainSerializer(float, return_type=float, when_used="json")
