@@ -6,6 +6,7 @@ from sqlalchemy import event
 
 from cropkin.planner.weather_advice import list_weather_advice
 from cropkin.plots.models import Plot
+from cropkin.weather.cache import serialize_hours
 from cropkin.weather.models import CachedForecast
 from cropkin.weather.service import build_plot_weather
 from tests.weather.factories import StubWeatherClient, build_hour
@@ -17,7 +18,7 @@ FROSTY_HOUR = build_hour("2026-04-21T05:00+02:00", temp_c=-1)
 
 def build_advice(hours, *, covered=False, now=NOW, age=timedelta(0)):
     plot = Plot(id=uuid4(), covered=covered)
-    forecast = CachedForecast(hours=[hour.model_dump() for hour in hours], fetched_at=now - age)
+    forecast = CachedForecast(hours_json=serialize_hours(hours), fetched_at=now - age)
     return build_plot_weather(
         plot, forecast, tender_crops=["tomato"], time_zone="Europe/Paris", now=now
     ).advice

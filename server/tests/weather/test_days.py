@@ -1,4 +1,5 @@
 from datetime import datetime, timedelta
+from zoneinfo import ZoneInfo
 
 import pytest
 
@@ -9,7 +10,8 @@ from tests.weather.factories import build_hour
 
 
 def summarize_paris_days(hours, now="2026-07-14T08:00+02:00"):
-    return summarize_days(hours, time_zone="Europe/Paris", now=datetime.fromisoformat(now))
+    today = datetime.fromisoformat(now).astimezone(ZoneInfo("Europe/Paris")).date()
+    return summarize_days(hours, time_zone="Europe/Paris", today=today)
 
 
 def test_temperatures_belong_to_the_local_day():

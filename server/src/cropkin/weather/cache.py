@@ -1,6 +1,7 @@
 from collections.abc import Iterable
 from datetime import UTC, datetime, timedelta
 
+from pydantic import TypeAdapter
 from sqlalchemy import select, tuple_
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -14,13 +15,19 @@ RETRY_DELAY = timedelta(minutes=1)
 # The longest local day, on which daylight saving time ends.
 PAST_HOURS_RETENTION = timedelta(hours=25)
 
+hours_adapter = TypeAdapter(list[ForecastHour])
+
 
 def get_grid_cell(position: CoordinateJson) -> GridCell:
     return GridCell(lat=round(position["lat"], 2), lng=round(position["lng"], 2))
 
 
-def read_hours(forecast: CachedForecast) -> list[ForecastHour]:
-    return [ForecastHour.model_validate(hour) for hour in forecast.hours]
+def parse_hours(hours_json: str) -> list[ForecastHour]:
+    return hours_adapter.validate_json(hours_json)
+
+
+def serialize_hours(hours: list[ForecastHour]) -> str:
+    return hours_adapter.dump_json(hours, by_alias=True).decode()
 
 
 async def load_forecasts(
@@ -71,8 +78,8 @@ async def claim_fetch(session: AsyncSession, *, cell: GridCell) -> CachedForecas
 async def store_update(session: AsyncSession, *, cell: GridCell, update: ForecastUpdate) -> None:
     forecast = await session.get_one(CachedForecast, cell)
     if update.hours is not None:
-        hours = merge_hours(cached_hours=read_hours(forecast), new_hours=update.hours)
-        forecast.hours = [hour.model_dump(mode="json") for hour in hours]
+        hours = merge_hours(cached_hours=parse_hours(forecast.hours_json), new_hours=update.hours)
+        forecast.hours_json = serialize_hours(hours)
     forecast.fetched_at = datetime.now(UTC)
     forecast.next_fetch_at = update.expires_at
     forecast.last_modified = update.last_modified

@@ -1,5 +1,6 @@
 """Summarizes forecast steps by calendar day in the user's time zone."""
 
+from bisect import bisect_left
 from datetime import date, datetime, timedelta
 from zoneinfo import ZoneInfo
 
@@ -21,12 +22,18 @@ def summarize_day(hours: list[ForecastHour], *, day: date, time_zone: str) -> Fo
     """The symbol is midday's or, from MIN_DAILY_PRECIP_MM, that of the largest precip_mm."""
     start = get_day_start(day, time_zone=time_zone)
     end = get_day_end(day, time_zone=time_zone)
-    day_hours = [hour for hour in hours if start <= hour.time < end]
-    precip_amounts = [calculate_precip_within(hour, start=start, end=end) for hour in hours]
+    start_index = bisect_left(hours, start, key=lambda hour: hour.time)
+    end_index = bisect_left(hours, end, key=lambda hour: hour.time)
+    day_hours = hours[start_index:end_index]
+    # The period of the previous step can extend into day.
+    overlapping_hours = hours[max(start_index - 1, 0) : end_index]
+    precip_amounts = [
+        calculate_precip_within(hour, start=start, end=end) for hour in overlapping_hours
+    ]
     precip_mm = round(sum(precip_amounts), 1)
 
     if precip_mm >= MIN_DAILY_PRECIP_MM:
-        representative_hour = hours[precip_amounts.index(max(precip_amounts))]
+        representative_hour = overlapping_hours[precip_amounts.index(max(precip_amounts))]
     else:
         midday = start.replace(hour=12)
         representative_hour = min(day_hours, key=lambda hour: abs(hour.time - midday))
@@ -41,12 +48,9 @@ def summarize_day(hours: list[ForecastHour], *, day: date, time_zone: str) -> Fo
     )
 
 
-def summarize_days(
-    hours: list[ForecastHour], *, time_zone: str, now: datetime
-) -> list[ForecastDay]:
+def summarize_days(hours: list[ForecastHour], *, time_zone: str, today: date) -> list[ForecastDay]:
     """Return today and each later day that hours covers to its end."""
     zone = ZoneInfo(time_zone)
-    today = now.astimezone(zone).date()
     return [
         summarize_day(hours, day=day, time_zone=time_zone)
         for day in sorted({hour.time.astimezone(zone).date() for hour in hours})

@@ -1,7 +1,5 @@
 from datetime import datetime
 
-from pydantic import JsonValue
-from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from cropkin.core.database import Base
@@ -14,7 +12,8 @@ class CachedForecast(Base):
 
     lat: Mapped[float] = mapped_column(primary_key=True)
     lng: Mapped[float] = mapped_column(primary_key=True)
-    hours: Mapped[list[JsonValue]] = mapped_column(JSONB, default=list)
+    # Text, not JSONB: no query reads into it, and Pydantic parses it several times faster.
+    hours_json: Mapped[str] = mapped_column(default="[]")
     # The time of the last successful response. None until the first one.
     fetched_at: Mapped[datetime | None]
     last_modified: Mapped[str | None]

@@ -1,19 +1,36 @@
 """Reads forecasts and advice from the cache. Nothing here calls the source."""
 
-from datetime import datetime, timedelta
+from datetime import date, datetime, timedelta
+from functools import lru_cache
+from zoneinfo import ZoneInfo
 
 from cropkin.plots.models import Plot
 from cropkin.weather.advice import build_frost_advice, build_watering_advice
-from cropkin.weather.cache import read_hours
+from cropkin.weather.cache import parse_hours
 from cropkin.weather.days import summarize_days
 from cropkin.weather.models import CachedForecast
-from cropkin.weather.schemas import WeatherAdvice, WeatherResponse, WeatherStatus
+from cropkin.weather.schemas import (
+    ForecastDay,
+    ForecastHour,
+    WeatherAdvice,
+    WeatherResponse,
+    WeatherStatus,
+)
 
 MAX_ADVICE_FORECAST_AGE = timedelta(hours=48)
 
 
 def build_empty_weather(status: WeatherStatus) -> WeatherResponse:
     return WeatherResponse(status=status, fetched_at=None, hours=[], days=[], advice=[])
+
+
+@lru_cache(maxsize=128)
+def summarize_forecast(
+    hours_json: str, *, time_zone: str, today: date
+) -> tuple[list[ForecastHour], list[ForecastDay]]:
+    """Memoized, because a farm's plots share a few forecasts and several routes read them all."""
+    hours = parse_hours(hours_json)
+    return hours, summarize_days(hours, time_zone=time_zone, today=today)
 
 
 def build_plot_weather(
@@ -24,8 +41,8 @@ def build_plot_weather(
             WeatherStatus.UNAVAILABLE if forecast.has_fetch_failed else WeatherStatus.PENDING
         )
 
-    hours = read_hours(forecast)
-    days = summarize_days(hours, time_zone=time_zone, now=now)
+    today = now.astimezone(ZoneInfo(time_zone)).date()
+    hours, days = summarize_forecast(forecast.hours_json, time_zone=time_zone, today=today)
     advice: list[WeatherAdvice] = []
     if now - forecast.fetched_at <= MAX_ADVICE_FORECAST_AGE:
         advice += build_frost_advice(

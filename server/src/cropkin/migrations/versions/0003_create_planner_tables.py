@@ -13,7 +13,7 @@ def upgrade() -> None:
         "weather_cache",
         sa.Column("lat", sa.Double(), nullable=False),
         sa.Column("lng", sa.Double(), nullable=False),
-        sa.Column("hours", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("hours_json", sa.Text(), nullable=False),
         sa.Column("fetched_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("last_modified", sa.Text(), nullable=True),
         sa.Column("next_fetch_at", sa.DateTime(timezone=True), nullable=False),
