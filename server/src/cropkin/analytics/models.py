@@ -35,16 +35,17 @@ class Baseline(Base):
 class PeerSnapshot(Base):
     """A cache of what one user contributes to the peer medians of a 12-month period.
 
-    It is valid while revision equals User.last_revision. The four arrays are parallel, with one
-    element per harvested crop.
+    It is valid while revision and region_code equal the user's. The four arrays are parallel, with
+    one element per harvested crop.
     """
 
     __tablename__ = "peer_snapshots"
+    __table_args__ = (Index(None, "region_code", "period_starts_at"),)
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"), primary_key=True)
     period_starts_at: Mapped[datetime] = mapped_column(primary_key=True)
     revision: Mapped[int] = mapped_column(BigInteger)
-    season_start_month: Mapped[int]
+    region_code: Mapped[str]
     normalized_crops: Mapped[list[str]]
     yields_kg_per_m2: Mapped[list[float | None]] = mapped_column(ARRAY(Double))
     costs_per_kg_eur: Mapped[list[float | None]] = mapped_column(ARRAY(Double))

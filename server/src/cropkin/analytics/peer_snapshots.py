@@ -46,10 +46,13 @@ IS_PEER = and_(
     IS_ACTIVE_USER,
     User.id.is_distinct_from(bindparam("caller_id")),
 )
-IS_SNAPSHOT_OF_PERIOD = PeerSnapshot.period_starts_at == bindparam("starts_at")
+IS_SNAPSHOT_OF_PERIOD = and_(
+    PeerSnapshot.region_code == bindparam("region_code"),
+    PeerSnapshot.period_starts_at == bindparam("starts_at"),
+)
 IS_STALE = or_(
     PeerSnapshot.revision != User.last_revision,
-    PeerSnapshot.season_start_month != bindparam("start_month"),
+    PeerSnapshot.region_code != User.region_code,
 )
 # Unlike EXISTS, a subquery with LIMIT is never planned as a hash of all users' activities.
 FIRST_ACTIVITY_AT = (
@@ -86,7 +89,6 @@ def build_peer_parameters(group: PeerGroup, *, period: Period) -> dict[str, obje
         "skill_level": group.skill_level,
         "starts_at": period.starts_at,
         "ends_before": period.ends_before,
-        "start_month": period.calendar.start_month,
     }
 
 
@@ -115,7 +117,7 @@ def build_snapshot_arrays(summaries: Iterable[PlotSummary]) -> dict[str, object]
 
 
 async def replace_snapshots(
-    session: AsyncSession, *, revisions: Mapping[UUID, int], period: Period
+    session: AsyncSession, *, revisions: Mapping[UUID, int], region_code: str, period: Period
 ) -> None:
     """revisions must be read before this call, so that a concurrent write leaves a stale row."""
     user_ids = list(revisions)
@@ -131,7 +133,6 @@ async def replace_snapshots(
         delete(PeerSnapshot).where(
             PeerSnapshot.user_id == User.id, User.id.in_(user_ids), IS_STALE
         ),
-        {"start_month": period.calendar.start_month},
         execution_options={"synchronize_session": False},
     )
     await session.execute(
@@ -141,7 +142,7 @@ async def replace_snapshots(
                 "user_id": user_id,
                 "period_starts_at": period.starts_at,
                 "revision": revision,
-                "season_start_month": period.calendar.start_month,
+                "region_code": region_code,
                 **build_snapshot_arrays(summaries_by_user_id[user_id]),
             }
             for user_id, revision in revisions.items()
@@ -163,4 +164,6 @@ async def refresh_snapshots(session: AsyncSession, *, group: PeerGroup, period: 
     entries = [(row.id, row.last_revision) for row in result]
     for start_index in range(0, len(entries), REFRESH_BATCH_SIZE):
         batch = dict(entries[start_index : start_index + REFRESH_BATCH_SIZE])
-        await replace_snapshots(session, revisions=batch, period=period)
+        await replace_snapshots(
+            session, revisions=batch, region_code=group.region_code, period=period
+        )

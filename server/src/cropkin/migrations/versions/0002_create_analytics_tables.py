@@ -28,7 +28,7 @@ def upgrade() -> None:
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("period_starts_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("revision", sa.BigInteger(), nullable=False),
-        sa.Column("season_start_month", sa.Integer(), nullable=False),
+        sa.Column("region_code", sa.Text(), nullable=False),
         sa.Column("normalized_crops", sa.ARRAY(sa.Text()), nullable=False),
         sa.Column("yields_kg_per_m2", sa.ARRAY(sa.Double()), nullable=False),
         sa.Column("costs_per_kg_eur", sa.ARRAY(sa.Double()), nullable=False),
@@ -37,6 +37,11 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_peer_snapshots_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("user_id", "period_starts_at", name=op.f("pk_peer_snapshots")),
+    )
+    op.create_index(
+        "ix_peer_snapshots_region_code_period_starts_at",
+        "peer_snapshots",
+        ["region_code", "period_starts_at"],
     )
     op.create_index("ix_users_region_code_skill_level", "users", ["region_code", "skill_level"])
     op.create_index(
