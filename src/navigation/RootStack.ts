@@ -7,6 +7,7 @@ import { achievementScreens } from '../screens/achievements/routes';
 import { activityFormScreens } from '../screens/activityForm/routes';
 import { analyticsScreens } from '../screens/analytics/routes';
 import { communityScreens } from '../screens/community/routes';
+import { importScreens } from '../screens/imports/routes';
 import { logbookScreens } from '../screens/logbook/routes';
 import { mapScreens } from '../screens/map/routes';
 import { moderationScreens } from '../screens/moderation/routes';
@@ -19,9 +20,8 @@ import {
 import { plannerScreens } from '../screens/planner/routes';
 import { plotScreens } from '../screens/plots/routes';
 import { settingsScreens } from '../screens/settings/routes';
-import { weatherScreens } from '../screens/weather/routes';
-import { importScreens } from '../screens/imports/routes';
 import { treatmentScreens } from '../screens/treatments/routes';
+import { weatherScreens } from '../screens/weather/routes';
 import { useAppSelector } from '../store/hooks';
 
 function createStepCondition(step: OnboardingStep): () => boolean {

@@ -4,8 +4,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { api, type NotificationKind } from '../../api/generated';
-import type { StoredQuery } from '../../hooks/useStoredQuery';
 import { useShowToast } from '../../hooks/useShowToast';
+import type { StoredQuery } from '../../hooks/useStoredQuery';
 import { describeError } from '../../i18n/describeError';
 
 type MutedKinds = Pick<StoredQuery<unknown>, 'error' | 'refetch'> & {

@@ -1,8 +1,8 @@
 import { AboutScreen } from './about/AboutScreen';
 import { DeleteAccountScreen } from './data/DeleteAccountScreen';
 import { ExportAccountScreen } from './data/ExportAccountScreen';
-import { ProfileEditorScreen } from './ProfileEditorScreen';
 import { HomeLocationScreen } from './HomeLocationScreen';
+import { ProfileEditorScreen } from './ProfileEditorScreen';
 import { ChangePasswordScreen } from './security/ChangePasswordScreen';
 import { SecurityScreen } from './security/SecurityScreen';
 import { SettingsScreen } from './SettingsScreen';
