@@ -1,12 +1,13 @@
 import { defineConfig } from '@playwright/test';
 
 import { API_PORT, API_URL, findChromium, PREVIEW_PORT } from './e2e/support/environment';
+import type { PhoneOptions } from './e2e/support/fixtures';
 
 const LARGE_PHONE = { width: 430, height: 932 };
 const MEDIUM_PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 360, height: 640 };
 
-export default defineConfig<{ fontScale: number }>({
+export default defineConfig<PhoneOptions>({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   workers: 2,
@@ -25,6 +26,7 @@ export default defineConfig<{ fontScale: number }>({
   projects: [
     { name: 'e2e', testDir: 'e2e/tests' },
     { name: 'benchmark', testDir: 'e2e/benchmarks', timeout: 900_000 },
+    // Each variant sets the seeded accounts' language and units, so it needs a run of its own.
     { name: 'screenshots-light', testDir: 'e2e/screenshots', use: { viewport: LARGE_PHONE } },
     {
       name: 'screenshots-dark-french',
@@ -35,6 +37,11 @@ export default defineConfig<{ fontScale: number }>({
       name: 'screenshots-large-text',
       testDir: 'e2e/screenshots',
       use: { viewport: SMALL_PHONE, fontScale: 1.35 },
+    },
+    {
+      name: 'screenshots-imperial',
+      testDir: 'e2e/screenshots',
+      use: { viewport: LARGE_PHONE, colorScheme: 'dark', locale: 'en-US', unitSystem: 'imperial' },
     },
   ],
   webServer: [

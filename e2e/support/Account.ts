@@ -35,7 +35,7 @@ export class Account {
         regionCode: 'FR-BRE',
         timeZone: 'Europe/Paris',
       };
-      account.session.user = (await account.http.patch('/me', { ...defaults, ...profile })).data;
+      await account.updateProfile({ ...defaults, ...profile });
     }
     return account;
   }
@@ -52,6 +52,10 @@ export class Account {
 
   get email() {
     return this.session.user.email ?? '';
+  }
+
+  async updateProfile(profile: UserUpdate) {
+    this.session.user = (await this.http.patch('/me', profile)).data;
   }
 
   async getJson<Data = any>(path: string, params?: object) {

@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 
 import type { Account } from './Account';
 import { API_PORT } from './environment';
-import type { Language } from '../../src/api/generated';
+import type { Language, UnitSystem } from '../../src/api/generated';
 import { createI18n } from '../../src/i18n/createI18n';
 import type { en } from '../../src/i18n/en';
 
@@ -18,12 +18,15 @@ export class Phone {
   constructor(
     readonly page: Page,
     language: Language,
+    readonly unitSystem: UnitSystem = 'metric',
   ) {
     this.t = createI18n(language).t;
   }
 
   /** Opens the app, signed in as `account` if one is given. */
   async launch(account?: Account) {
+    if (this.unitSystem === 'imperial')
+      await account?.updateProfile({ unitSystem: this.unitSystem });
     const parameters = new URLSearchParams({ apiPort: String(API_PORT) });
     if (account) parameters.set('session', JSON.stringify(account.session));
     await this.page.routeWebSocket(`ws://localhost:${API_PORT}/live`, async (socket) => {

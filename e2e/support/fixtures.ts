@@ -1,10 +1,12 @@
-import { test as baseTest, expect, type Page } from '@playwright/test';
+import { test as baseTest, expect } from '@playwright/test';
 
 import { captureScreen } from './captureScreen';
 import { Phone } from './Phone';
+import type { UnitSystem } from '../../src/api/generated';
+
+export type PhoneOptions = { fontScale: number; unitSystem: UnitSystem };
 
 type Fixtures = {
-  fontScale: number;
   phone: Phone;
   /** A phone with storage of its own. */
   secondPhone: Phone;
@@ -12,24 +14,40 @@ type Fixtures = {
   capture: (name: string) => Promise<void>;
 };
 
-/** Fails the test when the app throws. */
-async function providePhone(page: Page, locale = '', provide: (phone: Phone) => Promise<void>) {
-  const pageErrors: Error[] = [];
-  page.on('pageerror', (error) => pageErrors.push(error));
-  await provide(new Phone(page, locale.startsWith('fr') ? 'fr' : 'en'));
+/** Chromium itself logs failed requests, which the offline and error tests cause on purpose. */
+const NETWORK_LOG_PATTERN = /^(Failed to load resource|WebSocket connection to)/;
+
+/** Fails the test when the app throws, or logs a warning or an error. */
+async function providePhone(phone: Phone, provide: (phone: Phone) => Promise<void>) {
+  const errorMessages: string[] = [];
+  phone.page.on('pageerror', (error) => errorMessages.push(error.stack ?? error.message));
+  phone.page.on('console', (message) => {
+    if (['warning', 'error'].includes(message.type()) && !NETWORK_LOG_PATTERN.test(message.text()))
+      errorMessages.push(message.text());
+  });
+  await provide(phone);
   // A route handler that is still running at teardown would fail the test.
-  await page.unrouteAll({ behavior: 'ignoreErrors' });
-  expect(pageErrors).toEqual([]);
+  await phone.page.unrouteAll({ behavior: 'ignoreErrors' });
+  expect(errorMessages).toEqual([]);
 }
 
-export const test = baseTest.extend<Fixtures>({
+function getLanguage(locale = '') {
+  return locale.startsWith('fr') ? 'fr' : 'en';
+}
+
+export const test = baseTest.extend<PhoneOptions & Fixtures>({
   fontScale: [1, { option: true }],
+  unitSystem: ['metric', { option: true }],
 
-  phone: ({ page, locale }, provide) => providePhone(page, locale, provide),
+  phone: ({ page, locale, unitSystem }, provide) =>
+    providePhone(new Phone(page, getLanguage(locale), unitSystem), provide),
 
-  async secondPhone({ browser, locale }, provide) {
+  async secondPhone({ browser, locale, unitSystem }, provide) {
     const context = await browser.newContext();
-    await providePhone(await context.newPage(), locale, provide);
+    await providePhone(
+      new Phone(await context.newPage(), getLanguage(locale), unitSystem),
+      provide,
+    );
     await context.close();
   },
 
