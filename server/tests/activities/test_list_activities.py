@@ -4,7 +4,7 @@ from tests.responses import get_field_errors, get_ids
 
 
 async def list_activity_ids(grower, filters=None):
-    return get_ids((await grower.get_json("/activities", **filters or {}))["items"])
+    return get_ids(await grower.list_items("/activities", **filters or {}))
 
 
 async def test_activities_are_listed_newest_first(grower, plot):
@@ -16,14 +16,14 @@ async def test_activities_are_listed_newest_first(grower, plot):
     assert await list_activity_ids(grower) == get_ids([july, june, may])
 
 
-async def test_filter_by_type(grower, plot):
+async def test_type_filter_omits_other_types(grower, plot):
     await grower.create_activity(plot)
     watering = await grower.create_activity(plot, type="watering", unit="L")
 
     assert await list_activity_ids(grower, {"type": "watering"}) == [watering["id"]]
 
 
-async def test_filter_by_plot(grower, plot):
+async def test_plot_filter_omits_other_plots(grower, plot):
     await grower.create_activity(await grower.create_plot())
     activity = await grower.create_activity(plot)
 

@@ -36,7 +36,7 @@ async def test_an_empty_treatment_is_stored_as_null(grower, activity_path, treat
     ("field", "value"),
     [("treatedAreaM2", 0), ("preHarvestIntervalDays", -1), ("preHarvestIntervalDays", 366)],
 )
-async def test_refuses_a_value_out_of_range(grower, plot, field, value):
+async def test_a_value_out_of_range_is_refused(grower, plot, field, value):
     body = build_activity_body(plot, type="treatment", treatment={field: value})
 
     response = await grower.post("/activities", json=body)

@@ -5,7 +5,7 @@ from cropkin.catalog.service import build_crop_index, load_crops, normalize_name
 
 
 async def test_crop_cells_are_served_as_lists_and_numbers(grower):
-    crops = (await grower.get_json("/catalog/crops"))["items"]
+    crops = await grower.list_items("/catalog/crops")
 
     tomato = next(crop for crop in crops if crop["id"] == "tomato")
     expected = {"harvestMonths": [6, 7, 8, 9, 10], "plantingMonthsOutdoor": [], "yieldKgM2": 9.8}
@@ -13,7 +13,7 @@ async def test_crop_cells_are_served_as_lists_and_numbers(grower):
 
 
 async def test_region_has_its_names_and_position(grower):
-    regions = (await grower.get_json("/catalog/regions"))["items"]
+    regions = await grower.list_items("/catalog/regions")
 
     brittany = next(region for region in regions if region["code"] == "FR-BRE")
     expected = {"nameEn": "Brittany", "nameFr": "Bretagne", "lat": 48.198, "lng": -2.851}

@@ -26,7 +26,7 @@ async def test_insert_does_not_shift_the_next_page(grower, plot):
     cursor = (await grower.get_json("/plots", limit=1))["nextCursor"]
     await grower.create_plot()
 
-    assert (await grower.get_json("/plots", cursor=cursor))["items"] == [plot]
+    assert await grower.list_items("/plots", cursor=cursor) == [plot]
 
 
 async def test_cursor_of_a_deleted_record_stays_valid(grower, plot):
@@ -34,7 +34,7 @@ async def test_cursor_of_a_deleted_record_stays_valid(grower, plot):
     cursor = (await grower.get_json("/plots", limit=1))["nextCursor"]
     await grower.delete(f"/plots/{newer_plot['id']}")
 
-    assert (await grower.get_json("/plots", cursor=cursor))["items"] == [plot]
+    assert await grower.list_items("/plots", cursor=cursor) == [plot]
 
 
 @pytest.mark.parametrize(("limit", "expected_status"), [(0, 422), (200, 200), (201, 422)])

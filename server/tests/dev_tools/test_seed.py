@@ -53,7 +53,7 @@ async def test_only_the_moderator_login_is_a_moderator(growers):
 
 @pytest.mark.parametrize(("name", "expected_count"), [("amateur", 4), ("pro", 43), ("empty", 0)])
 async def test_login_has_its_plots(growers, name, expected_count):
-    assert len((await growers[name].get_json("/plots"))["items"]) == expected_count
+    assert len(await growers[name].list_items("/plots")) == expected_count
 
 
 @pytest.mark.parametrize("name", ["amateur", "pro"])
@@ -65,7 +65,7 @@ async def test_grower_has_every_activity_type(growers, name):
 
 @pytest.mark.parametrize("name", ["amateur", "pro"])
 async def test_recent_photos_can_be_downloaded(growers, name):
-    activities = (await growers[name].get_json("/activities"))["items"]
+    activities = await growers[name].list_items("/activities")
 
     urls = [url for activity in activities for url in activity["photoUrls"]]
 

@@ -14,4 +14,4 @@ def build_frost_warning():
 
 
 async def list_inbox_contents(grower):
-    return [item["content"] for item in (await grower.get_json("/notifications"))["items"]]
+    return [item["content"] for item in await grower.list_items("/notifications")]

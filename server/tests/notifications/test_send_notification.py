@@ -52,7 +52,7 @@ async def test_the_live_event_holds_only_ids(grower, settings, notify_grower):
         await notify_grower(grower)
 
         events = [event async for event in listener.notifies(timeout=5, stop_after=1)]
-    [notification] = (await grower.get_json("/notifications"))["items"]
+    [notification] = await grower.list_items("/notifications")
     assert [json.loads(event.payload) for event in events] == [
         {
             "event": {"kind": "notification", "id": notification["id"]},

@@ -13,7 +13,7 @@ def frost_client(services):
 
 
 async def get_crops_by_plot_id(grower):
-    items = (await grower.get_json("/weather/advice"))["items"]
+    items = await grower.list_items("/weather/advice")
     return {advice["plotId"]: advice["crops"] for item in items for advice in item["advice"]}
 
 

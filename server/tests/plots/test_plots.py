@@ -65,7 +65,7 @@ async def test_archived_plot_keeps_a_harvest_queued_on_another_device(grower, pl
 
     activity = await grower.create_activity(plot)
 
-    assert get_ids((await grower.get_json("/activities"))["items"]) == [activity["id"]]
+    assert get_ids(await grower.list_items("/activities")) == [activity["id"]]
 
 
 async def test_plot_with_activities_cannot_be_deleted(grower, plot):

@@ -3,6 +3,7 @@ from dataclasses import dataclass
 import pytest
 
 from tests.factories import build_activity_body, build_plot_body
+from tests.planner.factories import build_task_body
 
 
 @dataclass(frozen=True)
@@ -23,10 +24,12 @@ class Resource:
         return f"/{self.collection}/{self.body['id']}"
 
 
-@pytest.fixture(params=["plot", "activity"])
+@pytest.fixture(params=["plot", "activity", "task"])
 async def resource(request, grower):
     if request.param == "plot":
         return Resource("plot", "plots", build_plot_body(), {"name": "Tunnel"})
+    if request.param == "task":
+        return Resource("task", "tasks", build_task_body(), {"status": "done"})
     body = build_activity_body(await grower.create_plot())
     return Resource("activity", "activities", body, {"note": "Ripe"})
 
@@ -41,3 +44,8 @@ async def stored_resource(grower, resource):
 async def deleted_resource(grower, stored_resource):
     (await grower.delete(stored_resource.path)).raise_for_status()
     return stored_resource
+
+
+@pytest.fixture
+def small_pages(monkeypatch):
+    monkeypatch.setattr("cropkin.sync.service.REVISIONS_PER_PAGE", 2)

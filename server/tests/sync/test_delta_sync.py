@@ -1,24 +1,12 @@
 import asyncio
+import json
 
 import pytest
 
+from cropkin.accounts.models import User
+from cropkin.sync.service import fetch_changes_json
 from tests.responses import get_error, get_field_errors, get_ids
-
-
-@pytest.fixture
-def small_pages(monkeypatch):
-    monkeypatch.setattr("cropkin.sync.service.REVISIONS_PER_PAGE", 2)
-
-
-async def pull_activities(grower, cursor=0):
-    """Return the activities of every page after cursor, and the last cursor."""
-    activities = []
-    while True:
-        page = await grower.get_json("/sync", cursor=cursor)
-        activities += page["activities"]
-        cursor = page["cursor"]
-        if not page["hasMore"]:
-            return activities, cursor
+from tests.sync.pull import pull_activities
 
 
 async def test_first_sync_returns_the_record_as_its_own_route_does(grower, stored_resource):
@@ -32,8 +20,8 @@ async def test_sync_without_changes_is_empty_and_keeps_the_cursor(grower, stored
 
     page = await grower.get_json("/sync", cursor=cursor)
 
-    expected = {"plots": [], "activities": [], "deleted": [], "cursor": cursor, "hasMore": False}
-    assert expected.items() <= page.items()
+    empty_lists = {name: [] for name in ("plots", "activities", "tasks", "deleted")}
+    assert page == empty_lists | {"cursor": cursor, "hasMore": False}
 
 
 async def test_sync_returns_only_the_edited_activity(grower, plot):
@@ -73,6 +61,17 @@ async def test_plot_edited_later_arrives_with_its_first_activity(grower, plot):
     await grower.patch_json(f"/plots/{plot['id']}", {"name": "Tunnel"})
 
     page = await grower.get_json("/sync")
+
+    assert get_ids(page["plots"] + page["activities"]) == get_ids([plot, activity])
+
+
+async def test_plot_edited_during_a_pull_arrives_with_its_activity(grower, plot, session_factory):
+    activity = await grower.create_activity(plot)
+    async with session_factory() as session:
+        user = await session.get_one(User, grower.user.id)
+        await grower.patch_json(f"/plots/{plot['id']}", {"name": "Tunnel"})
+
+        page = json.loads(await fetch_changes_json(session, user=user, cursor=0))
 
     assert get_ids(page["plots"] + page["activities"]) == get_ids([plot, activity])
 

@@ -31,7 +31,7 @@ async def test_writes_of_another_user_change_nothing(grower, other_grower, store
 
 
 async def test_list_omits_the_records_of_another_user(other_grower, stored_resource):
-    assert (await other_grower.get_json(stored_resource.collection_path))["items"] == []
+    assert await other_grower.list_items(stored_resource.collection_path) == []
 
 
 async def test_sync_omits_the_rows_and_tombstones_of_another_user(create_grower, grower, plot):
@@ -53,7 +53,7 @@ async def test_patch_cannot_transfer_a_record(grower, other_grower, stored_resou
 async def test_filter_by_the_plot_of_another_user_matches_nothing(grower, other_grower, plot):
     await grower.create_activity(plot)
 
-    assert (await other_grower.get_json("/activities", plotId=plot["id"]))["items"] == []
+    assert await other_grower.list_items("/activities", plotId=plot["id"]) == []
 
 
 async def test_activity_cannot_be_created_on_the_plot_of_another_user(other_grower, plot):

@@ -1,11 +1,15 @@
 import asyncio
 
+import pytest
+
+from cropkin.accounts.records import allocate_revision
+from cropkin.accounts.sessions import SessionExpiredError
 from tests.factories import build_activity_body
 from tests.responses import get_error, get_ids
 
 
 async def list_record_ids(grower, resource):
-    return get_ids((await grower.get_json(resource.collection_path))["items"])
+    return get_ids(await grower.list_items(resource.collection_path))
 
 
 async def test_create_retried_3_times_stores_one_record(grower, stored_resource):
@@ -80,6 +84,14 @@ async def test_plot_delete_and_concurrent_activity_create_do_not_both_succeed(gr
     )
 
     assert [response.status_code for response in responses] in ([204, 404], [409, 201])
+
+
+async def test_write_authenticated_before_the_account_deletion_is_refused(grower, session_factory):
+    await grower.send_command("DELETE", "/me")
+
+    async with session_factory() as session:
+        with pytest.raises(SessionExpiredError):
+            await allocate_revision(session, owner_id=grower.user.id)
 
 
 async def test_month_of_offline_work_is_not_rate_limited(grower, plot):

@@ -6,7 +6,7 @@ from sqlalchemy import update
 from cropkin.accounts.models import User
 from cropkin.sync.restore import start_revision_range
 from tests.responses import get_error, get_ids
-from tests.sync.test_delta_sync import pull_activities
+from tests.sync.pull import pull_activities
 
 NOW = datetime(2027, 3, 1, tzinfo=UTC)
 MAX_SAFE_JAVASCRIPT_INTEGER = 2**53 - 1
@@ -48,10 +48,8 @@ async def test_second_restore_of_one_backup_invalidates_the_cursors_of_the_first
     assert get_error(response) == (409, "cursor_ahead")
 
 
-async def test_pages_return_each_activity_once_across_restores(
-    grower, plot, finish_restore, monkeypatch
-):
-    monkeypatch.setattr("cropkin.sync.service.REVISIONS_PER_PAGE", 2)
+@pytest.mark.usefixtures("small_pages")
+async def test_pages_return_each_activity_once_across_restores(grower, plot, finish_restore):
     expected = []
     for _ in range(3):
         expected += [await grower.create_activity(plot) for _ in range(3)]

@@ -4,6 +4,8 @@ Every write starts with allocate_revision. Its row lock serializes the writes of
 revisions commit in order and a check made after it holds until the commit.
 """
 
+from collections.abc import AsyncIterator, Awaitable, Callable
+from contextlib import asynccontextmanager
 from datetime import datetime
 from typing import ClassVar, TypeVar
 from uuid import UUID
@@ -12,7 +14,8 @@ from sqlalchemy import BigInteger, ForeignKey, func, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Mapped, mapped_column
 
-from cropkin.accounts.models import RecordKind, Tombstone, User
+from cropkin.accounts.models import IS_ACTIVE_USER, RecordKind, Tombstone, User
+from cropkin.accounts.sessions import SessionExpiredError
 from cropkin.core.database import Base
 from cropkin.core.errors import ConflictError, NotFoundError
 from cropkin.core.events import RecordsChangedEvent, UserMessage, publish_message
@@ -34,13 +37,15 @@ RecordT = TypeVar("RecordT", bound=SyncedRecord)
 
 async def allocate_revision(session: AsyncSession, *, owner_id: UUID, count: int = 1) -> int:
     """Reserve count consecutive revisions, then publish and return the last one."""
-    result = await session.execute(
+    revision = await session.scalar(
         update(User)
-        .where(User.id == owner_id)
+        .where(User.id == owner_id, IS_ACTIVE_USER)
         .values(last_revision=User.last_revision + count)
         .returning(User.last_revision)
     )
-    revision = result.scalar_one()
+    # The account was deleted after this request was authenticated.
+    if revision is None:
+        raise SessionExpiredError
     event = RecordsChangedEvent(kind="records_changed", revision=revision)
     await publish_message(session, UserMessage(event=event, recipient_id=owner_id))
     return revision
@@ -56,27 +61,66 @@ async def get_owned_record(
     return record
 
 
-async def find_created_record(
-    session: AsyncSession, model: type[RecordT], *, owner_id: UUID, record_id: UUID
-) -> RecordT | None:
-    """Return the record that an earlier attempt of the same create request stored."""
-    record = await session.get(model, record_id)
-    if record is not None and record.owner_id != owner_id:
-        raise ConflictError("id_conflict", f"id {record_id} is already in use")
-    return record
-
-
 async def is_record_deleted(
     session: AsyncSession, model: type[SyncedRecord], *, owner_id: UUID, record_id: UUID
 ) -> bool:
     return await session.get(Tombstone, (owner_id, model.record_kind, record_id)) is not None
 
 
-async def delete_record(session: AsyncSession, record: SyncedRecord, *, revision: int) -> None:
-    session.add(
-        Tombstone(
-            owner_id=record.owner_id, kind=record.record_kind, id=record.id, revision=revision
-        )
-    )
-    await session.delete(record)
+async def create_record(
+    session: AsyncSession,
+    model: type[RecordT],
+    *,
+    owner_id: UUID,
+    record_id: UUID,
+    build_record: Callable[[int], Awaitable[RecordT]],
+) -> RecordT | None:
+    """Store the result of build_record, which takes the new revision.
+
+    A replay skips build_record, and returns the stored record, or None if it has been deleted.
+    """
+    revision = await allocate_revision(session, owner_id=owner_id)
+    if record := await session.get(model, record_id):
+        if record.owner_id != owner_id:
+            raise ConflictError("id_conflict", f"id {record_id} is already in use")
+        return record
+    if await is_record_deleted(session, model, owner_id=owner_id, record_id=record_id):
+        return None
+
+    record = await build_record(revision)
+    session.add(record)
     await session.flush()
+    return record
+
+
+@asynccontextmanager
+async def update_record(
+    session: AsyncSession, model: type[RecordT], *, owner_id: UUID, record_id: UUID
+) -> AsyncIterator[RecordT]:
+    """Yield the record, then store the changes made to it under a new revision."""
+    revision = await allocate_revision(session, owner_id=owner_id)
+    record = await get_owned_record(session, model, owner_id=owner_id, record_id=record_id)
+    yield record
+    record.revision = revision
+    await session.flush()
+
+
+async def add_tombstone(
+    session: AsyncSession, model: type[RecordT], *, owner_id: UUID, record_id: UUID
+) -> RecordT | None:
+    """Return the record, whose row the caller deletes, or None if it already has a tombstone."""
+    revision = await allocate_revision(session, owner_id=owner_id)
+    if await is_record_deleted(session, model, owner_id=owner_id, record_id=record_id):
+        return None
+    record = await get_owned_record(session, model, owner_id=owner_id, record_id=record_id)
+    session.add(
+        Tombstone(owner_id=owner_id, kind=model.record_kind, id=record_id, revision=revision)
+    )
+    return record
+
+
+async def delete_record(
+    session: AsyncSession, model: type[SyncedRecord], *, owner_id: UUID, record_id: UUID
+) -> None:
+    if record := await add_tombstone(session, model, owner_id=owner_id, record_id=record_id):
+        await session.delete(record)

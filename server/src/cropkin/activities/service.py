@@ -7,13 +7,7 @@ from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from cropkin.accounts.models import User
-from cropkin.accounts.records import (
-    allocate_revision,
-    delete_record,
-    find_created_record,
-    get_owned_record,
-    is_record_deleted,
-)
+from cropkin.accounts.records import create_record, get_owned_record, update_record
 from cropkin.activities.models import Activity
 from cropkin.activities.schemas import (
     ActivityCreate,
@@ -62,33 +56,18 @@ async def resolve_activity_crop(
 async def create_activity(
     session: AsyncSession, *, owner: User, fields: ActivityCreate
 ) -> Activity | None:
-    """On a replay, return the stored activity, or None when it has since been deleted."""
-    revision = await allocate_revision(session, owner_id=owner.id)
-    activity = await find_created_record(session, Activity, owner_id=owner.id, record_id=fields.id)
-    if activity is not None:
-        return activity
-    if await is_record_deleted(session, Activity, owner_id=owner.id, record_id=fields.id):
-        return None
+    async def build_record(revision: int) -> Activity:
+        await get_owned_record(session, Plot, owner_id=owner.id, record_id=fields.plot_id)
+        await check_photo_ownership(session, owner_id=owner.id, photo_urls=fields.photo_urls)
+        await resolve_activity_crop(session, owner=owner, fields=fields)
+        return build_activity(fields, owner_id=owner.id, revision=revision)
 
-    await get_owned_record(session, Plot, owner_id=owner.id, record_id=fields.plot_id)
-    await check_photo_ownership(session, owner_id=owner.id, photo_urls=fields.photo_urls)
-    await resolve_activity_crop(session, owner=owner, fields=fields)
-    activity = build_activity(fields, owner_id=owner.id, revision=revision)
-    session.add(activity)
-    await session.flush()
-    return activity
+    return await create_record(
+        session, Activity, owner_id=owner.id, record_id=fields.id, build_record=build_record
+    )
 
 
-async def update_activity(
-    session: AsyncSession, *, owner: User, activity_id: UUID, changes: ActivityUpdate
-) -> Activity:
-    revision = await allocate_revision(session, owner_id=owner.id)
-    activity = await get_owned_record(session, Activity, owner_id=owner.id, record_id=activity_id)
-    if changes.plot_id is not MISSING:
-        await get_owned_record(session, Plot, owner_id=owner.id, record_id=changes.plot_id)
-    await check_photo_ownership(session, owner_id=owner.id, photo_urls=changes.added_photo_urls)
-    await resolve_activity_crop(session, owner=owner, fields=changes)
-
+def apply_changes(activity: Activity, changes: ActivityUpdate) -> None:
     assign_columns(activity, dump_column_values(changes, exclude_unset=True))
     if "costs" in changes.model_fields_set:
         activity.cost_eur = sum_costs(changes.costs)
@@ -97,9 +76,20 @@ async def update_activity(
         for url in dict.fromkeys([*activity.photo_urls, *changes.added_photo_urls])
         if url not in changes.removed_photo_urls
     ]
-    activity.revision = revision
-    validate_activity(activity)
-    await session.flush()
+
+
+async def update_activity(
+    session: AsyncSession, *, owner: User, activity_id: UUID, changes: ActivityUpdate
+) -> Activity:
+    async with update_record(
+        session, Activity, owner_id=owner.id, record_id=activity_id
+    ) as activity:
+        if changes.plot_id is not MISSING:
+            await get_owned_record(session, Plot, owner_id=owner.id, record_id=changes.plot_id)
+        await check_photo_ownership(session, owner_id=owner.id, photo_urls=changes.added_photo_urls)
+        await resolve_activity_crop(session, owner=owner, fields=changes)
+        apply_changes(activity, changes)
+        validate_activity(activity)
     return activity
 
 
@@ -134,11 +124,3 @@ async def list_activities(
     return await fetch_page(
         session, statement, timestamp_column=Activity.at, id_column=Activity.id, query=query
     )
-
-
-async def delete_activity(session: AsyncSession, *, owner_id: UUID, activity_id: UUID) -> None:
-    revision = await allocate_revision(session, owner_id=owner_id)
-    if await is_record_deleted(session, Activity, owner_id=owner_id, record_id=activity_id):
-        return
-    activity = await get_owned_record(session, Activity, owner_id=owner_id, record_id=activity_id)
-    await delete_record(session, activity, revision=revision)

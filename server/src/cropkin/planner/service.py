@@ -2,6 +2,7 @@ from datetime import date, datetime
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
+from dateutil.relativedelta import relativedelta
 from pydantic import MISSING
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -9,10 +10,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from cropkin.accounts.models import User
 from cropkin.accounts.records import (
     allocate_revision,
-    delete_record,
-    find_created_record,
+    create_record,
     get_owned_record,
     is_record_deleted,
+    update_record,
 )
 from cropkin.catalog.service import resolve_crop
 from cropkin.core.database import assign_columns
@@ -25,8 +26,7 @@ from cropkin.plots.models import Plot
 
 
 def get_max_due_date(today: date) -> date:
-    is_leap_day = (today.month, today.day) == (2, 29)
-    return today.replace(year=today.year + 1, day=28 if is_leap_day else today.day)
+    return today + relativedelta(years=1)
 
 
 def validate_due_date(due_date: date, *, time_zone: str) -> None:
@@ -57,32 +57,24 @@ async def resolve_task_references(
 
 
 async def create_task(session: AsyncSession, *, owner: User, fields: TaskCreate) -> Task | None:
-    """On a replay, return the stored task, or None when it has since been deleted."""
-    revision = await allocate_revision(session, owner_id=owner.id)
-    if task := await find_created_record(session, Task, owner_id=owner.id, record_id=fields.id):
-        return task
-    if await is_record_deleted(session, Task, owner_id=owner.id, record_id=fields.id):
-        return None
+    async def build_record(revision: int) -> Task:
+        validate_due_date(fields.due_date, time_zone=owner.time_zone)
+        await resolve_task_references(session, owner=owner, fields=fields)
+        return Task(owner_id=owner.id, revision=revision, **dump_column_values(fields))
 
-    validate_due_date(fields.due_date, time_zone=owner.time_zone)
-    await resolve_task_references(session, owner=owner, fields=fields)
-    task = Task(owner_id=owner.id, revision=revision, **dump_column_values(fields))
-    session.add(task)
-    await session.flush()
-    return task
+    return await create_record(
+        session, Task, owner_id=owner.id, record_id=fields.id, build_record=build_record
+    )
 
 
 async def update_task(
     session: AsyncSession, *, owner: User, task_id: UUID, changes: TaskUpdate
 ) -> Task:
-    revision = await allocate_revision(session, owner_id=owner.id)
-    task = await get_owned_record(session, Task, owner_id=owner.id, record_id=task_id)
-    if changes.due_date is not MISSING:
-        validate_due_date(changes.due_date, time_zone=owner.time_zone)
-    await resolve_task_references(session, owner=owner, fields=changes)
-    assign_columns(task, dump_column_values(changes, exclude_unset=True))
-    task.revision = revision
-    await session.flush()
+    async with update_record(session, Task, owner_id=owner.id, record_id=task_id) as task:
+        if changes.due_date is not MISSING:
+            validate_due_date(changes.due_date, time_zone=owner.time_zone)
+        await resolve_task_references(session, owner=owner, fields=changes)
+        assign_columns(task, dump_column_values(changes, exclude_unset=True))
     return task
 
 
@@ -93,14 +85,6 @@ async def list_tasks(
     return await fetch_page(
         session, statement, timestamp_column=Task.created_at, id_column=Task.id, query=query
     )
-
-
-async def delete_task(session: AsyncSession, *, owner_id: UUID, task_id: UUID) -> None:
-    revision = await allocate_revision(session, owner_id=owner_id)
-    if await is_record_deleted(session, Task, owner_id=owner_id, record_id=task_id):
-        return
-    task = await get_owned_record(session, Task, owner_id=owner_id, record_id=task_id)
-    await delete_record(session, task, revision=revision)
 
 
 async def unlink_plot_tasks(session: AsyncSession, *, plot: Plot) -> None:

@@ -4,12 +4,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from cropkin.accounts.models import User
-from cropkin.accounts.records import (
-    allocate_revision,
-    find_created_record,
-    get_owned_record,
-    is_record_deleted,
-)
+from cropkin.accounts.records import create_record, update_record
 from cropkin.catalog.service import resolve_crop, resolve_crops
 from cropkin.core.database import assign_columns
 from cropkin.core.errors import InvalidFieldError
@@ -38,29 +33,21 @@ async def resolve_plot_crops(
 
 
 async def create_plot(session: AsyncSession, *, owner: User, fields: PlotCreate) -> Plot | None:
-    """On a replay, return the stored plot, or None when it has since been deleted."""
-    revision = await allocate_revision(session, owner_id=owner.id)
-    if plot := await find_created_record(session, Plot, owner_id=owner.id, record_id=fields.id):
-        return plot
-    if await is_record_deleted(session, Plot, owner_id=owner.id, record_id=fields.id):
-        return None
+    async def build_record(revision: int) -> Plot:
+        await resolve_plot_crops(session, owner=owner, fields=fields)
+        return Plot(owner_id=owner.id, revision=revision, **dump_column_values(fields))
 
-    await resolve_plot_crops(session, owner=owner, fields=fields)
-    plot = Plot(owner_id=owner.id, revision=revision, **dump_column_values(fields))
-    session.add(plot)
-    await session.flush()
-    return plot
+    return await create_record(
+        session, Plot, owner_id=owner.id, record_id=fields.id, build_record=build_record
+    )
 
 
 async def update_plot(
     session: AsyncSession, *, owner: User, plot_id: UUID, changes: PlotUpdate
 ) -> Plot:
-    revision = await allocate_revision(session, owner_id=owner.id)
-    plot = await get_owned_record(session, Plot, owner_id=owner.id, record_id=plot_id)
-    await resolve_plot_crops(session, owner=owner, fields=changes)
-    assign_columns(plot, dump_column_values(changes, exclude_unset=True))
-    plot.revision = revision
-    await session.flush()
+    async with update_record(session, Plot, owner_id=owner.id, record_id=plot_id) as plot:
+        await resolve_plot_crops(session, owner=owner, fields=changes)
+        assign_columns(plot, dump_column_values(changes, exclude_unset=True))
     return plot
 
 

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query, Response
 
-from cropkin.accounts.records import get_owned_record
+from cropkin.accounts.records import delete_record, get_owned_record
 from cropkin.core.pagination import Page, PageQuery, RecordPage
 from cropkin.planner import service
 from cropkin.planner.models import Task
@@ -46,4 +46,4 @@ async def update_task(
 
 @router.delete("/{id}", status_code=HTTPStatus.NO_CONTENT)
 async def delete_task(id: UUID, session: DatabaseSession, user: CurrentUser) -> None:
-    await service.delete_task(session, owner_id=user.id, task_id=id)
+    await delete_record(session, Task, owner_id=user.id, record_id=id)

@@ -41,13 +41,17 @@ def format_column(column: ColumnElement[object]) -> ColumnElement[object]:
 
 
 def select_json_array(
-    model: type[SyncedRecord | Tombstone], schema: type[Schema], *, offset_count: int, end_name: str
+    model: type[SyncedRecord | Tombstone],
+    schema: type[Schema],
+    *,
+    offset_count: int,
+    end_parameter: str,
 ) -> ColumnElement[str]:
     columns = [
         format_column(model.__table__.c[name]).label(field.alias)
         for name, field in schema.model_fields.items()
     ]
-    start, end = (bindparam(name, type_=BigInteger) for name in ("start_sequence", end_name))
+    start, end = (bindparam(name, type_=BigInteger) for name in ("start_sequence", end_parameter))
     offsets = [bindparam(f"offset_{index}", type_=BigInteger) for index in range(offset_count)]
     # One index range per offset. An OR of the ranges can be planned as a scan of the owner's rows.
     rows = union_all(
@@ -68,17 +72,17 @@ def select_json_array(
 def select_changes(offset_count: int) -> Executable:
     """Return one row with a JSON array per list of SyncResponse."""
     sources: dict[str, tuple[type[SyncedRecord | Tombstone], type[Schema], str]] = {
-        # Plots ignore the page bound, so that no activity or task arrives before its plot.
-        "plots": (Plot, PlotResponse, "last_sequence"),
+        # Plots have no upper bound, so that no activity or task arrives before its plot.
+        "plots": (Plot, PlotResponse, "max_sequence"),
         "activities": (Activity, ActivityResponse, "end_sequence"),
         "tasks": (Task, TaskResponse, "end_sequence"),
         "deleted": (Tombstone, DeletedRecord, "end_sequence"),
     }
     return select(
         *(
-            select_json_array(model, schema, offset_count=offset_count, end_name=end_name).label(
-                name
-            )
-            for name, (model, schema, end_name) in sources.items()
+            select_json_array(
+                model, schema, offset_count=offset_count, end_parameter=end_parameter
+            ).label(name)
+            for name, (model, schema, end_parameter) in sources.items()
         )
     )

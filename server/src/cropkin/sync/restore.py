@@ -9,6 +9,7 @@ from cropkin.accounts.models import User
 
 # Above any user's write count, and low enough that a revision stays a safe JavaScript integer.
 OFFSET_PER_MINUTE = 100_000_000
+MAX_SEQUENCE = OFFSET_PER_MINUTE - 1
 
 
 async def start_revision_range(session: AsyncSession, *, now: datetime) -> None:

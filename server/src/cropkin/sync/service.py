@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from cropkin.accounts.models import User
 from cropkin.core.errors import ConflictError
 from cropkin.sync.queries import select_changes
+from cropkin.sync.restore import MAX_SEQUENCE
 
 REVISIONS_PER_PAGE = 2_500
 
@@ -35,7 +36,7 @@ async def fetch_changes_json(session: AsyncSession, *, user: User, cursor: int) 
             "owner_id": user.id,
             "start_sequence": start_cursor - current_offset,
             "end_sequence": next_cursor - current_offset,
-            "last_sequence": user.last_revision - current_offset,
+            "max_sequence": MAX_SEQUENCE,
             **{f"offset_{index}": offset for index, offset in enumerate(offsets)},
         },
     )

@@ -6,6 +6,7 @@ from pydantic import MISSING, Field
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from cropkin.accounts.models import User
+from cropkin.accounts.records import delete_record
 from cropkin.accounts.service import lock_user
 from cropkin.activities import service
 from cropkin.activities.models import Activity
@@ -72,4 +73,4 @@ async def delete_activity(session: AsyncSession, *, owner: User, activity_id: UU
     if post := await find_shared_post(session, owner_id=owner.id, activity_id=activity_id):
         await erase_post(session, post)
     await unlink_activity(session, owner_id=owner.id, activity_id=activity_id)
-    await service.delete_activity(session, owner_id=owner.id, activity_id=activity_id)
+    await delete_record(session, Activity, owner_id=owner.id, record_id=activity_id)
