@@ -8,8 +8,8 @@ import { View } from 'react-native';
 
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
+import { useDraftNavigation } from '../components/photos/formDraft';
 import { Touchable } from '../components/Touchable';
-import { useDraftNavigation } from '../screens/activityForm/activityDraft';
 import { createThemedStyles } from '../theme/ThemeContext';
 import { radii, sizes, spacing } from '../theme/tokens';
 

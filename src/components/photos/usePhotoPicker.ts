@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import type { ImagePickerAsset } from 'expo-image-picker';
 import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 
+import { useDraftStorage, type FormDraft } from './formDraft';
 import { pickImages, readPendingImages, type PhotoSource, type PickResult } from './pickImages';
 import { limits } from '../../domain/limits.generated';
 import { getPhotoId, getPhotoUrl } from '../../domain/photos';
@@ -20,25 +21,27 @@ export type PhotoPicker = {
   commitPhotos(): void;
 };
 
-/** Persists a form while the system picker is open, since Android can then destroy the app. */
-export type FormRecovery = {
-  /** The `unsavedPhotoIds` of the draft, when the form was restored from one. */
-  restoredPhotoIds?: string[];
-  writeDraft(unsavedPhotoIds: string[]): Promise<void>;
-  deleteDraft(): Promise<void>;
+type PhotoPickerOptions = {
+  /** The form's field of photo URLs. */
+  field: { value: string[]; onChange: (photoUrls: string[]) => void };
+  /** The form's values, which are stored as a draft while the system picker is open. */
+  getValues: () => object;
+  /** The draft that the form was restored from, if any. */
+  draft: FormDraft<object> | undefined;
 };
 
 /** The state of a PhotoField. Call it in the form, whose lifetime the unsaved files share. */
-export function usePhotoPicker(
-  photoUrls: string[],
-  onChange: (photoUrls: string[]) => void,
-  recovery?: FormRecovery,
-): PhotoPicker {
+export function usePhotoPicker({
+  field: { value: photoUrls, onChange },
+  getValues,
+  draft,
+}: PhotoPickerOptions): PhotoPicker {
   const { photoFiles } = useServices();
-  const unsavedPhotoIds = useRef(new Set(recovery?.restoredPhotoIds));
+  const { writeDraft, deleteDraft } = useDraftStorage();
+  const unsavedPhotoIds = useRef(new Set(draft?.unsavedPhotoIds));
   const hasStoredDraft = useRef(false);
   const isMounted = useRef(false);
-  const isRestored = recovery?.restoredPhotoIds !== undefined;
+  const isRestored = draft !== undefined;
   const [isImporting, setIsImporting] = useState(isRestored);
   const [errorCode, setErrorCode] = useState<PhotoErrorCode | null>(null);
   const remainingCount = limits.MAX_PHOTOS - photoUrls.length;
@@ -84,13 +87,13 @@ export function usePhotoPicker(
   }
 
   async function openPicker(source: PhotoSource): Promise<PickResult> {
-    await recovery?.writeDraft([...unsavedPhotoIds.current]);
-    hasStoredDraft.current = recovery !== undefined;
+    await writeDraft({ values: getValues(), unsavedPhotoIds: [...unsavedPhotoIds.current] });
+    hasStoredDraft.current = true;
     try {
       return await pickImages(source, remainingCount);
     } finally {
       hasStoredDraft.current = false;
-      await recovery?.deleteDraft();
+      await deleteDraft();
     }
   }
 

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useFormRecovery, type ActivityDraft } from './activityDraft';
+import type { FormValues } from './formValues';
 import { CompostRow } from './sections/CompostRow';
 import { CostsRow } from './sections/CostsRow';
 import { CountField } from './sections/CountField';
@@ -30,6 +30,7 @@ import { FormScreen } from '../../components/form/FormScreen';
 import { RejectionBanner } from '../../components/form/RejectionBanner';
 import { useDiscardGuard } from '../../components/form/useDiscardGuard';
 import { useSingleSubmit } from '../../components/form/useSingleSubmit';
+import type { FormDraft } from '../../components/photos/formDraft';
 import { usePhotoPicker } from '../../components/photos/usePhotoPicker';
 import { HarvestRestrictionBanner } from '../../components/plots/HarvestRestrictionBanner';
 import { RowGroup } from '../../components/RowGroup';
@@ -42,7 +43,7 @@ type Props = {
   header: ReactNode;
   target: SaveTarget;
   prefill?: Partial<Activity>;
-  draft?: ActivityDraft;
+  draft?: FormDraft<FormValues>;
   focusQuantity: boolean;
   showTreatmentDetails: boolean;
 };
@@ -70,8 +71,7 @@ export function ActivityForm({
   const rules = getActivityRules(type, initial);
 
   const { field: photosField } = useController({ control, name: 'photoUrls' });
-  const recovery = useFormRecovery(form.getValues, draft);
-  const photoPicker = usePhotoPicker(photosField.value, photosField.onChange, recovery);
+  const photoPicker = usePhotoPicker({ field: photosField, getValues: form.getValues, draft });
   const [hasSavedEntry, setHasSavedEntry] = useState(false);
   const hasUnsavedDraft = draft !== undefined && !hasSavedEntry;
   const { discardDialog, closeForm, closeFormWith } = useDiscardGuard(isDirty || hasUnsavedDraft);

@@ -2,10 +2,11 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ActivityDraft } from './activityDraft';
 import { ActivityForm } from './ActivityForm';
+import type { FormValues } from './formValues';
 import { NoPlotMessage } from './NoPlotMessage';
 import MagnifierImage from '../../../assets/illustrations/magnifier.svg';
+import type { FormDraft } from '../../components/photos/formDraft';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { StackHeader } from '../../components/StackHeader';
@@ -23,7 +24,7 @@ import { selectUser } from '../../store/sessionSlice';
 type Props = StaticScreenProps<
   | (EditorParams & {
       prefill?: Partial<Activity>;
-      draft?: ActivityDraft;
+      draft?: FormDraft<FormValues>;
       focusQuantity?: boolean;
       showTreatmentDetails?: boolean;
       taskId?: string;
@@ -61,7 +62,7 @@ export function ActivityFormScreen({ route: { params = {} } }: Props): ReactNode
         target={{ initial, original, fixedMutationId, taskId }}
         prefill={prefill}
         draft={params.draft}
-        focusQuantity={focusQuantity}
+        focusQuantity={focusQuantity && !params.draft}
         showTreatmentDetails={params.showTreatmentDetails ?? isProfessional}
       />
     );

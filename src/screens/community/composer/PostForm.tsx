@@ -16,6 +16,7 @@ import { FormScreen } from '../../../components/form/FormScreen';
 import { TextField } from '../../../components/form/TextField';
 import { useDiscardGuard } from '../../../components/form/useDiscardGuard';
 import { useSingleSubmit } from '../../../components/form/useSingleSubmit';
+import type { FormDraft } from '../../../components/photos/formDraft';
 import { PhotoField } from '../../../components/photos/PhotoField';
 import { usePhotoPicker } from '../../../components/photos/usePhotoPicker';
 import { limits } from '../../../domain/limits.generated';
@@ -30,12 +31,22 @@ import { selectUser } from '../../../store/sessionSlice';
 import { spacing } from '../../../theme/tokens';
 import { useIsSuspended } from '../profiles/useIsSuspended';
 
-/** The group to select first, or the "Not saved" entry to fix. */
-export type ComposerParams = { groupId?: string; fixedMutationId?: number };
+/** The group to select first, the "Not saved" entry to fix, or the form to restore. */
+export type ComposerParams = {
+  groupId?: string;
+  fixedMutationId?: number;
+  draft?: FormDraft<PostFormValues>;
+};
 
 type Props = ComposerParams & { header: ReactNode; joinedGroups: GroupSummary[] };
 
-export function PostForm({ groupId, fixedMutationId, header, joinedGroups }: Props): ReactNode {
+export function PostForm({
+  groupId,
+  fixedMutationId,
+  draft,
+  header,
+  joinedGroups,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const getNow = useClock();
   const { saveChanges } = useRecordCommands();
@@ -43,29 +54,29 @@ export function PostForm({ groupId, fixedMutationId, header, joinedGroups }: Pro
   const { regionCode } = useAppSelector(selectUser);
   const activitiesById = useAppSelector(selectActivitiesById);
   const rejected = useAppSelector(selectRejectedMutations).find(({ id }) => id === fixedMutationId);
-  const draft = rejected?.kind === 'post' ? rejected.record : undefined;
+  const rejectedPost = rejected?.kind === 'post' ? rejected.record : undefined;
   const defaultGroupId = groupId ?? joinedGroups.find(({ key }) => key === regionCode)?.id;
 
-  const { control, formState, handleSubmit } = useForm<PostFormValues>({
+  const { control, formState, getValues, handleSubmit } = useForm<PostFormValues>({
     resolver: zodResolver(createPostSchema(joinedGroups.map(({ id }) => id))),
-    defaultValues: {
-      text: draft?.text ?? '',
-      photoUrls: draft?.photoUrls ?? [],
-      activityId: draft?.activityId ?? null,
-      groupIds: draft?.groups.map(({ id }) => id) ?? compact([defaultGroupId]),
+    defaultValues: draft?.values ?? {
+      text: rejectedPost?.text ?? '',
+      photoUrls: rejectedPost?.photoUrls ?? [],
+      activityId: rejectedPost?.activityId ?? null,
+      groupIds: rejectedPost?.groups.map(({ id }) => id) ?? compact([defaultGroupId]),
     },
   });
   const text = useWatch({ control, name: 'text' });
   const { field: photosField } = useController({ control, name: 'photoUrls' });
-  const photoPicker = usePhotoPicker(photosField.value, photosField.onChange);
-  const { discardDialog, closeForm } = useDiscardGuard(formState.isDirty);
+  const photoPicker = usePhotoPicker({ field: photosField, getValues, draft });
+  const { discardDialog, closeForm } = useDiscardGuard(formState.isDirty || draft !== undefined);
   const warningCode = isSuspended ? 'posting_suspended' : rejected?.rejectionCode;
 
   const queuePost = useSingleSubmit(
     async ({ groupIds, activityId, ...content }: PostFormValues) => {
       const record = {
         ...content,
-        id: draft?.id ?? randomUUID(),
+        id: rejectedPost?.id ?? randomUUID(),
         createdAt: getNow().toISOString(),
         activityId: activitiesById[activityId ?? '']?.id ?? null,
         groups: joinedGroups.filter(({ id }) => groupIds.includes(id)),
