@@ -30,7 +30,8 @@ type ApiClientOptions = {
   /** `clockOffsetMs` is the server's clock minus the phone's, if the Date header is usable. */
   onResponse: (clockOffsetMs: number | null) => void;
   onUnreachable: () => void;
-  onUnauthorized: () => void;
+  /** Receives the error code of a 401 response. */
+  onUnauthorized: (code: string) => void;
 };
 
 const MAX_CLOCK_SAMPLE_DURATION_MS = 10_000;
@@ -87,7 +88,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
 
       const { status, data } = response;
       if (status < 300) return { data };
-      if (token && status === 401) onUnauthorized();
+      if (token && status === 401) onUnauthorized(data.code);
       return { error: { status, code: data.code, fields: data.fields ?? [] } };
     },
 

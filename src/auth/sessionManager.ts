@@ -11,7 +11,6 @@ import {
 import { buildAuthHeaders, type ApiError } from '../api/apiClient';
 import type { AuthResponse } from '../api/generated';
 import type { Services } from '../services/types';
-import { syncFinished } from '../store/connectionSlice';
 import { createSessionStore, type AppStore } from '../store/createSessionStore';
 import { selectUser } from '../store/sessionSlice';
 import type { AppThunk } from '../store/types';
@@ -35,20 +34,15 @@ export async function restoreSession(
   }
 
   async function openSession(session: AuthResponse | null, lastEnd?: SessionEnd): Promise<void> {
-    const store = await createSessionStore({ services, session, onUnauthorized: expireSession });
-    /** `unconfirmed` means that DELETE /me got no response from the API, and may have committed. */
-    let deletionState: 'none' | 'inProgress' | 'unconfirmed' = 'none';
-    store.startListening({
-      actionCreator: syncFinished,
-      effect({ payload: { isComplete } }) {
-        if (isComplete && deletionState === 'unconfirmed') deletionState = 'none';
-      },
+    const store = await createSessionStore({
+      services,
+      session,
+      // Any other 401 keeps the account's data, since its queue resumes at the next sign-in.
+      onUnauthorized: (code) => (code === 'account_deleted' ? eraseAccount() : expireSession()),
     });
+    let isAccountDeleted = false;
 
     async function expireSession(): Promise<void> {
-      // A deletion revokes the token, so another request can get its 401 before DELETE /me returns.
-      if (deletionState === 'inProgress') return;
-      if (deletionState === 'unconfirmed') return eraseAccount();
       store.abortRequests();
       const { email, hasPassword } = selectUser(store.getState());
       const expiredAccount = { email, hasPassword };
@@ -75,28 +69,24 @@ export async function restoreSession(
     }
 
     async function eraseAccount(): Promise<void> {
+      if (isAccountDeleted) return;
+      isAccountDeleted = true;
       const userId = selectUser(store.getState()).id;
       store.abortRequests();
       await markAccountForErasure(services, userId);
       await deleteCredentials(services);
-      await openSession(null, { isAccountDeleted: true });
+      await openSession(null, { isAccountDeleted });
       await store.dispatch(waitForLocks());
       await eraseAccountData(services, userId);
     }
 
     async function deleteAccount(): Promise<ApiError | undefined> {
-      const previousState = deletionState;
-      deletionState = 'inProgress';
       const { error } = await store.dispatch((_dispatch, _getState, { apiClient }) =>
         apiClient.sendRequest({ method: 'DELETE', url: '/me' }),
       );
-      if (!error) {
-        await eraseAccount();
-        return undefined;
-      }
-      deletionState = error.status === null ? 'unconfirmed' : previousState;
-      if (error.status === 401) await expireSession();
-      return error;
+      if (!error) await eraseAccount();
+      // The 401 of another request can start the erasure first, which aborts this request.
+      return isAccountDeleted ? undefined : error;
     }
 
     const key = session?.token ?? 'anonymous';

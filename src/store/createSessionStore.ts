@@ -29,7 +29,7 @@ export type AppStore = Omit<Store<RootState>, 'dispatch'> & {
 type StoreOptions = {
   services: Services;
   session: AuthResponse | null;
-  onUnauthorized: () => void;
+  onUnauthorized: (code: string) => void;
 };
 
 /**

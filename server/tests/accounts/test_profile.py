@@ -68,6 +68,7 @@ async def test_home_location_can_be_cleared(create_grower):
         ("skillLevel", "expert", "enum"),
         ("regionCode", "FR-XXX", "unknown_region"),
         ("timeZone", "Europe/Rennes", "unknown_time_zone"),
+        ("timeZone", "Factory", "unknown_time_zone"),
         ("homeLat", 91, "less_than_equal"),
         ("homeLat", 48.1, "incomplete_coordinate"),
     ],

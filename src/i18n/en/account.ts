@@ -58,7 +58,8 @@ export const account = {
     effects: {
       access: {
         title: 'You are signed out everywhere',
-        subtitle: 'Your data leaves this phone at once, including entries that have not synced.',
+        subtitle:
+          'Your data leaves this phone at once, including entries that have not synced, and your other signed-in phones when they next connect.',
       },
       community: {
         title: 'Your name disappears',

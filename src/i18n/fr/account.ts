@@ -64,7 +64,8 @@ export const account: typeof english = {
     effects: {
       access: {
         title: 'Vos appareils sont déconnectés',
-        subtitle: 'Vos données quittent aussitôt ce téléphone, même les saisies non synchronisées.',
+        subtitle:
+          'Vos données quittent aussitôt ce téléphone, même les saisies non synchronisées, et vos autres appareils dès qu’ils sont en ligne.',
       },
       community: {
         title: 'Votre nom disparaît',

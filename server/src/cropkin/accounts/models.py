@@ -95,6 +95,15 @@ class AuthSession(Base):
     code_verified_at: Mapped[datetime | None]
 
 
+class DeletedAccountToken(Base):
+    """Tells a device to erase its local data. It outlives the purge, so it references no user."""
+
+    __tablename__ = "deleted_account_tokens"
+
+    token_hash: Mapped[bytes] = mapped_column(primary_key=True)
+    expires_at: Mapped[datetime]
+
+
 class Identity(Base):
     __tablename__ = "identities"
 

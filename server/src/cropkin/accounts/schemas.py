@@ -16,7 +16,11 @@ from cropkin.core.schemas import Latitude, Longitude, Name, Note, Schema
 
 MAX_CREDENTIAL_LENGTH = 8_192
 
-load_time_zones = cache(available_timezones)
+
+@cache
+def load_time_zones() -> set[str]:
+    # "localtime" differs between hosts, and "Factory" is a placeholder.
+    return available_timezones() - {"localtime", "Factory"}
 
 
 def validate_password_size(password: str) -> str:

@@ -1,3 +1,5 @@
+from contextlib import suppress
+
 from pydantic import MISSING
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
@@ -6,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from cropkin.accounts.models import User
 from cropkin.accounts.passwords import hash_password, verify_password
 from cropkin.accounts.schemas import UserUpdate
+from cropkin.accounts.sessions import AccountDeletedError
 from cropkin.catalog.service import resolve_crops
 from cropkin.core.database import assign_columns
 from cropkin.core.errors import ConflictError, InvalidFieldError, UnauthorizedError
@@ -28,8 +31,9 @@ async def authenticate_password(session: AsyncSession, *, email: str, password: 
     user = await session.scalar(select(User).where(User.email == email))
     password_hash = user.password_hash if user else None
     if await verify_password(password, password_hash) and user is not None:
-        # The password may have been revoked while bcrypt ran.
-        await lock_user(session, user)
+        # The password may have been revoked while bcrypt ran. A deletion revokes it too.
+        with suppress(AccountDeletedError):
+            await lock_user(session, user)
         if user.password_hash == password_hash:
             return user
     raise UnauthorizedError("invalid_credentials", "email or password is incorrect")
@@ -38,6 +42,9 @@ async def authenticate_password(session: AsyncSession, *, email: str, password: 
 async def lock_user(session: AsyncSession, user: User) -> None:
     """Take the row lock that serializes the writes of user, and reload its columns."""
     await session.refresh(user, with_for_update={"key_share": True})
+    # The deletion can commit while the request waits for the lock.
+    if user.deletion_requested_at is not None:
+        raise AccountDeletedError
 
 
 async def lock_user_by_email(session: AsyncSession, *, email: str) -> User | None:

@@ -6,11 +6,11 @@ from functools import partial
 from hashlib import sha256
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, event, select, update
+from sqlalchemy import ColumnElement, delete, event, insert, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Session
 
-from cropkin.accounts.models import AuthSession, User
+from cropkin.accounts.models import AuthSession, DeletedAccountToken, User
 from cropkin.core.errors import UnauthorizedError
 from cropkin.core.events import SessionEndedMessage, publish_message
 
@@ -22,6 +22,11 @@ RENEWAL_INTERVAL = timedelta(days=1)
 class SessionExpiredError(UnauthorizedError):
     def __init__(self) -> None:
         super().__init__("session_expired", "bearer token is unknown or expired")
+
+
+class AccountDeletedError(UnauthorizedError):
+    def __init__(self) -> None:
+        super().__init__("account_deleted", "bearer token belongs to a deleted account")
 
 
 def hash_token(token: str) -> bytes:
@@ -72,6 +77,8 @@ async def authenticate_token(session: AsyncSession, *, token: str) -> User:
     )
     row = result.one_or_none()
     if row is None:
+        if await session.get(DeletedAccountToken, hash_token(token)):
+            raise AccountDeletedError
         raise SessionExpiredError
 
     user, expires_at = row
@@ -93,3 +100,15 @@ async def revoke_sessions(session: AsyncSession, condition: ColumnElement[bool])
 
 async def revoke_token(session: AsyncSession, *, token: str) -> None:
     await revoke_sessions(session, AuthSession.token_hash == hash_token(token))
+
+
+async def revoke_deleted_account_sessions(session: AsyncSession, *, user_id: UUID) -> None:
+    """Revoke every session of user_id, so that its token raises AccountDeletedError."""
+    is_own_session = AuthSession.user_id == user_id
+    await session.execute(
+        insert(DeletedAccountToken).from_select(
+            ["token_hash", "expires_at"],
+            select(AuthSession.token_hash, AuthSession.expires_at).where(is_own_session),
+        )
+    )
+    await revoke_sessions(session, is_own_session)

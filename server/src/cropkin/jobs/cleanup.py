@@ -2,7 +2,7 @@ from datetime import timedelta
 
 from sqlalchemy import delete, exists, func, select, union_all
 
-from cropkin.accounts.models import AuthSession, MailCode
+from cropkin.accounts.models import AuthSession, DeletedAccountToken, MailCode
 from cropkin.activities.models import Activity
 from cropkin.community.models import Post
 from cropkin.core.rate_limits import RateLimitCounter
@@ -31,6 +31,7 @@ async def delete_expired_rows(context: JobContext) -> None:
     now = context.started_at
     statements = [
         delete(AuthSession).where(AuthSession.expires_at <= now),
+        delete(DeletedAccountToken).where(DeletedAccountToken.expires_at <= now),
         delete(MailCode).where(MailCode.expires_at <= now),
         delete(RateLimitCounter).where(RateLimitCounter.expires_at <= now),
         delete(Notification).where(Notification.created_at <= now - NOTIFICATION_RETENTION),

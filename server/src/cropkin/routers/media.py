@@ -10,7 +10,12 @@ from cropkin.core import limits
 from cropkin.core.errors import NotFoundError
 from cropkin.media.schemas import PhotoSize, UploadResponse
 from cropkin.media.service import get_photo_path, store_photos
-from cropkin.routers.dependencies import AppSettings, CurrentUser, DatabaseSession
+from cropkin.routers.dependencies import (
+    AppSessionFactory,
+    AppSettings,
+    CurrentUser,
+    DatabaseSession,
+)
 from cropkin.use_cases.photo_access import get_visible_photo
 
 router = APIRouter(prefix="/media", tags=["media"])
@@ -20,18 +25,22 @@ router = APIRouter(prefix="/media", tags=["media"])
 async def upload_photos(
     files: Annotated[list[UploadFile], File(max_length=limits.MAX_PHOTOS)],
     session: DatabaseSession,
+    session_factory: AppSessionFactory,
     settings: AppSettings,
     user: CurrentUser,
     ids: Annotated[list[UUID] | None, Form()] = None,
 ) -> UploadResponse:
     """`ids` optionally gives each file its id, so that its URL is known before the upload."""
-    urls = await store_photos(
-        session,
-        owner_id=user.id,
-        uploads=files,
-        photo_ids=ids or [uuid4() for _ in files],
-        media_directory=settings.media_directory,
-    )
+    # The commit returns the request's connection to the pool before the images are encoded.
+    await session.commit()
+    async with session_factory.begin() as upload_session:
+        urls = await store_photos(
+            upload_session,
+            owner_id=user.id,
+            uploads=files,
+            photo_ids=ids or [uuid4() for _ in files],
+            media_directory=settings.media_directory,
+        )
     return UploadResponse(urls=urls)
 
 

@@ -5,8 +5,8 @@ from sqlalchemy import delete, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from cropkin.accounts.apple_client import AppleClient
-from cropkin.accounts.models import AppleToken, AuthSession, Identity, User
-from cropkin.accounts.sessions import revoke_sessions
+from cropkin.accounts.models import AppleToken, Identity, User
+from cropkin.accounts.sessions import revoke_deleted_account_sessions
 from cropkin.community.models import Follow, Membership, Place, Post
 from cropkin.core.database import SessionFactory
 from cropkin.gamification.models import ChallengeMembership, LeaderboardEntry
@@ -24,7 +24,7 @@ async def request_account_deletion(session: AsyncSession, *, user: User) -> None
     user.display_name = ""
     user.home_lat = user.home_lng = None
     user.is_moderator = False
-    await revoke_sessions(session, AuthSession.user_id == user.id)
+    await revoke_deleted_account_sessions(session, user_id=user.id)
     for model in (Identity, Membership, ChallengeMembership, LeaderboardEntry):
         await session.execute(delete(model).filter_by(user_id=user.id))
     await session.execute(

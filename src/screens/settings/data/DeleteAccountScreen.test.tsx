@@ -108,7 +108,7 @@ it('confirms the deletion when another request gets a 401 before its response', 
       new Promise((resolve) =>
         api.setHandler('POST /media', () => {
           setTimeout(() => resolve({ data: api.user }), 100);
-          return buildErrorResponse(401);
+          return buildErrorResponse(401, 'account_deleted');
         }),
       ),
   );
@@ -143,7 +143,7 @@ it('returns to sign-in and keeps the queue when the session had expired', async 
 it('erases the account when the response is lost and the token is then refused', async () => {
   const { api, listKeys } = await openDeletion();
   api.setHandler('DELETE /me', () => {
-    api.setHandler('GET /sync', () => buildErrorResponse(401));
+    api.setHandler('GET /sync', () => buildErrorResponse(401, 'account_deleted'));
     return 'timeout';
   });
 
@@ -151,4 +151,15 @@ it('erases the account when the response is lost and the token is then refused',
 
   await screen.findByText(CONFIRMATION);
   await waitFor(async () => expect(await listKeys('own-id')).toEqual([]));
+});
+
+it('erases the data of an account that another device has deleted', async () => {
+  const { api, photoFiles, listKeys, restartApp } = await openDeletion();
+  api.setHandler('GET /sync', () => buildErrorResponse(401, 'account_deleted'));
+
+  await restartApp();
+
+  await screen.findByText(CONFIRMATION);
+  await waitFor(async () => expect(await listKeys('own-id')).toEqual([]));
+  expect([...photoFiles.photoIds]).toEqual(['other-id']);
 });
