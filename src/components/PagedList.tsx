@@ -7,6 +7,7 @@ import { Banner } from './Banner';
 import { LoadError } from './LoadError';
 import { RowGroupItem } from './RowGroupItem';
 import { SkeletonRows } from './SkeletonRows';
+import { ToastSlot } from './ToastSlot';
 import { useContentPadding } from '../hooks/useContentPadding';
 import type { PagedQuery } from '../hooks/usePagedQuery';
 import { useRefreshControl } from '../hooks/useRefreshControl';
@@ -54,45 +55,48 @@ export function PagedList<Item extends { id: string }>({
   }, [isEndReached, nextPageStatus, fetchNextPage]);
 
   return (
-    <FlashList
-      ref={ref}
-      data={items ?? []}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item, index }) =>
-        layout === 'rows' ? (
-          <RowGroupItem isFirst={index === 0} isLast={item.id === lastId}>
-            {renderItem(item)}
-          </RowGroupItem>
-        ) : (
-          <View style={styles.card}>{renderItem(item)}</View>
-        )
-      }
-      ListHeaderComponent={header}
-      ListEmptyComponent={items && nextPageStatus === 'none' ? emptyState : placeholder}
-      ListFooterComponent={
-        nextPageStatus === 'none' ? null : (
-          <View style={styles.footer}>
-            {nextPageStatus === 'failed' ? (
-              <Banner
-                tone="warning"
-                icon="cloud-offline-outline"
-                message={t('common.loadFailed')}
-                action={{ label: t('common.retry'), onPress: fetchNextPage }}
-              />
-            ) : (
-              <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />
-            )}
-          </View>
-        )
-      }
-      onEndReached={() => setReachedId(lastId)}
-      onEndReachedThreshold={2}
-      maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
-      refreshControl={refreshControl}
-      contentContainerStyle={padding}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-    />
+    <>
+      <FlashList
+        ref={ref}
+        data={items ?? []}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item, index }) =>
+          layout === 'rows' ? (
+            <RowGroupItem isFirst={index === 0} isLast={item.id === lastId}>
+              {renderItem(item)}
+            </RowGroupItem>
+          ) : (
+            <View style={styles.card}>{renderItem(item)}</View>
+          )
+        }
+        ListHeaderComponent={header}
+        ListEmptyComponent={items && nextPageStatus === 'none' ? emptyState : placeholder}
+        ListFooterComponent={
+          nextPageStatus === 'none' ? null : (
+            <View style={styles.footer}>
+              {nextPageStatus === 'failed' ? (
+                <Banner
+                  tone="warning"
+                  icon="cloud-offline-outline"
+                  message={t('common.loadFailed')}
+                  action={{ label: t('common.retry'), onPress: fetchNextPage }}
+                />
+              ) : (
+                <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />
+              )}
+            </View>
+          )
+        }
+        onEndReached={() => setReachedId(lastId)}
+        onEndReachedThreshold={2}
+        maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
+        refreshControl={refreshControl}
+        contentContainerStyle={padding}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+      />
+      <ToastSlot />
+    </>
   );
 }
 

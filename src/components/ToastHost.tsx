@@ -1,5 +1,6 @@
-import { useCallback, useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
+import without from 'lodash/without';
+import { useCallback, useState, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { ToastContainer } from 'react-native-root-toast';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,54 +8,45 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
-import { ShowToastContext, ToastHeightContext, type ToastContent } from '../hooks/useShowToast';
+import {
+  RegisterToastSlotContext,
+  ShowToastContext,
+  ToastHeightContext,
+  ToastTopContext,
+} from '../hooks/useShowToast';
+import { useToastQueue } from '../hooks/useToastQueue';
 import { createThemedStyles } from '../theme/ThemeContext';
 import { radii, sizes, spacing } from '../theme/tokens';
 
 type Props = { children: ReactNode };
-
-const CONFIRMATION_DURATION_MS = 2_500;
-const NOTICE_DURATION_MS = 6_000;
-
-function isConfirmation({ kind = 'confirmation' }: ToastContent): boolean {
-  return kind === 'confirmation';
-}
-
-/** A confirmation answers the user's last tap, so it shows at once. Other kinds are queued. */
-function enqueueToast(queue: ToastContent[], toast: ToastContent): ToastContent[] {
-  const others = queue.filter(({ message }) => message !== toast.message);
-  if (isConfirmation(toast)) return [toast, ...others.filter((item) => !isConfirmation(item))];
-  return [...others.filter((item) => !isConfirmation(item) || item.action), toast];
-}
 
 export function ToastHost({ children }: Props): ReactNode {
   const styles = useStyles();
   const bottomInset = useSafeAreaInsets().bottom;
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const width = useWindowDimensions().width - 2 * spacing.lg;
-  const [queue, setQueue] = useState<ToastContent[]>([]);
+  const { toast, showToast, dismissToast } = useToastQueue();
+  const [slots, setSlots] = useState<{ bottom: number }[]>([]);
   const [toastHeight, setToastHeight] = useState<number>(sizes.control);
   const [actionWidth, setActionWidth] = useState<number>(sizes.touchTarget);
-  const [toast] = queue;
-  const bottom = Math.max(bottomInset, keyboardHeight) + sizes.toastOffset;
+  const activeSlot = keyboardHeight === 0 ? slots.at(-1) : undefined;
+  const bottom = activeSlot
+    ? Math.max(activeSlot.bottom, bottomInset) + spacing.md
+    : Math.max(bottomInset, keyboardHeight) + sizes.toastOffset;
 
-  const showToast = useCallback(
-    (content: ToastContent) => setQueue((current) => enqueueToast(current, content)),
-    [],
-  );
-  const dismissToast = useCallback(() => setQueue((current) => current.slice(1)), []);
-
-  useEffect(() => {
-    if (!toast) return undefined;
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const isBrief = isConfirmation(toast) && !toast.action;
-    const timer = setTimeout(dismissToast, isBrief ? CONFIRMATION_DURATION_MS : NOTICE_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [toast, dismissToast]);
+  const registerSlot = useCallback((slotBottom: number) => {
+    const slot = { bottom: slotBottom };
+    setSlots((current) => [...current, slot]);
+    return () => setSlots((current) => without(current, slot));
+  }, []);
 
   return (
     <ShowToastContext value={showToast}>
-      <ToastHeightContext value={toast ? toastHeight : 0}>{children}</ToastHeightContext>
+      <RegisterToastSlotContext value={registerSlot}>
+        <ToastTopContext value={toast ? bottom + toastHeight : 0}>
+          <ToastHeightContext value={toast ? toastHeight : 0}>{children}</ToastHeightContext>
+        </ToastTopContext>
+      </RegisterToastSlotContext>
       {toast && (
         <ToastContainer
           visible

@@ -2,8 +2,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ToastHeightContext } from './useShowToast';
-import { sizes } from '../theme/tokens';
+import { ToastTopContext } from './useShowToast';
 
 /** Returns 0 on a screen outside the tabs. */
 function useTabBarHeight(): number {
@@ -17,7 +16,5 @@ export function useBottomInset(): number {
 
 /** Returns the distance from this screen's bottom edge to the top of the visible toast, or 0. */
 export function useToastInset(): number {
-  const toastHeight = useContext(ToastHeightContext);
-  const toastBottom = useSafeAreaInsets().bottom + sizes.toastOffset - useTabBarHeight();
-  return toastHeight > 0 ? toastBottom + toastHeight : 0;
+  return Math.max(useContext(ToastTopContext) - useTabBarHeight(), 0);
 }

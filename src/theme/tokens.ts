@@ -8,7 +8,7 @@ export const sizes = {
   touchTarget: 44,
   control: 52,
   tabBar: 64,
-  /** Puts a toast above both the tab bar and a form's footer. */
+  /** Puts a toast that has no slot above both the tab bar and a form's footer. */
   toastOffset: 84,
   /** Bottom padding that lets the end of a list scroll clear of the floating button. */
   floatingButtonInset: 96,

@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
+import { ToastSlot } from '../../components/ToastSlot';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { spacing } from '../../theme/tokens';
@@ -25,6 +26,7 @@ export function MapPanel({ itemCount, onOpenList, onAddPlace, children }: Props)
       <ScrollView aria-live="polite" alwaysBounceVertical={false}>
         {children}
       </ScrollView>
+      <ToastSlot />
       <View style={styles.buttons}>
         <ButtonRow>
           <Button

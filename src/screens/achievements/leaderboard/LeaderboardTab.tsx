@@ -6,6 +6,7 @@ import { BoardFilters } from './BoardFilters';
 import { EntryList } from './EntryList';
 import { OwnEntryFooter } from './OwnEntryFooter';
 import { StaleCopyBanner } from '../../../components/StaleCopyBanner';
+import { ToastSlot } from '../../../components/ToastSlot';
 import { getDefaultSelection, type BoardSelection } from '../../../domain/leaderboards';
 import { spacing } from '../../../theme/tokens';
 import { useLeaderboard, useLeaderboardOptions } from '../queries';
@@ -39,6 +40,7 @@ export function LeaderboardTab(): ReactNode {
             isPastMonth={isPastMonth}
             banner={<StaleCopyBanner query={query} />}
           />
+          <ToastSlot />
           <OwnEntryFooter leaderboard={leaderboard} isPastMonth={isPastMonth} />
         </>
       ) : (
