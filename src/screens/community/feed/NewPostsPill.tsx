@@ -2,33 +2,46 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Chip } from '../../../components/Chip';
+import { AppText } from '../../../components/AppText';
+import { Icon } from '../../../components/Icon';
+import { Touchable } from '../../../components/Touchable';
 import { createThemedStyles } from '../../../theme/ThemeContext';
-import { radii, spacing } from '../../../theme/tokens';
+import { radii, sizes, spacing } from '../../../theme/tokens';
 
 type Props = { count: number; onPress: () => void };
 
+/** Centered on the feed's top edge, where it covers only the padding of the first card. */
 export function NewPostsPill({ count, onPress }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View aria-live="polite" style={styles.pill}>
-      <Chip
-        isSelected
-        icon="arrow-up"
-        label={t('community.feed.newPosts', { count })}
-        onPress={onPress}
-      />
-    </View>
+    <Touchable aria-live="polite" onPress={() => onPress()} style={styles.touchTarget}>
+      <View style={styles.pill}>
+        <Icon name="arrow-up" size={16} color="onFill" />
+        <AppText variant="captionStrong" color="onFill">
+          {t('community.feed.newPosts', { count })}
+        </AppText>
+      </View>
+    </Touchable>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  pill: {
+  touchTarget: {
     position: 'absolute',
-    top: spacing.sm,
+    top: spacing.xs - sizes.touchTarget / 2,
+    height: sizes.touchTarget,
     alignSelf: 'center',
+    justifyContent: 'center',
+  },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
     borderRadius: radii.pill,
-    boxShadow: `0 4px 16px ${colors.shadow}`,
+    backgroundColor: colors.primaryFill,
+    boxShadow: `0 2px 6px ${colors.shadow}`,
   },
 }));
