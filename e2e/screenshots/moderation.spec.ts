@@ -10,7 +10,7 @@ test('moderation queue', async ({ phone, capture }) => {
   }
 
   await openModerationQueue(phone);
-  for (const kind of ['places', 'comments', 'posts'] as const)
+  for (const kind of ['place', 'comment', 'post'] as const)
     await captureList(t(`moderation.kinds.${kind}`), kind);
   for (const section of ['hidden', 'suspended'] as const)
     await captureList(t(`moderation.sections.${section}`), section);

@@ -22,7 +22,7 @@ async function signUpWithPlot(centroid: Coordinate = { lat: 48.1, lng: -1.7 }) {
   return { account, plot: await account.createPlot({ centroid }) };
 }
 
-test('acceptance check 6: with location denied, the map centres on the profile region', async ({
+test('acceptance check 6: with location denied, the map centers on the profile region', async ({
   phone,
 }) => {
   const { account } = await signUpWithPlot({ lat: 43.3, lng: 2.6 });
@@ -31,7 +31,9 @@ test('acceptance check 6: with location denied, the map centres on the profile r
 
   await openMap(phone, account);
 
-  await expect(phone.getText(`Location is off, so the map is centred on ${nameEn}.`)).toBeVisible();
+  await expect(
+    phone.getText(`Location is off, so the map is centered on ${nameEn}.`),
+  ).toBeVisible();
   const markerCenter = await getCenter(phone.getControl('button', 'Centroid market'));
   const { x, y } = await getCenter(getMap(phone));
   expect(markerCenter).toEqual({ x: expect.closeTo(x, 0), y: expect.closeTo(y, 0) });
@@ -50,7 +52,7 @@ test('a place is added by long press, edited and removed', async ({ phone }) => 
   await phone.page.mouse.up();
   await phone.press('Garden', 'radio');
   await phone.fill('Name', 'Mill garden');
-  await phone.fill('Opening times (optional)', 'Sundays');
+  await phone.fill('Opening hours (optional)', 'Sundays');
   await phone.press('Save');
   await expect(phone.getText(/^6\.4\skm · Garden · Sundays$/)).toBeVisible();
 
@@ -79,7 +81,6 @@ test('a place of another grower is reported', async ({ phone }) => {
   await phone.press('Report place');
   await phone.press(phone.t('community.report.reasons.spam'), 'radio');
   await phone.press(phone.t('community.report.send'));
-  await phone.press('Quay market');
 
   await expect(phone.getText('Reported')).toBeVisible();
 });

@@ -2983,14 +2983,17 @@ export type ModeratedComment = {
   postId: string;
   reports: ReportResponse[];
   isAuthorSuspended: boolean;
+  postText: string;
 };
 export type PageModeratedComment = {
   items: ModeratedComment[];
   nextCursor: string | null;
 };
-export type ModerationAction = "hide" | "restore";
+export type ModerationAction = "hide" | "restore" | "reopen";
 export type ModerationRequest = {
   action: ModerationAction;
+  /** The status that the moderator saw. If a decision has changed it, 409 */
+  expectedStatus?: ContentStatus | null;
 };
 export type ModeratedPlace = {
   id: string;

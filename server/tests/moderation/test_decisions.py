@@ -91,6 +91,12 @@ async def test_one_report_queues_a_comment_with_its_reason(moderator, reported_c
     assert (item["id"], item["reports"][0]["reason"]) == (reported_comment["id"], "Rude")
 
 
+async def test_a_queued_comment_has_the_text_of_its_post(moderator, post, reported_comment):
+    [item] = await moderator.list_items("/moderation/comments")
+
+    assert item["postText"] == post["text"]
+
+
 async def test_a_hidden_comment_leaves_the_post(grower, moderator, post, reported_comment):
     await moderator.post(f"/moderation/comments/{reported_comment['id']}", json={"action": "hide"})
 

@@ -2,11 +2,26 @@ from tests.factories import build_comment_body, build_post_body
 from tests.responses import get_error, get_ids
 
 
-async def test_a_suspended_user_cannot_post_or_comment(grower, moderator, post):
+async def test_a_suspended_user_cannot_post(grower, moderator, post):
     await moderator.suspend_user(grower)
 
-    for path, body in [("/posts", build_post_body()), ("/comments", build_comment_body(post))]:
-        assert get_error(await grower.post(path, json=body)) == (403, "posting_suspended")
+    response = await grower.post("/posts", json=build_post_body())
+
+    assert get_error(response) == (403, "posting_suspended")
+
+
+async def test_a_suspended_user_cannot_comment(grower, moderator, post):
+    await moderator.suspend_user(grower)
+
+    response = await grower.post("/comments", json=build_comment_body(post))
+
+    assert get_error(response) == (403, "posting_suspended")
+
+
+async def test_a_moderator_cannot_suspend_their_own_account(moderator):
+    response = await moderator.put(f"/moderation/suspensions/{moderator.user.id}")
+
+    assert get_error(response) == (409, "own_account")
 
 
 async def test_a_suspended_user_is_listed(grower, moderator):

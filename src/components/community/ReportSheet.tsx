@@ -1,10 +1,9 @@
-import type { SerializedError } from '@reduxjs/toolkit';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ApiError } from '../../api/apiClient';
 import { limits } from '../../domain/limits.generated';
 import { REPORT_REASON_CODES } from '../../domain/reportReasons';
+import type { RequestResult } from '../../hooks/useRequestFeedback';
 import { useShowToast } from '../../hooks/useShowToast';
 import { describeError } from '../../i18n/describeError';
 import { AppText } from '../AppText';
@@ -18,7 +17,7 @@ import { Sheet } from '../Sheet';
 
 type Props = {
   title: string;
-  sendReport: (reason: string) => Promise<{ error?: ApiError | SerializedError }>;
+  sendReport: (reason: string) => Promise<RequestResult>;
   onClose: () => void;
 };
 
@@ -30,7 +29,7 @@ export function ReportSheet({ title, sendReport, onClose }: Props): ReactNode {
   const [selectedKind, setSelectedKind] = useState<(typeof REASON_KINDS)[number]>();
   const [customReason, setCustomReason] = useState('');
   const [isSending, setIsSending] = useState(false);
-  const [error, setError] = useState<ApiError | SerializedError>();
+  const [error, setError] = useState<RequestResult['error']>();
   const isCustom = selectedKind === 'other';
   const reason = isCustom ? customReason.trim() : (selectedKind ?? '');
 

@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PublicUser } from '../../api/generated';
-import { useModerationCommands } from '../../hooks/useModerationCommands';
+import { useSetSuspended } from '../../hooks/useSetSuspended';
 import { AlertDialog } from '../AlertDialog';
 
 type Props = { user: PublicUser; onClose: () => void };
 
 export function SuspendDialog({ user, onClose }: Props): ReactNode {
   const { t } = useTranslation();
-  const { setSuspended } = useModerationCommands();
+  const setSuspended = useSetSuspended();
   return (
     <AlertDialog
       isDestructive

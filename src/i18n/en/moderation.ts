@@ -1,8 +1,8 @@
 export const moderation = {
   title: 'Moderation queue',
   sections: { reported: 'Reported', hidden: 'Hidden', suspended: 'Suspended' },
-  kinds: { posts: 'Posts', comments: 'Comments', places: 'Places' },
-  placeKinds: { farm: 'Farm', market: 'Market', garden: 'Garden' },
+  kinds: { post: 'Posts', comment: 'Comments', place: 'Places' },
+  review: { post: 'Review posts', comment: 'Review comments', place: 'Review places' },
   reportCount_one: '{{count}} report',
   reportCount_other: '{{count}} reports',
   hide: 'Hide',
@@ -10,6 +10,8 @@ export const moderation = {
   keep: 'Keep',
   placeMap: 'Map of {{name}}',
   openPost: 'Open post',
+  parentPost: 'In reply to this post',
+  appeal: 'Appeal',
   suspension: {
     action: 'Suspend author',
     profileAction: 'Suspend from posting',
@@ -19,10 +21,14 @@ export const moderation = {
     confirm: 'Suspend',
     tag: 'Author suspended',
     lift: 'Reinstate',
+    liftNamed: 'Reinstate {{name}}',
+    listMessage:
+      'Suspended growers can still read and keep their logbook, but cannot post, comment, share or add places.',
   },
   toasts: {
     hide: 'Hidden from the community',
     restore: 'Visible to all, and its reports dismissed',
+    undone: 'Decision undone',
     suspended: '{{name}} can no longer post',
     lifted: '{{name}} can post again',
   },

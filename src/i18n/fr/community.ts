@@ -37,6 +37,8 @@ export const community: typeof english = {
     commentCount_other: '{{count}} commentaires',
     options: 'Options de la publication',
     report: 'Signaler la publication',
+    reported: 'Signalée',
+    keep: 'Conserver la publication',
     hide: 'Masquer la publication',
     restore: 'Rétablir la publication',
     delete: 'Supprimer la publication',
@@ -44,20 +46,24 @@ export const community: typeof english = {
     deleteMessage: 'Ses j’aime et ses commentaires disparaîtront aussi. C’est définitif.',
     unshareMessage: 'L’activité reste dans votre journal et redevient privée.',
     deleted: 'Publication supprimée',
-    hidden:
-      'La modération a masqué cette publication. Seuls son auteur et les modérateurs la voient.',
+    hiddenForAuthor:
+      'La modération a masqué cette publication. Les autres membres ne la voient plus.',
+    hiddenForModerator: 'Masquée. Seuls son auteur et les modérateurs la voient.',
     goneTitle: 'Cette publication n’est plus disponible',
     goneMessage: 'Elle a peut-être été supprimée par son auteur ou masquée par la modération.',
   },
   comment: {
     listTitle: 'Commentaires',
-    order: 'Récents d’abord',
+    showEarlier: 'Commentaires précédents',
+    closed: 'Les commentaires sont fermés tant que la publication est masquée.',
     empty: 'Aucun commentaire. Posez une question ou partagez une astuce.',
     field: 'Commenter',
     send: 'Envoyer le commentaire',
     unsent: 'Votre commentaire n’a pas été envoyé',
     options: 'Options du commentaire',
     report: 'Signaler le commentaire',
+    reported: 'Signalé',
+    keep: 'Conserver le commentaire',
     hide: 'Masquer le commentaire',
     restore: 'Rétablir le commentaire',
     delete: 'Supprimer le commentaire',
@@ -78,7 +84,6 @@ export const community: typeof english = {
     customReason: 'Votre motif',
     send: 'Envoyer le signalement',
     sent: 'Signalement envoyé. Merci.',
-    reported: 'Signalée',
   },
   composer: {
     title: 'Nouvelle publication',
@@ -167,6 +172,8 @@ export const community: typeof english = {
     unblocked: 'Vous avez débloqué {{name}}',
     profileNotice: 'Vous avez bloqué cette personne : ses publications ne s’affichent pas.',
     listTitle: 'Personnes bloquées',
+    listMessage:
+      'Vous ne voyez ni les publications, ni les commentaires, ni les lieux de ces personnes, et inversement. Elles ne sont pas prévenues.',
     emptyTitle: 'Personne n’est bloqué',
     emptyMessage:
       'Vous pouvez bloquer quelqu’un depuis son profil, ou depuis le menu d’une publication ou d’un commentaire.',

@@ -56,6 +56,7 @@ export const map: typeof english = {
     removed: 'Lieu retiré',
     report: 'Signaler le lieu',
     reported: 'Signalé',
+    hide: 'Masquer le lieu',
   },
   form: {
     createTitle: 'Nouveau lieu',

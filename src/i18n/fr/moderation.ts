@@ -3,8 +3,12 @@ import type { moderation as english } from '../en/moderation';
 export const moderation: typeof english = {
   title: 'File de modération',
   sections: { reported: 'Signalés', hidden: 'Masqués', suspended: 'Suspendus' },
-  kinds: { posts: 'Publications', comments: 'Commentaires', places: 'Lieux' },
-  placeKinds: { farm: 'Ferme', market: 'Marché', garden: 'Jardin' },
+  kinds: { post: 'Publications', comment: 'Commentaires', place: 'Lieux' },
+  review: {
+    post: 'Voir les publications',
+    comment: 'Voir les commentaires',
+    place: 'Voir les lieux',
+  },
   reportCount_one: '{{count}} signalement',
   reportCount_other: '{{count}} signalements',
   hide: 'Masquer',
@@ -12,6 +16,8 @@ export const moderation: typeof english = {
   keep: 'Conserver',
   placeMap: 'Carte : {{name}}',
   openPost: 'Voir la publication',
+  parentPost: 'En réponse à',
+  appeal: 'Contester',
   suspension: {
     action: 'Suspendre l’auteur',
     profileAction: 'Suspendre ce membre',
@@ -21,10 +27,14 @@ export const moderation: typeof english = {
     confirm: 'Suspendre',
     tag: 'Auteur suspendu',
     lift: 'Réintégrer',
+    liftNamed: 'Réintégrer {{name}}',
+    listMessage:
+      'Les membres suspendus peuvent lire et tenir leur journal, mais plus publier, commenter, partager ni ajouter de lieu.',
   },
   toasts: {
     hide: 'Contenu masqué',
     restore: 'Contenu visible, signalements classés',
+    undone: 'Décision annulée',
     suspended: '{{name}} ne peut plus publier',
     lifted: '{{name}} peut de nouveau publier',
   },

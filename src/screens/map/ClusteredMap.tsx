@@ -2,11 +2,12 @@ import { useMemo, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
-import { ClusterPin } from './ClusterPin';
 import { useItemTexts } from './useItemTexts';
 import type { MapCamera } from './useMapCamera';
 import type { Coordinate } from '../../api/generated';
 import { MapDot } from '../../components/map/MapDot';
+import { getClusterSymbol } from '../../components/map/mapSymbols';
+import { SymbolMarker } from '../../components/map/SymbolMarker';
 import {
   buildClusterIndex,
   findExpansionRegion,
@@ -57,12 +58,13 @@ export function ClusteredMap({
     const count = cluster.items.length;
     const singleItem = count === 1 ? firstItem : undefined;
     const isSelected = cluster.items.some(({ id }) => id === selectedId);
+    const symbol = getClusterSymbol(cluster.items);
     return {
       // Android does not redraw a marker whose content changes in place, so the id covers its look.
-      id: [firstItem?.id, firstItem?.layer, count, isSelected].join(':'),
+      id: [firstItem?.id, symbol, count, isSelected].join(':'),
       coordinate: cluster.coordinate,
       label: singleItem ? getTitle(singleItem) : t('map.cluster', { count }),
-      children: <ClusterPin items={cluster.items} isSelected={isSelected} />,
+      children: <SymbolMarker symbol={symbol} itemCount={count} isSelected={isSelected} />,
       onPress: () => (singleItem ? onSelect(singleItem.id) : expandCluster(cluster)),
     };
   }

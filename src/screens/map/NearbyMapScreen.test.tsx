@@ -35,7 +35,7 @@ describe('location', () => {
   it('searches around the region centroid when permission is denied', async () => {
     const { api } = await renderMap();
 
-    await screen.findByText('Location is off, so the map is centred on Brittany.');
+    await screen.findByText('Location is off, so the map is centered on Brittany.');
     expect(api.getRequests('GET /places')[0]?.params).toMatchObject({
       lat: BRITTANY.lat,
       lng: BRITTANY.lng,
@@ -73,7 +73,7 @@ describe('location', () => {
 
     await pressButton('Map');
 
-    await screen.findByText('Offline. The map is centred on Brittany and shows your plots.');
+    await screen.findByText('Offline. The map is centered on Brittany and shows your plots.');
     expect(screen.getByLabelText('Kitchen garden')).toBeOnTheScreen();
     expect(getCurrentPositionAsync).not.toHaveBeenCalled();
   });
@@ -84,7 +84,7 @@ describe('location', () => {
     api.isOffline = true;
     await restartApp();
     await pressButton('Map');
-    await screen.findByText(/^Offline. The map is centred/);
+    await screen.findByText(/^Offline. The map is centered/);
 
     api.isOffline = false;
     await act(() => jest.runOnlyPendingTimersAsync());

@@ -89,11 +89,7 @@ export function NearbyMapScreen(): ReactNode {
         onAddPlace={() => addPlace(camera.visibleRegion.center)}
       >
         {selectedItem ? (
-          <SelectedItemCard
-            key={selectedItem.id}
-            item={selectedItem}
-            onDeselect={() => setSelectedId(undefined)}
-          />
+          <SelectedItemCard key={selectedItem.id} item={selectedItem} />
         ) : (
           <NearbySummary nearby={nearby} isFiltered={hiddenLayers.length > 0} />
         )}

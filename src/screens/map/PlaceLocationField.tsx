@@ -2,12 +2,11 @@ import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getSymbolTone, MapItemIcon } from './MapItemIcon';
-import { MarkerDisc } from './MarkerDisc';
 import type { Coordinate, PlaceKind } from '../../api/generated';
 import { Card } from '../../components/Card';
 import { Field } from '../../components/form/Field';
 import { MapButton } from '../../components/map/MapButton';
+import { SymbolMarker } from '../../components/map/SymbolMarker';
 import { getPlaceRegion } from '../../domain/nearbyRegions';
 import { getPointRegion } from '../../domain/plotRegions';
 import { useDeviceLocation, type LocationFailure } from '../../hooks/useDeviceLocation';
@@ -46,11 +45,7 @@ export function PlaceLocationField({ kind, value, onChange }: Props): ReactNode 
     id: kind,
     coordinate: value,
     label: t(`map.placeKinds.${kind}`),
-    children: (
-      <MarkerDisc tone={getSymbolTone(kind)} isSelected>
-        <MapItemIcon symbol={kind} isOnFill />
-      </MarkerDisc>
-    ),
+    children: <SymbolMarker symbol={kind} isSelected />,
     onDragEnd: moveMarker,
   };
 

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import compact from 'lodash/compact';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,55 +9,54 @@ import { ReportSheet } from '../../components/community/ReportSheet';
 import { IconButton } from '../../components/IconButton';
 import { MenuSheet, type MenuItem } from '../../components/MenuSheet';
 import { Tag } from '../../components/Tag';
-import { useShowToast } from '../../hooks/useShowToast';
-import { describeError } from '../../i18n/describeError';
+import { useContentModeration } from '../../hooks/useContentModeration';
+import { useRequestFeedback } from '../../hooks/useRequestFeedback';
+import { useAppSelector } from '../../store/hooks';
+import { selectUser } from '../../store/sessionSlice';
 
-type Props = {
-  place: NearbyPlace;
-  /** Called after a removal or a report, whose toast would cover this button. */
-  onActionComplete: () => void;
-};
+type Props = { place: NearbyPlace };
 
-export function PlaceMenuButton({ place, onActionComplete }: Props): ReactNode {
+export function PlaceMenuButton({ place }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const showToast = useShowToast();
+  const { isModerator } = useAppSelector(selectUser);
+  const trackRequest = useRequestFeedback();
+  const { applyDecision } = useContentModeration(place);
   const [overlay, setOverlay] = useState<'menu' | 'remove' | 'report'>();
   const [deletePlace, { isLoading: isDeleting }] = api.useDeletePlaceMutation();
   const [reportPlace] = api.useReportPlaceMutation();
   const closeOverlay = (): void => setOverlay(undefined);
+  const { id, isOwn, isReportedByViewer } = place;
 
-  async function removePlace(): Promise<void> {
-    const { error } = await deletePlace({ id: place.id });
-    if (error) {
-      showToast({
-        kind: 'error',
-        message: t('common.sync.deleteRejected', { reason: describeError(t, error) }),
-      });
-      return;
-    }
-    onActionComplete();
-    showToast({ message: t('map.place.removed') });
-  }
+  const menuItems = compact<MenuItem>([
+    isOwn && {
+      icon: 'create-outline',
+      label: t('map.place.edit'),
+      onPress: () => navigation.navigate('PlaceForm', { place }),
+    },
+    isOwn && {
+      icon: 'trash-outline',
+      label: t('map.place.remove'),
+      isDestructive: true,
+      onPress: () => setOverlay('remove'),
+    },
+    !isOwn &&
+      !isReportedByViewer && {
+        icon: 'flag-outline',
+        label: t('map.place.report'),
+        onPress: () => setOverlay('report'),
+      },
+    !isOwn &&
+      isModerator && {
+        icon: 'eye-off-outline',
+        label: t('map.place.hide'),
+        isDestructive: true,
+        onPress: () => void applyDecision('hide'),
+      },
+  ]);
 
-  if (place.isReportedByViewer)
+  if (menuItems.length === 0)
     return <Tag tone="warning" icon="flag-outline" label={t('map.place.reported')} />;
-
-  const menuItems: MenuItem[] = place.isOwn
-    ? [
-        {
-          icon: 'create-outline',
-          label: t('map.place.edit'),
-          onPress: () => navigation.navigate('PlaceForm', { place }),
-        },
-        {
-          icon: 'trash-outline',
-          label: t('map.place.remove'),
-          isDestructive: true,
-          onPress: () => setOverlay('remove'),
-        },
-      ]
-    : [{ icon: 'flag-outline', label: t('map.place.report'), onPress: () => setOverlay('report') }];
 
   return (
     <>
@@ -76,18 +76,16 @@ export function PlaceMenuButton({ place, onActionComplete }: Props): ReactNode {
           title={t('map.place.removeTitle')}
           message={t('map.place.removeMessage', { name: place.name })}
           confirmLabel={t('map.place.remove')}
-          onConfirm={removePlace}
+          onConfirm={() =>
+            void trackRequest(deletePlace({ id }), { message: t('map.place.removed') })
+          }
           onClose={closeOverlay}
         />
       )}
       {overlay === 'report' && (
         <ReportSheet
           title={t('map.place.report')}
-          sendReport={async (reason) => {
-            const result = await reportPlace({ id: place.id, reportCreate: { reason } });
-            if (!result.error) onActionComplete();
-            return result;
-          }}
+          sendReport={(reason) => reportPlace({ id, reportCreate: { reason } })}
           onClose={closeOverlay}
         />
       )}

@@ -5,9 +5,9 @@ import { MapItemRow } from './MapItemRow';
 import { PlaceMenuButton } from './PlaceMenuButton';
 import type { MapItem } from '../../domain/mapItems';
 
-type Props = { item: MapItem; onDeselect: () => void };
+type Props = { item: MapItem };
 
-export function SelectedItemCard({ item, onDeselect }: Props): ReactNode {
+export function SelectedItemCard({ item }: Props): ReactNode {
   const navigation = useNavigation();
   switch (item.layer) {
     case 'plot':
@@ -25,11 +25,6 @@ export function SelectedItemCard({ item, onDeselect }: Props): ReactNode {
         />
       );
     default:
-      return (
-        <MapItemRow
-          item={item}
-          trailing={<PlaceMenuButton place={item.place} onActionComplete={onDeselect} />}
-        />
-      );
+      return <MapItemRow item={item} trailing={<PlaceMenuButton place={item.place} />} />;
   }
 }

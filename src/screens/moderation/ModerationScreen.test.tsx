@@ -76,7 +76,7 @@ it('lifts a suspension', async () => {
   api.setHandler(`DELETE /moderation/suspensions/${AUTHOR.id}`, () => ({ status: 204 }));
   await pressControl('Suspended', 'radio');
 
-  await pressControl('Reinstate');
+  await pressControl('Reinstate Allotment 12');
 
   expect(await screen.findByText('Allotment 12 can post again')).toBeOnTheScreen();
 });

@@ -1,10 +1,10 @@
+import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ContentQueue, type ContentKind } from './ContentQueue';
+import { ContentQueue } from './ContentQueue';
 import { SuspendedUserList } from './SuspendedUserList';
-import { api } from '../../api/generated';
 import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
 import { Screen } from '../../components/Screen';
@@ -12,22 +12,25 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { StackHeader } from '../../components/StackHeader';
 import { joinDetails } from '../../domain/text';
 import { useFormat } from '../../hooks/useFormat';
+import { CONTENT_KINDS, useReportedCounts, type ContentKind } from '../../hooks/useReportedCounts';
 import { spacing } from '../../theme/tokens';
+
+/** Without `kind`, the screen opens on the first kind that has reported content. */
+type Props = StaticScreenProps<{ kind: ContentKind } | undefined>;
 
 const SECTIONS = ['reported', 'hidden', 'suspended'] as const;
 
-const KIND_COUNT_FIELDS = [
-  ['posts', 'reportedPostCount'],
-  ['comments', 'reportedCommentCount'],
-  ['places', 'reportedPlaceCount'],
-] as const;
-
-export function ModerationScreen(): ReactNode {
+export function ModerationScreen({ route }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
+  const { counts, refetch } = useReportedCounts();
+  const reportedKinds = CONTENT_KINDS.filter((kind) => counts[kind] > 0);
   const [section, setSection] = useState<(typeof SECTIONS)[number]>('reported');
-  const [selectedKind, setSelectedKind] = useState<ContentKind>('posts');
-  const counts = api.useCountReportedContentQuery(undefined, { refetchOnMountOrArgChange: true });
+  const [selectedKind, setSelectedKind] = useState(
+    route.params?.kind ?? reportedKinds[0] ?? 'post',
+  );
+  const getCount = (kind: ContentKind): number => (section === 'reported' ? counts[kind] : 0);
+  const nextKind = CONTENT_KINDS.find((kind) => kind !== selectedKind && getCount(kind) > 0);
 
   return (
     <Screen>
@@ -41,21 +44,18 @@ export function ModerationScreen(): ReactNode {
         />
         {section !== 'suspended' && (
           <ChipRow wrap>
-            {KIND_COUNT_FIELDS.map(([kind, countField]) => {
-              const count = section === 'reported' && counts.data?.[countField];
-              return (
-                <Chip
-                  key={kind}
-                  role="radio"
-                  label={joinDetails([
-                    t(`moderation.kinds.${kind}`),
-                    count ? formatNumber(count) : null,
-                  ])}
-                  isSelected={kind === selectedKind}
-                  onPress={() => setSelectedKind(kind)}
-                />
-              );
-            })}
+            {CONTENT_KINDS.map((kind) => (
+              <Chip
+                key={kind}
+                role="radio"
+                label={joinDetails([
+                  t(`moderation.kinds.${kind}`),
+                  getCount(kind) > 0 && formatNumber(getCount(kind)),
+                ])}
+                isSelected={kind === selectedKind}
+                onPress={() => setSelectedKind(kind)}
+              />
+            ))}
           </ChipRow>
         )}
       </View>
@@ -66,7 +66,14 @@ export function ModerationScreen(): ReactNode {
           key={`${section} ${selectedKind}`}
           kind={selectedKind}
           status={section}
-          onRefresh={counts.refetch}
+          reportedCount={getCount(selectedKind)}
+          emptyAction={
+            nextKind && {
+              label: t(`moderation.review.${nextKind}`),
+              onPress: () => setSelectedKind(nextKind),
+            }
+          }
+          onRefresh={refetch}
         />
       )}
     </Screen>

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { ModeratedPlace } from '../../api/generated';
-import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
-import { MapPin } from '../../components/map/MapPin';
+import { SymbolMarker } from '../../components/map/SymbolMarker';
+import { SymbolTile } from '../../components/map/SymbolTile';
 import { RowGroup } from '../../components/RowGroup';
 import { getPlaceRegion } from '../../domain/nearbyRegions';
 import { joinDetails } from '../../domain/text';
@@ -23,15 +23,15 @@ export function PlacePreview({ place }: Props): ReactNode {
     <RowGroup>
       <ListRow
         title={name}
-        subtitle={joinDetails([t(`moderation.placeKinds.${kind}`), openingNote])}
-        leading={<IconTile tone="primary" icon="location-outline" />}
+        subtitle={joinDetails([t(`map.placeKinds.${kind}`), openingNote])}
+        leading={<SymbolTile symbol={kind} />}
       />
       <View style={styles.map}>
         <MapView
           label={t('moderation.placeMap', { name })}
           isInteractive={false}
           initialRegion={getPlaceRegion(coordinate)}
-          markers={[{ id, coordinate, label: name, children: <MapPin icon="location" /> }]}
+          markers={[{ id, coordinate, label: name, children: <SymbolMarker symbol={kind} /> }]}
         />
       </View>
     </RowGroup>

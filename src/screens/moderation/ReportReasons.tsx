@@ -1,4 +1,4 @@
-import uniq from 'lodash/uniq';
+import countBy from 'lodash/countBy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,7 +8,7 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { REPORT_REASON_CODES } from '../../domain/reportReasons';
 import { createThemedStyles } from '../../theme/ThemeContext';
-import { radii, spacing } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
 
 type Props = { reports: ReportResponse[] };
 
@@ -24,8 +24,7 @@ export function ReportReasons({ reports }: Props): ReactNode {
           {t('moderation.reportCount', { count: reports.length })}
         </AppText>
       </View>
-      {uniq(reports.map(({ reason }) => reason)).map((reason) => {
-        const count = reports.filter((report) => report.reason === reason).length;
+      {Object.entries(countBy(reports, 'reason')).map(([reason, count]) => {
         const code = REPORT_REASON_CODES.find((item) => item === reason);
         const label = code ? t(`community.report.reasons.${code}`) : reason;
         return (
@@ -41,8 +40,8 @@ export function ReportReasons({ reports }: Props): ReactNode {
 const useStyles = createThemedStyles(({ tones }) => ({
   reasons: {
     gap: spacing.xs,
-    padding: spacing.md,
-    borderRadius: radii.field,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
     backgroundColor: tones.warning.background,
   },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },

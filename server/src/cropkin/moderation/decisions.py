@@ -6,74 +6,81 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from cropkin.accounts.models import User
 from cropkin.community.comments import retract_comment
 from cropkin.community.events import publish_comment_change, publish_post_change
-from cropkin.community.models import AuthoredContent, Comment, ContentStatus, Place, Post, Report
-from cropkin.moderation.reports import REPORT_TARGETS, lock_content, set_status
-from cropkin.moderation.schemas import ModerationAction
-from cropkin.notifications.inbox import delete_notifications
-from cropkin.notifications.kinds import NotificationKind, PlaceHidden, PostHidden
-from cropkin.notifications.service import send_notification
+from cropkin.community.models import AuthoredContent, Comment, ContentStatus, Post, Report
+from cropkin.core.errors import ConflictError
+from cropkin.moderation.notifications import update_author_notification
+from cropkin.moderation.reports import (
+    REPORT_TARGETS,
+    has_reached_threshold,
+    lock_content,
+    set_status,
+)
+from cropkin.moderation.schemas import ModerationAction, ModerationRequest
+
+
+def check_expected_status(content: AuthoredContent, expected_status: ContentStatus | None) -> None:
+    """Raise when another moderator's decision has replaced expected_status."""
+    is_newly_reported = (
+        expected_status is ContentStatus.VISIBLE and content.status is ContentStatus.REPORTED
+    )
+    if expected_status not in (None, content.status) and not is_newly_reported:
+        raise ConflictError(
+            "already_moderated",
+            f"{content.content_kind} {content.id} is {content.status}, not {expected_status}",
+        )
+
+
+async def set_reports_dismissed(
+    session: AsyncSession, content: AuthoredContent, *, is_dismissed: bool
+) -> None:
+    id_column = REPORT_TARGETS[type(content)].id_column
+    await session.execute(
+        update(Report).where(id_column == content.id).values(is_dismissed=is_dismissed)
+    )
 
 
 async def apply_action(
     session: AsyncSession, content: AuthoredContent, *, action: ModerationAction
-) -> bool:
-    """Return whether the visibility of content changed."""
+) -> None:
+    match action:
+        case ModerationAction.HIDE:
+            set_status(content, ContentStatus.HIDDEN)
+        case ModerationAction.RESTORE:
+            await set_reports_dismissed(session, content, is_dismissed=True)
+            set_status(content, ContentStatus.VISIBLE)
+        case ModerationAction.REOPEN:
+            # Only a restore dismisses reports, so undoing a hide leaves them as they are.
+            if content.status is ContentStatus.VISIBLE:
+                await set_reports_dismissed(session, content, is_dismissed=False)
+            is_reported = await has_reached_threshold(session, content)
+            set_status(content, ContentStatus.REPORTED if is_reported else ContentStatus.VISIBLE)
+
+
+async def publish_visibility_change(session: AsyncSession, content: AuthoredContent) -> None:
+    is_hidden = content.status is ContentStatus.HIDDEN
+    match content:
+        case Post() if is_hidden:
+            await publish_post_change(session, content, kind="post_hidden")
+        case Post():
+            await publish_post_change(session, content, kind="post_restored")
+        case Comment() if is_hidden:
+            await retract_comment(session, content)
+        case Comment():
+            await publish_comment_change(session, content, kind="comment_added")
+
+
+async def moderate_content(
+    session: AsyncSession,
+    model: type[AuthoredContent],
+    *,
+    moderator: User,
+    content_id: UUID,
+    request: ModerationRequest,
+) -> None:
+    content = await lock_content(session, model, viewer=moderator, content_id=content_id)
+    check_expected_status(content, request.expected_status)
     was_hidden = content.status is ContentStatus.HIDDEN
-    if action is ModerationAction.HIDE:
-        set_status(content, ContentStatus.HIDDEN)
-        return not was_hidden
-
-    set_status(content, ContentStatus.VISIBLE)
-    id_column = REPORT_TARGETS[type(content)].id_column
-    await session.execute(update(Report).where(id_column == content.id).values(is_dismissed=True))
-    return was_hidden
-
-
-async def moderate_post(
-    session: AsyncSession, *, moderator: User, post_id: UUID, action: ModerationAction
-) -> None:
-    post = await lock_content(session, Post, viewer=moderator, content_id=post_id)
-    if not await apply_action(session, post, action=action):
-        return
-    if action is ModerationAction.HIDE:
-        await publish_post_change(session, post, kind="post_hidden")
-        content = PostHidden(kind=NotificationKind.POST_HIDDEN, post_id=post.id)
-        await send_notification(session, recipient_id=post.author_id, content=content)
-    else:
-        await publish_post_change(session, post, kind="post_restored")
-        await delete_notifications(
-            session,
-            user_id=post.author_id,
-            field="postId",
-            value=post.id,
-            kind=NotificationKind.POST_HIDDEN,
-        )
-
-
-async def moderate_comment(
-    session: AsyncSession, *, moderator: User, comment_id: UUID, action: ModerationAction
-) -> None:
-    comment = await lock_content(session, Comment, viewer=moderator, content_id=comment_id)
-    if not await apply_action(session, comment, action=action):
-        return
-    if action is ModerationAction.HIDE:
-        await retract_comment(session, comment)
-    else:
-        await publish_comment_change(session, comment, kind="comment_added")
-
-
-async def moderate_place(
-    session: AsyncSession, *, moderator: User, place_id: UUID, action: ModerationAction
-) -> None:
-    place = await lock_content(session, Place, viewer=moderator, content_id=place_id)
-    if not await apply_action(session, place, action=action):
-        return
-    if action is ModerationAction.HIDE:
-        content = PlaceHidden(
-            kind=NotificationKind.PLACE_HIDDEN, place_id=place.id, name=place.name
-        )
-        await send_notification(session, recipient_id=place.author_id, content=content)
-    else:
-        await delete_notifications(
-            session, user_id=place.author_id, field="placeId", value=place.id
-        )
+    await apply_action(session, content, action=request.action)
+    if was_hidden != (content.status is ContentStatus.HIDDEN):
+        await publish_visibility_change(session, content)
+        await update_author_notification(session, content)

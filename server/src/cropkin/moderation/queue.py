@@ -48,10 +48,10 @@ async def fetch_queue_page(
     )
 
 
-async def load_details(
+async def fetch_moderation_details(
     session: AsyncSession, model: type[ContentT], contents: Sequence[ContentT]
 ) -> dict[UUID, ModerationDetails]:
-    """Return the undismissed reports and the author's suspension, by content id."""
+    """Return the details by content id. Hidden content also lists its dismissed reports."""
     author_ids = [content.author_id for content in contents]
     suspended_ids = set(
         await session.scalars(select(Suspension.user_id).where(Suspension.user_id.in_(author_ids)))
@@ -63,7 +63,10 @@ async def load_details(
     result = await session.execute(
         select(model.id, Report)
         .join(Report, REPORT_TARGETS[model].id_column == model.id)
-        .where(model.id.in_(list(details)), ~Report.is_dismissed)
+        .where(
+            model.id.in_(list(details)),
+            ~Report.is_dismissed | (model.status == ContentStatus.HIDDEN),
+        )
         .order_by(Report.created_at)
     )
     for content_id, report in result:
@@ -75,7 +78,7 @@ async def list_moderated_posts(
     session: AsyncSession, *, moderator: User, query: ModerationQuery
 ) -> Page[ModeratedPost]:
     page = await fetch_queue_page(session, Post, query=query)
-    details = await load_details(session, Post, page.items)
+    details = await fetch_moderation_details(session, Post, page.items)
     posts = await build_post_responses(session, page.items, viewer=moderator)
     items = [ModeratedPost(**dict(post), **dict(details[post.id])) for post in posts]
     return Page[ModeratedPost](items=items, next_cursor=page.next_cursor)
@@ -85,9 +88,20 @@ async def list_moderated_comments(
     session: AsyncSession, *, moderator: User, query: ModerationQuery
 ) -> Page[ModeratedComment]:
     page = await fetch_queue_page(session, Comment, query=query)
-    details = await load_details(session, Comment, page.items)
+    details = await fetch_moderation_details(session, Comment, page.items)
     comments = await build_comment_responses(session, page.items, viewer=moderator)
-    items = [ModeratedComment(**dict(item), **dict(details[item.id])) for item in comments]
+    result = await session.execute(
+        select(Post.id, Post.text).where(Post.id.in_([comment.post_id for comment in comments]))
+    )
+    texts_by_post_id = {row.id: row.text for row in result}
+    items = [
+        ModeratedComment(
+            **dict(comment),
+            **dict(details[comment.id]),
+            post_text=texts_by_post_id.get(comment.post_id, ""),
+        )
+        for comment in comments
+    ]
     return Page[ModeratedComment](items=items, next_cursor=page.next_cursor)
 
 
@@ -95,7 +109,7 @@ async def list_moderated_places(
     session: AsyncSession, *, query: ModerationQuery
 ) -> Page[ModeratedPlace]:
     page = await fetch_queue_page(session, Place, query=query)
-    details = await load_details(session, Place, page.items)
+    details = await fetch_moderation_details(session, Place, page.items)
     authors = await fetch_public_users(session, user_ids=[place.author_id for place in page.items])
     items = [
         ModeratedPlace(

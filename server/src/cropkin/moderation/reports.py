@@ -44,6 +44,14 @@ def set_status(content: AuthoredContent, status: ContentStatus) -> None:
     content.status, content.status_changed_at = status, datetime.now(UTC)
 
 
+async def has_reached_threshold(session: AsyncSession, content: AuthoredContent) -> bool:
+    target = REPORT_TARGETS[type(content)]
+    result = await session.execute(
+        select(func.count()).where(target.id_column == content.id, ~Report.is_dismissed)
+    )
+    return result.scalar_one() >= target.threshold
+
+
 async def report_content(
     session: AsyncSession,
     model: type[AuthoredContent],
@@ -57,11 +65,10 @@ async def report_content(
     if content.author_id == reporter.id:
         raise ConflictError("own_content", f"{model.content_kind} {content_id} is the caller's")
 
-    target = REPORT_TARGETS[model]
     report_id = await session.scalar(
         insert(Report)
         .values(id=uuid4(), reporter_id=reporter.id, reason=reason)
-        .values({target.id_column: content.id})
+        .values({REPORT_TARGETS[model].id_column: content.id})
         .on_conflict_do_nothing()
         .returning(Report.id)
     )
@@ -71,8 +78,5 @@ async def report_content(
         session, key=f"report:{reporter.id}", limit=MAX_REPORTS_PER_DAY, window=timedelta(days=1)
     )
 
-    result = await session.execute(
-        select(func.count()).where(target.id_column == content.id, ~Report.is_dismissed)
-    )
-    if content.status is ContentStatus.VISIBLE and result.scalar_one() >= target.threshold:
+    if content.status is ContentStatus.VISIBLE and await has_reached_threshold(session, content):
         set_status(content, ContentStatus.REPORTED)

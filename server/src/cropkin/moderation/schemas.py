@@ -3,6 +3,8 @@ from enum import StrEnum
 from typing import Annotated, Literal
 from uuid import UUID
 
+from pydantic import Field
+
 from cropkin.community.map_schemas import PlaceSummary
 from cropkin.community.models import ContentStatus
 from cropkin.community.schemas import CommentResponse, PostResponse, PublicUser
@@ -12,8 +14,11 @@ from cropkin.core.schemas import Schema, constrain_text
 
 
 class ModerationAction(StrEnum):
+    """restore dismisses the reports. reopen undoes a decision: the reports set the status again."""
+
     HIDE = "hide"
     RESTORE = "restore"
+    REOPEN = "reopen"
 
 
 class ReportCreate(Schema):
@@ -22,6 +27,10 @@ class ReportCreate(Schema):
 
 class ModerationRequest(Schema):
     action: ModerationAction
+    expected_status: ContentStatus | None = Field(
+        default=None,
+        description="The status that the moderator saw. If a decision has changed it, 409",
+    )
 
 
 class ModerationQuery(PageQuery):
@@ -44,7 +53,7 @@ class ModeratedPost(ModerationDetails, PostResponse):
 
 
 class ModeratedComment(ModerationDetails, CommentResponse):
-    pass
+    post_text: str
 
 
 class ModeratedPlace(ModerationDetails, PlaceSummary):

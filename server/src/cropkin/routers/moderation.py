@@ -4,10 +4,12 @@ from uuid import UUID
 
 from fastapi import APIRouter, Depends, Path, Query
 
+from cropkin.community.models import Comment, Place, Post
 from cropkin.community.schemas import PublicUser
 from cropkin.core.errors import ForbiddenError
 from cropkin.core.pagination import Page, PageQuery
-from cropkin.moderation import decisions, queue, users
+from cropkin.moderation import queue, suspensions
+from cropkin.moderation.decisions import moderate_content
 from cropkin.moderation.schemas import (
     ModeratedComment,
     ModeratedPlace,
@@ -52,7 +54,7 @@ async def list_moderated_comments(
 async def moderate_comment(
     id: UUID, body: ModerationRequest, session: DatabaseSession, user: CurrentUser
 ) -> None:
-    await decisions.moderate_comment(session, moderator=user, comment_id=id, action=body.action)
+    await moderate_content(session, Comment, moderator=user, content_id=id, request=body)
 
 
 @router.get("/places")
@@ -67,24 +69,24 @@ async def moderate_place(
     id: UUID, body: ModerationRequest, session: DatabaseSession, user: CurrentUser
 ) -> None:
     """hide removes the place from the map. restore keeps it there and dismisses its reports."""
-    await decisions.moderate_place(session, moderator=user, place_id=id, action=body.action)
+    await moderate_content(session, Place, moderator=user, content_id=id, request=body)
 
 
 @router.get("/suspensions")
 async def list_suspended_users(
     query: Annotated[PageQuery, Query()], session: DatabaseSession
 ) -> Page[PublicUser]:
-    return await users.list_suspended_users(session, query=query)
+    return await suspensions.list_suspended_users(session, query=query)
 
 
 @router.put("/suspensions/{id}", status_code=HTTPStatus.NO_CONTENT)
-async def suspend_user(id: UUID, session: DatabaseSession) -> None:
-    await users.suspend_user(session, user_id=id)
+async def suspend_user(id: UUID, session: DatabaseSession, user: CurrentUser) -> None:
+    await suspensions.suspend_user(session, moderator_id=user.id, user_id=id)
 
 
 @router.delete("/suspensions/{id}", status_code=HTTPStatus.NO_CONTENT)
 async def lift_suspension(id: UUID, session: DatabaseSession) -> None:
-    await users.lift_suspension(session, user_id=id)
+    await suspensions.lift_suspension(session, user_id=id)
 
 
 @router.post("/{postId}", status_code=HTTPStatus.NO_CONTENT)
@@ -94,4 +96,4 @@ async def moderate_post(
     session: DatabaseSession,
     user: CurrentUser,
 ) -> None:
-    await decisions.moderate_post(session, moderator=user, post_id=post_id, action=body.action)
+    await moderate_content(session, Post, moderator=user, content_id=post_id, request=body)

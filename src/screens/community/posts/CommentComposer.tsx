@@ -7,6 +7,7 @@ import { Keyboard, TextInput, View } from 'react-native';
 import { api, type CommentCreate } from '../../../api/generated';
 import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
+import { SuspensionBanner } from '../../../components/community/SuspensionBanner';
 import { useDiscardGuard } from '../../../components/form/useDiscardGuard';
 import { IconButton } from '../../../components/IconButton';
 import { limits } from '../../../domain/limits.generated';
@@ -21,6 +22,7 @@ import { useIsSuspended } from '../profiles/useIsSuspended';
 type Props = {
   inputRef: Ref<TextInput>;
   postId: string;
+  autoFocus?: boolean;
   /** True while the post accepts no comments. A draft is then kept, and can be copied. */
   isClosed: boolean;
   onSent: (commentId: string) => void;
@@ -28,7 +30,13 @@ type Props = {
 
 const COUNTER_THRESHOLD = 0.8 * limits.MAX_COMMENT_LENGTH;
 
-export function CommentComposer({ inputRef, postId, isClosed, onSent }: Props): ReactNode {
+export function CommentComposer({
+  inputRef,
+  postId,
+  autoFocus,
+  isClosed,
+  onSent,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const theme = useTheme();
@@ -78,16 +86,13 @@ export function CommentComposer({ inputRef, postId, isClosed, onSent }: Props): 
         <CharacterCounter text={text} limit={limits.MAX_COMMENT_LENGTH} />
       )}
       {isSuspended ? (
-        <Banner
-          tone="warning"
-          icon="pause-circle-outline"
-          message={t('errors.posting_suspended')}
-        />
+        <SuspensionBanner />
       ) : (
         <View style={styles.row}>
           <TextInput
             ref={inputRef}
             multiline
+            autoFocus={autoFocus}
             aria-label={t('community.comment.field')}
             placeholder={t('community.comment.field')}
             placeholderTextColor={theme.colors.muted}

@@ -1,27 +1,24 @@
-import compact from 'lodash/compact';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  api,
-  type CommentResponse,
-  type ModerationAction,
-  type PostResponse,
-} from '../../../api/generated';
+import { postDismissed } from './postDismissed';
+import { api } from '../../../api/generated';
 import { AlertDialog } from '../../../components/AlertDialog';
 import { ReportSheet } from '../../../components/community/ReportSheet';
 import { MenuSheet } from '../../../components/MenuSheet';
-import { useModerationCommands } from '../../../hooks/useModerationCommands';
+import {
+  getContentKind,
+  listContentActions,
+  type Content,
+  type ContentAction,
+} from '../../../domain/contentActions';
+import { useContentModeration } from '../../../hooks/useContentModeration';
 import { useRequestFeedback } from '../../../hooks/useRequestFeedback';
-import { useAppSelector } from '../../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectUser } from '../../../store/sessionSlice';
 import { BlockDialog } from '../profiles/BlockDialog';
 
-export type Content = PostResponse | CommentResponse;
-
-type MenuAction = keyof typeof ACTION_ICONS;
-
-export type MenuStep = 'actions' | Exclude<MenuAction, ModerationAction>;
+export type MenuStep = 'actions' | 'report' | 'block' | 'delete';
 
 type Props = {
   content: Content;
@@ -36,27 +33,18 @@ const ACTION_ICONS = {
   delete: 'trash-outline',
   hide: 'eye-off-outline',
   restore: 'eye-outline',
+  keep: 'checkmark',
 } as const;
 
-export function getContentKind(content: Content): 'post' | 'comment' {
-  return 'postId' in content ? 'comment' : 'post';
-}
-
-export function listMenuActions(content: Content, isModerator: boolean): MenuAction[] {
-  if (content.isOwn) return ['delete'];
-  return compact([
-    !content.isReportedByViewer && 'report',
-    isModerator && (content.status === 'hidden' ? 'restore' : 'hide'),
-    !content.author.isDeleted && 'block',
-  ]);
-}
+const DESTRUCTIVE_ACTIONS: ContentAction[] = ['block', 'delete', 'hide'];
 
 /** The actions on a post or a comment, and the sheet or dialog of the selected one. */
 export function ContentMenu({ content, step, onSelect, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const { isModerator } = useAppSelector(selectUser);
+  const dispatch = useAppDispatch();
   const trackRequest = useRequestFeedback();
-  const { moderateContent } = useModerationCommands();
+  const { applyDecision } = useContentModeration(content);
   const [reportPost] = api.useReportPostMutation();
   const [reportComment] = api.useReportCommentMutation();
   const [deletePost] = api.useDeletePostMutation();
@@ -67,9 +55,22 @@ export function ContentMenu({ content, step, onSelect, onClose }: Props): ReactN
   const deleteContent = kind === 'post' ? deletePost : deleteComment;
   const isSharedActivity = 'isSharedActivity' in content && content.isSharedActivity;
 
-  function selectAction(action: MenuAction): void {
-    if (action === 'hide' || action === 'restore') void moderateContent(content, action);
+  function selectAction(action: ContentAction): void {
+    if (action === 'hide') void applyDecision('hide');
+    else if (action === 'keep' || action === 'restore') void applyDecision('restore');
     else onSelect(action);
+  }
+
+  function dismissPost(): void {
+    if (kind === 'post') dispatch(postDismissed(id));
+  }
+
+  async function confirmDelete(): Promise<void> {
+    const isDeleted = await trackRequest(deleteContent({ id }), {
+      message: t(`community.${kind}.deleted`),
+      staleTags: ['posts', 'users'],
+    });
+    if (isDeleted) dismissPost();
   }
 
   switch (step) {
@@ -77,13 +78,13 @@ export function ContentMenu({ content, step, onSelect, onClose }: Props): ReactN
       return (
         <MenuSheet
           title={t(`community.${kind}.options`)}
-          items={listMenuActions(content, isModerator).map((action) => ({
+          items={listContentActions(content, isModerator).map((action) => ({
             label:
               action === 'block'
                 ? t('community.block.action', { name: author.displayName })
                 : t(`community.${kind}.${action}`),
             icon: ACTION_ICONS[action],
-            isDestructive: action !== 'report' && action !== 'restore',
+            isDestructive: DESTRUCTIVE_ACTIONS.includes(action),
             onPress: () => selectAction(action),
           }))}
           onClose={onClose}
@@ -98,7 +99,7 @@ export function ContentMenu({ content, step, onSelect, onClose }: Props): ReactN
         />
       );
     case 'block':
-      return <BlockDialog user={author} onClose={onClose} />;
+      return <BlockDialog user={author} onBlocked={dismissPost} onClose={onClose} />;
     case 'delete':
       return (
         <AlertDialog
@@ -109,12 +110,7 @@ export function ContentMenu({ content, step, onSelect, onClose }: Props): ReactN
             isSharedActivity ? 'community.post.unshareMessage' : `community.${kind}.deleteMessage`,
           )}
           confirmLabel={t('common.delete')}
-          onConfirm={() =>
-            void trackRequest(deleteContent({ id }), {
-              message: t(`community.${kind}.deleted`),
-              staleTags: ['posts', 'users'],
-            })
-          }
+          onConfirm={() => void confirmDelete()}
           onClose={onClose}
         />
       );

@@ -2,14 +2,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import {
-  ContentMenu,
-  getContentKind,
-  listMenuActions,
-  type Content,
-  type MenuStep,
-} from './ContentMenu';
+import { ContentMenu, type MenuStep } from './ContentMenu';
 import { ContentHeading } from '../../../components/community/ContentHeading';
+import { getContentKind, listContentActions, type Content } from '../../../domain/contentActions';
 import { useAppSelector } from '../../../store/hooks';
 import { selectUser } from '../../../store/sessionSlice';
 
@@ -29,7 +24,7 @@ export function ContentMenuHeading({ content }: Props): ReactNode {
     <View>
       <ContentHeading
         content={content}
-        action={listMenuActions(content, isModerator).length > 0 ? menuAction : undefined}
+        action={listContentActions(content, isModerator).length > 0 ? menuAction : undefined}
       />
       {menu && (
         <ContentMenu

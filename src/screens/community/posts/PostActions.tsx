@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ReportedTag } from './ReportedTag';
 import type { PostResponse } from '../../../api/generated';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
-import { Tag } from '../../../components/Tag';
 import { Touchable } from '../../../components/Touchable';
 import { useFormat } from '../../../hooks/useFormat';
 import { useRequestFeedback } from '../../../hooks/useRequestFeedback';
@@ -54,11 +54,7 @@ export function PostActions({ post, onComment }: Props): ReactNode {
         <Icon name="chatbubble-outline" size={21} />
         <AppText variant="label">{formatNumber(post.commentCount)}</AppText>
       </Touchable>
-      {post.isReportedByViewer && (
-        <View style={styles.tag}>
-          <Tag tone="neutral" icon="flag-outline" label={t('community.report.reported')} />
-        </View>
-      )}
+      <ReportedTag content={post} style={styles.tag} />
     </View>
   );
 }

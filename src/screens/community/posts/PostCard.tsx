@@ -11,13 +11,14 @@ type Props = { post: PostResponse };
 
 export const PostCard = memo(function PostCard({ post }: Props): ReactNode {
   const navigation = useNavigation();
-  const openPost = (): void => navigation.navigate('PostDetail', { postId: post.id });
+  const openPost = (isCommenting: boolean): void =>
+    navigation.navigate('PostDetail', { postId: post.id, isCommenting });
 
   return (
     <Card role="article">
       <ContentMenuHeading content={post} />
-      <PostBody post={post} onOpen={openPost} />
-      <PostActions post={post} onComment={openPost} />
+      <PostBody post={post} onOpen={() => openPost(false)} />
+      <PostActions post={post} onComment={() => openPost(post.commentCount === 0)} />
     </Card>
   );
 });

@@ -1,10 +1,11 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { CommentComposer } from './CommentComposer';
+import { postDismissed } from './postDismissed';
 import { PostThread } from './PostThread';
 import MagnifierImage from '../../../../assets/illustrations/magnifier.svg';
 import { api } from '../../../api/generated';
@@ -15,15 +16,17 @@ import { ScrollContent } from '../../../components/ScrollContent';
 import { StackHeader } from '../../../components/StackHeader';
 import { StateMessage } from '../../../components/StateMessage';
 import { useBottomInset } from '../../../hooks/useBottomInset';
-import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { useActionListener, useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectPostsById } from '../../../store/postsSlice';
 import { refreshPost } from '../../../sync/postCommands';
 
-type Props = StaticScreenProps<{ postId: string }>;
+/** `isCommenting` opens the keyboard. */
+type Props = StaticScreenProps<{ postId: string; isCommenting?: boolean }>;
 
 export function PostDetailScreen({ route }: Props): ReactNode {
   const { t } = useTranslation();
-  const { postId } = route.params;
+  const navigation = useNavigation();
+  const { postId, isCommenting } = route.params;
   const { error, refetch } = api.useGetPostQuery(
     { id: postId },
     { refetchOnMountOrArgChange: true },
@@ -33,6 +36,10 @@ export function PostDetailScreen({ route }: Props): ReactNode {
   const bottomInset = useBottomInset();
   const inputRef = useRef<TextInput>(null);
   const [sentCommentId, setSentCommentId] = useState<string>();
+
+  useActionListener(postDismissed, (dismissedId) => {
+    if (dismissedId === postId && navigation.isFocused()) navigation.goBack();
+  });
 
   function handleCommentSent(commentId: string): void {
     setSentCommentId(commentId);
@@ -73,6 +80,7 @@ export function PostDetailScreen({ route }: Props): ReactNode {
         <CommentComposer
           inputRef={inputRef}
           postId={postId}
+          autoFocus={isCommenting}
           isClosed={!post || post.status === 'hidden'}
           onSent={handleCommentSent}
         />

@@ -5,11 +5,16 @@ import { useRelationCommands } from './useRelationCommands';
 import type { PublicUser } from '../../../api/generated';
 import { AlertDialog } from '../../../components/AlertDialog';
 
-type Props = { user: PublicUser; onClose: () => void };
+type Props = { user: PublicUser; onBlocked?: () => void; onClose: () => void };
 
-export function BlockDialog({ user, onClose }: Props): ReactNode {
+export function BlockDialog({ user, onBlocked, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const { setBlocked } = useRelationCommands(user);
+
+  async function confirmBlock(): Promise<void> {
+    if (await setBlocked(true)) onBlocked?.();
+  }
+
   return (
     <AlertDialog
       isDestructive
@@ -17,7 +22,7 @@ export function BlockDialog({ user, onClose }: Props): ReactNode {
       title={t('community.block.title', { name: user.displayName })}
       message={t('community.block.message')}
       confirmLabel={t('community.block.confirm')}
-      onConfirm={() => setBlocked(true)}
+      onConfirm={() => void confirmBlock()}
       onClose={onClose}
     />
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BlockedUserRow } from './BlockedUserRow';
 import SeedlingImage from '../../../../assets/illustrations/seedling.svg';
+import { ListIntroduction } from '../../../components/ListIntroduction';
 import { PagedList } from '../../../components/PagedList';
 import { Screen } from '../../../components/Screen';
 import { StackHeader } from '../../../components/StackHeader';
@@ -17,6 +18,11 @@ export function BlockedUsersScreen(): ReactNode {
       <StackHeader title={t('community.block.listTitle')} />
       <PagedList
         query={users}
+        header={
+          users.items?.length ? (
+            <ListIntroduction icon="ban-outline" message={t('community.block.listMessage')} />
+          ) : undefined
+        }
         renderItem={(user) => <BlockedUserRow user={user} />}
         emptyState={
           <StateMessage

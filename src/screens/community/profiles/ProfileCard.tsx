@@ -6,6 +6,7 @@ import { useRelationCommands } from './useRelationCommands';
 import type { PublicProfile } from '../../../api/generated';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
+import { SuspensionBanner } from '../../../components/community/SuspensionBanner';
 import { UserAvatar } from '../../../components/community/UserAvatar';
 import { joinDetails } from '../../../domain/text';
 import { COVER_IMAGE_SIZE, CoverCard } from '../CoverCard';
@@ -24,7 +25,8 @@ export function ProfileCard({ profile }: Props): ReactNode {
       image={<UserAvatar user={profile} size={COVER_IMAGE_SIZE} />}
     >
       <ProfileCounts profile={profile} />
-      {profile.isSuspended && (
+      {profile.isSuspended && isOwn && <SuspensionBanner />}
+      {profile.isSuspended && !isOwn && (
         <Banner
           tone="warning"
           icon="pause-circle-outline"

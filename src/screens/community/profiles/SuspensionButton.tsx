@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { PublicProfile } from '../../../api/generated';
 import { Button } from '../../../components/Button';
 import { SuspendDialog } from '../../../components/community/SuspendDialog';
-import { useModerationCommands } from '../../../hooks/useModerationCommands';
+import { useSetSuspended } from '../../../hooks/useSetSuspended';
 import { useAppSelector } from '../../../store/hooks';
 import { selectUser } from '../../../store/sessionSlice';
 import { spacing } from '../../../theme/tokens';
@@ -16,7 +16,7 @@ type Props = { profile: PublicProfile };
 export function SuspensionButton({ profile }: Props): ReactNode {
   const { t } = useTranslation();
   const { isModerator } = useAppSelector(selectUser);
-  const { setSuspended } = useModerationCommands();
+  const setSuspended = useSetSuspended();
   const [isConfirming, setIsConfirming] = useState(false);
   const { isOwn, isSuspended } = profile;
   if (!isModerator || isOwn) return null;

@@ -6,7 +6,8 @@ import { useRequestFeedback } from '../../../hooks/useRequestFeedback';
 type RelationCommands = {
   isChanging: boolean;
   setFollowed(isFollowed: boolean): void;
-  setBlocked(isBlocked: boolean): void;
+  /** Resolves to whether the request succeeded. */
+  setBlocked(isBlocked: boolean): Promise<boolean>;
 };
 
 export function useRelationCommands({ id, displayName }: PublicUser): RelationCommands {
@@ -24,11 +25,11 @@ export function useRelationCommands({ id, displayName }: PublicUser): RelationCo
         staleTags: ['posts'],
       }),
     setBlocked: (isBlocked) =>
-      void trackRequest(isBlocked ? blockUser({ id }) : unblockUser({ id }), {
+      trackRequest(isBlocked ? blockUser({ id }) : unblockUser({ id }), {
         message: t(isBlocked ? 'community.block.blocked' : 'community.block.unblocked', {
           name: displayName,
         }),
-        staleTags: ['posts', 'comments', 'notifications'],
+        staleTags: ['posts', 'comments', 'notifications', 'places', 'leaderboards'],
       }),
   };
 }

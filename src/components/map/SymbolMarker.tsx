@@ -1,26 +1,37 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { MAP_SYMBOLS, type MapSymbol } from './mapSymbols';
 import { createThemedStyles, useTheme } from '../../theme/ThemeContext';
-import type { ToneName } from '../../theme/themes';
 import { radii, spacing } from '../../theme/tokens';
+import { AppText } from '../AppText';
+import { PathIcon } from '../PathIcon';
 
-type Props = { tone: ToneName; isSelected: boolean; children: ReactNode };
+type Props = { symbol: MapSymbol; itemCount?: number; isSelected?: boolean };
 
 const DISC_SIZE = 38;
 const HALO_WIDTH = 7;
 const HALO_ALPHA_HEX = '66';
 
 /** The content of a map marker. The margin for the halo also enlarges the touch target. */
-export function MarkerDisc({ tone, isSelected, children }: Props): ReactNode {
+export function SymbolMarker({ symbol, itemCount = 1, isSelected = false }: Props): ReactNode {
   const styles = useStyles();
-  const color = useTheme().tones[tone].foreground;
+  const { colors, tones } = useTheme();
+  const { glyph, tone } = MAP_SYMBOLS[symbol];
+  const color = tones[tone].foreground;
   return (
     <View
       collapsable={false}
       style={[styles.halo, isSelected && { backgroundColor: color + HALO_ALPHA_HEX }]}
     >
-      <View style={[styles.disc, { backgroundColor: color }]}>{children}</View>
+      <View style={[styles.disc, { backgroundColor: color }]}>
+        <PathIcon name={glyph} size={20} color={colors.card} />
+        {itemCount > 1 && (
+          <AppText aria-hidden variant="label" color="card" allowFontScaling={false}>
+            {itemCount}
+          </AppText>
+        )}
+      </View>
     </View>
   );
 }

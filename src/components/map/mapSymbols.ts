@@ -1,16 +1,9 @@
-import type { ReactNode } from 'react';
-
 import type { ActivityType, PlaceKind } from '../../api/generated';
-import { PathIcon } from '../../components/PathIcon';
 import type { MapItem } from '../../domain/mapItems';
-import { useTheme } from '../../theme/ThemeContext';
-import type { ToneName } from '../../theme/themes';
 
 export type MapSymbol = 'plot' | PlaceKind | ActivityType;
 
-type Props = { symbol: MapSymbol; isOnFill?: boolean };
-
-const SYMBOLS = {
+export const MAP_SYMBOLS = {
   plot: { glyph: 'leaf', tone: 'primary' },
   farm: { glyph: 'barn', tone: 'fertilizing' },
   market: { glyph: 'storefront', tone: 'treatment' },
@@ -27,18 +20,12 @@ export function getItemSymbol(item: MapItem): MapSymbol {
   return item.layer === 'activity' ? item.activity.type : item.layer;
 }
 
-export function getSymbolTone(symbol: MapSymbol): ToneName {
-  return SYMBOLS[symbol].tone;
-}
-
-export function MapItemIcon({ symbol, isOnFill = false }: Props): ReactNode {
-  const { colors, tones } = useTheme();
-  const { glyph, tone } = SYMBOLS[symbol];
-  return (
-    <PathIcon
-      name={glyph}
-      size={isOnFill ? 20 : 24}
-      color={isOnFill ? colors.card : tones[tone].foreground}
-    />
-  );
+/** A plot takes precedence over a place, and a place over an activity. */
+export function getClusterSymbol(items: MapItem[]): MapSymbol {
+  const item =
+    items.find((candidate) => 'plot' in candidate) ??
+    items.find((candidate) => 'place' in candidate) ??
+    items[0];
+  if (!item) throw new Error('items must not be empty');
+  return getItemSymbol(item);
 }

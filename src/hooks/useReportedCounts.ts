@@ -1,0 +1,29 @@
+import { api } from '../api/generated';
+import { useAppSelector } from '../store/hooks';
+import { selectUser } from '../store/sessionSlice';
+
+export const CONTENT_KINDS = ['post', 'comment', 'place'] as const;
+
+export type ContentKind = (typeof CONTENT_KINDS)[number];
+
+type ReportedCounts = { counts: Record<ContentKind, number>; refetch(): unknown };
+
+/** No live event tells of another moderator's decision to keep content. */
+const POLLING_INTERVAL_MS = 60_000;
+
+/** The length of each moderation queue: 0 while unknown, and for a user who is not a moderator. */
+export function useReportedCounts(): ReportedCounts {
+  const { isModerator } = useAppSelector(selectUser);
+  const { currentData, refetch } = api.useCountReportedContentQuery(undefined, {
+    skip: !isModerator,
+    refetchOnMountOrArgChange: true,
+    pollingInterval: POLLING_INTERVAL_MS,
+    skipPollingIfUnfocused: true,
+  });
+  const counts = {
+    post: currentData?.reportedPostCount ?? 0,
+    comment: currentData?.reportedCommentCount ?? 0,
+    place: currentData?.reportedPlaceCount ?? 0,
+  };
+  return { counts, refetch };
+}
