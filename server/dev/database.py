@@ -1,41 +1,30 @@
 """Creates and migrates the databases used in development, tests and benchmarks."""
 
-from sqlalchemy import URL, Connection, NullPool, create_engine, make_url, text
-from sqlalchemy.exc import ArgumentError, DBAPIError
+from sqlalchemy import Connection, NullPool, create_engine, text
+from sqlalchemy.exc import DBAPIError
 
-from cropkin.core.database import parse_database_url
+from cropkin.core.database import CONNECT_TIMEOUT_SECONDS, parse_database_url
 from cropkin.migrations.runner import apply_migrations
 from dev.settings import DevSettings
-
-EXPECTED_URL_FORMAT = "postgresql://USER:PASSWORD@HOST:PORT/DATABASE"
 
 
 class DatabaseSetupError(Exception):
     """Its message is one line without the password, for a command to print."""
 
 
-def validate_database_url(database_url: str) -> URL:
-    message = f"DATABASE_URL is malformed; expected {EXPECTED_URL_FORMAT}, percent-encoded"
-    try:
-        url = make_url(database_url)
-    except (ArgumentError, ValueError):
-        raise DatabaseSetupError(message) from None
-    # An unencoded @ in the password moves the rest of the password into the host.
-    if not url.database or "@" in (url.host or ""):
-        raise DatabaseSetupError(message)
-    return url
-
-
 def derive_database_url(suffix: str) -> str:
     """Return the address of the database named like the dev database, plus _suffix."""
-    url = validate_database_url(DevSettings().database_url)
+    url = parse_database_url(DevSettings().database_url).set(drivername="postgresql")
     return url.set(database=f"{url.database}_{suffix}").render_as_string(hide_password=False)
 
 
 def connect_to_maintenance_database(database_url: str) -> Connection:
     url = parse_database_url(database_url).set(database="postgres")
     engine = create_engine(
-        url, poolclass=NullPool, isolation_level="AUTOCOMMIT", connect_args={"connect_timeout": 5}
+        url,
+        poolclass=NullPool,
+        isolation_level="AUTOCOMMIT",
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
     )
     return engine.connect()
 
@@ -54,7 +43,7 @@ def create_database(connection: Connection, *, database_name: str, reset: bool) 
 
 def prepare_database(database_url: str, *, reset: bool = False) -> None:
     """Create the database if it is missing and migrate it. With reset, drop it first."""
-    url = validate_database_url(database_url)
+    url = parse_database_url(database_url).set(drivername="postgresql")
     try:
         with connect_to_maintenance_database(database_url) as connection:
             create_database(connection, database_name=str(url.database), reset=reset)

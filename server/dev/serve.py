@@ -8,6 +8,7 @@ from datetime import UTC, datetime
 
 import uvicorn
 
+from cropkin.core.database import MalformedDatabaseUrlError
 from dev.database import DatabaseSetupError, derive_database_url, prepare_database
 from dev.seed.accounts import format_test_logins
 from dev.seed.runner import seed_database
@@ -41,7 +42,7 @@ def main() -> None:
         if arguments.test_database:
             os.environ["DATABASE_URL"] = derive_database_url(arguments.test_database)
         prepare_database(DevSettings().database_url, reset=bool(arguments.test_database))
-    except DatabaseSetupError as error:
+    except (DatabaseSetupError, MalformedDatabaseUrlError) as error:
         sys.exit(str(error))
 
     if arguments.seed or arguments.prepare_only:

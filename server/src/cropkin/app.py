@@ -7,12 +7,12 @@ from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
 from cropkin.core import limits
+from cropkin.core.access_log import AccessLogMiddleware
 from cropkin.core.body_limit import BodyLimitMiddleware
 from cropkin.core.cache_control import NoStoreMiddleware
 from cropkin.core.database import create_database_engine, create_session_factory
 from cropkin.core.error_handlers import register_error_handlers
 from cropkin.core.errors import ErrorResponse
-from cropkin.core.logs import AccessLogMiddleware
 from cropkin.core.settings import Settings
 from cropkin.live.hub import EventHub
 from cropkin.live.listener import run_listener

@@ -6,10 +6,15 @@ import sys
 from datetime import UTC, datetime
 
 from sqlalchemy import NullPool
+from sqlalchemy.exc import DBAPIError
 
-from cropkin.core.database import create_database_engine, create_session_factory
-from cropkin.core.errors import NotFoundError
-from cropkin.core.settings import DatabaseSettings
+from cropkin.core.database import (
+    MalformedDatabaseUrlError,
+    create_database_engine,
+    create_session_factory,
+)
+from cropkin.core.errors import ApiError
+from cropkin.core.settings import DatabaseSettings, load_settings
 from cropkin.migrations.runner import apply_migrations
 from cropkin.moderation.users import set_moderator_role
 from cropkin.sync.restore import start_revision_range
@@ -28,7 +33,7 @@ def parse_arguments() -> argparse.Namespace:
 
 async def run_command(arguments: argparse.Namespace) -> str:
     """Return the line to print."""
-    database_url = DatabaseSettings().database_url
+    database_url = load_settings(DatabaseSettings).database_url
     if arguments.command == "migrate":
         apply_migrations(database_url)
         return "The database schema is up to date"
@@ -45,8 +50,11 @@ async def run_command(arguments: argparse.Namespace) -> str:
 def main() -> None:
     try:
         print(asyncio.run(run_command(parse_arguments())))
-    except NotFoundError as error:
+    except (ApiError, MalformedDatabaseUrlError) as error:
         sys.exit(str(error))
+    except DBAPIError as error:
+        # The other lines can quote a row.
+        sys.exit(f"Database error: {str(error.orig).splitlines()[0]}")
 
 
 if __name__ == "__main__":

@@ -99,6 +99,16 @@ async def test_french_text_arrives_unchanged(starttls_server, inbox, request_cod
     assert "Si vous ne l’avez pas demandé" in inbox.get_message().get_content()
 
 
+async def test_an_accented_domain_needs_no_smtputf8(
+    start_server, authority, inbox, anonymous_client
+):
+    start_server(tls_context=create_server_context(authority), enable_SMTPUTF8=False)
+
+    await anonymous_client.post("/auth/code", json={"email": "grower@mâche.example.com"})
+
+    assert [item.rcpt_tos for item in inbox.envelopes] == [["grower@xn--mche-boa.example.com"]]
+
+
 async def test_implicit_tls_delivers(start_server, authority, inbox, request_code):
     start_server({"smtp_security": "tls"}, ssl_context=create_server_context(authority))
 

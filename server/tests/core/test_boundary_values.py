@@ -1,17 +1,17 @@
-"""Sends values that break parsers, codecs and column types in every field of every body."""
+"""Sends values that break parsers, codecs and column types in each field of a body."""
 
 import json
-from functools import partial
 from reprlib import repr as abbreviate
 from uuid import uuid4
 
-import bcrypt
 import pytest
 
 from cropkin.accounts.schemas import UserUpdate
 from cropkin.activities.schemas import ActivityCreate
+from cropkin.planner.schemas import TaskCreate
 from cropkin.plots.schemas import PlotCreate
 from tests.factories import build_activity_body, build_credentials, build_plot_body
+from tests.planner.factories import build_task_body
 
 PLACEHOLDER = "<value>"
 
@@ -101,6 +101,16 @@ async def test_plot_field_causes_no_server_error(grower, literal):
     assert failed_overrides == []
 
 
+async def test_task_field_causes_no_server_error(grower, literal):
+    overrides = build_overrides(TaskCreate)
+
+    failed_overrides = await find_server_errors(
+        grower, "POST", "/tasks", body=build_task_body(), overrides=overrides, literal=literal
+    )
+
+    assert failed_overrides == []
+
+
 async def test_profile_field_causes_no_server_error(grower, literal):
     overrides = [*build_overrides(UserUpdate), {"cropTypes": [PLACEHOLDER]}]
 
@@ -117,9 +127,7 @@ async def test_profile_field_causes_no_server_error(grower, literal):
 
 
 @pytest.mark.parametrize("path", ["/auth/signup", "/auth/login"])
-async def test_credential_causes_no_server_error(anonymous_client, monkeypatch, path, literal):
-    # The lowest bcrypt cost keeps the many sign-ups fast.
-    monkeypatch.setattr(bcrypt, "gensalt", partial(bcrypt.gensalt, rounds=4))
+async def test_credential_causes_no_server_error(anonymous_client, path, literal):
     overrides = [{"email": PLACEHOLDER}, {"password": PLACEHOLDER}]
 
     failed_overrides = await find_server_errors(

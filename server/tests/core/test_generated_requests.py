@@ -107,4 +107,4 @@ def test_no_generated_request_gives_a_server_error(
     for mode in schemathesis.GenerationMode:
         send_generated_requests(mode)
 
-    assert statuses
+    assert statuses - {401}, "no request passed authentication"

@@ -1,6 +1,7 @@
 """Reads the output of the production API entry, which runs in its own process."""
 
-import asyncio
+import json
+import logging
 import smtplib
 
 import pytest
@@ -9,16 +10,16 @@ from sqlalchemy import text
 from websockets.asyncio.client import connect
 
 from benchmarks.api_process import PRODUCTION_ENTRY, run_uvicorn
-from cropkin.core.logs import LOG_FORMAT, REQUEST_ID_HEADER, RedactingFormatter
+from cropkin.core.access_log import REQUEST_ID_HEADER
+from cropkin.core.logs import LOG_FORMAT, RedactingFormatter
 from cropkin.jobs.celery_app import create_celery_app
 from tests.environment import build_required_environment
+from tests.polling import TIMEOUT_SECONDS, wait_until
 
 EMAIL = "private.address@example.com"
 PASSWORD = "private password"
 CODE = "739182"
 POSITION = {"lat": 48.123457, "lng": -1.765432}
-TIMEOUT_SECONDS = 30
-POLL_INTERVAL_SECONDS = 0.05
 
 
 @pytest.fixture(scope="module")
@@ -42,13 +43,27 @@ async def client(api_url, grower):
 
 
 @pytest.fixture
+def send_refused_message(api_url):
+    """Sends a first message that ends the socket, and returns the socket's request id."""
+
+    async def send_message(message, query_string=""):
+        url = f"{api_url.replace('http', 'ws', 1)}/live{query_string}"
+        async with connect(url, proxy=None) as socket:
+            await socket.send(json.dumps(message))
+            await socket.wait_closed()
+        return socket.response.headers[REQUEST_ID_HEADER]
+
+    return send_message
+
+
+@pytest.fixture
 def wait_for_log(log_path):
     async def read_log_containing(expected_text):
-        async with asyncio.timeout(TIMEOUT_SECONDS):
-            while True:
-                if expected_text in (log := log_path.read_text()):
-                    return log
-                await asyncio.sleep(POLL_INTERVAL_SECONDS)
+        async def is_logged():
+            return expected_text in log_path.read_text()
+
+        await wait_until(is_logged)
+        return log_path.read_text()
 
     return read_log_containing
 
@@ -104,11 +119,22 @@ async def test_no_query_string_is_logged(client, wait_for_log, path):
     assert find_logged_values(log, *POSITION.values()) == []
 
 
-async def test_no_query_string_of_a_socket_is_logged(api_url, client, grower, wait_for_log):
-    async with connect(f"{api_url.replace('http', 'ws', 1)}/live?token={grower.token}", proxy=None):
-        response = await client.get("/health")
+async def test_socket_is_logged_with_its_close_code(send_refused_message, wait_for_log):
+    request_id = await send_refused_message({"token": "unknown"})
 
-    assert grower.token not in await wait_for_log(response.headers[REQUEST_ID_HEADER])
+    assert f"[{request_id}] WS /live 4401" in await wait_for_log(request_id)
+
+
+async def test_no_query_string_of_a_socket_is_logged(send_refused_message, grower, wait_for_log):
+    request_id = await send_refused_message({}, f"?token={grower.token}")
+
+    assert grower.token not in await wait_for_log(request_id)
+
+
+async def test_no_message_of_a_socket_is_logged(send_refused_message, grower, wait_for_log):
+    request_id = await send_refused_message({"bearer": grower.token})
+
+    assert grower.token not in await wait_for_log(request_id)
 
 
 async def test_unexpected_error_is_logged_with_its_request_id(failed_response, wait_for_log):
@@ -129,6 +155,12 @@ async def test_refused_mail_is_logged_without_its_recipient(anonymous_client, se
     await anonymous_client.post("/auth/code", json={"email": EMAIL})
 
     assert find_logged_values(caplog.text, "status 550", EMAIL) == ["status 550"]
+
+
+def test_error_passed_as_the_message_is_logged_as_its_type(caplog):
+    logging.getLogger("library").error(LookupError(EMAIL))
+
+    assert find_logged_values(caplog.text, "LookupError", EMAIL) == ["LookupError"]
 
 
 def test_failed_job_is_logged_with_its_id_and_without_its_message(

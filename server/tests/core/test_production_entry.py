@@ -2,7 +2,6 @@ import runpy
 
 import pytest
 from httpx import ASGITransport, AsyncClient
-from pydantic import ValidationError
 
 from cropkin.core.settings import Settings
 from dev.seed.accounts import TEST_LOGINS, TEST_PASSWORD
@@ -46,7 +45,7 @@ async def production_client(session_factory):
 def test_an_entry_refuses_to_start_without_a_required_setting(monkeypatch, entry, name):
     monkeypatch.delenv(name)
 
-    with pytest.raises(ValidationError, match=name.lower()):
+    with pytest.raises(SystemExit, match=f"^{name}: Field required$"):
         runpy.run_module(entry)
 
 
@@ -54,7 +53,9 @@ def test_an_entry_refuses_to_start_without_a_required_setting(monkeypatch, entry
     ("variables", "expected_message"),
     [
         ({"SMTP_USERNAME": "cropkin"}, "SMTP_PASSWORD must be set together"),
-        ({"SMTP_SECURITY": "none"}, "smtp_security"),
+        ({"SMTP_SECURITY": "none"}, "SMTP_SECURITY"),
+        ({"MEDIA_DIRECTORY": "missing-directory"}, "MEDIA_DIRECTORY"),
+        ({"DATABASE_POOL_SIZE": "0"}, "DATABASE_POOL_SIZE"),
         ({"GOOGLE_IOS_CLIENT_ID": "ios"}, "GOOGLE_WEB_CLIENT_ID is required"),
         (APPLE_IDS, "APPLE_PRIVATE_KEY must be set together"),
         (APPLE_IDS | {"APPLE_PRIVATE_KEY": "text"}, "APPLE_PRIVATE_KEY is not a PEM"),
@@ -64,7 +65,7 @@ def test_the_api_refuses_incomplete_or_invalid_settings(monkeypatch, variables, 
     for name, value in variables.items():
         monkeypatch.setenv(name, value)
 
-    with pytest.raises(ValidationError, match=expected_message):
+    with pytest.raises(SystemExit, match=expected_message):
         runpy.run_module("cropkin.main")
 
 

@@ -50,3 +50,12 @@ async def test_the_digest_follows_the_local_morning(create_grower, run_job, serv
     await run_job(send_task_digests, datetime.fromisoformat("2026-07-13T19:00Z"))
 
     assert [user_id for user_id, _ in services.notifier.messages] == [auckland_grower.user.id]
+
+
+async def test_a_failure_in_one_time_zone_does_not_stop_the_others(grower, create_grower, run_job):
+    await create_grower(time_zone="Removed/Zone")
+    await create_task(grower, dueDate="2026-07-14")
+
+    await run_job(send_task_digests, MORNING)
+
+    assert len(await list_inbox_contents(grower)) == 1

@@ -78,3 +78,13 @@ async def test_no_frost_warning_precedes_the_afternoon(grower, plot, run_weather
     await run_weather_job(datetime.fromisoformat(time))
 
     assert await list_inbox_contents(grower) == []
+
+
+async def test_a_failure_for_one_grower_does_not_stop_the_other_warnings(
+    grower, plot, create_grower, run_weather_job
+):
+    await (await create_grower(time_zone="Removed/Zone")).create_plot()
+
+    await run_weather_job(AFTERNOON)
+
+    assert len(await list_inbox_contents(grower)) == 1

@@ -1,6 +1,5 @@
 """Runs the production worker entry in its own process."""
 
-import asyncio
 import os
 import subprocess
 import sys
@@ -10,16 +9,15 @@ from uuid import uuid4
 
 import pytest
 from kombu import Connection, Exchange, Queue
-from sqlalchemy import select
+from sqlalchemy import select, text
 
 from cropkin.core.rate_limits import RateLimitCounter, enforce_rate_limit
 from dev.database import derive_database_url, prepare_database
 from dev.settings import build_database_broker_url
 from tests.environment import build_required_environment
+from tests.polling import TIMEOUT_SECONDS, wait_until
 
 CELERY_COMMAND = [sys.executable, "-m", "celery", "--app", "cropkin.worker"]
-TIMEOUT_SECONDS = 90
-POLL_INTERVAL_SECONDS = 0.1
 
 
 @pytest.fixture
@@ -41,8 +39,13 @@ def delete_queue(broker_url, queue_name):
 
 
 @pytest.fixture
-def enqueue_job(settings, broker_url):
-    """Publishes a job to a queue of its own, and starts a worker on that queue."""
+def log_path(tmp_path):
+    return tmp_path / "worker.log"
+
+
+@pytest.fixture
+def enqueue_job(settings, broker_url, log_path):
+    """Publishes a job to a queue of its own, starts a worker on it, and returns the job's id."""
     queue_name = f"cropkin-test-{uuid4()}"
     environment = (
         os.environ | build_required_environment(settings) | {"CELERY_BROKER_URL": broker_url}
@@ -59,26 +62,24 @@ def enqueue_job(settings, broker_url):
         queue_name,
     ]
 
-    with ExitStack() as exit_stack:
+    with log_path.open("wb") as log_file, ExitStack() as exit_stack:
 
         def publish_job_and_start_worker(job_name):
             # Started together, both processes would create the database broker's tables.
             call_command = [*CELERY_COMMAND, "call", job_name, f"--queue={queue_name}"]
-            subprocess.run(call_command, env=environment, check=True, timeout=TIMEOUT_SECONDS)
-            worker = exit_stack.enter_context(subprocess.Popen(worker_command, env=environment))
+            job_id = subprocess.check_output(
+                call_command, env=environment, text=True, timeout=TIMEOUT_SECONDS
+            )
+            worker = subprocess.Popen(
+                worker_command, env=environment, stdout=log_file, stderr=log_file
+            )
+            exit_stack.enter_context(worker)
             exit_stack.callback(worker.terminate)
+            return job_id.strip()
 
         yield publish_job_and_start_worker
     if broker_url.startswith("redis"):
         delete_queue(broker_url, queue_name)
-
-
-async def wait_until(condition):
-    async with asyncio.timeout(TIMEOUT_SECONDS):
-        while True:
-            if await condition():
-                return
-            await asyncio.sleep(POLL_INTERVAL_SECONDS)
 
 
 async def test_a_worker_runs_a_published_job(session_factory, enqueue_job):
@@ -97,3 +98,29 @@ async def test_a_worker_runs_a_published_job(session_factory, enqueue_job):
 
     await wait_until(is_counter_deleted)
     assert await count_counters() == 1
+
+
+@pytest.fixture
+async def failing_cleanup(grower, session_factory):
+    """Makes delete_expired_rows fail with a database error that quotes the address of grower."""
+    async with session_factory.begin() as session:
+        await session.execute(
+            text(
+                "CREATE RULE quote_email AS ON DELETE TO mail_codes"
+                " DO ALSO SELECT email::integer FROM users"
+            )
+        )
+    yield
+    async with session_factory.begin() as session:
+        await session.execute(text("DROP RULE quote_email ON mail_codes"))
+
+
+@pytest.mark.usefixtures("failing_cleanup")
+async def test_a_worker_logs_a_database_error_without_its_values(grower, enqueue_job, log_path):
+    job_id = enqueue_job("delete_expired_rows")
+
+    async def is_failure_logged():
+        return "InvalidTextRepresentation" in log_path.read_text().partition(f" [{job_id}] ")[2]
+
+    await wait_until(is_failure_logged)
+    assert grower.user.email not in log_path.read_text()

@@ -5,6 +5,7 @@ from enum import StrEnum
 
 from pydantic_core import from_json
 from sqlalchemy import ARRAY, URL, DateTime, Enum, MetaData, Numeric, Text, make_url
+from sqlalchemy import exc as sqlalchemy_errors
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
@@ -18,6 +19,9 @@ from cropkin.core.errors import ServiceUnavailableError
 MONEY_COLUMN_TYPE = Numeric(14, 2)
 CHECKOUT_LOCK_KEY = "checkout_lock"
 CHECKOUT_TIMEOUT_SECONDS = 30
+CONNECT_TIMEOUT_SECONDS = 5
+# A lost or refused connection, a deadlock, a full disk or an exhausted pool.
+TRANSIENT_DATABASE_ERRORS = (sqlalchemy_errors.OperationalError, sqlalchemy_errors.TimeoutError)
 
 SessionFactory = async_sessionmaker[AsyncSession]
 
@@ -45,9 +49,25 @@ class Base(DeclarativeBase):
     )
 
 
+class MalformedDatabaseUrlError(Exception):
+    def __init__(self) -> None:
+        super().__init__(
+            "DATABASE_URL is malformed; "
+            "expected postgresql://USER:PASSWORD@HOST:PORT/DATABASE, percent-encoded"
+        )
+
+
 def parse_database_url(database_url: str) -> URL:
     """Select the psycopg driver, so that database_url can be a plain postgresql:// address."""
-    return make_url(database_url).set(drivername="postgresql+psycopg")
+    try:
+        url = make_url(database_url)
+    except (sqlalchemy_errors.ArgumentError, ValueError):
+        # The cause can quote the password.
+        raise MalformedDatabaseUrlError from None
+    # An unencoded @ moves the rest of the password into the host, which connection errors quote.
+    if not url.database or "@" in (url.host or ""):
+        raise MalformedDatabaseUrlError
+    return url.set(drivername="postgresql+psycopg")
 
 
 def create_database_engine(database_url: str, **engine_options: object) -> AsyncEngine:
@@ -57,7 +77,7 @@ def create_database_engine(database_url: str, **engine_options: object) -> Async
         hide_parameters=True,
         # Faster than json.loads, which would run for every activity row of a sync.
         json_deserializer=from_json,
-        connect_args={"connect_timeout": 5, "options": "-c timezone=UTC"},
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
         **engine_options,
     )
 

@@ -7,11 +7,12 @@ from http import HTTPStatus
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy import exc as sqlalchemy_errors
 from starlette.exceptions import HTTPException
 
+from cropkin.core.access_log import REQUEST_ID_HEADER
+from cropkin.core.database import TRANSIENT_DATABASE_ERRORS
 from cropkin.core.errors import ApiError, ErrorResponse, FieldError
-from cropkin.core.logs import REQUEST_ID_HEADER, current_request_id
+from cropkin.core.logs import current_request_id
 
 logger = logging.getLogger(__name__)
 
@@ -47,37 +48,38 @@ async def handle_database_outage(_request: Request, error: Exception) -> JSONRes
     )
 
 
+async def handle_validation_error(_request: Request, error: RequestValidationError) -> JSONResponse:
+    # The first element of loc is "body", "query" or "path".
+    fields = [
+        FieldError(
+            field=".".join(map(str, item["loc"][1:])), code=item["type"], message=item["msg"]
+        )
+        for item in error.errors()
+    ]
+    return build_error_response(
+        HTTPStatus.UNPROCESSABLE_ENTITY, "invalid_input", "request validation failed", fields
+    )
+
+
+async def handle_http_exception(_request: Request, error: HTTPException) -> JSONResponse:
+    code = ERROR_CODES_BY_STATUS.get(error.status_code, "bad_request")
+    return build_error_response(error.status_code, code, error.detail, headers=error.headers)
+
+
+async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
+    # This handler runs outside AccessLogMiddleware, which adds the header to other responses.
+    return build_error_response(
+        HTTPStatus.INTERNAL_SERVER_ERROR,
+        "internal_error",
+        "unexpected server error",
+        headers={REQUEST_ID_HEADER: current_request_id.get()},
+    )
+
+
 def register_error_handlers(app: FastAPI) -> None:
     app.exception_handler(ApiError)(handle_api_error)
-    app.exception_handler(sqlalchemy_errors.OperationalError)(handle_database_outage)
-    app.exception_handler(sqlalchemy_errors.TimeoutError)(handle_database_outage)
-
-    @app.exception_handler(RequestValidationError)
-    async def handle_validation_error(
-        _request: Request, error: RequestValidationError
-    ) -> JSONResponse:
-        # The first element of loc is "body", "query" or "path".
-        fields = [
-            FieldError(
-                field=".".join(map(str, item["loc"][1:])), code=item["type"], message=item["msg"]
-            )
-            for item in error.errors()
-        ]
-        return build_error_response(
-            HTTPStatus.UNPROCESSABLE_ENTITY, "invalid_input", "request validation failed", fields
-        )
-
-    @app.exception_handler(HTTPException)
-    async def handle_http_exception(_request: Request, error: HTTPException) -> JSONResponse:
-        code = ERROR_CODES_BY_STATUS.get(error.status_code, "bad_request")
-        return build_error_response(error.status_code, code, error.detail, headers=error.headers)
-
-    @app.exception_handler(Exception)
-    async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
-        # This handler runs outside AccessLogMiddleware, which adds the header to other responses.
-        return build_error_response(
-            HTTPStatus.INTERNAL_SERVER_ERROR,
-            "internal_error",
-            "unexpected server error",
-            headers={REQUEST_ID_HEADER: current_request_id.get()},
-        )
+    for error_class in TRANSIENT_DATABASE_ERRORS:
+        app.exception_handler(error_class)(handle_database_outage)
+    app.exception_handler(RequestValidationError)(handle_validation_error)
+    app.exception_handler(HTTPException)(handle_http_exception)
+    app.exception_handler(Exception)(handle_unexpected_error)

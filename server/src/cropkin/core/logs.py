@@ -2,21 +2,13 @@
 
 import logging
 import smtplib
-import time
 import traceback
 from contextvars import ContextVar
-from http import HTTPStatus
-from uuid import uuid4
 
 import httpx
 import psycopg
 from sqlalchemy.exc import DBAPIError
-from starlette.datastructures import MutableHeaders
-from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
-logger = logging.getLogger("cropkin.access")
-
-REQUEST_ID_HEADER = "X-Request-ID"
 LOG_FORMAT = "%(asctime)s %(levelname)s %(name)s [%(request_id)s] %(message)s"
 
 # In a worker, the id of the running job.
@@ -68,7 +60,11 @@ def redact_argument(value: object) -> object:
 
 class RedactingFormatter(logging.Formatter):
     def format(self, record: logging.LogRecord) -> str:
-        fields: dict[str, object] = {"request_id": current_request_id.get(), "exc_info": None}
+        fields: dict[str, object] = {
+            "request_id": current_request_id.get(),
+            "msg": redact_argument(record.msg),
+            "exc_info": None,
+        }
         if isinstance(record.args, tuple):
             fields["args"] = tuple(map(redact_argument, record.args))
         if record.exc_info and record.exc_info[1]:
@@ -76,45 +72,13 @@ class RedactingFormatter(logging.Formatter):
         return super().format(logging.makeLogRecord(vars(record) | fields))
 
 
-def configure_logging(level: int = logging.INFO) -> None:
+def configure_logging() -> None:
     handler = logging.StreamHandler()
     handler.setFormatter(RedactingFormatter(LOG_FORMAT))
-    logging.basicConfig(level=level, handlers=[handler])
+    logging.basicConfig(level=logging.INFO, handlers=[handler])
     # Below WARNING, these log URLs with their query string, which can hold a position.
     for name in ("uvicorn", "uvicorn.access", "uvicorn.error", "httpx", "httpcore"):
         library_logger = logging.getLogger(name)
         library_logger.handlers.clear()
         library_logger.propagate = True
         library_logger.setLevel(logging.WARNING)
-
-
-class AccessLogMiddleware:
-    """Logs the route's template, such as /plots/{id}, and not the requested URL."""
-
-    def __init__(self, app: ASGIApp) -> None:
-        self.app = app
-
-    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        request_id = uuid4().hex
-        # Not reset, because uvicorn logs an unhandled error after this call has ended.
-        current_request_id.set(request_id)
-        if scope["type"] != "http":
-            await self.app(scope, receive, send)
-            return
-
-        start_time = time.perf_counter()
-        status: int = HTTPStatus.INTERNAL_SERVER_ERROR
-
-        async def send_with_request_id(message: Message) -> None:
-            nonlocal status
-            if message["type"] == "http.response.start":
-                status = message["status"]
-                MutableHeaders(scope=message)[REQUEST_ID_HEADER] = request_id
-            await send(message)
-
-        try:
-            await self.app(scope, receive, send_with_request_id)
-        finally:
-            route_path = getattr(scope.get("route"), "path", "-")
-            duration_ms = (time.perf_counter() - start_time) * 1000
-            logger.info("%s %s %d %.0f ms", scope["method"], route_path, status, duration_ms)

@@ -1,10 +1,11 @@
 import smtplib
 import ssl
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from email.message import EmailMessage
 from email.utils import formataddr, formatdate, make_msgid
 from typing import Protocol
 
+from email_validator import validate_email
 from fastapi.concurrency import run_in_threadpool
 
 from cropkin.core.settings import Settings
@@ -33,7 +34,11 @@ class SmtpMailSender:
         self.tls_context = ssl.create_default_context(cafile=settings.smtp_ca_file)
 
     async def send_mail(self, mail: Mail) -> None:
-        await run_in_threadpool(self.submit_mail, mail)
+        # In its ASCII form, an accented domain needs no SMTPUTF8, which many servers lack.
+        ascii_recipient = validate_email(mail.recipient, check_deliverability=False).ascii_email
+        await run_in_threadpool(
+            self.submit_mail, replace(mail, recipient=ascii_recipient or mail.recipient)
+        )
 
     def build_message(self, mail: Mail) -> EmailMessage:
         message = EmailMessage()

@@ -1,8 +1,18 @@
-from pathlib import Path
-from typing import Literal, Self
+import sys
+from typing import Literal, Self, TypeVar
 
 import jwt
-from pydantic import EmailStr, Field, FilePath, HttpUrl, SecretStr, model_validator
+from pydantic import (
+    DirectoryPath,
+    EmailStr,
+    Field,
+    FilePath,
+    HttpUrl,
+    PositiveInt,
+    SecretStr,
+    ValidationError,
+    model_validator,
+)
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -18,7 +28,8 @@ class DatabaseSettings(BaseSettings):
 class Settings(DatabaseSettings):
     """Read from environment variables of the same names in upper case."""
 
-    media_directory: Path
+    # With a mistyped path, the purge would delete an account and leave its photos.
+    media_directory: DirectoryPath
     celery_broker_url: str
     contact_email: EmailStr
     mail_from: EmailStr
@@ -34,8 +45,8 @@ class Settings(DatabaseSettings):
     apple_private_key: SecretStr = SecretStr("")
     google_web_client_id: str | None = None
     google_ios_client_id: str | None = None
-    database_pool_size: int = 10
-    auth_requests_per_ip_per_hour: int = 60
+    database_pool_size: PositiveInt = 10
+    auth_requests_per_ip_per_hour: PositiveInt = 60
     weather_api_url: HttpUrl | None = None
     # Printable ASCII, because it is sent in the User-Agent header.
     weather_contact: str = Field(default="", pattern=r"^[ -~]*$")
@@ -74,3 +85,18 @@ class Settings(DatabaseSettings):
         except (jwt.PyJWTError, ValueError):
             raise ValueError("APPLE_PRIVATE_KEY is not a PEM-encoded P-256 private key") from None
         return self
+
+
+SettingsT = TypeVar("SettingsT", bound=DatabaseSettings)
+
+
+def load_settings(settings_class: type[SettingsT]) -> SettingsT:
+    """Exit with one line for each missing or invalid variable."""
+    try:
+        return settings_class()
+    except ValidationError as error:
+        lines = [
+            f"{'.'.join(map(str, item['loc'])).upper() or 'Settings'}: {item['msg']}"
+            for item in error.errors()
+        ]
+        sys.exit("\n".join(lines))

@@ -1,16 +1,13 @@
 import asyncio
-import logging
 import shutil
 from uuid import UUID
 
 from sqlalchemy import delete, select
-from sqlalchemy.exc import DBAPIError
 
 from cropkin.accounts.models import User
 from cropkin.jobs.context import JobContext
+from cropkin.jobs.failures import isolate_failure
 from cropkin.use_cases.account_deletion import PURGE_DELAY, revoke_apple_tokens
-
-logger = logging.getLogger(__name__)
 
 
 async def purge_account(context: JobContext, *, user_id: UUID) -> None:
@@ -34,12 +31,10 @@ async def purge_deleted_accounts(context: JobContext) -> None:
             .order_by(User.deletion_requested_at)
         )
     for user_id, is_due in result:
-        await revoke_apple_tokens(
-            context.session_factory, context.services.apple_client, user_id=user_id
-        )
-        if not is_due:
-            continue
-        try:
-            await purge_account(context, user_id=user_id)
-        except (OSError, DBAPIError):
-            logger.exception("purge of user %s failed; the next run retries it", user_id)
+        with isolate_failure(f"Apple revocation of user {user_id}"):
+            await revoke_apple_tokens(
+                context.session_factory, context.services.apple_client, user_id=user_id
+            )
+        if is_due:
+            with isolate_failure(f"purge of user {user_id}"):
+                await purge_account(context, user_id=user_id)

@@ -7,6 +7,7 @@ from cropkin.accounts.models import IS_ACTIVE_USER, User
 from cropkin.analytics.peer_snapshots import PeerGroup, refresh_snapshots
 from cropkin.analytics.periods import Period, SeasonCalendar, build_calendar, build_period
 from cropkin.jobs.context import JobContext
+from cropkin.jobs.failures import isolate_failure
 
 PAST_SEASON_COUNT = 3
 # Longer than the job's interval, so that a new month's period is computed before it starts.
@@ -36,5 +37,6 @@ async def refresh_peer_snapshots(context: JobContext) -> None:
             continue
         group = PeerGroup(user.region_code, user.skill_level)
         for period in list_recent_periods(build_calendar(user), now=context.started_at):
-            async with context.begin_transaction() as session:
-                await refresh_snapshots(session, group=group, period=period)
+            with isolate_failure(f"peer snapshot refresh in {user.region_code}"):
+                async with context.begin_transaction() as session:
+                    await refresh_snapshots(session, group=group, period=period)

@@ -1,13 +1,10 @@
-import logging
-
 from cropkin.accounts.models import User
 from cropkin.analytics.periods import get_month_start
 from cropkin.gamification.challenge_progress import list_unchecked_user_ids, notify_completions
 from cropkin.gamification.challenge_templates import create_month_challenges
 from cropkin.gamification.scores import list_open_months, recompute_month_scores
 from cropkin.jobs.context import JobContext
-
-logger = logging.getLogger(__name__)
+from cropkin.jobs.failures import isolate_failure
 
 
 async def recompute_leaderboards(context: JobContext) -> None:
@@ -30,9 +27,7 @@ async def notify_challenge_completions(context: JobContext) -> None:
     async with context.begin_transaction() as session:
         user_ids = await list_unchecked_user_ids(session, now=context.started_at)
     for user_id in user_ids:
-        try:
+        with isolate_failure(f"challenge check of user {user_id}"):
             async with context.begin_transaction() as session:
                 if user := await session.get(User, user_id):
                     await notify_completions(session, user=user, now=context.started_at)
-        except Exception:
-            logger.exception("challenge check of user %s failed; the next run retries it", user_id)

@@ -5,6 +5,7 @@ from sqlalchemy import ColumnElement, select
 from cropkin.accounts.models import AuthSession, User
 from cropkin.accounts.sessions import SESSION_LIFETIME
 from cropkin.jobs.context import JobContext
+from cropkin.jobs.failures import isolate_failure
 from cropkin.planner.frost_warnings import send_frost_warning
 from cropkin.plots.models import Plot
 from cropkin.weather.cache import get_grid_cell
@@ -33,8 +34,10 @@ async def refresh_weather(context: JobContext) -> None:
 
     refresher = ForecastRefresher(context.session_factory)
     for cell in cells:
-        await refresher.refresh_cell(cell, client=context.services.weather_client)
+        with isolate_failure("forecast refresh"):
+            await refresher.refresh_cell(cell, client=context.services.weather_client)
 
     for owner in owners:
-        async with context.begin_transaction() as session:
-            await send_frost_warning(session, owner=owner, now=context.started_at)
+        with isolate_failure(f"frost warning of user {owner.id}"):
+            async with context.begin_transaction() as session:
+                await send_frost_warning(session, owner=owner, now=context.started_at)

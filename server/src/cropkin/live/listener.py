@@ -8,6 +8,7 @@ from psycopg import AsyncConnection
 from pydantic import TypeAdapter
 from sqlalchemy.ext.asyncio import AsyncEngine
 
+from cropkin.core.database import CONNECT_TIMEOUT_SECONDS
 from cropkin.core.events import EVENT_CHANNEL, ChannelMessage
 from cropkin.live.hub import CloseCode, EventHub
 
@@ -18,7 +19,7 @@ RECONNECT_DELAY_SECONDS = 1
 CONNECTION_OPTIONS = {
     "application_name": APPLICATION_NAME,
     "autocommit": True,
-    "connect_timeout": 5,
+    "connect_timeout": CONNECT_TIMEOUT_SECONDS,
     # The connection never writes, so only TCP keepalives detect a dead peer.
     "keepalives_idle": 30,
     "keepalives_interval": 10,
@@ -46,7 +47,7 @@ async def run_listener(engine: AsyncEngine, hub: EventHub) -> None:
         try:
             await receive_messages(engine, hub)
         except Exception as error:
-            logger.error("LISTEN %s failed and will reconnect: %r", EVENT_CHANNEL, error)
+            logger.error("LISTEN %s failed and will reconnect: %s", EVENT_CHANNEL, error)
         # A sign-out may be among the lost messages, so every socket must authenticate again.
         hub.is_listening.clear()
         hub.close_subscriptions(CloseCode.TRY_AGAIN_LATER)

@@ -5,10 +5,9 @@ from uuid import UUID
 
 from fastapi import WebSocket, WebSocketDisconnect
 from pydantic import ValidationError
-from sqlalchemy import exc as sqlalchemy_errors
 
 from cropkin.accounts.sessions import authenticate_token, hash_token
-from cropkin.core.database import SessionFactory
+from cropkin.core.database import TRANSIENT_DATABASE_ERRORS, SessionFactory
 from cropkin.core.errors import UnauthorizedError
 from cropkin.core.events import ReadyEvent
 from cropkin.core.schemas import Schema
@@ -64,7 +63,7 @@ async def stream_events(websocket: WebSocket, hub: EventHub) -> CloseCode:
         return CloseCode.INVALID_FIRST_MESSAGE
     except UnauthorizedError:
         return CloseCode.SESSION_EXPIRED
-    except (TimeoutError, sqlalchemy_errors.OperationalError, sqlalchemy_errors.TimeoutError):
+    except (TimeoutError, *TRANSIENT_DATABASE_ERRORS):
         return CloseCode.TRY_AGAIN_LATER
 
 

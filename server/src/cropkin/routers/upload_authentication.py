@@ -1,9 +1,9 @@
 from collections.abc import Collection
 
 from fastapi import Request
-from sqlalchemy.exc import OperationalError
 from starlette.types import ASGIApp, Receive, Scope, Send
 
+from cropkin.core.database import TRANSIENT_DATABASE_ERRORS
 from cropkin.core.error_handlers import handle_api_error, handle_database_outage
 from cropkin.core.errors import ApiError
 from cropkin.routers.dependencies import (
@@ -37,6 +37,6 @@ class UploadAuthenticationMiddleware:
                 await check_bearer_token(request)
             except ApiError as error:
                 responder = await handle_api_error(request, error)
-            except OperationalError as error:
+            except TRANSIENT_DATABASE_ERRORS as error:
                 responder = await handle_database_outage(request, error)
         await responder(scope, receive, send)
