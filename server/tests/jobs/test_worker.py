@@ -104,15 +104,16 @@ async def test_a_worker_runs_a_published_job(session_factory, enqueue_job):
 async def failing_cleanup(grower, session_factory):
     """Makes delete_expired_rows fail with a database error that quotes the address of grower."""
     async with session_factory.begin() as session:
+        await enforce_rate_limit(session, key="expired", limit=1, window=timedelta(0))
         await session.execute(
             text(
-                "CREATE RULE quote_email AS ON DELETE TO mail_codes"
+                "CREATE RULE quote_email AS ON DELETE TO rate_limit_counters"
                 " DO ALSO SELECT email::integer FROM users"
             )
         )
     yield
     async with session_factory.begin() as session:
-        await session.execute(text("DROP RULE quote_email ON mail_codes"))
+        await session.execute(text("DROP RULE quote_email ON rate_limit_counters"))
 
 
 @pytest.mark.usefixtures("failing_cleanup")
