@@ -29,20 +29,23 @@ export const REGION_GROUP: GroupResponse = {
 function buildContent(text: string) {
   return {
     id: randomUUID(),
+    authorId: AUTHOR.id,
     author: AUTHOR,
     text,
     createdAt: new Date().toISOString(),
     isOwn: false,
     isReportedByViewer: false,
-    status: null,
+    status: 'visible' as const,
   };
 }
 
 export function buildPost(fields: Partial<PostResponse> = {}): PostResponse {
   return {
     ...buildContent('Any blight yet?'),
+    groupIds: [REGION_GROUP.id],
     groups: [REGION_GROUP],
     photoUrls: [],
+    activityId: null,
     activity: null,
     isSharedActivity: false,
     location: null,

@@ -2694,15 +2694,17 @@ export type PublicLocation = {
 };
 export type PostResponse = {
   id: string;
+  authorId: string;
   author: PublicUser;
   text: string;
   createdAt: string;
   isOwn: boolean;
   isReportedByViewer: boolean;
-  /** Null except for the author and moderators */
-  status: ContentStatus | null;
+  status: ContentStatus;
+  groupIds: string[];
   groups: GroupSummary[];
   photoUrls: string[];
+  activityId: string | null;
   activity: PublicActivity | null;
   /** When true, text (possibly empty) and photoUrls repeat those of activity */
   isSharedActivity: boolean;
@@ -2731,13 +2733,13 @@ export type ReportCreate = {
 };
 export type CommentResponse = {
   id: string;
+  authorId: string;
   author: PublicUser;
   text: string;
   createdAt: string;
   isOwn: boolean;
   isReportedByViewer: boolean;
-  /** Null except for the author and moderators */
-  status: ContentStatus | null;
+  status: ContentStatus;
   postId: string;
 };
 export type PageCommentResponse = {
@@ -2943,15 +2945,17 @@ export type ReportResponse = {
 };
 export type ModeratedPost = {
   id: string;
+  authorId: string;
   author: PublicUser;
   text: string;
   createdAt: string;
   isOwn: boolean;
   isReportedByViewer: boolean;
-  /** Null except for the author and moderators */
-  status: ContentStatus | null;
+  status: ContentStatus;
+  groupIds: string[];
   groups: GroupSummary[];
   photoUrls: string[];
+  activityId: string | null;
   activity: PublicActivity | null;
   /** When true, text (possibly empty) and photoUrls repeat those of activity */
   isSharedActivity: boolean;
@@ -2973,13 +2977,13 @@ export type ModerationCounts = {
 };
 export type ModeratedComment = {
   id: string;
+  authorId: string;
   author: PublicUser;
   text: string;
   createdAt: string;
   isOwn: boolean;
   isReportedByViewer: boolean;
-  /** Null except for the author and moderators */
-  status: ContentStatus | null;
+  status: ContentStatus;
   postId: string;
   reports: ReportResponse[];
   isAuthorSuspended: boolean;

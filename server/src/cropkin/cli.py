@@ -16,7 +16,7 @@ from cropkin.core.database import (
 from cropkin.core.errors import ApiError
 from cropkin.core.settings import DatabaseSettings, load_settings
 from cropkin.migrations.runner import apply_migrations
-from cropkin.moderation.users import set_moderator_role
+from cropkin.moderation.roles import set_moderator_role
 from cropkin.sync.restore import start_revision_range
 
 

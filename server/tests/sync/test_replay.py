@@ -3,7 +3,7 @@ import asyncio
 import pytest
 
 from cropkin.accounts.records import allocate_revision
-from cropkin.accounts.sessions import SessionExpiredError
+from cropkin.accounts.sessions import AccountDeletedError
 from tests.factories import build_activity_body
 from tests.responses import get_error, get_ids
 
@@ -90,7 +90,7 @@ async def test_write_authenticated_before_the_account_deletion_is_refused(grower
     await grower.send_command("DELETE", "/me")
 
     async with session_factory() as session:
-        with pytest.raises(SessionExpiredError):
+        with pytest.raises(AccountDeletedError):
             await allocate_revision(session, owner_id=grower.user.id)
 
 

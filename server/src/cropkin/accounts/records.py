@@ -15,7 +15,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Mapped, mapped_column
 
 from cropkin.accounts.models import IS_ACTIVE_USER, RecordKind, Tombstone, User
-from cropkin.accounts.sessions import SessionExpiredError
+from cropkin.accounts.sessions import AccountDeletedError
 from cropkin.core.database import Base
 from cropkin.core.errors import ConflictError, NotFoundError
 from cropkin.core.events import RecordsChangedEvent, UserMessage, publish_message
@@ -45,7 +45,7 @@ async def allocate_revision(session: AsyncSession, *, owner_id: UUID, count: int
     )
     # The account was deleted after this request was authenticated.
     if revision is None:
-        raise SessionExpiredError
+        raise AccountDeletedError
     event = RecordsChangedEvent(kind="records_changed", revision=revision)
     await publish_message(session, UserMessage(event=event, recipient_id=owner_id))
     return revision

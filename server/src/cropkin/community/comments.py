@@ -9,7 +9,6 @@ from cropkin.community.content import (
     authorize_create,
     find_created_content,
     get_accessible_content,
-    get_disclosed_status,
     get_own_content,
 )
 from cropkin.community.events import publish_comment_change
@@ -41,12 +40,13 @@ async def build_comment_responses(
         CommentResponse(
             id=comment.id,
             post_id=comment.post_id,
+            author_id=comment.author_id,
             author=row.public_user._asdict(),
             text=comment.text,
             created_at=comment.created_at,
             is_own=comment.author_id == viewer.id,
             is_reported_by_viewer=row.is_reported,
-            status=get_disclosed_status(comment, viewer=viewer),
+            status=comment.status,
         )
         for comment in comments
         if (row := rows_by_comment_id.get(comment.id))

@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from cropkin.accounts.models import User
 from cropkin.accounts.service import lock_user
-from cropkin.community.models import AuthoredContent, ContentStatus, Suspension
+from cropkin.community.models import AuthoredContent, Suspension
 from cropkin.community.visibility import is_accessible
 from cropkin.core.errors import ConflictError, ForbiddenError, NotFoundError
 from cropkin.core.rate_limits import enforce_rate_limit
@@ -74,7 +74,3 @@ async def authorize_create(
         limit=MAX_CREATES_PER_DAY,
         window=timedelta(days=1),
     )
-
-
-def get_disclosed_status(content: AuthoredContent, *, viewer: User) -> ContentStatus | None:
-    return content.status if viewer.is_moderator or content.author_id == viewer.id else None

@@ -6,7 +6,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from cropkin.accounts.models import User
 from cropkin.activities.models import Activity
-from cropkin.community.content import get_disclosed_status
 from cropkin.community.group_catalog import get_group
 from cropkin.community.models import Comment, Like, Post, Report
 from cropkin.community.public_activities import PUBLIC_ACTIVITY_COLUMNS, build_public_activity
@@ -67,14 +66,17 @@ async def build_post_responses(
     return [
         PostResponse(
             id=post.id,
+            author_id=post.author_id,
             author=row.public_user._asdict(),
             text=post.text,
             created_at=post.created_at,
             is_own=post.author_id == viewer.id,
             is_reported_by_viewer=row.is_reported,
-            status=get_disclosed_status(post, viewer=viewer),
+            status=post.status,
+            group_ids=post.group_ids,
             groups=[get_group(item).build_summary(viewer.language) for item in post.group_ids],
             photo_urls=post.photo_urls,
+            activity_id=post.activity_id,
             activity=(
                 build_public_activity(row.activity)
                 if row.activity.id

@@ -115,17 +115,20 @@ class PostQuery(PageQuery):
 
 class ContentResponse(Schema):
     id: UUID
+    author_id: UUID
     author: PublicUser
     text: str
     created_at: datetime
     is_own: bool
     is_reported_by_viewer: bool
-    status: ContentStatus | None = Field(description="Null except for the author and moderators")
+    status: ContentStatus
 
 
 class PostResponse(ContentResponse):
+    group_ids: list[UUID]
     groups: list[GroupSummary]
     photo_urls: list[str]
+    activity_id: UUID | None
     activity: PublicActivity | None
     is_shared_activity: bool = Field(
         description="When true, text (possibly empty) and photoUrls repeat those of activity"

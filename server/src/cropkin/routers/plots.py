@@ -6,7 +6,6 @@ from uuid import UUID
 from fastapi import APIRouter, BackgroundTasks, Depends, Query, Response
 
 from cropkin.accounts.records import get_owned_record
-from cropkin.community.sharing import relocate_shared_posts
 from cropkin.core.pagination import Page, PageQuery, RecordPage
 from cropkin.plots import service
 from cropkin.plots.models import Plot
@@ -18,7 +17,7 @@ from cropkin.routers.dependencies import (
     DatabaseSession,
 )
 from cropkin.routers.responses import DELETED_ON_REPLAY
-from cropkin.use_cases import plot_deletion
+from cropkin.use_cases import plot_deletion, plot_update
 from cropkin.weather.cache import get_grid_cell
 
 router = APIRouter(prefix="/plots", tags=["plots"])
@@ -72,9 +71,8 @@ async def update_plot(
     user: CurrentUser,
     schedule_forecast: ForecastScheduler,
 ) -> Plot:
-    plot = await service.update_plot(session, owner=user, plot_id=id, changes=body)
+    plot = await plot_update.update_plot(session, owner=user, plot_id=id, changes=body)
     if "centroid" in body.model_fields_set:
-        await relocate_shared_posts(session, plot=plot)
         schedule_forecast(plot)
     return plot
 
