@@ -33,14 +33,13 @@ def sum_costs(costs: Sequence[CostLine]) -> Decimal:
 
 def build_activity(fields: ActivityCreate, *, owner_id: UUID, revision: int) -> Activity:
     """Return a validated record that is not yet in a session. fields.crop must be a crop id."""
-    activity = Activity(
+    validate_activity(fields)
+    return Activity(
         owner_id=owner_id,
         revision=revision,
         cost_eur=sum_costs(fields.costs),
         **dump_column_values(fields),
     )
-    validate_activity(activity)
-    return activity
 
 
 async def resolve_activity_crop(

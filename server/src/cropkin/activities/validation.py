@@ -1,6 +1,7 @@
 """Rules that span several fields, checked on the record that a create or a patch produces."""
 
 from cropkin.activities.models import Activity, ActivityType, QuantityUnit
+from cropkin.activities.schemas import ActivityCreate
 from cropkin.core import limits
 from cropkin.core.errors import InvalidFieldError
 
@@ -8,7 +9,7 @@ WEIGHT_UNITS = {QuantityUnit.KILOGRAM, QuantityUnit.GRAM}
 TYPES_REQUIRING_CROP = {ActivityType.SOWING, ActivityType.HARVEST}
 
 
-def validate_activity(activity: Activity) -> None:
+def validate_activity(activity: Activity | ActivityCreate) -> None:
     is_harvest = activity.type is ActivityType.HARVEST
     if activity.crop is None and activity.type in TYPES_REQUIRING_CROP:
         raise InvalidFieldError("crop_required", f"a {activity.type} requires crop", field="crop")
