@@ -30,20 +30,17 @@ function renderMap(props: Partial<MapViewProps> = {}) {
 }
 
 it.each([
-  ['a build with an iOS key', 'bare', 'key', 'google'],
-  ['a build without an iOS key', 'bare', undefined, undefined],
-  ['Expo Go', 'storeClient', 'key', undefined],
-])(
-  'selects the provider of %s',
-  (_name, executionEnvironment, iosGoogleMapsApiKey, iosProvider) => {
-    Object.assign(Constants, {
-      executionEnvironment,
-      expoConfig: { plugins: [['react-native-maps', { iosGoogleMapsApiKey }]] },
-    });
+  ['a build with an iOS key', 'bare', true, 'google'],
+  ['a build without an iOS key', 'bare', false, undefined],
+  ['Expo Go', 'storeClient', true, undefined],
+])('selects the provider of %s', (_name, executionEnvironment, hasIosGoogleMaps, iosProvider) => {
+  Object.assign(Constants, {
+    executionEnvironment,
+    expoConfig: { extra: { hasIosGoogleMaps } },
+  });
 
-    expect(renderMap().props.provider).toBe(Platform.OS === 'ios' ? iosProvider : 'google');
-  },
-);
+  expect(renderMap().props.provider).toBe(Platform.OS === 'ios' ? iosProvider : 'google');
+});
 
 it('starts at the initial region', () => {
   expect(renderMap()).toHaveProp('initialRegion', NATIVE_REGION);

@@ -1,6 +1,8 @@
-import Constants, { ExecutionEnvironment } from 'expo-constants';
+import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { PROVIDER_GOOGLE, type Provider } from 'react-native-maps';
+
+import { isExpoGo } from './isExpoGo';
 
 /**
  * An iOS binary links the Google Maps SDK only when it was built with a key, which Expo Go is not.
@@ -8,10 +10,5 @@ import { PROVIDER_GOOGLE, type Provider } from 'react-native-maps';
  */
 export function getMapProvider(): Provider {
   if (Platform.OS === 'android') return PROVIDER_GOOGLE;
-  const isExpoGo = Constants.executionEnvironment === ExecutionEnvironment.StoreClient;
-  const hasApiKey = Constants.expoConfig?.plugins?.some(
-    (plugin) =>
-      Array.isArray(plugin) && plugin[0] === 'react-native-maps' && plugin[1]?.iosGoogleMapsApiKey,
-  );
-  return hasApiKey && !isExpoGo ? PROVIDER_GOOGLE : undefined;
+  return Constants.expoConfig?.extra?.hasIosGoogleMaps && !isExpoGo() ? PROVIDER_GOOGLE : undefined;
 }

@@ -1,0 +1,5 @@
+import Constants, { ExecutionEnvironment } from 'expo-constants';
+
+export function isExpoGo(): boolean {
+  return Constants.executionEnvironment === ExecutionEnvironment.StoreClient;
+}
