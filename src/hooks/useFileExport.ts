@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
 import { buildAuthHeaders } from '../api/apiClient';
 import { api } from '../api/generated';
@@ -17,7 +18,7 @@ export type FileExport = {
   progress: number | null;
   /** The user's text for the last failure. */
   errorMessage?: string;
-  /** Resolves to true once the share sheet has closed, and to false on a failure or a cancel. */
+  /** Resolves to true when the share sheet has opened and is known to have closed. */
   exportFile(request: ExportRequest): Promise<boolean>;
   cancelExport(): void;
 };
@@ -58,7 +59,9 @@ export function useFileExport(): FileExport {
       return false;
     }
     await downloads.shareFile({ uri: result.uri, fileName, mimeType });
-    return true;
+    // On iOS, the share sheet can still be open. A Modal that is unmounted under it stays presented,
+    // empty, and blocks every touch.
+    return Platform.OS !== 'ios';
   }
 
   async function exportFile(request: ExportRequest): Promise<boolean> {

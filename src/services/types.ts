@@ -17,13 +17,12 @@ export type SecureStore = {
   deleteItemAsync(key: string): Promise<void>;
 };
 
+export type PickedImage = { uri: string; width: number; height: number };
+
 /** Photos kept on the phone until the entry that holds them has synced. */
 export type PhotoFiles = {
   /** Converts the picked image to a JPEG of upload size and stores it under photoId. */
-  importPhoto(
-    photoId: string,
-    image: { uri: string; width: number; height: number },
-  ): Promise<void>;
+  importPhoto(photoId: string, image: PickedImage): Promise<void>;
   findPhotoUri(photoId: string): string | null;
   appendPhoto(formData: FormData, fieldName: string, photoId: string): void;
   deletePhoto(photoId: string): Promise<void>;
@@ -111,7 +110,7 @@ type DownloadRequest = {
 export type Downloads = {
   /** `errorStatus` is the HTTP status, or null when the transfer failed or was aborted. */
   downloadFile(request: DownloadRequest): Promise<{ uri: string } | { errorStatus: number | null }>;
-  /** Resolves when the share sheet closes, whether or not the user chose a destination. */
+  /** Resolves when the share sheet closes. On iOS, also when a destination is canceled. */
   shareFile(file: { uri: string; fileName: string; mimeType: string }): Promise<void>;
   deleteDownloads(): Promise<void>;
 };

@@ -1,7 +1,7 @@
 import type { ParseKeys } from 'i18next';
 import { useContext, useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
@@ -17,17 +17,25 @@ export function InlineError({ errorKey }: Props): ReactNode {
   const { t } = useTranslation();
   const errorScroll = useContext(ErrorScrollContext);
   const viewRef = useRef<View>(null);
+  const message = errorKey && t(errorKey as ParseKeys);
 
   useEffect(() => {
     if (errorKey && viewRef.current) errorScroll?.scrollToError(viewRef.current);
   }, [errorKey, errorScroll]);
 
-  if (!errorKey) return null;
+  useEffect(() => {
+    // iOS does not implement aria-live.
+    if (message && Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+    }
+  }, [message]);
+
+  if (!message) return null;
   return (
     <View ref={viewRef} accessible role="alert" aria-live="polite" style={styles.error}>
       <Icon name="alert-circle" size={16} color="error" />
       <AppText variant="captionStrong" color="error" style={styles.message}>
-        {t(errorKey as ParseKeys)}
+        {message}
       </AppText>
     </View>
   );

@@ -31,6 +31,16 @@ it('links to the system settings when the camera is denied', async () => {
   expect(Linking.openSettings).toHaveBeenCalled();
 });
 
+it('treats the storage refusal of Android 9 as a denied camera', async () => {
+  const app = await openPhotoField();
+  picker.requestCameraPermissionsAsync.mockResolvedValue(buildPermission('granted'));
+  picker.launchCameraAsync.mockRejectedValue({ code: 'ERR_USER_REJECTED_PERMISSIONS' });
+
+  await app.pressControl('Camera');
+
+  expect(await screen.findByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+});
+
 it('explains a library failure that follows a denied permission', async () => {
   const app = await openPhotoField();
   picker.launchImageLibraryAsync.mockRejectedValue(new Error('missing permission'));

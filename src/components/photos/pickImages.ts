@@ -7,6 +7,7 @@ import {
   requestCameraPermissionsAsync,
   type ImagePickerAsset,
 } from 'expo-image-picker';
+import get from 'lodash/get';
 
 export type PhotoSource = 'camera' | 'library';
 
@@ -15,7 +16,13 @@ export type PickResult = ImagePickerAsset[] | 'denied';
 async function pickFromCamera(): Promise<PickResult> {
   const { granted } = await requestCameraPermissionsAsync();
   if (!granted) return 'denied';
-  return (await launchCameraAsync({ mediaTypes: 'images' })).assets ?? [];
+  try {
+    return (await launchCameraAsync({ mediaTypes: 'images' })).assets ?? [];
+  } catch (error) {
+    // Before Android 10, launchCameraAsync also requests the storage permission.
+    if (get(error, 'code') === 'ERR_USER_REJECTED_PERMISSIONS') return 'denied';
+    throw error;
+  }
 }
 
 /** The system picker needs no access to the whole library, so none is requested beforehand. */

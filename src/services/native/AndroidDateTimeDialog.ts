@@ -24,6 +24,7 @@ export function AndroidDateTimeDialog({
       value: day,
       onValueChange: (_event, time) => confirmValue(time),
       onDismiss: onClose,
+      onError: onClose,
     });
   }
 
@@ -35,6 +36,7 @@ export function AndroidDateTimeDialog({
       maximumDate,
       onValueChange: (_event, day) => (mode === 'date' ? confirmValue(day) : openTimeDialog(day)),
       onDismiss: onClose,
+      onError: onClose,
     });
   });
 

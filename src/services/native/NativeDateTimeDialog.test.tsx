@@ -8,7 +8,7 @@ import { pickDateTime } from '../../../tests/pickDateTime';
 const isIos = Platform.OS === 'ios';
 const YESTERDAY = new Date('2026-07-13T18:05:00+02:00');
 
-function listPickerProps(): any[] {
+function listPickerProps() {
   const picker = (isIos ? DateTimePicker : DateTimePickerAndroid.open) as jest.Mock;
   return picker.mock.calls.map(([props]) => props);
 }

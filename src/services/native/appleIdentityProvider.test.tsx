@@ -1,4 +1,5 @@
 import { signInAsync, type AppleAuthenticationCredential } from 'expo-apple-authentication';
+import Constants, { ExecutionEnvironment } from 'expo-constants';
 import { createHash } from 'node:crypto';
 
 import { appleIdentityProvider } from './appleIdentityProvider';
@@ -6,6 +7,7 @@ import { APP_CONFIG } from '../../../tests/appConfig';
 
 jest.mock('expo-apple-authentication', () => ({
   ...jest.requireActual('expo-apple-authentication'),
+  isAvailableAsync: async () => true,
   signInAsync: jest.fn(),
   formatFullName: ({ givenName }: { givenName: string | null }) => givenName ?? '',
 }));
@@ -19,6 +21,15 @@ function requestCredential(givenName: string | null = 'Allotment 12') {
 function rejectSignIn(code: string) {
   jest.mocked(signInAsync).mockRejectedValueOnce(Object.assign(new Error(code), { code }));
 }
+
+it.each([
+  [ExecutionEnvironment.Bare, true],
+  [ExecutionEnvironment.StoreClient, false],
+])('in the %s environment, isAvailable is %s', async (executionEnvironment, expected) => {
+  Object.assign(Constants, { executionEnvironment });
+
+  expect(await appleIdentityProvider.isAvailable(APP_CONFIG)).toBe(expected);
+});
 
 it('gives Apple the SHA-256 hex digest of the nonce that it returns', async () => {
   const credential = await requestCredential();

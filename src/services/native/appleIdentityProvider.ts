@@ -5,18 +5,17 @@ import {
   signInAsync,
 } from 'expo-apple-authentication';
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
+import get from 'lodash/get';
 
 import type { IdentityProvider } from '../types';
 import { AppleSignInButton } from './AppleSignInButton';
-
-function isCancellation(error: unknown): boolean {
-  return error instanceof Error && 'code' in error && error.code === 'ERR_REQUEST_CANCELED';
-}
+import { isExpoGo } from './isExpoGo';
 
 export const appleIdentityProvider: IdentityProvider = {
   SignInButton: AppleSignInButton,
 
-  isAvailable: () => isAvailableAsync(),
+  // Expo Go gets tokens for its own bundle identifier, which the server refuses.
+  isAvailable: async () => !isExpoGo() && isAvailableAsync(),
 
   async requestCredential() {
     const nonce = randomUUID();
@@ -31,7 +30,7 @@ export const appleIdentityProvider: IdentityProvider = {
       const displayName = (fullName && formatFullName(fullName)) || null;
       return { identityToken, nonce, authorizationCode, displayName };
     } catch (error) {
-      if (isCancellation(error)) return null;
+      if (get(error, 'code') === 'ERR_REQUEST_CANCELED') return null;
       throw error;
     }
   },

@@ -1,5 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import * as SecureStore from 'expo-secure-store';
 import { Appearance } from 'react-native';
 
 import { createHttpClient } from '../../api/httpClient';
@@ -14,12 +13,13 @@ import { nativeDownloads } from './nativeDownloads';
 import { NativeMapView } from './NativeMapView';
 import { nativePhotoFiles } from './nativePhotoFiles';
 import { nativeReminders } from './nativeReminders';
+import { nativeSecureStore } from './nativeSecureStore';
 
 export function createNativeServices(): Services {
   return {
     httpClient: createHttpClient(getApiUrl()),
     storage: AsyncStorage,
-    secureStore: SecureStore,
+    secureStore: nativeSecureStore,
     photoFiles: nativePhotoFiles,
     documents: nativeDocuments,
     downloads: nativeDownloads,

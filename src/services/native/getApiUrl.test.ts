@@ -7,7 +7,7 @@ jest.mock('expo-constants', () => ({ __esModule: true, default: {} }));
 afterEach(() => jest.restoreAllMocks());
 
 function configureBuild(build: { isRelease?: boolean; apiUrl?: string; hostUri?: string }) {
-  jest.replaceProperty(globalThis as any, '__DEV__', !build.isRelease);
+  jest.replaceProperty(globalThis as { __DEV__?: boolean }, '__DEV__', !build.isRelease);
   Object.assign(Constants, {
     expoConfig: { hostUri: build.hostUri, extra: { apiUrl: build.apiUrl } },
   });

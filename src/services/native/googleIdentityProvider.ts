@@ -1,9 +1,10 @@
 import type * as GoogleLibrary from '@react-native-google-signin/google-signin';
-import Constants, { ExecutionEnvironment } from 'expo-constants';
+import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
 import type { IdentityProvider } from '../types';
 import { GoogleSignInButton } from './GoogleSignInButton';
+import { isExpoGo } from './isExpoGo';
 
 /** A static import would throw at launch in Expo Go, which lacks the native module. */
 function loadGoogleLibrary(): typeof GoogleLibrary {
@@ -15,7 +16,7 @@ export const googleIdentityProvider: IdentityProvider = {
   SignInButton: GoogleSignInButton,
 
   async isAvailable({ googleIosClientId }) {
-    if (Constants.executionEnvironment === ExecutionEnvironment.StoreClient) return false;
+    if (isExpoGo()) return false;
     if (Platform.OS === 'android') return true;
     // The iOS SDK needs the client id's URL scheme, which is fixed at build time.
     const builtClientId: unknown = Constants.expoConfig?.extra?.googleIosClientId;

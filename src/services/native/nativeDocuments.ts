@@ -2,6 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 
 import type { Documents } from '../types';
+import { appendFilePart, deleteIfExists } from './files';
 
 export const nativeDocuments: Documents = {
   async pickDocument(mimeTypes) {
@@ -11,12 +12,8 @@ export const nativeDocuments: Documents = {
   },
 
   appendDocument(formData, fieldName, { uri, name }) {
-    // React Native streams this description of a file, and Android requires its type.
-    formData.append(fieldName, { uri, name, type: 'application/octet-stream' } as unknown as Blob);
+    appendFilePart(formData, fieldName, { uri, name, type: 'application/octet-stream' });
   },
 
-  deleteDocument({ uri }) {
-    const file = new File(uri);
-    if (file.exists) file.delete();
-  },
+  deleteDocument: ({ uri }) => deleteIfExists(new File(uri)),
 };

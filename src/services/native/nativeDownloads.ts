@@ -2,12 +2,19 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import type { Downloads } from '../types';
+import { deleteIfExists } from './files';
 
-/** expo-file-system reports an HTTP status only in its error message, with a colon on Android. */
-const STATUS_PATTERN = /response has status:? (\d{3})/;
+/** expo-file-system reports an HTTP status only in its error message. */
+const STATUS_PATTERN = /HTTP (\d{3})/;
 
 function getDownloadDirectory(): Directory {
   return new Directory(Paths.cache, 'downloads');
+}
+
+function rejectOnAbort(signal: AbortSignal): Promise<never> {
+  return new Promise((_resolve, reject) => {
+    signal.addEventListener('abort', () => reject(new Error('download was aborted')));
+  });
 }
 
 export const nativeDownloads: Downloads = {
@@ -16,18 +23,22 @@ export const nativeDownloads: Downloads = {
     directory.create({ idempotent: true });
     const file = new File(directory, fileName);
     try {
-      await File.downloadFileAsync(url, file, {
+      // Unlike a task, File.downloadFileAsync has a read timeout of only 10 seconds on Android.
+      const task = File.createDownloadTask(url, file, {
         headers,
         signal,
-        idempotent: true,
+        // A background session on iOS waits for a connection instead of failing.
+        sessionType: 'foreground',
         onProgress({ bytesWritten, totalBytes }) {
           if (totalBytes > 0) onProgress(bytesWritten / totalBytes);
         },
       });
+      // On Android, a task that is aborted between two reads never settles.
+      await Promise.race([task.downloadAsync(), rejectOnAbort(signal)]);
       return { uri: file.uri };
     } catch (error) {
       // Android leaves the partial file.
-      if (file.exists) file.delete();
+      deleteIfExists(file);
       const [, status] = STATUS_PATTERN.exec(String(error)) ?? [];
       return { errorStatus: status ? Number(status) : null };
     }
@@ -36,8 +47,5 @@ export const nativeDownloads: Downloads = {
   // The file is kept: on Android, the receiving app can read it after this has resolved.
   shareFile: ({ uri, fileName, mimeType }) => shareAsync(uri, { mimeType, dialogTitle: fileName }),
 
-  async deleteDownloads() {
-    const directory = getDownloadDirectory();
-    if (directory.exists) directory.delete();
-  },
+  deleteDownloads: async () => deleteIfExists(getDownloadDirectory()),
 };

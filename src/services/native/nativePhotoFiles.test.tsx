@@ -4,6 +4,7 @@ const PHOTO_URI = 'file:///documents/photos/photo-1.jpg';
 const IMAGE = { uri: 'file:///picked.heic', width: 800, height: 600 };
 
 const mockUris = new Set<string>();
+const mockRelease = jest.fn();
 const mockResize = jest.fn();
 const mockSave = jest.fn(async () => {
   mockUris.add('file:///cache/output.jpg');
@@ -13,7 +14,11 @@ const mockSave = jest.fn(async () => {
 jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
   ImageManipulator: {
-    manipulate: () => ({ resize: mockResize, renderAsync: async () => ({ saveAsync: mockSave }) }),
+    manipulate: () => ({
+      resize: mockResize,
+      release: () => mockRelease('context'),
+      renderAsync: async () => ({ saveAsync: mockSave, release: () => mockRelease('image') }),
+    }),
   },
 }));
 
@@ -26,7 +31,7 @@ jest.mock('expo-file-system', () => ({
       uri,
       exists: mockUris.has(uri),
       parentDirectory: { uri: directoryUri, create: () => mockUris.add(directoryUri) },
-      async move(destination: any) {
+      async move(destination: { uri: string; parentDirectory: { uri: string } }) {
         if (!mockUris.has(destination.parentDirectory.uri)) throw new Error('directory not found');
         mockUris.delete(uri);
         mockUris.add(destination.uri);
@@ -55,6 +60,12 @@ it.each([
   await nativePhotoFiles.importPhoto('photo-1', { ...IMAGE, width, height });
 
   expect(mockResize.mock.calls).toEqual(expectedCalls);
+});
+
+it('releases the native bitmaps of an imported image', async () => {
+  await nativePhotoFiles.importPhoto('photo-1', IMAGE);
+
+  expect(mockRelease.mock.calls).toEqual([['image'], ['context']]);
 });
 
 it('no longer finds a deleted photo', async () => {

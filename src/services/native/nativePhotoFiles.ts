@@ -1,7 +1,8 @@
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
-import type { PhotoFiles } from '../types';
+import type { PhotoFiles, PickedImage } from '../types';
+import { appendFilePart, deleteIfExists } from './files';
 
 const MAX_EDGE_PIXELS = 1600;
 const JPEG_QUALITY = 0.8;
@@ -11,20 +12,29 @@ function getPhotoFile(photoId: string): File {
   return new File(Paths.document, 'photos', `${photoId}.jpg`);
 }
 
-export const nativePhotoFiles: PhotoFiles = {
-  async importPhoto(photoId, { uri, width, height }) {
-    const context = ImageManipulator.manipulate(uri);
-    if (Math.max(width, height) > MAX_EDGE_PIXELS) {
-      context.resize(width > height ? { width: MAX_EDGE_PIXELS } : { height: MAX_EDGE_PIXELS });
-    }
-    const image = await context.renderAsync();
-    // The server cannot read the HEIC files that iOS produces.
-    const jpeg = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+/** Resolves to the URI of the JPEG. The server cannot read the HEIC files that iOS produces. */
+async function convertToJpeg({ uri, width, height }: PickedImage): Promise<string> {
+  const context = ImageManipulator.manipulate(uri);
+  if (Math.max(width, height) > MAX_EDGE_PIXELS) {
+    context.resize(width > height ? { width: MAX_EDGE_PIXELS } : { height: MAX_EDGE_PIXELS });
+  }
+  const image = await context.renderAsync();
+  try {
+    return (await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri;
+  } finally {
+    // The native bitmaps are otherwise kept until the next garbage collection.
+    image.release();
+    context.release();
+  }
+}
 
+export const nativePhotoFiles: PhotoFiles = {
+  async importPhoto(photoId, image) {
+    const jpegUri = await convertToJpeg(image);
     // The system may empty the cache directory, where saveAsync writes, at any time.
     const photoFile = getPhotoFile(photoId);
     photoFile.parentDirectory.create({ idempotent: true });
-    await new File(jpeg.uri).move(photoFile);
+    await new File(jpegUri).move(photoFile);
   },
 
   findPhotoUri(photoId) {
@@ -33,13 +43,9 @@ export const nativePhotoFiles: PhotoFiles = {
   },
 
   appendPhoto(formData, fieldName, photoId) {
-    // React Native streams a file part described this way; the DOM types allow only a Blob.
-    const part = { uri: getPhotoFile(photoId).uri, name: `${photoId}.jpg`, type: 'image/jpeg' };
-    formData.append(fieldName, part as unknown as Blob);
+    const { uri } = getPhotoFile(photoId);
+    appendFilePart(formData, fieldName, { uri, name: `${photoId}.jpg`, type: 'image/jpeg' });
   },
 
-  async deletePhoto(photoId) {
-    const photoFile = getPhotoFile(photoId);
-    if (photoFile.exists) photoFile.delete();
-  },
+  deletePhoto: async (photoId) => deleteIfExists(getPhotoFile(photoId)),
 };

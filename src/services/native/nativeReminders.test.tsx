@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import { nativeReminders } from './nativeReminders';
+import { enableForegroundReminders, nativeReminders } from './nativeReminders';
 
 const CHANNEL_NAME = 'Task reminders';
 const DAY_MS = 86_400_000;
@@ -17,7 +17,10 @@ it.each([
   ['denied', true, 'undetermined'],
   ['denied', false, 'denied'],
 ])('maps status %s with canAskAgain %s to %s', async (status, canAskAgain, expected) => {
-  notifications.getPermissionsAsync.mockResolvedValueOnce({ status, canAskAgain } as any);
+  notifications.getPermissionsAsync.mockResolvedValueOnce({
+    status,
+    canAskAgain,
+  } as Notifications.NotificationPermissionsStatus);
 
   expect(await nativeReminders.getPermission()).toBe(expected);
 });
@@ -57,12 +60,33 @@ it('clears after a replacement that is still in progress', async () => {
   );
 });
 
-it('reports the press that launched the app, and forgets it', () => {
-  notifications.getLastNotificationResponse.mockReturnValueOnce({} as any);
-  const listener = jest.fn();
+it('shows a reminder that is due while the app is open', async () => {
+  const setNotificationHandler = jest.fn();
+  Object.assign(Notifications, { setNotificationHandler });
 
-  nativeReminders.addPressListener(listener);
+  enableForegroundReminders();
 
-  expect(listener).toHaveBeenCalledTimes(1);
-  expect(notifications.clearLastNotificationResponse).toHaveBeenCalled();
+  const behavior = await setNotificationHandler.mock.lastCall[0].handleNotification();
+  expect(behavior).toMatchObject({ shouldShowBanner: true, shouldShowList: true });
+});
+
+describe('the press that launched the app', () => {
+  beforeEach(() => {
+    const response = {} as Notifications.NotificationResponse;
+    notifications.getLastNotificationResponse.mockReturnValueOnce(response);
+  });
+
+  it('is reported to a new listener', () => {
+    const listener = jest.fn();
+
+    nativeReminders.addPressListener(listener);
+
+    expect(listener).toHaveBeenCalledTimes(1);
+  });
+
+  it('is cleared once reported', () => {
+    nativeReminders.addPressListener(jest.fn());
+
+    expect(notifications.clearLastNotificationResponse).toHaveBeenCalled();
+  });
 });

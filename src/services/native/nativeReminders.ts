@@ -12,6 +12,18 @@ const MIN_LEAD_TIME_MS = 2_000;
 
 const scheduleLock = new Mutex();
 
+/** By default, a reminder that is due while the app is open is dropped. */
+export function enableForegroundReminders(): void {
+  Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
+  });
+}
+
 // Android 13 reports the status "denied" before the first request, so `canAskAgain` decides.
 async function getPermission(): Promise<ReminderPermission> {
   const { status, canAskAgain } = await Notifications.getPermissionsAsync();
