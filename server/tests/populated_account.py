@@ -119,7 +119,7 @@ async def populate_account(grower, *, neighbor, blocked_grower, session_factory)
     neighbor_post = await add_interactions(grower, neighbor)
     await grower.block_user(blocked_grower)
     await blocked_grower.block_user(grower)
-    await grower.send_command("PUT", "/notifications/push-token", {"token": "secret-push"})
+    await grower.patch_json("/me", {"pushToken": "secret-push"})
     async with session_factory.begin() as session:
         await add_remaining_rows(session, grower.user.id)
     return neighbor_post

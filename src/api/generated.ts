@@ -363,17 +363,6 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["notifications"],
       }),
-      registerPushToken: build.mutation<
-        RegisterPushTokenApiResponse,
-        RegisterPushTokenApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/notifications/push-token`,
-          method: "PUT",
-          body: queryArg.pushTokenRequest,
-        }),
-        invalidatesTags: ["notifications"],
-      }),
       uploadPhotos: build.mutation<UploadPhotosApiResponse, UploadPhotosApiArg>(
         {
           query: (queryArg) => ({
@@ -1157,10 +1146,6 @@ export type SetNotificationPreferencesApiResponse =
 export type SetNotificationPreferencesApiArg = {
   notificationPreferences: NotificationPreferences;
 };
-export type RegisterPushTokenApiResponse = unknown;
-export type RegisterPushTokenApiArg = {
-  pushTokenRequest: PushTokenRequest;
-};
 export type UploadPhotosApiResponse =
   /** status 201 Successful Response */ UploadResponse;
 export type UploadPhotosApiArg = {
@@ -1587,6 +1572,8 @@ export type UserUpdate = {
   peerComparisonOptIn?: boolean;
   siret?: string | null;
   isOrganic?: boolean;
+  /** Of this session's phone. Null removes it. No response returns it. */
+  pushToken?: string | null;
 };
 export type AccountSecurity = {
   providers: Provider[];
@@ -1995,9 +1982,6 @@ export type NotificationKind =
   | "challenge_completed";
 export type NotificationPreferences = {
   mutedKinds: NotificationKind[];
-};
-export type PushTokenRequest = {
-  token: string;
 };
 export type UploadResponse = {
   urls: string[];

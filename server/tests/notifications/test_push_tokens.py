@@ -4,7 +4,7 @@ from cropkin.notifications.models import PushToken
 
 
 async def register_token(grower, token):
-    return await grower.put("/notifications/push-token", json={"token": token})
+    return await grower.patch("/me", json={"pushToken": token})
 
 
 async def list_stored_tokens(session_factory):
@@ -23,7 +23,7 @@ async def test_registration_succeeds_when_the_notifier_fails(grower, services):
 
     response = await register_token(grower, "token-1")
 
-    assert response.status_code == 204
+    assert response.status_code == 200
 
 
 async def test_a_new_token_replaces_that_of_the_session(grower, session_factory):
@@ -42,6 +42,22 @@ async def test_a_token_moves_to_the_last_account_to_register_it(
     await register_token(other_grower, "token-1")
 
     assert await list_stored_tokens(session_factory) == [(other_grower.user.id, "token-1")]
+
+
+async def test_null_removes_the_token(grower, session_factory):
+    await register_token(grower, "token-1")
+
+    await register_token(grower, None)
+
+    assert await list_stored_tokens(session_factory) == []
+
+
+async def test_editing_the_profile_keeps_the_token(grower, session_factory):
+    await register_token(grower, "token-1")
+
+    await grower.patch_json("/me", {"displayName": "Valley Garden"})
+
+    assert await list_stored_tokens(session_factory) == [(grower.user.id, "token-1")]
 
 
 async def test_signing_out_removes_the_token(grower, session_factory):

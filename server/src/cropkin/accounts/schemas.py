@@ -15,6 +15,7 @@ from cropkin.core import limits
 from cropkin.core.schemas import Latitude, Longitude, Name, Note, Schema
 
 MAX_CREDENTIAL_LENGTH = 8_192
+MAX_PUSH_TOKEN_LENGTH = 1_024
 
 
 @cache
@@ -150,6 +151,13 @@ class UserUpdate(Schema):
     peer_comparison_opt_in: bool | MISSING = MISSING
     siret: Annotated[str | None, AfterValidator(normalize_siret)] = None
     is_organic: bool | MISSING = MISSING
+    push_token: str | None = Field(
+        default=None,
+        max_length=MAX_PUSH_TOKEN_LENGTH,
+        pattern=r"^[!-~]+$",
+        exclude=True,
+        description="Of this session's phone. Null removes it. No response returns it.",
+    )
 
 
 class UserResponse(Schema):

@@ -1,12 +1,8 @@
 from datetime import datetime
 from uuid import UUID
 
-from pydantic import Field
-
 from cropkin.core.schemas import Schema
 from cropkin.notifications.kinds import AnyNotification, NotificationKind
-
-MAX_PUSH_TOKEN_LENGTH = 1_024
 
 
 class NotificationResponse(Schema):
@@ -22,7 +18,3 @@ class UnreadCountResponse(Schema):
 
 class NotificationPreferences(Schema):
     muted_kinds: list[NotificationKind]
-
-
-class PushTokenRequest(Schema):
-    token: str = Field(max_length=MAX_PUSH_TOKEN_LENGTH, pattern=r"^[!-~]+$")

@@ -1,15 +1,13 @@
 from uuid import UUID
 
-from sqlalchemy import delete
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from cropkin.accounts.models import User
-from cropkin.accounts.sessions import hash_token
 from cropkin.core.events import NotificationEvent, UserMessage, publish_message
 from cropkin.notifications.delivery import defer_notifier_call
 from cropkin.notifications.kinds import AnyNotification, NotificationKind, get_actor_id
-from cropkin.notifications.models import Notification, NotificationPreference, PushToken
+from cropkin.notifications.models import Notification, NotificationPreference
 
 
 async def list_muted_kinds(session: AsyncSession, *, user_id: UUID) -> list[NotificationKind]:
@@ -66,21 +64,3 @@ async def send_notification(
     await publish_message(session, UserMessage(event=event, recipient_id=recipient_id))
     message = content.build_push_message(recipient)
     defer_notifier_call(session, lambda notifier: notifier.send(recipient_id, message))
-
-
-async def register_push_token(
-    session: AsyncSession, *, user_id: UUID, session_token: str, push_token: str
-) -> None:
-    """Replace the push token of the session. Another session that had push_token loses it."""
-    session_token_hash = hash_token(session_token)
-    await session.execute(
-        delete(PushToken).where(
-            (PushToken.token == push_token) | (PushToken.session_token_hash == session_token_hash)
-        )
-    )
-    await session.execute(
-        insert(PushToken)
-        .values(session_token_hash=session_token_hash, user_id=user_id, token=push_token)
-        .on_conflict_do_nothing()
-    )
-    defer_notifier_call(session, lambda notifier: notifier.register(push_token))

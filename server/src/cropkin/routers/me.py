@@ -19,6 +19,7 @@ from cropkin.accounts.models import User
 from cropkin.accounts.schemas import AccountSecurity, PasswordChange, UserResponse, UserUpdate
 from cropkin.core.rate_limits import enforce_rate_limit
 from cropkin.exports.account_archive import build_account_archive
+from cropkin.notifications.push_tokens import set_push_token
 from cropkin.routers.auth_limits import limit_client_address, limit_password_changes
 from cropkin.routers.dependencies import (
     AppServices,
@@ -53,9 +54,12 @@ async def get_current_user(user: CurrentUser) -> User:
 
 @router.patch("", response_model=UserResponse)
 async def update_current_user(
-    body: UserUpdate, session: DatabaseSession, user: CurrentUser
+    body: UserUpdate, session: DatabaseSession, user: CurrentUser, token: BearerToken
 ) -> User:
-    return await update_profile(session, user=user, changes=body)
+    await update_profile(session, user=user, changes=body)
+    if "push_token" in body.model_fields_set:
+        await set_push_token(session, session_token=token, push_token=body.push_token)
+    return user
 
 
 @router.delete("", response_model=UserResponse)

@@ -10,10 +10,9 @@ from cropkin.notifications.models import Notification
 from cropkin.notifications.schemas import (
     NotificationPreferences,
     NotificationResponse,
-    PushTokenRequest,
     UnreadCountResponse,
 )
-from cropkin.routers.dependencies import BearerToken, CurrentUser, DatabaseSession
+from cropkin.routers.dependencies import CurrentUser, DatabaseSession
 
 router = APIRouter(prefix="/notifications", tags=["notifications"])
 
@@ -57,12 +56,3 @@ async def set_notification_preferences(
 ) -> NotificationPreferences:
     await service.set_muted_kinds(session, user_id=user.id, kinds=body.muted_kinds)
     return await get_notification_preferences(session, user)
-
-
-@router.put("/push-token", status_code=HTTPStatus.NO_CONTENT)
-async def register_push_token(
-    body: PushTokenRequest, session: DatabaseSession, token: BearerToken, user: CurrentUser
-) -> None:
-    await service.register_push_token(
-        session, user_id=user.id, session_token=token, push_token=body.token
-    )
