@@ -115,6 +115,13 @@ async def test_429_pauses_requests_for_every_cell(source, weather_client, header
     assert len(source.requests) == 1
 
 
+async def test_an_error_does_not_quote_the_response(source, weather_client):
+    source.queue_response(200, headers={"invalid header lat=48.12": ""})
+
+    with pytest.raises(WeatherSourceError, match=r"RemoteProtocolError\(\)$"):
+        await fetch_forecast(weather_client)
+
+
 async def test_a_source_that_does_not_respond_times_out(source):
     source.queue_forecast()
     source.response_allowed.clear()

@@ -200,3 +200,19 @@ async def test_the_response_advises_on_each_rainy_day(grower, services):
     rainy_dates = [day["date"] for day in weather["days"] if day["precipMm"] >= 5]
     assert len(rainy_dates) >= 3
     assert [advice["date"] for advice in weather["advice"]] == rainy_dates
+
+
+async def test_the_advice_list_fetches_its_missing_forecasts_concurrently(grower, services):
+    services.weather_client = None
+    for lat in [47, 48]:
+        await grower.create_plot(centroid={"lat": lat, "lng": -2})
+    barrier = asyncio.Barrier(2)
+
+    class BarrierWeatherClient(FakeWeatherClient):
+        async def fetch_forecast(self, cell, *, last_modified):
+            await asyncio.wait_for(barrier.wait(), TIMEOUT_SECONDS)
+            return await super().fetch_forecast(cell, last_modified=last_modified)
+
+    services.weather_client = BarrierWeatherClient()
+
+    assert len(await grower.list_items("/weather/advice")) == 2

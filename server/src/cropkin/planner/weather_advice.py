@@ -3,31 +3,35 @@
 from collections.abc import Sequence
 from datetime import datetime
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import load_only
 
 from cropkin.accounts.models import User
 from cropkin.planner.tender_crops import fetch_tender_crops
 from cropkin.plots.models import Plot
-from cropkin.weather.cache import get_grid_cell, load_forecasts
+from cropkin.weather.advice import build_plot_advice
+from cropkin.weather.cache import get_grid_cell, load_cached_series
 from cropkin.weather.client import GridCell
 from cropkin.weather.schemas import PlotAdvice, WeatherAdvice
-from cropkin.weather.service import build_plot_weather
+
+SELECT_UNARCHIVED_PLOTS = (
+    select(Plot)
+    .options(load_only(Plot.centroid, Plot.crops, Plot.covered))
+    .where(Plot.owner_id == bindparam("owner_id"), ~Plot.archived)
+    .order_by(Plot.created_at, Plot.id)
+)
 
 
 async def list_unarchived_plots(session: AsyncSession, *, owner: User) -> Sequence[Plot]:
-    plots = await session.scalars(
-        select(Plot).where(Plot.owner_id == owner.id, ~Plot.archived).order_by(Plot.created_at)
-    )
-    return plots.all()
+    return (await session.scalars(SELECT_UNARCHIVED_PLOTS, {"owner_id": owner.id})).all()
 
 
 async def list_unfetched_cells(session: AsyncSession, *, owner: User) -> set[GridCell]:
     """Return the cells of the unarchived plots of owner that have never had a forecast."""
     plots = await list_unarchived_plots(session, owner=owner)
     cells = {get_grid_cell(plot.centroid) for plot in plots}
-    forecasts_by_cell = await load_forecasts(session, cells=cells)
-    return cells - {cell for cell, forecast in forecasts_by_cell.items() if forecast.fetched_at}
+    return cells - (await load_cached_series(session, cells=cells)).keys()
 
 
 async def list_plot_advice(
@@ -35,22 +39,25 @@ async def list_plot_advice(
 ) -> list[PlotAdvice]:
     """Return an item for each unarchived plot of owner that has advice, in three queries."""
     plots = await list_unarchived_plots(session, owner=owner)
-    forecasts_by_cell = await load_forecasts(
-        session, cells=[get_grid_cell(plot.centroid) for plot in plots]
-    )
+    cells = [get_grid_cell(plot.centroid) for plot in plots]
+    series_by_cell = await load_cached_series(session, cells=cells)
     tender_crops = await fetch_tender_crops(session, owner_id=owner.id, plots=plots, now=now)
-    plot_weathers = [
-        build_plot_weather(
-            plot, forecast, tender_crops=tender_crops[plot.id], time_zone=owner.time_zone, now=now
+    items = []
+    for plot, cell in zip(plots, cells, strict=True):
+        if cell not in series_by_cell:
+            continue
+        fetched_at, series = series_by_cell[cell]
+        advice = build_plot_advice(
+            plot,
+            series,
+            fetched_at=fetched_at,
+            tender_crops=tender_crops[plot.id],
+            time_zone=owner.time_zone,
+            now=now,
         )
-        for plot in plots
-        if (forecast := forecasts_by_cell.get(get_grid_cell(plot.centroid)))
-    ]
-    return [
-        PlotAdvice(fetched_at=weather.fetched_at, advice=weather.advice)
-        for weather in plot_weathers
-        if weather.advice
-    ]
+        if advice:
+            items.append(PlotAdvice(fetched_at=fetched_at, advice=advice))
+    return items
 
 
 async def list_weather_advice(

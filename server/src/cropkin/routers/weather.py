@@ -1,7 +1,10 @@
+import asyncio
+from collections.abc import Awaitable, Callable, Iterable
 from datetime import UTC, datetime
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Depends
 
 from cropkin.accounts.records import get_owned_record
 from cropkin.planner.tender_crops import fetch_tender_crops
@@ -15,11 +18,30 @@ from cropkin.routers.dependencies import (
     DatabaseSession,
 )
 from cropkin.weather.cache import get_grid_cell
+from cropkin.weather.client import GridCell
 from cropkin.weather.models import CachedForecast
 from cropkin.weather.schemas import AdviceResponse, WeatherResponse, WeatherStatus
 from cropkin.weather.service import build_empty_weather, build_plot_weather
 
 router = APIRouter(tags=["weather"])
+
+RefreshCells = Callable[[Iterable[GridCell]], Awaitable[None]]
+
+
+async def create_cell_refresher(
+    session: DatabaseSession, services: AppServices, refresher: AppForecastRefresher
+) -> RefreshCells:
+    async def refresh_cells(cells: Iterable[GridCell]) -> None:
+        """End the request's transaction, so that it holds no connection during the fetches."""
+        await session.commit()
+        await asyncio.gather(
+            *(refresher.refresh_cell(cell, client=services.weather_client) for cell in cells)
+        )
+
+    return refresh_cells
+
+
+CellRefresher = Annotated[RefreshCells, Depends(create_cell_refresher)]
 
 
 @router.get("/plots/{id}/weather")
@@ -28,7 +50,7 @@ async def get_plot_weather(
     session: DatabaseSession,
     session_factory: AppSessionFactory,
     services: AppServices,
-    refresher: AppForecastRefresher,
+    refresh_cells: CellRefresher,
     user: CurrentUser,
 ) -> WeatherResponse:
     plot = await get_owned_record(session, Plot, owner_id=user.id, record_id=id)
@@ -40,9 +62,7 @@ async def get_plot_weather(
     cell = get_grid_cell(plot.centroid)
     forecast = await session.get(CachedForecast, cell)
     if forecast is None or forecast.fetched_at is None or forecast.next_fetch_at <= now:
-        # The commit returns the request's connection to the pool before the source is called.
-        await session.commit()
-        await refresher.refresh_cell(cell, client=services.weather_client)
+        await refresh_cells([cell])
         async with session_factory() as cache_session:
             forecast = await cache_session.get_one(CachedForecast, cell)
     return build_plot_weather(
@@ -56,17 +76,13 @@ async def get_weather_advice(
     session: DatabaseSession,
     session_factory: AppSessionFactory,
     services: AppServices,
-    refresher: AppForecastRefresher,
+    refresh_cells: CellRefresher,
     user: CurrentUser,
 ) -> AdviceResponse:
     if services.weather_client is None:
         return AdviceResponse(items=[])
 
-    cells = await list_unfetched_cells(session, owner=user)
-    # The commit returns the request's connection to the pool before the source is called.
-    await session.commit()
-    for cell in cells:
-        await refresher.refresh_cell(cell, client=services.weather_client)
+    await refresh_cells(await list_unfetched_cells(session, owner=user))
     async with session_factory() as cache_session:
         items = await list_plot_advice(cache_session, owner=user, now=datetime.now(UTC))
     return AdviceResponse(items=items)

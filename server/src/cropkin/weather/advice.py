@@ -1,9 +1,12 @@
 from datetime import date, datetime, timedelta
+from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from cropkin.plots.models import Plot
-from cropkin.weather.schemas import ForecastDay, ForecastHour, FrostAdvice, SkipWateringAdvice
+from cropkin.weather.schemas import FrostAdvice, SkipWateringAdvice, WeatherAdvice
+from cropkin.weather.series import ForecastSeries, split_by_day
 
+MAX_FORECAST_AGE = timedelta(hours=48)
 SKIP_WATERING_PRECIP_MM = 5
 # Forecasts are for 2 m above the ground. On a clear night, leaves are a few degrees colder.
 FROST_RISK_TEMP_C = 2
@@ -11,39 +14,55 @@ FROST_RISK_TEMP_C = 2
 NIGHT_START_HOUR = 12
 
 
-def build_watering_advice(plot: Plot, days: list[ForecastDay]) -> list[SkipWateringAdvice]:
-    if plot.covered:
-        return []
+def build_watering_advice(
+    series: ForecastSeries, *, plot_id: UUID, time_zone: str, now: datetime
+) -> list[SkipWateringAdvice]:
+    today = now.astimezone(ZoneInfo(time_zone)).date()
     return [
         SkipWateringAdvice(
-            code="skip_watering", plot_id=plot.id, date=day.date, precip_mm=day.precip_mm
+            code="skip_watering", plot_id=plot_id, date=steps.day, precip_mm=precip_mm
         )
-        for day in days
-        if day.precip_mm >= SKIP_WATERING_PRECIP_MM
+        for steps in split_by_day(series, time_zone=time_zone, today=today)
+        if (precip_mm := steps.precip_mm) >= SKIP_WATERING_PRECIP_MM
     ]
 
 
 def build_frost_advice(
-    plot: Plot, hours: list[ForecastHour], *, tender_crops: list[str], time_zone: str, now: datetime
+    series: ForecastSeries, *, plot_id: UUID, crops: list[str], time_zone: str, now: datetime
 ) -> list[FrostAdvice]:
-    """Covered plots are included, because an unheated tunnel freezes too."""
-    if not tender_crops:
-        return []
-
     zone = ZoneInfo(time_zone)
     today = now.astimezone(zone).date()
+    min_time = (now - timedelta(hours=1)).timestamp()
     temperatures_by_day: dict[date, list[float]] = {}
-    for hour in hours:
-        if hour.temp_c <= FROST_RISK_TEMP_C and hour.time > now - timedelta(hours=1):
-            night_date = (hour.time.astimezone(zone) - timedelta(hours=NIGHT_START_HOUR)).date()
-            temperatures_by_day.setdefault(max(night_date, today), []).append(hour.temp_c)
+    for time, temp_c in zip(series["start_times"], series["temps_c"], strict=True):
+        if temp_c <= FROST_RISK_TEMP_C and time > min_time:
+            night_time = datetime.fromtimestamp(time, zone) - timedelta(hours=NIGHT_START_HOUR)
+            temperatures_by_day.setdefault(max(night_time.date(), today), []).append(temp_c)
     return [
         FrostAdvice(
-            code="frost",
-            plot_id=plot.id,
-            date=day,
-            min_temp_c=min(temperatures),
-            crops=tender_crops,
+            code="frost", plot_id=plot_id, date=day, min_temp_c=min(temperatures), crops=crops
         )
         for day, temperatures in temperatures_by_day.items()
     ]
+
+
+def build_plot_advice(
+    plot: Plot,
+    series: ForecastSeries,
+    *,
+    fetched_at: datetime,
+    tender_crops: list[str],
+    time_zone: str,
+    now: datetime,
+) -> list[WeatherAdvice]:
+    """Return the advice by date. A covered plot gets frost advice: an unheated tunnel freezes."""
+    if now - fetched_at > MAX_FORECAST_AGE:
+        return []
+    advice: list[WeatherAdvice] = []
+    if tender_crops:
+        advice += build_frost_advice(
+            series, plot_id=plot.id, crops=tender_crops, time_zone=time_zone, now=now
+        )
+    if not plot.covered:
+        advice += build_watering_advice(series, plot_id=plot.id, time_zone=time_zone, now=now)
+    return sorted(advice, key=lambda item: item.date)

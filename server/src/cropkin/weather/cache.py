@@ -1,8 +1,9 @@
-from collections.abc import Iterable
+from collections.abc import Collection
 from datetime import UTC, datetime, timedelta
+from typing import NamedTuple
 
 from pydantic import TypeAdapter
-from sqlalchemy import select, tuple_
+from sqlalchemy import ARRAY, Double, bindparam, func, select, tuple_
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -10,12 +11,26 @@ from cropkin.plots.models import CoordinateJson
 from cropkin.weather.client import ForecastUpdate, GridCell
 from cropkin.weather.models import CachedForecast
 from cropkin.weather.schemas import ForecastHour
+from cropkin.weather.series import ForecastSeries, build_series
 
 RETRY_DELAY = timedelta(minutes=1)
 # The longest local day, on which daylight saving time ends.
 PAST_HOURS_RETENTION = timedelta(hours=25)
 
+REQUESTED_CELLS = select(
+    func.unnest(bindparam("lats", type_=ARRAY(Double))),
+    func.unnest(bindparam("lngs", type_=ARRAY(Double))),
+)
+SELECT_SERIES = select(
+    CachedForecast.lat, CachedForecast.lng, CachedForecast.fetched_at, CachedForecast.series
+).where(tuple_(CachedForecast.lat, CachedForecast.lng).in_(REQUESTED_CELLS))
+
 hours_adapter = TypeAdapter(list[ForecastHour])
+
+
+class CachedSeries(NamedTuple):
+    fetched_at: datetime
+    series: ForecastSeries
 
 
 def get_grid_cell(position: CoordinateJson) -> GridCell:
@@ -30,13 +45,17 @@ def serialize_hours(hours: list[ForecastHour]) -> str:
     return hours_adapter.dump_json(hours, by_alias=True).decode()
 
 
-async def load_forecasts(
-    session: AsyncSession, *, cells: Iterable[GridCell]
-) -> dict[GridCell, CachedForecast]:
-    forecasts = await session.scalars(
-        select(CachedForecast).where(tuple_(CachedForecast.lat, CachedForecast.lng).in_(set(cells)))
-    )
-    return {GridCell(forecast.lat, forecast.lng): forecast for forecast in forecasts}
+async def load_cached_series(
+    session: AsyncSession, *, cells: Collection[GridCell]
+) -> dict[GridCell, CachedSeries]:
+    """A cell that has never had a forecast is absent."""
+    parameters = {"lats": [cell.lat for cell in cells], "lngs": [cell.lng for cell in cells]}
+    result = await session.execute(SELECT_SERIES, parameters)
+    return {
+        GridCell(lat, lng): CachedSeries(fetched_at, series)
+        for lat, lng, fetched_at, series in result.all()
+        if fetched_at and series
+    }
 
 
 def truncate_period(hour: ForecastHour, *, max_end_time: datetime) -> ForecastHour:
@@ -80,6 +99,7 @@ async def store_update(session: AsyncSession, *, cell: GridCell, update: Forecas
     if update.hours is not None:
         hours = merge_hours(cached_hours=parse_hours(forecast.hours_json), new_hours=update.hours)
         forecast.hours_json = serialize_hours(hours)
+        forecast.series = build_series(hours)
     forecast.fetched_at = datetime.now(UTC)
     forecast.next_fetch_at = update.expires_at
     forecast.last_modified = update.last_modified

@@ -10,6 +10,7 @@ from importlib.metadata import version
 import httpx
 from pydantic import ValidationError
 
+from cropkin.core.logs import describe_error
 from cropkin.weather.client import ForecastUpdate, GridCell, WeatherSourceError
 from cropkin.weather.locationforecast_format import parse_forecast
 from cropkin.weather.schemas import ForecastHour
@@ -91,4 +92,4 @@ class LocationforecastClient:
             ):
                 return await client.get(url, headers=headers, follow_redirects=True)
         except (httpx.HTTPError, TimeoutError) as error:
-            raise WeatherSourceError(f"request failed with {error!r}") from error
+            raise WeatherSourceError(f"request failed with {describe_error(error)}") from error

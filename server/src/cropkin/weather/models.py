@@ -1,8 +1,10 @@
 from datetime import datetime
 
+from sqlalchemy import JSON
 from sqlalchemy.orm import Mapped, mapped_column
 
 from cropkin.core.database import Base
+from cropkin.weather.series import ForecastSeries
 
 
 class CachedForecast(Base):
@@ -14,6 +16,8 @@ class CachedForecast(Base):
     lng: Mapped[float] = mapped_column(primary_key=True)
     # Text, not JSONB: no query reads into it, and Pydantic parses it several times faster.
     hours_json: Mapped[str] = mapped_column(default="[]")
+    # Derived from hours_json. None until the first successful response.
+    series: Mapped[ForecastSeries | None] = mapped_column(JSON(none_as_null=True))
     # The time of the last successful response. None until the first one.
     fetched_at: Mapped[datetime | None]
     last_modified: Mapped[str | None]
