@@ -1942,10 +1942,25 @@ export type PostHidden = {
   kind: "post_hidden";
   postId: string;
 };
+export type CommentHidden = {
+  kind: "comment_hidden";
+  postId: string;
+  commentId: string;
+  text: string;
+};
 export type PlaceHidden = {
   kind: "place_hidden";
   placeId: string;
   name: string;
+};
+export type SuspensionChanged = {
+  kind: "suspension_changed";
+  isSuspended: boolean;
+};
+export type ContentReported = {
+  kind: "content_reported";
+  contentKind: "post" | "comment" | "place";
+  contentId: string;
 };
 export type ChallengeCompleted = {
   kind: "challenge_completed";
@@ -1960,7 +1975,10 @@ export type NotificationResponse = {
     | NewComment
     | NewFollower
     | PostHidden
+    | CommentHidden
     | PlaceHidden
+    | SuspensionChanged
+    | ContentReported
     | ChallengeCompleted;
   createdAt: string;
   readAt: string | null;
@@ -1978,7 +1996,10 @@ export type NotificationKind =
   | "new_comment"
   | "new_follower"
   | "post_hidden"
+  | "comment_hidden"
   | "place_hidden"
+  | "suspension_changed"
+  | "content_reported"
   | "challenge_completed";
 export type NotificationPreferences = {
   mutedKinds: NotificationKind[];

@@ -1,6 +1,7 @@
 import { api } from '../api/generated';
-import { useAppSelector } from '../store/hooks';
+import { useActionListener, useAppSelector } from '../store/hooks';
 import { selectUser } from '../store/sessionSlice';
+import { liveEventReceived } from '../sync/events';
 
 export const CONTENT_KINDS = ['post', 'comment', 'place'] as const;
 
@@ -20,6 +21,11 @@ export function useReportedCounts(): ReportedCounts {
     pollingInterval: POLLING_INTERVAL_MS,
     skipPollingIfUnfocused: true,
   });
+
+  useActionListener(liveEventReceived, ({ kind }) => {
+    if (isModerator && kind === 'notification') void refetch();
+  });
+
   const counts = {
     post: currentData?.reportedPostCount ?? 0,
     comment: currentData?.reportedCommentCount ?? 0,

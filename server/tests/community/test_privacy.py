@@ -1,9 +1,10 @@
 import re
 
 import pytest
-from sqlalchemy import delete, func, update
+from sqlalchemy import delete
 
 from cropkin.accounts.models import User
+from tests.community.map_factories import mark_account_deleted
 from tests.factories import TOMATO_GROUP_ID
 
 COMMUNITY_TAGS = {"groups", "posts", "comments", "users", "moderation", "live"}
@@ -58,17 +59,6 @@ async def shared_post(grower):
     )
     [post] = await grower.list_items("/posts")
     return post
-
-
-@pytest.fixture
-def request_deletion(session_factory):
-    async def set_deletion_time(grower):
-        async with session_factory.begin() as session:
-            await session.execute(
-                update(User).filter_by(id=grower.user.id).values(deletion_requested_at=func.now())
-            )
-
-    return set_deletion_time
 
 
 def test_no_community_response_schema_has_a_private_field(app):
@@ -132,10 +122,10 @@ async def test_a_linked_activity_has_no_location(grower, plot):
     assert (post["activity"]["quantity"], post["location"]) == (4.2, None)
 
 
-async def test_a_deleted_author_is_anonymous(grower, other_grower, shared_post, request_deletion):
+async def test_a_deleted_author_is_anonymous(grower, other_grower, shared_post, session_factory):
     await grower.create_comment(shared_post)
 
-    await request_deletion(grower)
+    await mark_account_deleted(session_factory, grower)
 
     post = await other_grower.get_post(shared_post)
     [comment] = await other_grower.list_items("/comments", postId=post["id"])
@@ -144,16 +134,16 @@ async def test_a_deleted_author_is_anonymous(grower, other_grower, shared_post, 
     assert post["location"] is None
 
 
-async def test_a_deleted_user_has_no_profile(grower, other_grower, request_deletion):
-    await request_deletion(grower)
+async def test_a_deleted_user_has_no_profile(grower, other_grower, session_factory):
+    await mark_account_deleted(session_factory, grower)
 
     assert (await other_grower.get(f"/users/{grower.user.id}")).status_code == 404
 
 
-async def test_a_deleted_user_leaves_the_inbox(grower, other_grower, post, request_deletion):
+async def test_a_deleted_user_leaves_the_inbox(grower, other_grower, post, session_factory):
     await other_grower.create_comment(post)
 
-    await request_deletion(other_grower)
+    await mark_account_deleted(session_factory, other_grower)
 
     assert await grower.list_items("/notifications") == []
 

@@ -11,3 +11,10 @@ async def reported_post(post, reporters):
     for reporter in reporters:
         await reporter.report_post(post)
     return post
+
+
+@pytest.fixture
+async def reported_comment(grower, other_grower, post):
+    comment = await other_grower.create_comment(post)
+    await grower.send_command("POST", f"/comments/{comment['id']}/report", {"reason": "Rude"})
+    return comment

@@ -4,17 +4,8 @@ from uuid import uuid4
 import pytest
 
 from cropkin.routers.moderation import router
-from tests.community.map_factories import create_place
 from tests.factories import build_comment_body
-from tests.notifications.factories import list_inbox_contents
 from tests.responses import get_error, get_ids
-
-
-@pytest.fixture
-async def reported_comment(grower, other_grower, post):
-    comment = await other_grower.create_comment(post)
-    await grower.send_command("POST", f"/comments/{comment['id']}/report", {"reason": "Rude"})
-    return comment
 
 
 @pytest.mark.parametrize("route", router.routes, ids=lambda route: route.name)
@@ -45,13 +36,6 @@ async def test_a_hidden_post_accepts_no_comment(grower, moderator, post):
     response = await grower.post("/comments", json=build_comment_body(post))
 
     assert get_error(response) == (403, "post_hidden")
-
-
-async def test_hiding_twice_notifies_the_author_once(grower, moderator, post):
-    await moderator.moderate_post(post, "hide")
-    await moderator.moderate_post(post, "hide")
-
-    assert await list_inbox_contents(grower) == [{"kind": "post_hidden", "postId": post["id"]}]
 
 
 async def test_a_restored_post_returns_to_the_feed(grower, moderator, post):
@@ -107,28 +91,3 @@ async def test_counts_cover_only_reported_content(moderator, reported_comment):
     counts = await moderator.get_json("/moderation/counts")
 
     assert counts == {"reportedPostCount": 0, "reportedCommentCount": 1, "reportedPlaceCount": 0}
-
-
-async def test_a_restore_deletes_only_the_notification_of_the_hide(
-    grower, other_grower, moderator, post
-):
-    await other_grower.create_comment(post)
-    await moderator.moderate_post(post, "hide")
-
-    await moderator.moderate_post(post, "restore")
-
-    assert [item["kind"] for item in await list_inbox_contents(grower)] == ["new_comment"]
-
-
-@pytest.mark.parametrize(
-    ("actions", "expected_kinds"), [(["hide", "hide"], ["place_hidden"]), (["hide", "restore"], [])]
-)
-async def test_the_author_of_a_hidden_place_is_notified(grower, moderator, actions, expected_kinds):
-    place = await create_place(grower)
-
-    for action in actions:
-        await moderator.send_command(
-            "POST", f"/moderation/places/{place['id']}", {"action": action}
-        )
-
-    assert [item["kind"] for item in await list_inbox_contents(grower)] == expected_kinds

@@ -11,7 +11,7 @@ export const notifications = {
   settings: {
     title: 'Notification settings',
     open: 'Notification settings',
-    groups: { growing: 'Your growing', community: 'Community' },
+    groups: { growing: 'Your growing', community: 'Community', moderation: 'Moderation' },
   },
   kinds: {
     frost_warning: {
@@ -52,6 +52,33 @@ export const notifications = {
       message: 'Other growers can no longer see it.',
       setting: 'Hidden posts',
       settingHint: 'When one of your posts is hidden',
+    },
+    comment_hidden: {
+      title: 'A moderator has hidden your comment',
+      setting: 'Hidden comments',
+      settingHint: 'When one of your comments is hidden',
+    },
+    suspension_changed: {
+      suspended: {
+        title: 'A moderator has suspended you from posting',
+        message: 'You can still read and keep your logbook.',
+      },
+      lifted: {
+        title: 'Your suspension has been lifted',
+        message: 'You can post and comment again.',
+      },
+      setting: 'Suspensions',
+      settingHint: 'When you are suspended or reinstated',
+    },
+    content_reported: {
+      titles: {
+        post: 'A post was reported',
+        comment: 'A comment was reported',
+        place: 'A place was reported',
+      },
+      message: 'It is waiting in the moderation queue.',
+      setting: 'Reports',
+      settingHint: 'When something enters the moderation queue',
     },
     place_hidden: {
       title: 'A moderator has hidden your place',

@@ -14,7 +14,7 @@ export const notifications: typeof english = {
   settings: {
     title: 'Choix des notifications',
     open: 'Choisir les notifications',
-    groups: { growing: 'Vos cultures', community: 'Communauté' },
+    groups: { growing: 'Vos cultures', community: 'Communauté', moderation: 'Modération' },
   },
   kinds: {
     frost_warning: {
@@ -55,6 +55,33 @@ export const notifications: typeof english = {
       message: 'Les autres membres ne la voient plus.',
       setting: 'Publications masquées',
       settingHint: 'Quand une de vos publications est masquée',
+    },
+    comment_hidden: {
+      title: 'La modération a masqué votre commentaire',
+      setting: 'Commentaires masqués',
+      settingHint: 'Quand un de vos commentaires est masqué',
+    },
+    suspension_changed: {
+      suspended: {
+        title: 'La modération a suspendu votre droit de publier',
+        message: 'Vous pouvez toujours lire et tenir votre journal.',
+      },
+      lifted: {
+        title: 'Votre suspension est levée',
+        message: 'Vous pouvez de nouveau publier et commenter.',
+      },
+      setting: 'Suspensions',
+      settingHint: 'Quand votre droit de publier est suspendu ou rétabli',
+    },
+    content_reported: {
+      titles: {
+        post: 'Une publication a été signalée',
+        comment: 'Un commentaire a été signalé',
+        place: 'Un lieu a été signalé',
+      },
+      message: 'À examiner dans la file de modération.',
+      setting: 'Signalements',
+      settingHint: 'Quand un contenu arrive dans la file de modération',
     },
     place_hidden: {
       title: 'La modération a masqué votre lieu',

@@ -11,10 +11,14 @@ import { Section } from '../../components/Section';
 import { SkeletonRows } from '../../components/SkeletonRows';
 import { StackHeader } from '../../components/StackHeader';
 import { SwitchRow } from '../../components/SwitchRow';
+import { useAppSelector } from '../../store/hooks';
+import { selectUser } from '../../store/sessionSlice';
 
 export function NotificationSettingsScreen(): ReactNode {
   const { t } = useTranslation();
   const { mutedKinds, error, refetch, toggleKind } = useMutedKinds();
+  const { isModerator } = useAppSelector(selectUser);
+  const groups = NOTIFICATION_GROUPS.filter((group) => group !== 'moderation' || isModerator);
   const placeholder = error ? <LoadError error={error} onRetry={refetch} /> : <SkeletonRows />;
 
   return (
@@ -22,7 +26,7 @@ export function NotificationSettingsScreen(): ReactNode {
       <StackHeader title={t('notifications.settings.title')} />
       <ScrollContent>
         {mutedKinds
-          ? NOTIFICATION_GROUPS.map((group) => (
+          ? groups.map((group) => (
               <Section key={group} title={t(`notifications.settings.groups.${group}`)}>
                 <RowGroup>
                   {listGroupKinds(group).map((kind) => (

@@ -2,7 +2,7 @@ import type { NotificationKind } from '../../api/generated';
 import type { Glyph } from '../../components/Icon';
 import type { ToneName } from '../../theme/themes';
 
-export const NOTIFICATION_GROUPS = ['growing', 'community'] as const;
+export const NOTIFICATION_GROUPS = ['growing', 'community', 'moderation'] as const;
 
 type NotificationGroup = (typeof NOTIFICATION_GROUPS)[number];
 
@@ -16,7 +16,10 @@ export const NOTIFICATION_KINDS: Record<
   new_comment: { group: 'community', icon: 'chatbubble-outline', tone: 'watering' },
   new_follower: { group: 'community', icon: 'person-add-outline', tone: 'treatment' },
   post_hidden: { group: 'community', icon: 'eye-off-outline', tone: 'harvest' },
+  comment_hidden: { group: 'community', icon: 'chatbubble-ellipses-outline', tone: 'harvest' },
   place_hidden: { group: 'community', icon: 'location-outline', tone: 'harvest' },
+  suspension_changed: { group: 'community', icon: 'shield-outline', tone: 'harvest' },
+  content_reported: { group: 'moderation', icon: 'flag-outline', tone: 'warning' },
 };
 
 export function listGroupKinds(group: NotificationGroup): NotificationKind[] {

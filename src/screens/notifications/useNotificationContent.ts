@@ -6,6 +6,8 @@ import type { NotificationResponse } from '../../api/generated';
 import { joinDetails } from '../../domain/text';
 import { useFormat } from '../../hooks/useFormat';
 import { useWeatherFormat } from '../../hooks/useWeatherFormat';
+import { useAppSelector } from '../../store/hooks';
+import { selectUser } from '../../store/sessionSlice';
 
 type NotificationContent = { title: string; message: string; openScreen: () => void };
 
@@ -15,6 +17,7 @@ export function useNotificationContent(
 ): NotificationContent {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const userId = useAppSelector(selectUser).id;
   const { formatDate } = useFormat();
   const { formatCropList, formatTemperature } = useWeatherFormat();
   const actorName = ('actorName' in content && content.actorName) || t('community.unnamedUser');
@@ -75,6 +78,26 @@ export function useNotificationContent(
         title: t('notifications.kinds.place_hidden.title'),
         message: t('notifications.kinds.place_hidden.message', { name: content.name }),
         openScreen: () => navigation.navigate('NearbyMap'),
+      };
+    case 'comment_hidden':
+      return {
+        title: t('notifications.kinds.comment_hidden.title'),
+        message: content.text,
+        openScreen: () => navigation.navigate('PostDetail', { postId: content.postId }),
+      };
+    case 'suspension_changed': {
+      const change = content.isSuspended ? 'suspended' : 'lifted';
+      return {
+        title: t(`notifications.kinds.suspension_changed.${change}.title`),
+        message: t(`notifications.kinds.suspension_changed.${change}.message`),
+        openScreen: () => navigation.navigate('PublicProfile', { userId }),
+      };
+    }
+    case 'content_reported':
+      return {
+        title: t(`notifications.kinds.content_reported.titles.${content.contentKind}`),
+        message: t('notifications.kinds.content_reported.message'),
+        openScreen: () => navigation.navigate('Moderation', { kind: content.contentKind }),
       };
     case 'post_hidden':
       return {

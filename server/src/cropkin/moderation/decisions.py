@@ -8,7 +8,10 @@ from cropkin.community.comments import retract_comment
 from cropkin.community.events import publish_comment_change, publish_post_change
 from cropkin.community.models import AuthoredContent, Comment, ContentStatus, Post, Report
 from cropkin.core.errors import ConflictError
-from cropkin.moderation.notifications import update_author_notification
+from cropkin.moderation.notifications import (
+    update_author_notification,
+    update_moderator_notifications,
+)
 from cropkin.moderation.reports import (
     REPORT_TARGETS,
     has_reached_threshold,
@@ -81,6 +84,7 @@ async def moderate_content(
     check_expected_status(content, request.expected_status)
     was_hidden = content.status is ContentStatus.HIDDEN
     await apply_action(session, content, action=request.action)
+    await update_moderator_notifications(session, content)
     if was_hidden != (content.status is ContentStatus.HIDDEN):
         await publish_visibility_change(session, content)
         await update_author_notification(session, content)

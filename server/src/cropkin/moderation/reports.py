@@ -12,6 +12,7 @@ from cropkin.community.content import ContentT, get_accessible_content
 from cropkin.community.models import AuthoredContent, Comment, ContentStatus, Place, Post, Report
 from cropkin.core.errors import ConflictError
 from cropkin.core.rate_limits import enforce_rate_limit
+from cropkin.moderation.notifications import update_moderator_notifications
 
 MAX_REPORTS_PER_DAY = 100
 
@@ -80,3 +81,4 @@ async def report_content(
 
     if content.status is ContentStatus.VISIBLE and await has_reached_threshold(session, content):
         set_status(content, ContentStatus.REPORTED)
+        await update_moderator_notifications(session, content)

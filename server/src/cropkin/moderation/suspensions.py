@@ -9,17 +9,28 @@ from cropkin.community.public_users import build_user_page, get_active_user
 from cropkin.community.schemas import PublicUser
 from cropkin.core.errors import ConflictError
 from cropkin.core.pagination import Page, PageQuery, fetch_page
+from cropkin.notifications.kinds import NotificationKind, SuspensionChanged
+from cropkin.notifications.service import send_notification
+
+
+async def notify_user(session: AsyncSession, *, user_id: UUID, is_suspended: bool) -> None:
+    content = SuspensionChanged(kind=NotificationKind.SUSPENSION_CHANGED, is_suspended=is_suspended)
+    await send_notification(session, recipient_id=user_id, content=content)
 
 
 async def suspend_user(session: AsyncSession, *, moderator_id: UUID, user_id: UUID) -> None:
     if user_id == moderator_id:
         raise ConflictError("own_account", f"user {user_id} is the caller")
     await get_active_user(session, user_id=user_id)
-    await session.execute(insert(Suspension).values(user_id=user_id).on_conflict_do_nothing())
+    statement = insert(Suspension).values(user_id=user_id).on_conflict_do_nothing()
+    if await session.scalar(statement.returning(Suspension.user_id)):
+        await notify_user(session, user_id=user_id, is_suspended=True)
 
 
 async def lift_suspension(session: AsyncSession, *, user_id: UUID) -> None:
-    await session.execute(delete(Suspension).where(Suspension.user_id == user_id))
+    statement = delete(Suspension).where(Suspension.user_id == user_id)
+    if await session.scalar(statement.returning(Suspension.user_id)):
+        await notify_user(session, user_id=user_id, is_suspended=False)
 
 
 async def list_suspended_users(session: AsyncSession, *, query: PageQuery) -> Page[PublicUser]:

@@ -21,7 +21,10 @@ class NotificationKind(StrEnum):
     NEW_COMMENT = "new_comment"
     NEW_FOLLOWER = "new_follower"
     POST_HIDDEN = "post_hidden"
+    COMMENT_HIDDEN = "comment_hidden"
     PLACE_HIDDEN = "place_hidden"
+    SUSPENSION_CHANGED = "suspension_changed"
+    CONTENT_REPORTED = "content_reported"
     CHALLENGE_COMPLETED = "challenge_completed"
 
 
@@ -111,6 +114,18 @@ class PostHidden(Schema):
         return PushMessage("Post hidden", "A moderator has hidden one of your posts.")
 
 
+class CommentHidden(Schema):
+    kind: Literal[NotificationKind.COMMENT_HIDDEN]
+    post_id: UUID
+    comment_id: UUID
+    text: str
+
+    def build_push_message(self, recipient: User) -> PushMessage:
+        if recipient.language is Language.FRENCH:
+            return PushMessage("La modération a masqué votre commentaire", self.text)
+        return PushMessage("A moderator has hidden your comment", self.text)
+
+
 class PlaceHidden(Schema):
     kind: Literal[NotificationKind.PLACE_HIDDEN]
     place_id: UUID
@@ -120,6 +135,33 @@ class PlaceHidden(Schema):
         if recipient.language is Language.FRENCH:
             return PushMessage("Lieu masqué", f"La modération a retiré {self.name} de la carte.")
         return PushMessage("Place hidden", f"A moderator has taken {self.name} off the map.")
+
+
+class SuspensionChanged(Schema):
+    kind: Literal[NotificationKind.SUSPENSION_CHANGED]
+    is_suspended: bool
+
+    def build_push_message(self, recipient: User) -> PushMessage:
+        if recipient.language is Language.FRENCH:
+            if self.is_suspended:
+                return PushMessage("Suspension", "Vous ne pouvez plus publier ni commenter.")
+            return PushMessage("Suspension levée", "Vous pouvez de nouveau publier et commenter.")
+        if self.is_suspended:
+            return PushMessage("Posting suspended", "You can no longer post or comment.")
+        return PushMessage("Suspension lifted", "You can post and comment again.")
+
+
+class ContentReported(Schema):
+    """Tells a moderator that content has entered the queue."""
+
+    kind: Literal[NotificationKind.CONTENT_REPORTED]
+    content_kind: Literal["post", "comment", "place"]
+    content_id: UUID
+
+    def build_push_message(self, recipient: User) -> PushMessage:
+        if recipient.language is Language.FRENCH:
+            return PushMessage("Nouveau signalement", "Un contenu attend votre décision.")
+        return PushMessage("New report", "Something is waiting in the moderation queue.")
 
 
 class ChallengeCompleted(Schema):
@@ -141,7 +183,10 @@ AnyNotification = (
     | NewComment
     | NewFollower
     | PostHidden
+    | CommentHidden
     | PlaceHidden
+    | SuspensionChanged
+    | ContentReported
     | ChallengeCompleted
 )
 
