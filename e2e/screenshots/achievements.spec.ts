@@ -63,13 +63,16 @@ test('achievements of a new account', async ({ phone, capture }) => {
   const challenges = await listItems<ChallengeResponse>(account, '/challenges');
   const { title, target } = challenges.find(({ metric }) => metric === 'harvest_kg')!;
   await phone.press(t('achievements.challenges.joinNamed', { title }));
+  await phone.page.getByRole('alert').waitFor();
+  await capture('achievements-new-joined');
   await phone.press(t('achievements.tabs.leaderboard'), 'radio');
   await phone.getText(t('achievements.leaderboard.optedOut')).waitFor();
   await capture('achievements-new-leaderboard');
 
   await phone.press(t('common.back'));
   await phone.press(t('logbook.addActivity'));
-  await phone.fill(t('activityForm.quantity.label'), String(target + 1));
+  // Above the target in kg and in lb.
+  await phone.fill(t('activityForm.quantity.label'), String(3 * target));
   await phone.press(t('common.save'));
   await phone.getText(/badges?\s?:/).waitFor();
   await capture('achievements-new-toast');

@@ -82,3 +82,25 @@ test('empty feed', async ({ phone, capture }) => {
   await phone.getText(phone.t('community.feed.emptyTitle')).waitFor();
   await capture('community-feed-empty');
 });
+
+test('followed and blocked users', async ({ phone, capture }) => {
+  const { t } = phone;
+  const account = await Account.signUp({ regionCode: 'FR-BFC' });
+  for (const relation of ['follow', 'block']) {
+    for (const displayName of [LONG_NAME, 'Allotment 7']) {
+      const { session } = await Account.signUp({ displayName, regionCode: 'FR-BFC' });
+      await account.http.put(`/users/${session.user.id}/${relation}`);
+    }
+  }
+  const post = await createPost(account, 'Garlic is planted.');
+  await openFeed(phone, account);
+  await getCard(phone, post.text).getByRole('button').first().click();
+  await phone.press(new RegExp(`${t('community.profile.counts.following')}$`));
+  await capture('community-following');
+
+  await phone.press(t('common.back'));
+  await phone.press(t('common.back'));
+  await phone.press(t('common.profileButton'));
+  await phone.press(t('settings.blockedUsers'));
+  await capture('community-blocked');
+});

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { Account } from './Account';
 import type { Phone } from './Phone';
-import type { PostResponse } from '../../src/api/generated';
+import type { CommentResponse, PostResponse } from '../../src/api/generated';
 
 /** Signs up outside the seeded accounts' region, so that posts never reach their feeds. */
 export function signUpGrower(displayName = 'Orchard Corner') {
@@ -46,4 +46,12 @@ export async function attachPhoto(phone: Phone) {
 /** A post that is still queued has no card of this role. */
 export function getCard(phone: Phone, text: string) {
   return phone.page.getByRole('article').filter({ hasText: text, visible: true });
+}
+
+export function createComment(account: Account, post: PostResponse, text: string) {
+  return account.postJson<CommentResponse>('/comments', {
+    id: randomUUID(),
+    postId: post.id,
+    text,
+  });
 }

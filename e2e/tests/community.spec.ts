@@ -87,3 +87,17 @@ test('an activity logged on another device arrives without refreshing', async ({
 
   await expect(phone.getText('7.25 kg').first()).toBeVisible();
 });
+
+test('the new-posts pill ends above the name of the first author', async ({ phone }) => {
+  const profile = { displayName: 'Seaside Plot', regionCode: 'FR-NOR' };
+  const author = await Account.signUp(profile);
+  await createPost(author, 'Kale is in');
+  await openFeed(phone, await Account.signUp(profile));
+  await getCard(phone, 'Kale is in').waitFor();
+
+  await createPost(author, 'Peas are up');
+
+  const pill = (await phone.getText(/^\d+ new posts?$/).boundingBox())!;
+  const name = (await phone.getText('Seaside Plot').boundingBox())!;
+  expect(pill.y + pill.height).toBeLessThan(name.y);
+});

@@ -1,4 +1,5 @@
 import {
+  createComment,
   createPost,
   getCard,
   openFeed,
@@ -31,14 +32,10 @@ test('acceptance check 8: a third report queues a post, and hiding it removes it
   await expect(getCard(secondPhone, post.text)).toBeVisible();
 });
 
-test('a moderator restores a reported comment', async ({ phone }) => {
+test('a moderator keeps a reported comment', async ({ phone }) => {
   const author = await signUpGrower();
   const post = await createPost(author, 'Slugs again');
-  const comment = await author.postJson('/comments', {
-    id: crypto.randomUUID(),
-    postId: post.id,
-    text: 'Try beer traps',
-  });
+  const comment = await createComment(author, post, 'Try beer traps');
   await reportContent(`/comments/${comment.id}`, ['Advertising']);
   await openModerationQueue(phone);
   await phone.press(/^Comments/, 'radio');
@@ -60,4 +57,39 @@ test('a moderator suspends the author of a reported post', async ({ phone }) => 
 
   await phone.press('Suspended', 'radio');
   await expect(phone.getText('Discount Depot')).toBeVisible();
+});
+
+async function createReportedPost(text: string) {
+  const author = await signUpGrower();
+  const post = await createPost(author, text);
+  await reportContent(`/posts/${post.id}`, ['spam', 'spam', 'spam']);
+  return { author, post };
+}
+
+test('undoing Keep returns a post to the queue with its reports', async ({ phone }) => {
+  const { post } = await createReportedPost('Discount watches');
+  await openModerationQueue(phone);
+  await getCard(phone, post.text).getByRole('button', { name: 'Keep' }).click();
+  await getCard(phone, post.text).waitFor({ state: 'hidden' });
+
+  await phone.press('Undo');
+
+  await expect(getCard(phone, post.text)).toContainText('3 reports');
+});
+
+test('Keep on a stale queue does not undo the hide of another moderator', async ({
+  phone,
+  secondPhone,
+}) => {
+  const { author, post } = await createReportedPost('Win a free cruise');
+  await openModerationQueue(secondPhone);
+  await getCard(secondPhone, post.text).waitFor();
+  await openModerationQueue(phone);
+  await getCard(phone, post.text).getByRole('button', { name: 'Hide' }).click();
+  await phone.getText('Hidden from the community').waitFor();
+
+  await getCard(secondPhone, post.text).getByRole('button', { name: 'Keep' }).click();
+
+  await secondPhone.getText('Another moderator has just decided on this.').waitFor();
+  expect(await author.getJson(`/posts/${post.id}`)).toMatchObject({ status: 'hidden' });
 });

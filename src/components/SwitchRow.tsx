@@ -11,6 +11,7 @@ type Props = {
   title: string;
   subtitle?: string;
   icon?: Glyph;
+  leading?: ReactNode;
   value: boolean;
   onChange: (value: boolean) => void;
 };

@@ -2,29 +2,41 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   getCurrentPositionAsync,
   getForegroundPermissionsAsync,
+  PermissionStatus,
   requestForegroundPermissionsAsync,
 } from 'expo-location';
 
+import { buildProfile } from '../../../tests/communityFactories';
 import { BRITTANY, buildPlot } from '../../../tests/factories';
 import { buildErrorResponse, buildPage, type FakeApi } from '../../../tests/FakeApi';
 import { buildPlace } from '../../../tests/mapFactories';
-import { renderApp } from '../../../tests/renderApp';
+import { renderApp, type AppOptions } from '../../../tests/renderApp';
 import { setDeviceLocation } from '../../../tests/setDeviceLocation';
 
 jest.mock('expo-location');
 
-async function renderHome(permissionStatus: string) {
-  jest.mocked(getForegroundPermissionsAsync).mockResolvedValue({ status: permissionStatus } as any);
-  const app = await renderApp({ plots: [buildPlot()] });
-  app.api.setResponse('GET /places', buildPage([buildPlace()]));
+const { DENIED, GRANTED, UNDETERMINED } = PermissionStatus;
+const place = buildPlace();
+
+async function renderHome(status: PermissionStatus, profile?: AppOptions['profile']) {
+  jest
+    .mocked(getForegroundPermissionsAsync)
+    .mockResolvedValue({
+      status,
+      granted: status === GRANTED,
+      canAskAgain: true,
+      expires: 'never',
+    });
+  const app = await renderApp({ plots: [buildPlot()], profile });
+  app.api.setResponse('GET /places', buildPage([place]));
   app.api.setResponse('GET /nearby/activities', buildPage([]));
   await screen.findByRole('button', { name: 'Map' });
-  const pressButton = async (name: string) =>
+  const pressButton = async (name: string | RegExp) =>
     app.user.press(await screen.findByRole('button', { name }));
   return { ...app, pressButton };
 }
 
-async function renderMap(permissionStatus = 'denied', configureApi?: (api: FakeApi) => void) {
+async function renderMap(permissionStatus = DENIED, configureApi?: (api: FakeApi) => void) {
   const app = await renderHome(permissionStatus);
   configureApi?.(app.api);
   await app.pressButton('Map');
@@ -43,7 +55,7 @@ describe('location', () => {
   });
 
   it('does not prompt for permission before a press', async () => {
-    await renderMap('undetermined');
+    await renderMap(UNDETERMINED);
 
     await screen.findByRole('button', { name: 'Locate me' });
     expect(requestForegroundPermissionsAsync).not.toHaveBeenCalled();
@@ -51,7 +63,7 @@ describe('location', () => {
 
   it('measures distances from the device when permission is granted', async () => {
     setDeviceLocation({ lat: 48.26, lng: -2.8 });
-    const { pressButton } = await renderMap('granted');
+    const { pressButton } = await renderMap(GRANTED);
 
     await pressButton('List (2)');
 
@@ -61,13 +73,13 @@ describe('location', () => {
   it('says when the position is not found', async () => {
     setDeviceLocation('services_disabled');
 
-    await renderMap('granted');
+    await renderMap(GRANTED);
 
     expect(await screen.findByText(/^Your position was not found/)).toBeOnTheScreen();
   });
 
   it('stays on the region with own plots when offline', async () => {
-    const { api, pressButton, restartApp } = await renderHome('granted');
+    const { api, pressButton, restartApp } = await renderHome(GRANTED);
     api.isOffline = true;
     await restartApp();
 
@@ -80,7 +92,7 @@ describe('location', () => {
 
   it('locates the device on reconnection', async () => {
     setDeviceLocation({ lat: 48.26, lng: -2.8 });
-    const { api, pressButton, restartApp } = await renderHome('granted');
+    const { api, pressButton, restartApp } = await renderHome(GRANTED);
     api.isOffline = true;
     await restartApp();
     await pressButton('Map');
@@ -103,15 +115,36 @@ it('hides the markers of an unchecked layer', async () => {
 });
 
 it('reloads the markers after a failure', async () => {
-  const { api, pressButton } = await renderMap('denied', (server) =>
+  const { api, pressButton } = await renderMap(DENIED, (server) =>
     server.setHandler('GET /places', () => buildErrorResponse(503)),
   );
   await screen.findByText('Places and activities could not be loaded.');
-  api.setResponse('GET /places', buildPage([buildPlace()]));
+  api.setResponse('GET /places', buildPage([place]));
 
   await pressButton('Try again');
 
   expect(await screen.findByLabelText('Quay market')).toBeOnTheScreen();
+});
+
+it('gives the radius in miles without rounding it up', async () => {
+  const { pressButton } = await renderHome(DENIED, { unitSystem: 'imperial' });
+
+  await pressButton('Map');
+
+  expect(await screen.findByText('Within 15.5 mi')).toBeOnTheScreen();
+});
+
+it('lets a moderator hide a place', async () => {
+  const { api, pressButton } = await renderHome(DENIED, { isModerator: true });
+  api.setHandler(`POST /moderation/places/${place.id}`, () => ({ status: 204 }));
+  await pressButton('Map');
+  await pressButton('List (2)');
+  await pressButton(/^Quay market.+Market/);
+
+  await pressButton('Options for this place');
+  await pressButton('Hide place');
+
+  expect(await screen.findByText('Hidden from the community')).toBeOnTheScreen();
 });
 
 describe('the place form', () => {
@@ -122,6 +155,15 @@ describe('the place form', () => {
     await app.user.paste(screen.getByLabelText('Name'), name);
     return app;
   }
+
+  it('tells a suspended user before they fill it in', async () => {
+    const { api, pressButton } = await renderMap();
+    api.setResponse(`GET /users/${api.user.id}`, buildProfile({ isSuspended: true }));
+
+    await pressButton('Add a place');
+
+    expect(await screen.findByText(/suspended you from posting/)).toBeOnTheScreen();
+  });
 
   it('rejects a blank name', async () => {
     const { api, pressButton } = await renderForm('  ');

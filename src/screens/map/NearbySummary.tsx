@@ -18,7 +18,7 @@ export function NearbySummary({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const radius = useFormat().formatMeasure(NEARBY_RADIUS_KM, 'km', 0);
+  const radius = useFormat().formatMeasure(NEARBY_RADIUS_KM, 'km', 1);
   const placeCount = items.filter((item) => 'place' in item).length;
   const activityCount = items.filter((item) => 'activity' in item).length;
 

@@ -9,6 +9,7 @@ import { useSavePlace } from './useSavePlace';
 import type { Coordinate, PlaceResponse } from '../../api/generated';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { SuspensionBanner } from '../../components/community/SuspensionBanner';
 import { Field } from '../../components/form/Field';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
@@ -18,6 +19,7 @@ import { StackHeader } from '../../components/StackHeader';
 import { limits } from '../../domain/limits.generated';
 import { PLACE_KINDS } from '../../domain/mapItems';
 import { placeFormSchema, type PlaceFields } from '../../domain/placeForm';
+import { useIsSuspended } from '../../hooks/useIsSuspended';
 import { describeError } from '../../i18n/describeError';
 
 type Props = StaticScreenProps<
@@ -27,6 +29,7 @@ type Props = StaticScreenProps<
 export function PlaceFormScreen({ route: { params } }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isSuspended = useIsSuspended();
   const { place } = params;
   const { lat, lng } = params.place ?? params.coordinate;
   const { error, savePlace } = useSavePlace(place?.id);
@@ -70,6 +73,7 @@ export function PlaceFormScreen({ route: { params } }: Props): ReactNode {
           )}
           <Button
             label={t('common.save')}
+            disabled={isSuspended}
             isLoading={formState.isSubmitting}
             onPress={() => handleSubmit(submitPlace)()}
           />
@@ -77,6 +81,7 @@ export function PlaceFormScreen({ route: { params } }: Props): ReactNode {
       }
       submitCount={formState.submitCount}
     >
+      {isSuspended && <SuspensionBanner />}
       <Field label={t('map.form.kind')}>
         <SegmentedControl
           label={t('map.form.kind')}

@@ -1,6 +1,7 @@
 import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
 
+import { getUserName } from '../../components/community/getUserName';
 import type { MapItem } from '../../domain/mapItems';
 import { joinDetails } from '../../domain/text';
 import { useCropCatalog } from '../../hooks/useCropCatalog';
@@ -36,7 +37,7 @@ export function useItemTexts(): ItemTexts {
         return joinDetails([t(`map.placeKinds.${item.layer}`), item.place.openingNote]);
       const { author, isOwn, date, quantity, unit } = item.activity;
       return joinDetails([
-        isOwn ? t('map.ownActivity') : author.displayName,
+        isOwn ? t('map.ownActivity') : getUserName(t, author),
         formatShortDay(parseISO(date)),
         quantity !== null && unit && formatQuantity(quantity, unit),
       ]);

@@ -24,7 +24,7 @@ export function BoardFilters({ options, selection, onChange }: Props): ReactNode
   const { formatPattern } = useFormat();
 
   return (
-    <ChipRow>
+    <ChipRow wrap>
       <SelectChip
         title={t('achievements.leaderboard.board')}
         options={options.boards.map((board) => ({

@@ -27,7 +27,6 @@ export function EntryRow({ entry, boardEntries }: Props): ReactNode {
         aria-label={accessibilityLabel}
         title={name}
         subtitle={isTied ? t('achievements.leaderboard.tied') : undefined}
-        numberOfLines={3}
         leading={
           <>
             <RankMark rank={entry.rank} />

@@ -7,8 +7,7 @@ import { api, type LeaderboardResponse } from '../../../api/generated';
 import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
 import { useBottomInset } from '../../../hooks/useBottomInset';
-import { useShowToast } from '../../../hooks/useShowToast';
-import { describeError } from '../../../i18n/describeError';
+import { useRequestFeedback } from '../../../hooks/useRequestFeedback';
 import { createThemedStyles } from '../../../theme/ThemeContext';
 import { spacing } from '../../../theme/tokens';
 
@@ -18,14 +17,13 @@ type Props = { leaderboard: LeaderboardResponse; isPastMonth: boolean };
 export function OwnEntryFooter({ leaderboard, isPastMonth }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const showToast = useShowToast();
+  const trackRequest = useRequestFeedback();
   const paddingBottom = useBottomInset() + spacing.sm;
   const [setPreferences] = api.useSetLeaderboardPreferencesMutation();
   const { items, ownEntry, isOptedOut } = leaderboard;
 
-  async function clearOptOut(): Promise<void> {
-    const { error } = await setPreferences({ leaderboardPreferences: { isOptedOut: false } });
-    if (error) showToast({ kind: 'error', message: describeError(t, error) });
+  function clearOptOut(): void {
+    void trackRequest(setPreferences({ leaderboardPreferences: { isOptedOut: false } }));
   }
 
   if (items.length === 0 && !isOptedOut) return null;

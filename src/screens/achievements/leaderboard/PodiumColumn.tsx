@@ -30,7 +30,7 @@ export function PodiumColumn({ entry }: Props): ReactNode {
         {isFirst && <Confetti minRadius={38} maxRadius={43} pieceCount={13} />}
         <UserAvatar user={user} size={isFirst ? 56 : 44} />
       </View>
-      <AppText variant="captionStrong" color="onFill" align="center" numberOfLines={3}>
+      <AppText variant="captionStrong" color="onFill" align="center">
         {name}
       </AppText>
       <View style={[styles.step, { paddingBottom }]}>

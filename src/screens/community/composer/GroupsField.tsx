@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import differenceBy from 'lodash/differenceBy';
+import union from 'lodash/union';
 import xor from 'lodash/xor';
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -17,6 +19,29 @@ export function GroupsField({ control, joinedGroups }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { field, fieldState } = useController({ control, name: 'groupIds' });
+  // Undefined until "Find groups" is pressed. A group joined from there is one to post in.
+  const knownGroups = useRef<GroupSummary[]>(undefined);
+
+  const selectGroups = useEffectEvent((groups: GroupSummary[]) =>
+    field.onChange(
+      union(
+        field.value,
+        groups.map(({ id }) => id),
+      ),
+    ),
+  );
+
+  useEffect(() => {
+    if (!knownGroups.current) return;
+    const newGroups = differenceBy(joinedGroups, knownGroups.current, 'id');
+    knownGroups.current = joinedGroups;
+    if (newGroups.length > 0) selectGroups(newGroups);
+  }, [joinedGroups]);
+
+  function openGroupList(): void {
+    knownGroups.current = joinedGroups;
+    navigation.navigate('GroupList');
+  }
 
   return (
     <Field
@@ -25,7 +50,7 @@ export function GroupsField({ control, joinedGroups }: Props): ReactNode {
       errorKey={fieldState.error?.message}
       action={{
         label: t('community.groups.find'),
-        onPress: () => navigation.navigate('GroupList'),
+        onPress: openGroupList,
       }}
     >
       <ChipRow wrap>

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { openNewActivity } from '../../../../tests/activityForm';
-import { buildPost, buildProfile } from '../../../../tests/communityFactories';
+import { buildPost, buildProfile, REGION_GROUP } from '../../../../tests/communityFactories';
 import { buildActivity, buildPlot } from '../../../../tests/factories';
-import { buildErrorResponse } from '../../../../tests/FakeApi';
+import { buildErrorResponse, buildPage } from '../../../../tests/FakeApi';
 import type { AppOptions } from '../../../../tests/renderApp';
 import { emitLiveEvent, renderCommunity } from '../../../../tests/renderCommunity';
 
@@ -42,6 +42,24 @@ it('requires a group', async () => {
   await pressControl('Publish');
 
   expect(await screen.findByText('Choose at least one group.')).toBeOnTheScreen();
+});
+
+it('selects a group that is joined from the composer', async () => {
+  const { api, pressControl } = await writePost();
+  const group = { ...REGION_GROUP, id: 'normandy', name: 'Normandy', isMember: false };
+  api.setHandler('GET /groups', ({ params }) => ({
+    data: buildPage([REGION_GROUP, group].filter(({ isMember }) => isMember || !params.isMember)),
+  }));
+  api.setHandler('PUT /groups/normandy/membership', () => {
+    group.isMember = true;
+    return { status: 204 };
+  });
+  await pressControl('Find groups');
+
+  await pressControl('Join Normandy');
+  await pressControl('Back');
+
+  expect(await screen.findByRole('checkbox', { name: 'Normandy' })).toBeChecked();
 });
 
 it('sends the linked activity', async () => {

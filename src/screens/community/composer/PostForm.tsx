@@ -6,12 +6,13 @@ import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CharacterCounter } from './CharacterCounter';
+import { CharacterCounter } from '../CharacterCounter';
 import { GroupsField } from './GroupsField';
 import { LinkedActivityField } from './LinkedActivityField';
 import type { GroupSummary } from '../../../api/generated';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
+import { SuspensionBanner } from '../../../components/community/SuspensionBanner';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { TextField } from '../../../components/form/TextField';
 import { useDiscardGuard } from '../../../components/form/useDiscardGuard';
@@ -22,6 +23,7 @@ import { usePhotoPicker } from '../../../components/photos/usePhotoPicker';
 import { limits } from '../../../domain/limits.generated';
 import { createPostSchema, type PostFormValues } from '../../../domain/postForm';
 import { useClock } from '../../../hooks/useClock';
+import { useIsSuspended } from '../../../hooks/useIsSuspended';
 import { useRecordCommands } from '../../../hooks/useRecordCommands';
 import { describeError } from '../../../i18n/describeError';
 import { useAppSelector } from '../../../store/hooks';
@@ -29,7 +31,6 @@ import { selectRejectedMutations } from '../../../store/queueSlice';
 import { selectActivitiesById } from '../../../store/recordSelectors';
 import { selectUser } from '../../../store/sessionSlice';
 import { spacing } from '../../../theme/tokens';
-import { useIsSuspended } from '../profiles/useIsSuspended';
 
 /** The group to select first, the "Not saved" entry to fix, or the form to restore. */
 export type ComposerParams = {
@@ -70,7 +71,6 @@ export function PostForm({
   const { field: photosField } = useController({ control, name: 'photoUrls' });
   const photoPicker = usePhotoPicker({ field: photosField, getValues, draft });
   const { discardDialog, closeForm } = useDiscardGuard(formState.isDirty || draft !== undefined);
-  const warningCode = isSuspended ? 'posting_suspended' : rejected?.rejectionCode;
 
   const queuePost = useSingleSubmit(
     async ({ groupIds, activityId, ...content }: PostFormValues) => {
@@ -100,16 +100,18 @@ export function PostForm({
         />
       }
     >
-      {warningCode && (
+      {isSuspended && <SuspensionBanner />}
+      {rejected && !isSuspended && (
         <Banner
           tone="warning"
           icon="alert-circle-outline"
-          message={describeError(t, { code: warningCode }, 'invalid_input')}
+          message={describeError(t, { code: rejected.rejectionCode }, 'invalid_input')}
         />
       )}
       <View style={styles.text}>
         <TextField
           multiline
+          autoFocus={!draft && !rejected && !isSuspended}
           control={control}
           name="text"
           label={t('community.composer.text')}

@@ -13,11 +13,11 @@ import { IconButton } from '../../../components/IconButton';
 import { limits } from '../../../domain/limits.generated';
 import { countCharacters } from '../../../domain/postForm';
 import { useBottomInset } from '../../../hooks/useBottomInset';
+import { useIsSuspended } from '../../../hooks/useIsSuspended';
 import { describeError } from '../../../i18n/describeError';
 import { createThemedStyles, useTheme } from '../../../theme/ThemeContext';
 import { MAX_FONT_SCALE, radii, sizes, spacing, textVariants } from '../../../theme/tokens';
-import { CharacterCounter } from '../composer/CharacterCounter';
-import { useIsSuspended } from '../profiles/useIsSuspended';
+import { CharacterCounter } from '../CharacterCounter';
 
 type Props = {
   inputRef: Ref<TextInput>;

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '../../../components/AppText';
-import { countCharacters } from '../../../domain/postForm';
-import { useFormat } from '../../../hooks/useFormat';
+import { AppText } from '../../components/AppText';
+import { countCharacters } from '../../domain/postForm';
+import { useFormat } from '../../hooks/useFormat';
 
 type Props = { text: string; limit: number };
 

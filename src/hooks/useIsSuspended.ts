@@ -1,6 +1,6 @@
-import { api } from '../../../api/generated';
-import { useAppSelector } from '../../../store/hooks';
-import { selectUser } from '../../../store/sessionSlice';
+import { api } from '../api/generated';
+import { useAppSelector } from '../store/hooks';
+import { selectUser } from '../store/sessionSlice';
 
 /** False while unknown, as when offline. The server refuses a suspended user's content anyway. */
 export function useIsSuspended(): boolean {
