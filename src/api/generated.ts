@@ -1521,6 +1521,8 @@ export type UserResponse = {
   siret: string | null;
   isOrganic: boolean;
   isModerator: boolean;
+  /** Only in the response to the request that sets it. */
+  pushToken?: string | null;
   createdAt: string;
   deletionRequestedAt: string | null;
 };
@@ -1572,7 +1574,7 @@ export type UserUpdate = {
   peerComparisonOptIn?: boolean;
   siret?: string | null;
   isOrganic?: boolean;
-  /** Of this session's phone. Null removes it. No response returns it. */
+  /** Of this session's phone. Null removes it. */
   pushToken?: string | null;
 };
 export type AccountSecurity = {

@@ -18,6 +18,10 @@ async def test_a_token_is_passed_to_the_notifier(grower, services):
     assert services.notifier.tokens == ["token-1"]
 
 
+async def test_the_response_has_the_token(grower):
+    assert (await register_token(grower, "token-1")).json()["pushToken"] == "token-1"
+
+
 async def test_registration_succeeds_when_the_notifier_fails(grower, services):
     services.notifier.error = ConnectionError()
 

@@ -156,7 +156,7 @@ class UserUpdate(Schema):
         max_length=MAX_PUSH_TOKEN_LENGTH,
         pattern=r"^[!-~]+$",
         exclude=True,
-        description="Of this session's phone. Null removes it. No response returns it.",
+        description="Of this session's phone. Null removes it.",
     )
 
 
@@ -178,6 +178,9 @@ class UserResponse(Schema):
     siret: str | None
     is_organic: bool
     is_moderator: bool
+    push_token: str | MISSING | None = Field(
+        default=MISSING, description="Only in the response to the request that sets it."
+    )
     created_at: datetime
     deletion_requested_at: datetime | None
 

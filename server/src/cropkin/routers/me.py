@@ -52,14 +52,15 @@ async def get_current_user(user: CurrentUser) -> User:
     return user
 
 
-@router.patch("", response_model=UserResponse)
+@router.patch("")
 async def update_current_user(
     body: UserUpdate, session: DatabaseSession, user: CurrentUser, token: BearerToken
-) -> User:
-    await update_profile(session, user=user, changes=body)
+) -> UserResponse:
+    response = UserResponse.model_validate(await update_profile(session, user=user, changes=body))
     if "push_token" in body.model_fields_set:
         await set_push_token(session, session_token=token, push_token=body.push_token)
-    return user
+        response.push_token = body.push_token
+    return response
 
 
 @router.delete("", response_model=UserResponse)
