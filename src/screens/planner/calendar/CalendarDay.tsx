@@ -1,49 +1,79 @@
-import type { ComponentProps, ReactNode } from 'react';
+import { parseISO } from 'date-fns/parseISO';
+import uniq from 'lodash/uniq';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { CalendarProps } from 'react-native-calendars';
 
 import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/Touchable';
-import { createThemedStyles } from '../../../theme/ThemeContext';
+import type { Agenda } from '../../../domain/taskAgenda';
+import { isOpenTask } from '../../../domain/tasks';
+import { useFormat } from '../../../hooks/useFormat';
+import { createThemedStyles, useTheme } from '../../../theme/ThemeContext';
 import { radii, sizes } from '../../../theme/tokens';
 
-type Props = ComponentProps<NonNullable<CalendarProps['dayComponent']>>;
+type Props = {
+  date: string;
+  entries?: Agenda[string];
+  isToday: boolean;
+  isSelected: boolean;
+  disabled: boolean;
+  onSelect: (date: string) => void;
+};
 
 const DISC_SIZE = 32;
 const DOT_SIZE = 5;
+const MAX_DOT_COUNT = 4;
 
-export function CalendarDay({ date, marking = {}, onPress, children }: Props): ReactNode {
+export const CalendarDay = memo(function CalendarDay({
+  date,
+  entries = [],
+  isToday,
+  isSelected,
+  disabled,
+  onSelect,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const { tones } = useTheme();
+  const { formatWeekdayDate } = useFormat();
   const styles = useStyles();
-  const { selected = false, today, disabled, dots = [], accessibilityLabel } = marking;
+  const day = parseISO(date);
+  const openTasks = entries.map(({ task }) => task).filter(isOpenTask);
+  const toneNames = uniq(openTasks.map((task) => task.activityType ?? ('neutral' as const)));
+  const dateLabel = formatWeekdayDate(day);
 
   return (
     <Touchable
-      aria-label={accessibilityLabel}
-      aria-selected={selected}
+      aria-label={
+        openTasks.length > 0
+          ? `${dateLabel}, ${t('planner.calendar.taskCount', { count: openTasks.length })}`
+          : dateLabel
+      }
+      aria-selected={isSelected}
       disabled={disabled}
-      onPress={() => onPress?.(date)}
+      onPress={() => onSelect(date)}
       style={styles.day}
     >
-      <View style={[styles.disc, today && styles.todayDisc, selected && styles.selectedDisc]}>
+      <View style={[styles.disc, isToday && styles.todayDisc, isSelected && styles.selectedDisc]}>
         <AppText
-          variant={selected || today ? 'bodyStrong' : 'body'}
-          color={selected ? 'onFill' : 'text'}
+          variant={isSelected || isToday ? 'bodyStrong' : 'body'}
+          color={isSelected ? 'onFill' : 'text'}
           maxFontSizeMultiplier={1.35}
         >
-          {children}
+          {day.getDate()}
         </AppText>
       </View>
       <View style={styles.dots}>
-        {dots.map(({ key, color }) => (
-          <View key={key} style={[styles.dot, { backgroundColor: color }]} />
+        {toneNames.slice(0, MAX_DOT_COUNT).map((name) => (
+          <View key={name} style={[styles.dot, { backgroundColor: tones[name].foreground }]} />
         ))}
       </View>
     </Touchable>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors, tones }) => ({
-  day: { alignSelf: 'stretch', height: sizes.touchTarget, alignItems: 'center', gap: 2 },
+  day: { flex: 1, height: sizes.touchTarget, alignItems: 'center', gap: 2 },
   disc: {
     width: DISC_SIZE,
     height: DISC_SIZE,
