@@ -88,6 +88,7 @@ module.exports = defineConfig([
           allowTypeImports: true,
           message: 'Import the single module: Metro bundles all of a package index.',
         })),
+        { name: 'zod', message: "Import 'zod/v3': the default entry bundles every locale." },
       ],
       'no-restricted-properties': [
         'error',

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { ApiError } from '../api/apiClient';
 import { limits } from '../domain/limits.generated';

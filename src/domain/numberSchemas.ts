@@ -1,6 +1,6 @@
 /** Zod schemas for number fields. Their error messages are i18n keys. */
 import round from 'lodash/round';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { limits } from './limits.generated';
 import { parseNumber } from './numbers';
@@ -27,12 +27,12 @@ function findNumberError(value: number, kind: NumberKind): string | null {
 export function createOptionalNumberSchema(
   kind: NumberKind,
   language: Language,
-): z.ZodType<number | null, string> {
+): z.ZodType<number | null, z.ZodTypeDef, string> {
   return z.string().transform((text, context) => {
     if (text.trim() === '') return null;
     const value = parseNumber(text, language);
     const message = value === null ? 'validation.number' : findNumberError(value, kind);
-    if (message) context.addIssue({ code: 'custom', message });
+    if (message) context.addIssue({ code: 'custom', message, fatal: true });
     return value;
   });
 }
@@ -40,6 +40,8 @@ export function createOptionalNumberSchema(
 export function createNumberSchema(
   kind: NumberKind,
   language: Language,
-): z.ZodType<number, string> {
-  return createOptionalNumberSchema(kind, language).pipe(z.number('validation.required'));
+): z.ZodType<number, z.ZodTypeDef, string> {
+  return createOptionalNumberSchema(kind, language).pipe(
+    z.number({ message: 'validation.required' }),
+  );
 }

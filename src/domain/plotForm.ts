@@ -1,6 +1,6 @@
 /** The plot editor's values and their conversion to a plot. Error messages are i18n keys. */
 import round from 'lodash/round';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { limits } from './limits.generated';
 import { formatNumberInput } from './numbers';
@@ -89,7 +89,7 @@ export function buildPlotFormValues(plot: Plot, settings: InputSettings): PlotFo
 export function createPlotFormSchema(
   initialPlot: Plot,
   { language, unitSystem }: InputSettings,
-): z.ZodType<Plot, PlotFormValues> {
+): z.ZodType<Plot, z.ZodTypeDef, PlotFormValues> {
   function convertToM2(area: number, unit: AreaUnit): number {
     // The stored area is kept exactly, since a round trip through imperial units would alter it.
     return area === convertFromM2(initialPlot.areaM2, unit, unitSystem)

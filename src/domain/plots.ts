@@ -7,7 +7,11 @@ export type PlotLocation = Pick<Plot, 'centroid' | 'polygon' | 'isLocationDefaul
 
 export type CropSeason = Pick<CropArea, 'crop' | 'season'>;
 
-export const PLOT_KINDS: readonly PlotKind[] = ['vegetable_garden', 'market_garden', 'field'];
+export const PLOT_KINDS = [
+  'vegetable_garden',
+  'market_garden',
+  'field',
+] as const satisfies PlotKind[];
 
 export function findHomeCoordinate({ homeLat, homeLng }: UserResponse): Coordinate | null {
   return homeLat !== null && homeLng !== null ? { lat: homeLat, lng: homeLng } : null;

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { limits } from './limits.generated';
 
@@ -17,7 +17,7 @@ export function countCharacters(text: string): number {
 /** The output omits the groups that are not in `joinedGroupIds`. */
 export function createPostSchema(
   joinedGroupIds: string[],
-): z.ZodType<PostFormValues, PostFormValues> {
+): z.ZodType<PostFormValues, z.ZodTypeDef, PostFormValues> {
   return z.object({
     text: z
       .string()

@@ -5,7 +5,7 @@ import omitBy from 'lodash/omitBy';
 import { useState } from 'react';
 import { useForm, type Control, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { api, type Region, type UserUpdate } from '../../api/generated';
 import { limits } from '../../domain/limits.generated';
@@ -25,12 +25,12 @@ const profileSchema = z
     skillLevel: z.enum(['amateur', 'pro']),
     region: z.custom<Region | null>(Boolean, 'onboarding.profile.regionRequired'),
     cropTypes: z.array(z.string()).max(limits.MAX_CROPS, 'onboarding.profile.tooManyCrops'),
-    siret: z.string().overwrite((text) => text.replace(/\s/g, '')),
+    siret: z.string().transform((text) => text.replace(/\s/g, '')),
     isOrganic: z.boolean(),
   })
   .refine(({ skillLevel, siret }) => skillLevel !== 'pro' || SIRET_PATTERN.test(siret), {
     path: ['siret'],
-    error: 'settings.business.invalidSiret',
+    message: 'settings.business.invalidSiret',
   });
 
 type ProfileValues = z.infer<typeof profileSchema>;

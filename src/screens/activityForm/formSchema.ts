@@ -1,5 +1,5 @@
 import round from 'lodash/round';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { FormEnvironment } from './formDefaults';
 import { convertToFormValues, type FormValues } from './formValues';
@@ -28,7 +28,9 @@ const QUANTITY_FIELD_NAMES = ['quantity', 'unit', 'isCounted', 'itemCount', 'ite
 const hiddenFieldSchema = z.string().transform(() => null);
 
 /** Blank lines are dropped. */
-function createCostsSchema(language: Language): z.ZodType<CostLine[], FormValues['costs']> {
+function createCostsSchema(
+  language: Language,
+): z.ZodType<CostLine[], z.ZodTypeDef, FormValues['costs']> {
   const lineSchema = z
     .object({ label: labelSchema, amount: createOptionalNumberSchema('money', language) })
     .refine(({ label, amount }) => label === '' || amount !== null, {
@@ -76,7 +78,7 @@ export function createFormSchema(
   values: FormValues,
   environment: FormEnvironment,
   now: Date,
-): z.ZodType<FormOutput, FormValues> {
+): z.ZodType<FormOutput, z.ZodTypeDef, FormValues> {
   const { stored, plotsById, language, unitSystem } = environment;
   const rules = getActivityRules(values.type, stored);
   const quantitySchema = createOptionalNumberSchema('quantity', language);
@@ -105,11 +107,11 @@ export function createFormSchema(
       isCounted: z.boolean(),
       itemCount: values.isCounted
         ? createOptionalNumberSchema('count', language).pipe(
-            z.number('activityForm.errors.itemCountRequired'),
+            z.number({ message: 'activityForm.errors.itemCountRequired' }),
           )
         : hiddenFieldSchema,
       itemWeight: values.isCounted
-        ? quantitySchema.pipe(z.number('activityForm.errors.itemWeightRequired'))
+        ? quantitySchema.pipe(z.number({ message: 'activityForm.errors.itemWeightRequired' }))
         : hiddenFieldSchema,
       at: z
         .string()

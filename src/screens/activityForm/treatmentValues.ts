@@ -1,6 +1,6 @@
 /** The treatment details of the form: their text, their defaults and their schema. */
 import isEqual from 'lodash/isEqual';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { FormEnvironment } from './formDefaults';
 import type { FormValues } from './formValues';
@@ -83,7 +83,7 @@ export function applyTreatmentDefaults(
 export function createTreatmentSchema(
   values: FormValues,
   environment: FormEnvironment,
-): z.ZodType<Treatment | null, TreatmentValues> {
+): z.ZodType<Treatment | null, z.ZodTypeDef, TreatmentValues> {
   const { stored, language, unitSystem } = environment;
   if (!hasTreatmentDetails(values.type, stored))
     return z.custom<TreatmentValues>().transform(() => null);

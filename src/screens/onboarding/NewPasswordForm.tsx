@@ -3,7 +3,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { StepTitle } from './StepTitle';
 import { buildAuthHeaders, type ApiResult } from '../../api/apiClient';

@@ -1,13 +1,12 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { ApiError } from '../../api/apiClient';
 import { findPasswordErrorKey, newPasswordSchema } from '../../auth/passwordForm';
 
-// The default pattern refuses accented addresses, which the server accepts.
-const emailSchema = z
-  .string()
-  .trim()
-  .regex(z.regexes.unicodeEmail, 'onboarding.credentials.invalidEmail');
+/** Zod's own pattern refuses accented addresses, which the server accepts. */
+const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+$/;
+
+const emailSchema = z.string().trim().regex(EMAIL_PATTERN, 'onboarding.credentials.invalidEmail');
 
 export const credentialsSchemas = {
   signUp: z.object({

@@ -4,7 +4,7 @@ import uniq from 'lodash/uniq';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { EditorIntro } from './EditorIntro';
 import { useMeasureInput } from './useMeasureInput';

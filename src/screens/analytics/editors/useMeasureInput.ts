@@ -1,5 +1,5 @@
 import round from 'lodash/round';
-import type { z } from 'zod';
+import type { z } from 'zod/v3';
 
 import { formatNumberInput } from '../../../domain/numbers';
 import { createOptionalNumberSchema } from '../../../domain/numberSchemas';
@@ -17,7 +17,7 @@ type MeasureInput = {
   symbol: string;
   formatInput(storedValue: number | null): string;
   /** Parses to a metric value. An unedited field gives `storedValue` exactly. */
-  createSchema(storedValue: number | null): z.ZodType<number | null, string>;
+  createSchema(storedValue: number | null): z.ZodType<number | null, z.ZodTypeDef, string>;
 };
 
 /** An optional number field in the user's unit system, for a value that is stored in `unit`. */

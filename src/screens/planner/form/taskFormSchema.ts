@@ -1,5 +1,5 @@
 import type { Control } from 'react-hook-form';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { Language } from '../../../api/generated';
 import { limits } from '../../../domain/limits.generated';
@@ -53,7 +53,7 @@ export function convertToTaskFormValues(task: Task): TaskFormValues {
 export function createTaskFormSchema(
   language: Language,
   today: string,
-): z.ZodType<TaskFormOutput, TaskFormValues> {
+): z.ZodType<TaskFormOutput, z.ZodTypeDef, TaskFormValues> {
   return z
     .object({
       title: z

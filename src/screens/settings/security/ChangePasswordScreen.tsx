@@ -4,7 +4,7 @@ import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { api } from '../../../api/generated';
 import { findPasswordErrorKey, newPasswordSchema } from '../../../auth/passwordForm';
