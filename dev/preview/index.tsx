@@ -1,6 +1,7 @@
 /** The browser preview: the same app, with stand-ins for what a browser lacks. */
 import { registerRootComponent } from 'expo';
 
+import { ignoreNativeDriverWarning } from './ignoreNativeDriverWarning';
 import { createHttpClient } from '../../src/api/httpClient';
 import { App } from '../../src/App';
 import { writeSession } from '../../src/auth/sessionStorage';
@@ -47,4 +48,5 @@ async function startPreview(): Promise<void> {
   registerRootComponent(() => <App services={services} />);
 }
 
+ignoreNativeDriverWarning();
 void startPreview();
