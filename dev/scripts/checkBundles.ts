@@ -31,7 +31,7 @@ function formatTotalSize(filePaths: string[]): string {
 // The Hermes compiler has no build for Linux on Arm, and adds nothing to this check.
 execSync(
   `expo export -p ios -p android --source-maps --no-bytecode --output-dir ${OUTPUT_DIRECTORY}`,
-  { stdio: 'inherit' },
+  { stdio: 'inherit', env: { ...process.env, API_URL: 'https://api.example.com' } },
 );
 
 const { fileMetadata } = readJson<ExportMetadata>('metadata.json');
