@@ -99,11 +99,16 @@ function buildMonth(month: string, harvestKg: number) {
   return {
     month,
     harvestKg,
+    areaM2: 100,
     yieldKgPerM2: harvestKg / 100,
     costEur: 10,
+    costPerKgEur: 10 / harvestKg,
     revenueEur: harvestKg * 3,
+    savingsEur: null,
+    isAboveBaseline: false,
     waterL: 500,
     waterLPerM2: 5,
+    waterSavedL: 1000,
     co2eKg: 0,
     laborMin: 0,
   };

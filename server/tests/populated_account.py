@@ -81,11 +81,7 @@ async def add_remaining_rows(session, user_id):
                 user_id=user_id,
                 period_starts_at=datetime.now(UTC),
                 revision=1,
-                region_code="FR-BRE",
-                normalized_crops=[],
-                yields_kg_per_m2=[],
-                costs_per_kg_eur=[],
-                water_uses_l_per_m2=[],
+                group_key="FR-BRE:amateur",
             ),
             Import(
                 id=uuid4(),

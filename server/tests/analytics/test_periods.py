@@ -5,7 +5,6 @@ from tests.analytics.factories import (
     build_costs,
     build_timestamp,
     get_totals,
-    log_watering,
     log_work,
     pick_values,
 )
@@ -35,24 +34,6 @@ async def test_a_cost_just_after_local_midnight_is_in_the_new_month(grower, plot
     months = (await grower.get_json("/analytics"))["months"]
 
     assert {item["month"]: item["costEur"] for item in months if item["costEur"]} == {"2026-06": 20}
-
-
-async def test_a_month_sums_all_of_its_activities(grower, plot):
-    await grower.create_activity(plot, quantity=10, laborMin=20, costs=build_costs(3))
-    await log_watering(grower, plot, 200, crop=None, laborMin=15)
-    await log_work(grower, plot, type="fertilizing", crop="carrot", quantity=2, unit="kg")
-
-    assert (await grower.get_json("/analytics", season=2026))["months"][6] == {
-        "month": "2026-07",
-        "harvestKg": 10,
-        "yieldKgPerM2": 0.1,
-        "costEur": 3,
-        "revenueEur": 25.9,
-        "waterL": 200,
-        "waterLPerM2": 2,
-        "co2eKg": 9,
-        "laborMin": 35,
-    }
 
 
 async def test_a_northern_season_is_the_local_calendar_year(grower, plot):

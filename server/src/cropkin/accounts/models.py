@@ -83,6 +83,7 @@ class User(Base):
 
 
 IS_ACTIVE_USER = User.deletion_requested_at.is_(None)
+Index("ix_users_deleted", User.id, postgresql_where=~IS_ACTIVE_USER)
 
 
 class AuthSession(Base):

@@ -1,19 +1,28 @@
 """The figures of each month of a period, and its labor by activity type."""
 
 from collections import defaultdict
+from collections.abc import Mapping, Sequence
 from datetime import datetime
 from decimal import Decimal
 from typing import NamedTuple
 
-from sqlalchemy import Uuid, case, cast, null, select
+from sqlalchemy import case, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from cropkin.activities.models import Activity, ActivityType
-from cropkin.analytics.figures import estimate_co2e
+from cropkin.analytics.activity_groups import (
+    CROP_KEY,
+    FILTER_CROP,
+    MATCHES_CROP,
+    MATCHES_FILTER,
+    WHOLE_PLOT_KEY,
+    build_interval_index,
+)
+from cropkin.analytics.figures import build_savings_operands, calculate_main_figures
 from cropkin.analytics.formulas import (
     ZERO,
     calculate_shares,
-    round_to_cents,
+    calculate_water_saved,
     sort_amounts_descending,
 )
 from cropkin.analytics.production import Production
@@ -23,17 +32,26 @@ from cropkin.analytics.schemas.figures import Figures, MonthFigures, TypeLabor
 from cropkin.analytics.sums import (
     IS_HARVEST,
     SUM_COLUMNS,
-    WHOLE_PLOT_ID,
+    ZERO_SUMS,
     Sums,
     add_share,
     add_sums,
-    build_interval_index,
     parse_sums,
 )
 from cropkin.analytics.valuation import calculate_profit
+from cropkin.analytics.water import WaterBalance, split_baseline_by_month
 
-# Only a harvest without a sale price needs its crop, to look up another price.
-UNSOLD_CROP = case((IS_HARVEST & Activity.sale_price_per_kg_eur.is_(None), Activity.crop))
+CHART_KEYS = (
+    build_interval_index("month_starts"),
+    Activity.type,
+    # Only a harvest needs its crop, for a price and a baseline.
+    case((IS_HARVEST, CROP_KEY)),
+    # Only the charts of one crop take shares.
+    case((FILTER_CROP.is_not(None), WHOLE_PLOT_KEY)),
+)
+SELECT_CHART_SUMS = (
+    select(*CHART_KEYS, *SUM_COLUMNS).where(MATCHES_FILTER, MATCHES_CROP).group_by(*CHART_KEYS)
+)
 
 
 class Charts(NamedTuple):
@@ -42,23 +60,27 @@ class Charts(NamedTuple):
 
 
 def build_month_figures(
-    production: Production, *, month_start: datetime, references: CropReferences
+    production: Production,
+    *,
+    month_start: datetime,
+    references: CropReferences,
+    baseline_water_l: Decimal | None,
 ) -> MonthFigures:
-    sums = production.sums
-    return MonthFigures(
-        month=f"{month_start:%Y-%m}",
-        harvest_kg=sums.harvest_kg,
-        yield_kg_per_m2=production.yield_kg_per_m2,
-        cost_eur=round_to_cents(sums.cost_eur),
-        revenue_eur=calculate_profit(production, references=references).revenue_eur,
-        water_l=sums.water_l,
-        water_l_per_m2=production.water_l_per_m2,
-        co2e_kg=estimate_co2e(sums),
-        labor_min=sums.labor_min,
+    water_saved_l = None
+    if production.sums.water_l and baseline_water_l is not None:
+        water_saved_l = calculate_water_saved(
+            baseline_water_l=baseline_water_l, water_l=production.sums.water_l
+        )
+    fields = calculate_main_figures(
+        production,
+        profit=calculate_profit(production, references=references),
+        savings=build_savings_operands(production, references=references),
+        water_saved_l=water_saved_l,
     )
+    return MonthFigures(month=f"{month_start:%Y-%m}", **fields)
 
 
-def build_type_labor(labor_by_type: dict[str, Decimal]) -> list[TypeLabor]:
+def build_type_labor(labor_by_type: Mapping[str, Decimal]) -> list[TypeLabor]:
     shares = calculate_shares(labor_by_type)
     return [
         TypeLabor(type=ActivityType(key), labor_min=labor_min, share_percent=shares[key] * 100)
@@ -68,40 +90,47 @@ def build_type_labor(labor_by_type: dict[str, Decimal]) -> list[TypeLabor]:
 
 
 async def fetch_charts(
-    session: AsyncSession, *, report: Report, figures: Figures, crop: str | None = None
+    session: AsyncSession,
+    *,
+    report: Report,
+    figures: Figures,
+    water_balances: Sequence[WaterBalance],
 ) -> Charts:
-    """With crop, count only its activities and its share of the whole-plot activities."""
+    """figures and water_balances are those of the scope's crop or, without one, of the totals."""
     scope = report.scope
     month_starts = scope.period.list_month_starts()
-    conditions = scope.build_crop_conditions(crop) if crop else scope.conditions
-    plantings = report.plantings_by_crop.get(crop, []) if crop else []
+    plantings = report.plantings_by_crop.get(scope.crop, []) if scope.crop else []
     shares = {planting.plot.id: planting.whole_plot_share for planting in plantings}
-    whole_plot_key = WHOLE_PLOT_ID if crop else cast(null(), Uuid)
-    keys = (build_interval_index(month_starts), Activity.type, UNSOLD_CROP, whole_plot_key)
-    result = await session.execute(select(*keys, *SUM_COLUMNS).where(*conditions).group_by(*keys))
+    result = await session.execute(
+        SELECT_CHART_SUMS, {**report.activity_filter, "month_starts": month_starts}
+    )
 
     month_sums: dict[int, list[Sums]] = defaultdict(list)
-    unsold_sums: dict[int, dict[str, Sums]] = defaultdict(dict)
+    harvest_sums: dict[int, dict[str, Sums]] = defaultdict(dict)
     labor_by_type: dict[str, Decimal] = defaultdict(Decimal)
-    for month_index, activity_type, unsold_crop, whole_plot_id, *values in result.all():
+    for month_index, activity_type, harvested_crop, whole_plot_id, *values in result.all():
         sums = parse_sums(values)
         if whole_plot_id:
-            sums = add_share(Sums(), shared_sums=sums, share=shares.get(whole_plot_id, ZERO))
+            sums = add_share(ZERO_SUMS, shared_sums=sums, share=shares.get(whole_plot_id, ZERO))
         month_sums[month_index].append(sums)
         labor_by_type[activity_type] += sums.labor_min
         # A crop first logged after report was loaded has no reference.
-        if unsold_crop in report.references:
-            unsold_sums[month_index][unsold_crop] = sums
+        if harvested_crop in report.references:
+            harvest_sums[month_index][harvested_crop] = sums
+
+    has_water_saving = figures.water_saved_l is not None
+    baselines_l = split_baseline_by_month(water_balances)
     months = [
         build_month_figures(
             Production(
                 add_sums(month_sums[index]),
-                unsold_sums[index],
+                harvest_sums[index],
                 area_m2=figures.area_m2 or ZERO,
                 water_area_m2=figures.water_area_m2,
             ),
             month_start=month_start,
             references=report.references,
+            baseline_water_l=baselines_l.get(month_start.month, ZERO) if has_water_saving else None,
         )
         for index, month_start in enumerate(month_starts)
     ]

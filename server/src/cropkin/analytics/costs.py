@@ -10,17 +10,30 @@ from sqlalchemy import Numeric, Text, column, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from cropkin.activities.models import Activity
+from cropkin.analytics.activity_groups import (
+    CROP_KEY,
+    MATCHES_CROP,
+    MATCHES_FILTER,
+    WHOLE_PLOT_KEY,
+    ActivityFilter,
+)
 from cropkin.analytics.formulas import calculate_shares, round_to_cents, sort_amounts_descending
 from cropkin.analytics.models import HAS_COSTS
 from cropkin.analytics.plantings import Planting
 from cropkin.analytics.schemas.figures import LabelCost
-from cropkin.analytics.sums import WHOLE_PLOT_ID, ActivityConditions
 from cropkin.catalog.service import normalize_name
 
 COST_LINES = (
     func.jsonb_to_recordset(Activity.costs)
     .table_valued(column("label", Text), column("amountEur", Numeric))
     .render_derived(with_types=True)
+)
+COST_KEYS = (COST_LINES.c["label"].collate("C"), CROP_KEY, WHOLE_PLOT_KEY)
+SELECT_COST_ROWS = (
+    select(*COST_KEYS, func.sum(COST_LINES.c["amountEur"]))
+    .join_from(Activity, COST_LINES, true())
+    .where(MATCHES_FILTER, MATCHES_CROP, HAS_COSTS)
+    .group_by(*COST_KEYS)
 )
 
 
@@ -55,16 +68,10 @@ def sum_crop_costs(
 
 
 async def fetch_cost_rows(
-    session: AsyncSession, *, conditions: ActivityConditions
+    session: AsyncSession, *, activity_filter: ActivityFilter
 ) -> list[CostRow]:
     """Each row takes the costliest spelling of its label."""
-    keys = (COST_LINES.c["label"], Activity.crop, WHOLE_PLOT_ID)
-    result = await session.execute(
-        select(*keys, func.sum(COST_LINES.c["amountEur"]))
-        .join_from(Activity, COST_LINES, true())
-        .where(*conditions, HAS_COSTS)
-        .group_by(*keys)
-    )
+    result = await session.execute(SELECT_COST_ROWS, activity_filter)
     rows = [CostRow._make(row) for row in result.all()]
     labels: dict[str, str] = {}
     label_by_spelling = {

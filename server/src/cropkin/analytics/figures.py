@@ -9,7 +9,6 @@ from cropkin.analytics.production import Production
 from cropkin.analytics.references import CropReferences
 from cropkin.analytics.schemas.figures import (
     Co2Operands,
-    Figures,
     MissingReason,
     MissingReasons,
     Operands,
@@ -124,10 +123,36 @@ def build_missing_reasons(
     )
 
 
-def build_figures(
+def calculate_main_figures(
+    production: Production,
+    *,
+    profit: Profit,
+    savings: SavingsOperands,
+    water_saved_l: Decimal | None,
+) -> dict[str, object]:
+    """Return the fields of MainFigures."""
+    sums, signed_savings_eur = production.sums, savings.signed_savings_eur
+    return {
+        "harvest_kg": sums.harvest_kg,
+        "area_m2": production.area_m2 or None,
+        "yield_kg_per_m2": production.yield_kg_per_m2,
+        "cost_eur": round_to_cents(sums.cost_eur),
+        "cost_per_kg_eur": production.cost_per_kg_eur,
+        "revenue_eur": profit.revenue_eur,
+        "savings_eur": None if signed_savings_eur is None else max(signed_savings_eur, ZERO),
+        "is_above_baseline": signed_savings_eur is not None and signed_savings_eur < 0,
+        "water_l": sums.water_l,
+        "water_l_per_m2": production.water_l_per_m2,
+        "water_saved_l": water_saved_l,
+        "co2e_kg": estimate_co2e(sums),
+        "labor_min": sums.labor_min,
+    }
+
+
+def calculate_figures(
     production: Production, *, references: CropReferences, water_balances: Sequence[WaterBalance]
-) -> Figures:
-    sums = production.sums
+) -> dict[str, object]:
+    """Return the fields of Figures."""
     profit = calculate_profit(production, references=references)
     operands = Operands(
         revenue=RevenueOperands(
@@ -138,33 +163,21 @@ def build_figures(
         water=build_water_operands(water_balances),
         co2=build_co2_operands(production, references=references),
     )
-    signed_savings_eur = operands.savings.signed_savings_eur
     water_saved_l = sum_water_saved(water_balances)
-    co2e_kg = estimate_co2e(sums)
-    shop_co2e_kg = operands.co2.shop_co2e_kg
-    return Figures(
-        harvest_kg=sums.harvest_kg,
-        area_m2=production.area_m2 or None,
-        is_area_approximate=production.is_area_approximate,
-        yield_kg_per_m2=production.yield_kg_per_m2,
-        cost_eur=round_to_cents(sums.cost_eur),
-        has_costs=production.has_costs,
-        cost_per_kg_eur=production.cost_per_kg_eur,
-        revenue_eur=profit.revenue_eur,
-        is_revenue_estimate=profit.is_revenue_estimate,
-        margin_eur=profit.margin_eur,
-        margin_per_m2_eur=profit.margin_per_m2_eur,
-        savings_eur=None if signed_savings_eur is None else max(signed_savings_eur, ZERO),
-        is_above_baseline=signed_savings_eur is not None and signed_savings_eur < 0,
-        water_l=sums.water_l,
-        water_area_m2=production.water_area_m2,
-        water_l_per_m2=production.water_l_per_m2,
-        water_saved_l=water_saved_l,
-        co2e_kg=co2e_kg,
-        co2_saved_kg=None if shop_co2e_kg is None or co2e_kg is None else shop_co2e_kg - co2e_kg,
-        labor_min=sums.labor_min,
-        operands=operands,
-        missing_reasons=build_missing_reasons(
+    co2e_kg, shop_co2e_kg = estimate_co2e(production.sums), operands.co2.shop_co2e_kg
+    return {
+        **calculate_main_figures(
+            production, profit=profit, savings=operands.savings, water_saved_l=water_saved_l
+        ),
+        "is_area_approximate": production.is_area_approximate,
+        "has_costs": production.has_costs,
+        "is_revenue_estimate": profit.is_revenue_estimate,
+        "margin_eur": profit.margin_eur,
+        "margin_per_m2_eur": profit.margin_per_m2_eur,
+        "water_area_m2": production.water_area_m2,
+        "co2_saved_kg": None if shop_co2e_kg is None or co2e_kg is None else shop_co2e_kg - co2e_kg,
+        "operands": operands,
+        "missing_reasons": build_missing_reasons(
             production, profit=profit, operands=operands, water_saved_l=water_saved_l
         ),
-    )
+    }

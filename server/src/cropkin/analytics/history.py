@@ -9,15 +9,23 @@ from sqlalchemy import bindparam, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from cropkin.activities.models import Activity, ActivityType
+from cropkin.analytics.activity_groups import (
+    IS_OWNED,
+    MATCHES_FILTER,
+    SELECT_GROUPS,
+    TIMESTAMP_ARRAY,
+    build_interval_index,
+    fetch_activity_groups,
+)
 from cropkin.analytics.formulas import MIN_ACTIVITY_COUNT
 from cropkin.analytics.periods import build_season_period
 from cropkin.analytics.plantings import Planting, group_plantings_by_crop, summarize_plots
 from cropkin.analytics.production import Production, combine_plantings
 from cropkin.analytics.reports import Report, Scope
-from cropkin.analytics.sums import TIMESTAMP_ARRAY, fetch_activity_groups
 from cropkin.core import limits
 
-IS_OWNED = Activity.owner_id == bindparam("owner_id")
+SEASON_INDEX = build_interval_index("season_starts")
+SELECT_SEASON_GROUPS = SELECT_GROUPS.where(MATCHES_FILTER).group_by(SEASON_INDEX)
 SELECT_TIME_SPAN = select(func.min(Activity.at), func.max(Activity.at)).where(IS_OWNED)
 SEASON_RANGES = (
     func.unnest(
@@ -77,15 +85,17 @@ async def fetch_season_plantings(
     session: AsyncSession, *, report: Report, crop: str
 ) -> dict[int, list[Planting]]:
     """Return the plantings of crop by season, oldest first."""
-    scope, calendar = report.scope, report.scope.period.calendar
-    crop_plot_ids = await session.scalars(
-        select(Activity.plot_id).where(*scope.all_time_conditions, Activity.crop == crop).distinct()
-    )
-    groups = await fetch_activity_groups(
-        session,
-        conditions=[*scope.all_time_conditions, Activity.plot_id.in_(crop_plot_ids.all())],
-        season_starts=await fetch_season_boundaries(session, scope=scope),
-    )
+    calendar = report.scope.period.calendar
+    boundaries = await fetch_season_boundaries(session, scope=report.scope)
+    if not boundaries:
+        return {}
+    parameters = {
+        **report.activity_filter,
+        "starts_at": boundaries[0],
+        "ends_before": boundaries[-1],
+        "season_starts": boundaries,
+    }
+    groups = await fetch_activity_groups(session, SELECT_SEASON_GROUPS, parameters)
     groups_by_season = defaultdict(list)
     for group in groups:
         groups_by_season[calendar.get_season(group.last_at)].append(group)

@@ -2,7 +2,14 @@ from datetime import datetime
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import ARRAY, BigInteger, CheckConstraint, Double, ForeignKey, Index, literal_column
+from sqlalchemy import (
+    BigInteger,
+    CheckConstraint,
+    ForeignKey,
+    ForeignKeyConstraint,
+    Index,
+    literal_column,
+)
 from sqlalchemy.orm import Mapped, mapped_column
 
 from cropkin.accounts.models import User
@@ -35,21 +42,45 @@ class Baseline(Base):
 class PeerSnapshot(Base):
     """A cache of what one user contributes to the peer medians of a 12-month period.
 
-    It is valid while revision and region_code equal the user's. The four arrays are parallel, with
-    one element per harvested crop.
+    It is valid while the user is in the group and revision equals their last_revision.
     """
 
     __tablename__ = "peer_snapshots"
-    __table_args__ = (Index(None, "region_code", "period_starts_at"),)
+    __table_args__ = (Index(None, "group_key", "period_starts_at"),)
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"), primary_key=True)
+    # A region code and a skill level, as in FR-BRE:pro.
+    group_key: Mapped[str] = mapped_column(primary_key=True)
     period_starts_at: Mapped[datetime] = mapped_column(primary_key=True)
     revision: Mapped[int] = mapped_column(BigInteger)
-    region_code: Mapped[str]
-    normalized_crops: Mapped[list[str]]
-    yields_kg_per_m2: Mapped[list[float | None]] = mapped_column(ARRAY(Double))
-    costs_per_kg_eur: Mapped[list[float | None]] = mapped_column(ARRAY(Double))
-    water_uses_l_per_m2: Mapped[list[float | None]] = mapped_column(ARRAY(Double))
+
+
+class PeerCrop(Base):
+    """The figures of one harvested crop in a PeerSnapshot."""
+
+    __tablename__ = "peer_crops"
+    __table_args__ = (
+        ForeignKeyConstraint(
+            ["user_id", "group_key", "period_starts_at"],
+            [PeerSnapshot.user_id, PeerSnapshot.group_key, PeerSnapshot.period_starts_at],
+            ondelete="CASCADE",
+        ),
+        Index(
+            "ix_peer_crops_medians",
+            "normalized_crop",
+            "group_key",
+            "period_starts_at",
+            postgresql_include=["user_id", "yield_kg_per_m2", "cost_per_kg_eur", "water_l_per_m2"],
+        ),
+    )
+
+    user_id: Mapped[UUID] = mapped_column(primary_key=True)
+    group_key: Mapped[str] = mapped_column(primary_key=True)
+    period_starts_at: Mapped[datetime] = mapped_column(primary_key=True)
+    normalized_crop: Mapped[str] = mapped_column(primary_key=True)
+    yield_kg_per_m2: Mapped[float | None]
+    cost_per_kg_eur: Mapped[float | None]
+    water_l_per_m2: Mapped[float | None]
 
 
 Index(None, User.region_code, User.skill_level)
@@ -71,6 +102,8 @@ Index(
         "sale_price_per_kg_eur",
     ],
 )
+# Finds the plots of a crop, and counts activities by type and crop for the badges.
+Index(None, Activity.owner_id, Activity.type, Activity.crop, Activity.plot_id)
 Index("ix_activities_with_costs", Activity.owner_id, Activity.at, postgresql_where=HAS_COSTS)
 Index(
     "ix_activities_latest_sale_price",

@@ -4,18 +4,20 @@ from collections import defaultdict
 from collections.abc import Iterable, Mapping
 from dataclasses import dataclass
 from decimal import Decimal
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import (
     ARRAY,
+    Numeric,
+    Text,
     Uuid,
     and_,
     any_,
     bindparam,
     delete,
+    exists,
     func,
-    literal,
-    or_,
     select,
 )
 from sqlalchemy.dialects.postgresql import insert
@@ -23,55 +25,15 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from cropkin.accounts.models import IS_ACTIVE_USER, SkillLevel, User
 from cropkin.activities.models import Activity
-from cropkin.analytics.models import PeerSnapshot
+from cropkin.analytics.activity_groups import IS_IN_PERIOD, SELECT_GROUPS, fetch_activity_groups
+from cropkin.analytics.models import PeerCrop, PeerSnapshot
 from cropkin.analytics.periods import Period
-from cropkin.analytics.plantings import (
-    PlotSummary,
-    fetch_plots,
-    group_plantings_by_crop,
-    summarize_plots,
-)
+from cropkin.analytics.plantings import PlotSummary, fetch_plots, summarize_plots
 from cropkin.analytics.production import combine_plantings
-from cropkin.analytics.sums import build_period_conditions, fetch_activity_groups
 from cropkin.catalog.service import normalize_name
 
 # Bounds the memory of a refresh and the time for which it blocks the event loop.
 REFRESH_BATCH_SIZE = 100
-
-# build_peer_parameters gives the values of the bound parameters.
-IS_PEER = and_(
-    User.region_code == bindparam("region_code"),
-    User.skill_level == bindparam("skill_level"),
-    User.peer_comparison_opt_in,
-    IS_ACTIVE_USER,
-    User.id.is_distinct_from(bindparam("caller_id")),
-)
-IS_SNAPSHOT_OF_PERIOD = and_(
-    PeerSnapshot.region_code == bindparam("region_code"),
-    PeerSnapshot.period_starts_at == bindparam("starts_at"),
-)
-IS_STALE = or_(
-    PeerSnapshot.revision != User.last_revision,
-    PeerSnapshot.region_code != User.region_code,
-)
-# Unlike EXISTS, a subquery with LIMIT is never planned as a hash of all users' activities.
-FIRST_ACTIVITY_AT = (
-    select(Activity.at)
-    .where(
-        Activity.owner_id == User.id,
-        Activity.at >= bindparam("starts_at"),
-        Activity.at < bindparam("ends_before"),
-    )
-    .order_by(Activity.at)
-    .limit(1)
-    .scalar_subquery()
-)
-# The peers whose snapshot is stale, or missing although they have an activity in the period.
-SELECT_OUTDATED_PEERS = (
-    select(User.id, User.last_revision)
-    .outerjoin(PeerSnapshot, (PeerSnapshot.user_id == User.id) & IS_SNAPSHOT_OF_PERIOD)
-    .where(IS_PEER, func.coalesce(IS_STALE, FIRST_ACTIVITY_AT.is_not(None)))
-)
 
 
 @dataclass(frozen=True)
@@ -81,9 +43,98 @@ class PeerGroup:
     # The user who is compared with the group, and so is not part of it.
     caller_id: UUID | None = None
 
+    @property
+    def key(self) -> str:
+        return f"{self.region_code}:{self.skill_level}"
+
+
+class PeerCropRow(NamedTuple):
+    user_id: UUID
+    normalized_crop: str
+    yield_kg_per_m2: Decimal | None
+    cost_per_kg_eur: Decimal | None
+    water_l_per_m2: Decimal | None
+
+
+# build_peer_parameters gives the values of the bound parameters.
+GROUP_KEY = bindparam("key", type_=Text)
+PERIOD_STARTS_AT = bindparam("starts_at", type_=PeerSnapshot.period_starts_at.type)
+CALLER_ID = bindparam("caller_id", type_=Uuid[UUID]())
+USER_IDS = bindparam("user_ids", type_=ARRAY(Uuid[UUID]()))
+
+IS_PEER = and_(
+    User.region_code == bindparam("region_code"),
+    User.skill_level == bindparam("skill_level"),
+    User.peer_comparison_opt_in,
+    IS_ACTIVE_USER,
+    User.id.is_distinct_from(CALLER_ID),
+)
+PEERS = select(User.id, User.last_revision).where(IS_PEER).subquery()
+SNAPSHOTS = (
+    select(PeerSnapshot.user_id, PeerSnapshot.revision)
+    .where(
+        PeerSnapshot.group_key == GROUP_KEY,
+        PeerSnapshot.period_starts_at == PERIOD_STARTS_AT,
+        PeerSnapshot.user_id.is_distinct_from(CALLER_ID),
+    )
+    .subquery()
+)
+# Unlike EXISTS, a subquery with LIMIT is never planned as a hash of all users' activities.
+FIRST_ACTIVITY_AT = (
+    select(Activity.at)
+    .where(Activity.owner_id == PEERS.c.id, IS_IN_PERIOD)
+    .order_by(Activity.at)
+    .limit(1)
+    .scalar_subquery()
+)
+# The users whose snapshot is stale, or missing although they have an activity in the period.
+# last_revision is null for a user who is no longer a peer.
+SELECT_OUTDATED_USERS = (
+    select(func.coalesce(PEERS.c.id, SNAPSHOTS.c.user_id), PEERS.c.last_revision)
+    .join_from(PEERS, SNAPSHOTS, SNAPSHOTS.c.user_id == PEERS.c.id, full=True)
+    .where(
+        SNAPSHOTS.c.revision.is_distinct_from(PEERS.c.last_revision),
+        SNAPSHOTS.c.revision.is_not(None) | FIRST_ACTIVITY_AT.is_not(None),
+    )
+)
+LOCK_GROUP = select(func.pg_advisory_xact_lock(func.hashtext("peer_snapshots:" + GROUP_KEY)))
+SELECT_PEER_GROUPS = SELECT_GROUPS.where(Activity.owner_id == any_(USER_IDS), IS_IN_PERIOD)
+# Covers every period, so that the snapshots of periods that are no longer requested go too.
+DELETE_STALE_SNAPSHOTS = (
+    delete(PeerSnapshot)
+    .where(
+        PeerSnapshot.user_id == any_(USER_IDS),
+        PeerSnapshot.group_key == GROUP_KEY,
+        ~exists().where(
+            IS_PEER, User.id == PeerSnapshot.user_id, User.last_revision == PeerSnapshot.revision
+        ),
+    )
+    .execution_options(synchronize_session=False)
+)
+INSERT_SNAPSHOTS = insert(PeerSnapshot).on_conflict_do_nothing()
+# Takes one array for each field of PeerCropRow.
+INSERT_CROPS = (
+    insert(PeerCrop)
+    .from_select(
+        ["group_key", "period_starts_at", *PeerCropRow._fields],
+        select(
+            GROUP_KEY,
+            PERIOD_STARTS_AT,
+            func.unnest(bindparam("user_id_array", type_=ARRAY(Uuid))),
+            func.unnest(bindparam("normalized_crop_array", type_=ARRAY(Text))),
+            func.unnest(bindparam("yield_kg_per_m2_array", type_=ARRAY(Numeric))),
+            func.unnest(bindparam("cost_per_kg_eur_array", type_=ARRAY(Numeric))),
+            func.unnest(bindparam("water_l_per_m2_array", type_=ARRAY(Numeric))),
+        ),
+    )
+    .on_conflict_do_nothing()
+    .execution_options(dml_strategy="raw")
+)
+
 
 def build_peer_parameters(group: PeerGroup, *, period: Period) -> dict[str, object]:
     return {
+        "key": group.key,
         "caller_id": group.caller_id,
         "region_code": group.region_code,
         "skill_level": group.skill_level,
@@ -92,78 +143,61 @@ def build_peer_parameters(group: PeerGroup, *, period: Period) -> dict[str, obje
     }
 
 
-def convert_to_floats(values: Iterable[Decimal | None]) -> list[float | None]:
-    return [None if value is None else float(value) for value in values]
-
-
-def build_snapshot_arrays(summaries: Iterable[PlotSummary]) -> dict[str, object]:
-    productions = {
-        crop: production
-        for crop, plantings in group_plantings_by_crop(summaries).items()
+def build_crop_rows(summaries: Iterable[PlotSummary]) -> list[PeerCropRow]:
+    """Return a row for each owner and harvested crop."""
+    plantings_by_key = defaultdict(list)
+    for summary in summaries:
+        for planting in summary.plantings:
+            plantings_by_key[summary.plot.owner_id, planting.crop].append(planting)
+    return [
+        PeerCropRow(
+            user_id,
+            # Growers spell the id of the same custom crop in different ways.
+            normalize_name(crop),
+            None if production.is_area_approximate else production.yield_kg_per_m2,
+            production.cost_per_kg_eur,
+            None if production.is_water_area_approximate else production.water_l_per_m2,
+        )
+        for (user_id, crop), plantings in plantings_by_key.items()
         if (production := combine_plantings(plantings)).sums.harvest_kg
-    }
-    items = productions.values()
-    return {
-        # Growers spell the id of the same custom crop in different ways.
-        "normalized_crops": [normalize_name(crop) for crop in productions],
-        "yields_kg_per_m2": convert_to_floats(
-            None if item.is_area_approximate else item.yield_kg_per_m2 for item in items
-        ),
-        "costs_per_kg_eur": convert_to_floats(item.cost_per_kg_eur for item in items),
-        "water_uses_l_per_m2": convert_to_floats(
-            None if item.is_water_area_approximate else item.water_l_per_m2 for item in items
-        ),
-    }
+    ]
 
 
-async def replace_snapshots(
-    session: AsyncSession, *, revisions: Mapping[UUID, int], region_code: str, period: Period
+async def insert_snapshots(
+    session: AsyncSession, *, revisions: Mapping[UUID, int], group: PeerGroup, period: Period
 ) -> None:
     """revisions must be read before this call, so that a concurrent write leaves a stale row."""
-    user_ids = list(revisions)
-    plots = await fetch_plots(session, owner_ids=user_ids)
+    parameters = build_peer_parameters(group, period=period)
+    plots = await fetch_plots(session, owner_ids=list(revisions))
     groups = await fetch_activity_groups(
-        session, conditions=[Activity.owner_id.in_(user_ids), *build_period_conditions(period)]
+        session, SELECT_PEER_GROUPS, parameters | {"user_ids": list(revisions)}
     )
-    summaries_by_user_id = defaultdict(list)
-    for summary in summarize_plots(plots, groups=groups, period=period):
-        summaries_by_user_id[summary.plot.owner_id].append(summary)
+    crop_rows = build_crop_rows(summarize_plots(plots, groups=groups, period=period))
 
+    key_columns = {"group_key": group.key, "period_starts_at": period.starts_at}
     await session.execute(
-        delete(PeerSnapshot).where(
-            PeerSnapshot.user_id == User.id, User.id.in_(user_ids), IS_STALE
-        ),
-        execution_options={"synchronize_session": False},
-    )
-    await session.execute(
-        insert(PeerSnapshot).on_conflict_do_nothing(),
+        INSERT_SNAPSHOTS,
         [
-            {
-                "user_id": user_id,
-                "period_starts_at": period.starts_at,
-                "revision": revision,
-                "region_code": region_code,
-                **build_snapshot_arrays(summaries_by_user_id[user_id]),
-            }
+            {**key_columns, "user_id": user_id, "revision": revision}
             for user_id, revision in revisions.items()
         ],
     )
+    arrays = {
+        f"{name}_array": [getattr(row, name) for row in crop_rows] for name in PeerCropRow._fields
+    }
+    await session.execute(INSERT_CROPS, {"key": group.key, "starts_at": period.starts_at, **arrays})
 
 
 async def refresh_snapshots(session: AsyncSession, *, group: PeerGroup, period: Period) -> None:
     """Requests for the same peers refresh one at a time, and reuse each other's rows."""
     parameters = build_peer_parameters(group, period=period)
-    user_ids = (await session.scalars(SELECT_OUTDATED_PEERS, parameters)).all()
-    if not user_ids:
+    if not (await session.execute(SELECT_OUTDATED_USERS, parameters)).first():
         return
-    lock_name = f"peer_snapshots:{group.region_code}:{group.skill_level}"
-    await session.execute(select(func.pg_advisory_xact_lock(func.hashtext(lock_name))))
-    result = await session.execute(
-        SELECT_OUTDATED_PEERS.where(User.id == any_(literal(user_ids, ARRAY(Uuid)))), parameters
-    )
-    entries = [(row.id, row.last_revision) for row in result]
-    for start_index in range(0, len(entries), REFRESH_BATCH_SIZE):
-        batch = dict(entries[start_index : start_index + REFRESH_BATCH_SIZE])
-        await replace_snapshots(
-            session, revisions=batch, region_code=group.region_code, period=period
-        )
+    await session.execute(LOCK_GROUP, parameters)
+    rows = (await session.execute(SELECT_OUTDATED_USERS, parameters)).all()
+    for start_index in range(0, len(rows), REFRESH_BATCH_SIZE):
+        batch = rows[start_index : start_index + REFRESH_BATCH_SIZE]
+        user_ids = [user_id for user_id, _ in batch]
+        await session.execute(DELETE_STALE_SNAPSHOTS, parameters | {"user_ids": user_ids})
+        if revisions := {user_id: revision for user_id, revision in batch if revision is not None}:
+            await insert_snapshots(session, revisions=revisions, group=group, period=period)

@@ -5,30 +5,31 @@ from decimal import Decimal
 from functools import cache
 
 from sqlalchemy import (
-    ARRAY,
     ColumnElement,
     Executable,
     Numeric,
-    Text,
-    bindparam,
     case,
     cast,
     func,
     select,
+    true,
 )
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import InstrumentedAttribute
 
 from cropkin.accounts.models import User
 from cropkin.analytics.formulas import MIN_PEER_COUNT, calculate_difference_percent
-from cropkin.analytics.models import PeerSnapshot
+from cropkin.analytics.models import PeerCrop
 from cropkin.analytics.peer_snapshots import (
-    IS_PEER,
-    IS_SNAPSHOT_OF_PERIOD,
+    CALLER_ID,
+    GROUP_KEY,
+    PERIOD_STARTS_AT,
     PeerGroup,
     build_peer_parameters,
     refresh_snapshots,
 )
 from cropkin.analytics.periods import Period
+from cropkin.analytics.references import REQUESTED_CROPS
 from cropkin.analytics.schemas.figures import CropFigures
 from cropkin.analytics.schemas.insights import (
     Comparison,
@@ -41,37 +42,31 @@ from cropkin.catalog.service import normalize_name
 # Maps (crop, metric) to its median. A pair with too few peers is absent.
 PeerMedians = Mapping[tuple[str, ComparisonMetric], Decimal]
 
-SNAPSHOT_COLUMNS = {
-    ComparisonMetric.YIELD: PeerSnapshot.yields_kg_per_m2,
-    ComparisonMetric.COST: PeerSnapshot.costs_per_kg_eur,
-    ComparisonMetric.WATER: PeerSnapshot.water_uses_l_per_m2,
+METRIC_COLUMNS = {
+    ComparisonMetric.YIELD: PeerCrop.yield_kg_per_m2,
+    ComparisonMetric.COST: PeerCrop.cost_per_kg_eur,
+    ComparisonMetric.WATER: PeerCrop.water_l_per_m2,
 }
 
 
-def build_median_column(values: ColumnElement[float]) -> ColumnElement[Decimal]:
+def build_median_column(values: InstrumentedAttribute[float | None]) -> ColumnElement[Decimal]:
     median = cast(func.percentile_cont(0.5).within_group(values), Numeric[Decimal]())
     return case((func.count(values) >= MIN_PEER_COUNT, median))
 
 
 @cache
 def select_medians(metrics: tuple[ComparisonMetric, ...]) -> Executable:
-    entries = (
-        select(
-            func.unnest(PeerSnapshot.normalized_crops).label("crop"),
-            *(func.unnest(SNAPSHOT_COLUMNS[metric]).label(metric.value) for metric in metrics),
+    medians = (
+        select(*(build_median_column(METRIC_COLUMNS[metric]) for metric in metrics))
+        .where(
+            PeerCrop.normalized_crop == REQUESTED_CROPS.c.crop,
+            PeerCrop.group_key == GROUP_KEY,
+            PeerCrop.period_starts_at == PERIOD_STARTS_AT,
+            PeerCrop.user_id.is_distinct_from(CALLER_ID),
         )
-        .join_from(PeerSnapshot, User)
-        .where(IS_PEER, IS_SNAPSHOT_OF_PERIOD)
-        .subquery()
+        .lateral()
     )
-    requested_crops = select(func.unnest(bindparam("crops", type_=ARRAY(Text))))
-    return (
-        select(
-            entries.c.crop, *(build_median_column(entries.c[metric.value]) for metric in metrics)
-        )
-        .where(entries.c.crop.in_(requested_crops))
-        .group_by(entries.c.crop)
-    )
+    return select(REQUESTED_CROPS.c.crop, medians).join_from(REQUESTED_CROPS, medians, true())
 
 
 async def fetch_peer_medians(

@@ -7,6 +7,7 @@ the database server.
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 from functools import cached_property
+from typing import NamedTuple
 from zoneinfo import ZoneInfo
 
 from cropkin.accounts.models import User
@@ -19,6 +20,14 @@ SOUTHERN_SEASON_START_MONTH = 7
 def get_month_start(day: date, *, month_offset: int = 0) -> date:
     year, month_index = divmod(day.year * 12 + day.month - 1 + month_offset, 12)
     return date(year, month_index + 1, 1)
+
+
+class WeekPart(NamedTuple):
+    """The days of a week that are in one month. month is 1 to 12."""
+
+    week_index: int
+    starts_at: datetime
+    month: int
 
 
 @dataclass(frozen=True)
@@ -66,11 +75,18 @@ class Period:
             day = get_month_start(day, month_offset=1)
         return month_starts
 
-    def list_week_starts(self) -> list[datetime]:
+    def list_week_parts(self) -> list[WeekPart]:
         first_monday = self.from_date - timedelta(days=self.from_date.weekday())
+        week_count = (self.to_date - first_monday).days // 7 + 1
+        start_dates = {first_monday + timedelta(weeks=index) for index in range(week_count)}
+        start_dates.update(month_start.date() for month_start in self.list_month_starts())
         return [
-            get_day_start(first_monday + timedelta(days=offset), time_zone=self.calendar.time_zone)
-            for offset in range(0, (self.to_date - first_monday).days + 1, 7)
+            WeekPart(
+                (day - first_monday).days // 7,
+                get_day_start(day, time_zone=self.calendar.time_zone),
+                day.month,
+            )
+            for day in sorted(start_dates)
         ]
 
 

@@ -6,12 +6,13 @@ from decimal import Decimal
 from typing import NamedTuple, TypeVar
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from cropkin.analytics.activity_groups import ActivityGroup
 from cropkin.analytics.formulas import calculate_shares
-from cropkin.analytics.periods import Period
-from cropkin.analytics.sums import ActivityGroup, Sums, add_share, add_sums
+from cropkin.analytics.periods import Period, WeekPart
+from cropkin.analytics.sums import ZERO_SUMS, Sums, add_share, add_sums
 from cropkin.plots.models import CropAreaJson, Plot
 
 
@@ -32,7 +33,7 @@ class Planting(NamedTuple):
     has_own_area: bool
     is_area_approximate: bool
     whole_plot_share: Decimal
-    watered_week_count: int
+    watered_week_parts: list[WeekPart]
     sums: Sums
 
 
@@ -41,20 +42,22 @@ class PlotSummary(NamedTuple):
 
     plot: PlotRow
     plantings: list[Planting]
-    watered_week_count: int
+    watered_week_parts: list[WeekPart]
     sums: Sums
 
 
 ItemT = TypeVar("ItemT", Planting, PlotSummary)
 
+SELECT_PLOTS = (
+    select(Plot.id, Plot.owner_id, Plot.name, Plot.area_m2, Plot.crop_areas)
+    .where(Plot.owner_id == any_(bindparam("owner_ids", type_=ARRAY(Uuid))))
+    .order_by(Plot.created_at, Plot.id)
+)
 
-async def fetch_plots(session: AsyncSession, *, owner_ids: Sequence[UUID]) -> dict[UUID, PlotRow]:
-    result = await session.execute(
-        select(Plot.id, Plot.owner_id, Plot.name, Plot.area_m2, Plot.crop_areas)
-        .where(Plot.owner_id.in_(owner_ids))
-        .order_by(Plot.created_at, Plot.id)
-    )
-    return {row.id: PlotRow(*row) for row in result}
+
+async def fetch_plots(session: AsyncSession, *, owner_ids: list[UUID]) -> dict[UUID, PlotRow]:
+    result = await session.execute(SELECT_PLOTS, {"owner_ids": owner_ids})
+    return {plot.id: plot for plot in map(PlotRow._make, result.all())}
 
 
 def get_own_areas(plot: PlotRow, *, seasons: Sequence[int]) -> dict[str, Decimal]:
@@ -82,14 +85,14 @@ def summarize_plot(
 ) -> PlotSummary:
     crop_groups = {group.crop: group for group in groups if group.crop is not None}
     whole_plot = next((group for group in groups if group.crop is None), None)
-    shared_sums = whole_plot.sums if whole_plot else Sums()
-    shared_weeks = whole_plot.watered_week_indexes if whole_plot else frozenset()
+    shared_sums = whole_plot.sums if whole_plot else ZERO_SUMS
+    shared_week_parts = whole_plot.watered_week_parts if whole_plot else []
     if whole_plot:
         # A crop with its own area takes its share even when no activity names it.
         season = period.calendar.get_season(whole_plot.last_at)
-        for crop in get_own_areas(plot, seasons=[season]):
-            empty_group = ActivityGroup(plot.id, crop, whole_plot.last_at, frozenset(), Sums())
-            crop_groups.setdefault(crop, empty_group)
+        for entry in plot.crop_areas:
+            if entry["season"] == season and (crop := entry["crop"]) not in crop_groups:
+                crop_groups[crop] = ActivityGroup(plot.id, crop, whole_plot.last_at, [], ZERO_SUMS)
 
     own_areas = get_own_areas(plot, seasons=period.seasons)
     harvest_kg_by_crop = {crop: group.sums.harvest_kg for crop, group in crop_groups.items()}
@@ -98,6 +101,7 @@ def summarize_plot(
 
     plantings = []
     for crop, group in crop_groups.items():
+        share = shares[crop]
         crop_count = harvested_crop_count if group.sums.harvest_kg else len(crop_groups)
         plantings.append(
             Planting(
@@ -106,17 +110,13 @@ def summarize_plot(
                 area_m2=own_areas.get(crop, plot.area_m2),
                 has_own_area=crop in own_areas,
                 is_area_approximate=crop not in own_areas and crop_count > 1,
-                whole_plot_share=shares[crop],
-                watered_week_count=len(group.watered_week_indexes | shared_weeks)
-                if shares[crop]
-                else len(group.watered_week_indexes),
-                sums=add_share(group.sums, shared_sums=shared_sums, share=shares[crop]),
+                whole_plot_share=share,
+                watered_week_parts=group.watered_week_parts + (shared_week_parts if share else []),
+                sums=add_share(group.sums, shared_sums=shared_sums, share=share),
             )
         )
-    watered_weeks = {index for group in groups for index in group.watered_week_indexes}
-    return PlotSummary(
-        plot, plantings, len(watered_weeks), add_sums(group.sums for group in groups)
-    )
+    week_parts = [part for group in groups for part in group.watered_week_parts]
+    return PlotSummary(plot, plantings, week_parts, add_sums(group.sums for group in groups))
 
 
 def summarize_plots(
@@ -148,5 +148,6 @@ def filter_counted_in_area(items: Sequence[ItemT]) -> Sequence[ItemT]:
 
 def filter_counted_in_water_area(items: Sequence[ItemT]) -> Sequence[ItemT]:
     """Return the items that are counted in the area or have a watering in liters."""
-    counted_plot_ids = {item.plot.id for item in filter_counted_in_area(items)}
-    return [item for item in items if item.sums.water_l or item.plot.id in counted_plot_ids]
+    if not any(item.sums.harvest_kg for item in items):
+        return items
+    return [item for item in items if item.sums.harvest_kg or item.sums.water_l]

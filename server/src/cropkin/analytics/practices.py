@@ -21,7 +21,7 @@ from cropkin.analytics.schemas.practices import (
     Ranking,
     RankingEntry,
 )
-from cropkin.analytics.valuation import calculate_profit
+from cropkin.analytics.valuation import Profit, calculate_profit
 from cropkin.analytics.varieties import VarietySums, combine_varieties
 
 MAX_RANKING_LENGTH = 20
@@ -37,36 +37,44 @@ class Candidate(NamedTuple):
     season: int | None = None
 
 
-def build_ranking(candidates: Iterable[Candidate], *, references: CropReferences) -> Ranking:
-    entries = []
-    for production, crop, variety, plot, _ in candidates:
-        profit = calculate_profit(production, references=references)
-        if profit.margin_eur is None or profit.margin_per_m2_eur is None:
-            continue
-        entries.append(
-            RankingEntry(
-                crop=crop,
-                variety=variety,
-                plot_id=plot.id if plot else None,
-                plot_name=plot.name if plot else None,
-                harvest_kg=production.sums.harvest_kg,
-                area_m2=production.area_m2,
-                is_area_approximate=production.is_area_approximate,
-                yield_kg_per_m2=production.yield_kg_per_m2,
-                cost_eur=round_to_cents(production.sums.cost_eur),
-                has_costs=production.has_costs,
-                cost_per_kg_eur=production.cost_per_kg_eur,
-                revenue_eur=profit.revenue_eur,
-                is_revenue_estimate=profit.is_revenue_estimate,
-                margin_eur=profit.margin_eur,
-                margin_per_m2_eur=profit.margin_per_m2_eur,
-            )
-        )
+def build_ranking_entry(candidate: Candidate, profit: Profit) -> RankingEntry:
+    production, plot = candidate.production, candidate.plot
+    return RankingEntry(
+        crop=candidate.crop,
+        variety=candidate.variety,
+        plot_id=plot.id if plot else None,
+        plot_name=plot.name if plot else None,
+        harvest_kg=production.sums.harvest_kg,
+        area_m2=production.area_m2,
+        is_area_approximate=production.is_area_approximate,
+        yield_kg_per_m2=production.yield_kg_per_m2,
+        cost_eur=round_to_cents(production.sums.cost_eur),
+        has_costs=production.has_costs,
+        cost_per_kg_eur=production.cost_per_kg_eur,
+        revenue_eur=profit.revenue_eur,
+        is_revenue_estimate=profit.is_revenue_estimate,
+        margin_eur=profit.margin_eur,
+        margin_per_m2_eur=profit.margin_per_m2_eur,
+    )
+
+
+def list_best_indexes(margins: Sequence[Decimal | None]) -> list[int]:
+    """Return the indexes of the MAX_RANKING_LENGTH largest margins, largest first."""
+    known_margins = {index: margin for index, margin in enumerate(margins) if margin is not None}
+    return sorted(known_margins, key=lambda index: -known_margins[index])[:MAX_RANKING_LENGTH]
+
+
+def build_ranking(candidates: Sequence[Candidate], *, references: CropReferences) -> Ranking:
+    profits = [calculate_profit(item.production, references=references) for item in candidates]
+    by_margin = list_best_indexes([profit.margin_eur for profit in profits])
+    by_margin_per_m2 = list_best_indexes([profit.margin_per_m2_eur for profit in profits])
+    entries = {
+        index: build_ranking_entry(candidates[index], profits[index])
+        for index in {*by_margin, *by_margin_per_m2}
+    }
     return Ranking(
-        by_margin=sorted(entries, key=lambda entry: -entry.margin_eur)[:MAX_RANKING_LENGTH],
-        by_margin_per_m2=sorted(entries, key=lambda entry: -entry.margin_per_m2_eur)[
-            :MAX_RANKING_LENGTH
-        ],
+        by_margin=[entries[index] for index in by_margin],
+        by_margin_per_m2=[entries[index] for index in by_margin_per_m2],
     )
 
 
@@ -134,7 +142,7 @@ def build_practices(report: Report, *, variety_sums: VarietySums) -> Practices:
     references = report.references
     crop_plantings = sorted(report.plantings_by_crop.items())
     variety_productions = combine_varieties(report.summaries, variety_sums=variety_sums)
-    crops = [Candidate(combine_plantings(items), crop=crop) for crop, items in crop_plantings]
+    crops = [Candidate(report.productions_by_crop[crop], crop=crop) for crop, _ in crop_plantings]
     plots = [Candidate(combine_plots([item]), plot=item.plot) for item in report.summaries]
     varieties = [
         Candidate(production, crop=crop, variety=variety)

@@ -15,9 +15,10 @@ from cropkin.analytics.reports import Scope, load_report
 class RangeTotals(NamedTuple):
     """A saving is None when it cannot be computed, and negative above its baseline."""
 
-    harvest_kg: Decimal
     water_saved_l: Decimal | None
     co2_saved_kg: Decimal | None
+    # The weeks with a watering in liters on any plot.
+    watered_week_count: int
 
 
 async def calculate_range_totals(
@@ -31,4 +32,7 @@ async def calculate_range_totals(
         for crop, reference in report.references.items()
     }
     totals = replace(report, references=default_references).build_totals()
-    return RangeTotals(totals.harvest_kg, totals.water_saved_l, totals.co2_saved_kg)
+    week_indexes = {
+        part.week_index for summary in report.summaries for part in summary.watered_week_parts
+    }
+    return RangeTotals(totals.water_saved_l, totals.co2_saved_kg, len(week_indexes))

@@ -63,7 +63,7 @@ def find_crop_water_excesses(crops: Sequence[CropFigures]) -> Iterator[CropWater
 
 
 def find_plot_water_excesses(report: Report) -> Iterator[PlotWaterAboveBaseline]:
-    for balance in report.list_water_balances():
+    for balance in report.plot_water_balances:
         if is_above_threshold(value=balance.water_l, reference=balance.baseline_water_l):
             yield PlotWaterAboveBaseline(
                 code="plot_water_above_baseline",

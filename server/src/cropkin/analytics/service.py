@@ -36,9 +36,11 @@ from cropkin.catalog.service import find_crop_id
 from cropkin.core.errors import NotFoundError
 
 
-def build_scope(*, owner: User, query: AnalyticsQuery, now: datetime) -> Scope:
+def build_scope(
+    *, owner: User, query: AnalyticsQuery, now: datetime, crop: str | None = None
+) -> Scope:
     period = build_period(build_calendar(owner), season=query.season, now=now)
-    return Scope(owner, period, query.plot_id)
+    return Scope(owner, period, query.plot_id, crop)
 
 
 def describe_period(scope: Scope, *, season: int | None, now: datetime) -> AnalyticsPeriod:
@@ -95,7 +97,7 @@ async def get_analytics(
     session: AsyncSession, *, owner: User, query: AnalyticsQuery, now: datetime
 ) -> AnalyticsResponse:
     scope = build_scope(owner=owner, query=query, now=now)
-    period, conditions = scope.period, scope.conditions
+    period = scope.period
     report = await load_report(session, scope=scope)
     totals = report.build_totals()
     crops = sorted(
@@ -103,9 +105,11 @@ async def get_analytics(
         key=lambda figures: (-figures.harvest_kg, figures.crop),
     )
     logbook = await fetch_logbook_summary(session, scope=scope)
-    charts = await fetch_charts(session, report=report, figures=totals)
-    cost_rows = await costs.fetch_cost_rows(session, conditions=conditions)
-    variety_sums = await fetch_variety_sums(session, conditions=conditions)
+    charts = await fetch_charts(
+        session, report=report, figures=totals, water_balances=report.plot_water_balances
+    )
+    cost_rows = await costs.fetch_cost_rows(session, activity_filter=report.activity_filter)
+    variety_sums = await fetch_variety_sums(session, activity_filter=report.activity_filter)
     costed_crops = [figures.crop for figures in crops if figures.cost_per_kg_eur]
     medians = await fetch_peer_medians(
         session, user=owner, crops=costed_crops, metrics=[ComparisonMetric.COST], period=period
@@ -131,7 +135,7 @@ async def get_analytics(
             )
             for summary in filter_counted_in_area(report.summaries)
         ],
-        water_by_plot=report.list_water_balances(),
+        water_by_plot=report.plot_water_balances,
         months=charts.months,
         costs_by_label=list(costs.build_label_costs(costs.sum_by_label(cost_rows))),
         labor_by_type=charts.labor_by_type,
@@ -146,15 +150,17 @@ async def get_crop_analytics(
     crop = await find_crop_id(session, owner_id=owner.id, language=owner.language, name=crop_name)
     if crop is None:
         raise NotFoundError("crop", crop_name)
-    scope = build_scope(owner=owner, query=query, now=now)
+    scope = build_scope(owner=owner, query=query, now=now, crop=crop)
     period = scope.period
-    report = await load_report(session, scope=scope, extra_crops=[crop])
+    report = await load_report(session, scope=scope)
     references, plantings = report.references, report.plantings_by_crop.get(crop, [])
     figures = report.build_crop_figures(crop)
+    water_balances = report.list_crop_water_balances(crop)
 
-    conditions = scope.build_crop_conditions(crop)
-    charts = await fetch_charts(session, report=report, figures=figures, crop=crop)
-    cost_rows = await costs.fetch_cost_rows(session, conditions=conditions)
+    charts = await fetch_charts(
+        session, report=report, figures=figures, water_balances=water_balances
+    )
+    cost_rows = await costs.fetch_cost_rows(session, activity_filter=report.activity_filter)
     cost_by_label = costs.sum_crop_costs(cost_rows, crop=crop, plantings=plantings)
     plantings_by_season = await fetch_season_plantings(session, report=report, crop=crop)
     history = build_crop_history(plantings_by_season)
@@ -162,7 +168,7 @@ async def get_crop_analytics(
         session, user=owner, crops=[crop], metrics=list(ComparisonMetric), period=period
     )
     season_yields = build_season_yields(history, current_season=period.calendar.get_season(now))
-    forecasts = await fetch_weather_recommendations(session, report=report, now=now, crop=crop)
+    forecasts = await fetch_weather_recommendations(session, report=report, now=now)
     excesses = build_recommendations(
         report,
         crops=[figures],
@@ -178,7 +184,7 @@ async def get_crop_analytics(
         baseline=build_baseline_response(owner=owner, crop=crop, reference=references[crop]),
         area_by_plot=build_crop_plot_areas(plantings),
         area_seasons=list_area_seasons(plantings_by_season, period_seasons=period.seasons),
-        water_by_plot=report.list_water_balances(crop),
+        water_by_plot=water_balances,
         months=charts.months,
         costs_by_label=list(costs.build_label_costs(cost_by_label)),
         labor_by_type=charts.labor_by_type,

@@ -8,12 +8,13 @@ from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from cropkin.activities.models import Activity
+from cropkin.analytics.activity_groups import CROP_KEY, MATCHES_FILTER, ActivityFilter
+from cropkin.analytics.models import HAS_COSTS
 from cropkin.analytics.plantings import Planting, PlotSummary
 from cropkin.analytics.production import Production, combine_plantings
 from cropkin.analytics.sums import (
     HARVEST_AND_COST_COLUMNS,
     IS_HARVEST,
-    ActivityConditions,
     Sums,
     add_share,
     add_sums,
@@ -24,18 +25,20 @@ from cropkin.catalog.service import normalize_name
 # Maps (plot id, crop) to the sums of each variety.
 VarietySums = Mapping[tuple[UUID, str], Mapping[str, Sums]]
 
+VARIETY_KEYS = (Activity.plot_id, CROP_KEY, Activity.variety)
+SELECT_VARIETY_SUMS = (
+    select(*VARIETY_KEYS, *HARVEST_AND_COST_COLUMNS)
+    .where(MATCHES_FILTER, Activity.variety.is_not(None), IS_HARVEST | HAS_COSTS)
+    .group_by(*VARIETY_KEYS)
+    .order_by(func.min(Activity.at), Activity.variety)
+)
+
 
 async def fetch_variety_sums(
-    session: AsyncSession, *, conditions: ActivityConditions
+    session: AsyncSession, *, activity_filter: ActivityFilter
 ) -> VarietySums:
     """Merge the spellings of a variety under the earliest one."""
-    keys = (Activity.plot_id, Activity.crop, Activity.variety)
-    result = await session.execute(
-        select(*keys, *HARVEST_AND_COST_COLUMNS)
-        .where(*conditions, Activity.variety.is_not(None), IS_HARVEST | (Activity.cost_eur > 0))
-        .group_by(*keys)
-        .order_by(func.min(Activity.at), Activity.variety)
-    )
+    result = await session.execute(SELECT_VARIETY_SUMS, activity_filter)
     names: dict[tuple[str, str], str] = {}
     variety_sums: dict[tuple[UUID, str], dict[str, Sums]] = defaultdict(dict)
     for plot_id, crop, spelling, *values in result.all():

@@ -4,7 +4,6 @@ from collections.abc import Collection, Iterable
 from datetime import date, datetime
 from typing import TypeVar
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -54,11 +53,12 @@ def build_frost_forecast(
 
 
 async def fetch_weather_recommendations(
-    session: AsyncSession, *, report: Report, now: datetime, crop: str | None = None
+    session: AsyncSession, *, report: Report, now: datetime
 ) -> list[FrostForecast | RainForecast]:
-    """Return none for a period that excludes now. crop narrows them to that crop and its plots."""
-    owner, period, plot_id = report.scope.owner, report.scope.period, report.scope.plot_id
-    if not period.from_date <= now.astimezone(ZoneInfo(owner.time_zone)).date() <= period.to_date:
+    """Return none for a period that excludes now. The scope's plot and crop narrow them."""
+    owner, period = report.scope.owner, report.scope.period
+    plot_id, crop = report.scope.plot_id, report.scope.crop
+    if not period.starts_at <= now < period.ends_before:
         return []
     plot_ids: Collection[UUID] = [plot_id] if plot_id else report.plots
     advice = await list_weather_advice(session, owner=owner, now=now)

@@ -5,38 +5,42 @@ The center is a set of bound parameters, so that a statement is built once for a
 
 import math
 
-from sqlalchemy import BindParameter, ColumnElement, Double, and_, bindparam, func
+from sqlalchemy import (
+    BindParameter,
+    ColumnElement,
+    Double,
+    SQLColumnExpression,
+    and_,
+    bindparam,
+    func,
+)
 
-from cropkin.community.models import Place, Post
 from cropkin.core.geo import EARTH_RADIUS_KM
 from cropkin.core.schemas import Coordinate
 
 NEARBY_RADIUS_KM = 25
 ANGULAR_RADIUS = NEARBY_RADIUS_KM / EARTH_RADIUS_KM
 
-LocatedModel = type[Post] | type[Place]
+Degrees = SQLColumnExpression[float] | SQLColumnExpression[float | None]
 
 
 def bind_degrees(name: str) -> BindParameter[float]:
     return bindparam(name, type_=Double)
 
 
-def build_distance_km(model: LocatedModel) -> ColumnElement[float]:
+def build_distance_km(lat: Degrees, lng: Degrees) -> ColumnElement[float]:
     center_lat, center_lng = bind_degrees("center_lat"), bind_degrees("center_lng")
-    lat_term = func.power(func.sind((model.lat - center_lat) * 0.5), 2, type_=Double)
-    lng_term = func.power(func.sind((model.lng - center_lng) * 0.5), 2, type_=Double)
-    haversine = lat_term + lng_term * func.cosd(model.lat) * func.cosd(center_lat)
+    lat_term = func.power(func.sind((lat - center_lat) * 0.5), 2, type_=Double)
+    lng_term = func.power(func.sind((lng - center_lng) * 0.5), 2, type_=Double)
+    haversine = lat_term + lng_term * func.cosd(lat) * func.cosd(center_lat)
     return func.asin(func.least(1, func.sqrt(haversine)), type_=Double) * (2 * EARTH_RADIUS_KM)
 
 
-def is_within_radius(model: LocatedModel) -> ColumnElement[bool]:
-    """Test a bounding box, which the (lat, lng) index answers, then the exact distance."""
-    west, east = bind_degrees("west"), bind_degrees("east")
+def is_within_bounding_box(lat: Degrees, lng: Degrees) -> ColumnElement[bool]:
+    """Unlike the distance, an index on (lat, lng) answers it."""
     return and_(
-        model.lat.between(bind_degrees("south"), bind_degrees("north")),
-        # The last two terms match only when the box extends past the antimeridian.
-        model.lng.between(west, east) | (model.lng >= west + 360) | (model.lng <= east - 360),
-        build_distance_km(model) <= NEARBY_RADIUS_KM,
+        lat.between(bind_degrees("south"), bind_degrees("north")),
+        lng.between(bind_degrees("west"), bind_degrees("east")),
     )
 
 
@@ -45,11 +49,15 @@ def build_radius_parameters(center: Coordinate) -> dict[str, object]:
     lng_offset_sine = math.sin(ANGULAR_RADIUS) / math.cos(math.radians(center.lat))
     # From a sine of 1 the circle contains a pole, and so every longitude.
     lng_offset = math.degrees(math.asin(lng_offset_sine)) if lng_offset_sine < 1 else 180
+    west, east = center.lng - lng_offset, center.lng + lng_offset
+    # One range cannot cross the antimeridian, so the box takes every longitude there.
+    if west < -180 or east > 180:
+        west, east = -180, 180
     return {
         "center_lat": center.lat,
         "center_lng": center.lng,
         "south": center.lat - lat_offset,
         "north": center.lat + lat_offset,
-        "west": center.lng - lng_offset,
-        "east": center.lng + lng_offset,
+        "west": west,
+        "east": east,
     }

@@ -9,10 +9,11 @@ from sqlalchemy import ColumnElement, and_, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from cropkin.accounts.models import User
-from cropkin.activities.models import Activity, ActivityType, QuantityUnit
+from cropkin.activities.models import Activity
+from cropkin.analytics.activity_groups import MATCHES_FILTER
 from cropkin.analytics.formulas import ZERO
 from cropkin.analytics.periods import Period, build_calendar
-from cropkin.analytics.range_totals import calculate_range_totals
+from cropkin.analytics.range_totals import RangeTotals, calculate_range_totals
 from cropkin.analytics.reports import Scope
 from cropkin.analytics.sums import IS_HARVEST, QUANTITY_KG
 from cropkin.gamification.models import Challenge, ChallengeMembership, ChallengeMetric
@@ -26,40 +27,34 @@ SAVING_METRICS = {ChallengeMetric.WATER_SAVED_L, ChallengeMetric.CO2_SAVED_KG}
 # One small watering on a large plot counts as a week's saving, which can exceed any target.
 MIN_WATERED_WEEKS = 3
 
+SELECT_COUNT_AND_HARVEST = select(func.count(), func.sum(QUANTITY_KG).filter(IS_HARVEST)).where(
+    MATCHES_FILTER
+)
+
 
 async def aggregate_activities(
     session: AsyncSession, *, user: User, challenge: Challenge
 ) -> Decimal:
     """Return the activity count or the harvest weight, for the crops of challenge."""
     scope = Scope(user, Period(build_calendar(user), challenge.start_date, challenge.end_date))
-    statement = select(func.count(), func.sum(QUANTITY_KG).filter(IS_HARVEST)).where(
-        *scope.conditions
-    )
+    statement = SELECT_COUNT_AND_HARVEST
     if challenge.crop_types:
         statement = statement.where(Activity.crop.in_(challenge.crop_types))
-    activity_count, harvest_kg = (await session.execute(statement)).one()
+    result = await session.execute(statement, scope.build_activity_filter())
+    activity_count, harvest_kg = result.one()
     if challenge.metric is ChallengeMetric.HARVEST_KG:
         return harvest_kg or ZERO
     return Decimal(activity_count)
 
 
-async def cap_water_saving(
-    session: AsyncSession, *, user: User, challenge: Challenge, saving_l: Decimal
-) -> Decimal:
-    """Below MIN_WATERED_WEEKS, each week with a watering unlocks an equal share of the target."""
-    calendar = build_calendar(user)
-    scope = Scope(user, Period(calendar, challenge.start_date, challenge.end_date))
-    timestamps = await session.scalars(
-        select(Activity.at).where(
-            *scope.conditions,
-            Activity.type == ActivityType.WATERING,
-            Activity.unit == QuantityUnit.LITER,
-        )
-    )
-    week_count = len({calendar.get_local_date(at).isocalendar().week for at in timestamps})
-    if week_count >= MIN_WATERED_WEEKS:
+def calculate_saving(challenge: Challenge, totals: RangeTotals) -> Decimal:
+    """Below MIN_WATERED_WEEKS, each watered week unlocks an equal share of a water target."""
+    if challenge.metric is ChallengeMetric.CO2_SAVED_KG:
+        return max(totals.co2_saved_kg or ZERO, ZERO)
+    saving_l = max(totals.water_saved_l or ZERO, ZERO)
+    if totals.watered_week_count >= MIN_WATERED_WEEKS:
         return saving_l
-    return min(saving_l, Decimal(challenge.target * week_count // MIN_WATERED_WEEKS))
+    return min(saving_l, Decimal(challenge.target * totals.watered_week_count // MIN_WATERED_WEEKS))
 
 
 async def calculate_progress(
@@ -79,13 +74,7 @@ async def calculate_progress(
     for challenge in challenges:
         if challenge.metric in SAVING_METRICS:
             totals = totals_by_range[challenge.start_date, challenge.end_date]
-            is_water = challenge.metric is ChallengeMetric.WATER_SAVED_L
-            saving = totals.water_saved_l if is_water else totals.co2_saved_kg
-            value = max(saving or ZERO, ZERO)
-            if is_water:
-                value = await cap_water_saving(
-                    session, user=user, challenge=challenge, saving_l=value
-                )
+            value = calculate_saving(challenge, totals)
         else:
             value = await aggregate_activities(session, user=user, challenge=challenge)
         progress_by_id[challenge.id] = ChallengeProgress(

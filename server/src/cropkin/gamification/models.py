@@ -92,6 +92,9 @@ class LeaderboardOptOut(Base):
     user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"), primary_key=True)
 
 
-# For the two badge metrics whose columns are not in ix_activities_analytics.
+# With them, a locked badge's count reads only the activities that it counts.
+Index(
+    "ix_activities_compost", Activity.owner_id, Activity.type, postgresql_where=Activity.is_compost
+)
 Index("ix_activities_with_photos", Activity.owner_id, postgresql_where=HAS_PHOTOS)
 Index("ix_activities_shared", Activity.owner_id, postgresql_where=Activity.shared)

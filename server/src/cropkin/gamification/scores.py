@@ -24,8 +24,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from cropkin.accounts.models import IS_ACTIVE_USER, User
 from cropkin.activities.models import Activity
+from cropkin.analytics.activity_groups import TIMESTAMP_ARRAY
 from cropkin.analytics.periods import get_month_start
-from cropkin.analytics.sums import TIMESTAMP_ARRAY
 from cropkin.catalog.service import load_crops
 from cropkin.core.dates import get_day_start
 from cropkin.gamification.models import LeaderboardEntry, LeaderboardMonth

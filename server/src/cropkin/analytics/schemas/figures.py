@@ -103,32 +103,37 @@ class Operands(Schema):
     co2: Co2Operands
 
 
-class Figures(Schema):
+class MainFigures(Schema):
+    """The fields that the totals, a crop and a month all have."""
+
+    harvest_kg: JsonDecimal
+    area_m2: JsonDecimal | None
+    yield_kg_per_m2: JsonDecimal | None
+    cost_eur: JsonDecimal
+    cost_per_kg_eur: JsonDecimal | None
+    revenue_eur: JsonDecimal | None
+    savings_eur: JsonDecimal | None
+    is_above_baseline: bool
+    water_l: JsonDecimal
+    water_l_per_m2: JsonDecimal | None
+    water_saved_l: JsonDecimal | None
+    co2e_kg: JsonDecimal | None
+    labor_min: JsonDecimal
+
+
+class Figures(MainFigures):
     """savingsEur is floored at 0. marginEur, waterSavedL and co2SavedKg can be negative.
 
     waterLPerM2 = waterL ÷ waterAreaM2, which adds the watered, unharvested plots to areaM2.
     """
 
-    harvest_kg: JsonDecimal
-    area_m2: JsonDecimal | None
     is_area_approximate: bool
-    yield_kg_per_m2: JsonDecimal | None
-    cost_eur: JsonDecimal
     has_costs: bool
-    cost_per_kg_eur: JsonDecimal | None
-    revenue_eur: JsonDecimal | None
     is_revenue_estimate: bool
     margin_eur: JsonDecimal | None
     margin_per_m2_eur: JsonDecimal | None
-    savings_eur: JsonDecimal | None
-    is_above_baseline: bool
-    water_l: JsonDecimal
     water_area_m2: JsonDecimal
-    water_l_per_m2: JsonDecimal | None
-    water_saved_l: JsonDecimal | None
-    co2e_kg: JsonDecimal | None
     co2_saved_kg: JsonDecimal | None
-    labor_min: JsonDecimal
     operands: Operands
     missing_reasons: MissingReasons
 
@@ -137,18 +142,10 @@ class CropFigures(Figures):
     crop: str
 
 
-class MonthFigures(Schema):
-    """month is YYYY-MM. Per-m² values use the area of the whole period."""
+class MonthFigures(MainFigures):
+    """month is YYYY-MM. areaM2 and the per-m² values use the area of the whole period."""
 
     month: str
-    harvest_kg: JsonDecimal
-    yield_kg_per_m2: JsonDecimal | None
-    cost_eur: JsonDecimal
-    revenue_eur: JsonDecimal | None
-    water_l: JsonDecimal
-    water_l_per_m2: JsonDecimal | None
-    co2e_kg: JsonDecimal | None
-    labor_min: JsonDecimal
 
 
 class LabelCost(Schema):
