@@ -1,6 +1,8 @@
 /** Replaces the native half of libraries, with their own mocks where they publish one. */
 import { configure } from '@testing-library/react-native';
 
+import './failOnConsoleOutput';
+
 // Timers are fake, so this is simulated time and does not depend on the machine's speed.
 configure({ asyncUtilTimeout: 10_000 });
 
