@@ -1,3 +1,6 @@
+import range from 'lodash/range';
+import without from 'lodash/without';
+
 import type { Plot } from '../../src/domain/records';
 import { Account } from '../support/Account';
 import { expect, test } from '../support/fixtures';
@@ -92,4 +95,31 @@ test('a plot archived instead of deleted keeps its history on another phone', as
   await openPlotList(secondPhone, await account.signInAgain());
   await secondPhone.press('Archived', 'radio');
   await expect(secondPhone.getControl('button', /^Kitchen garden.*4\.2\skg picked/)).toBeVisible();
+});
+
+test.describe('the plot picker of a grower with 30 beds', () => {
+  async function openPicker(phone: Phone) {
+    const account = await Account.signUp();
+    await account.createPlot({ name: 'Bed 20' });
+    await account.createPlot({ name: 'Bed 30', crops: ['leek'] });
+    for (const number of without(range(1, 30), 20))
+      await account.createPlot({ name: `Bed ${number}` });
+    await phone.launch(account);
+    await phone.press('Add activity');
+    await phone.press('All plots');
+  }
+
+  test('opens on the bed that follows the selected one', async ({ phone }) => {
+    await openPicker(phone);
+
+    await expect(phone.getControl('radio', /^Bed 21 /)).toBeInViewport();
+  });
+
+  test('finds a bed by its crop', async ({ phone, page }) => {
+    await openPicker(phone);
+
+    await phone.fill(phone.t('common.plotPicker.search'), 'leeks', 'searchbox');
+
+    await expect(page.getByRole('dialog').getByRole('radio')).toHaveText([/^Bed 30/]);
+  });
 });

@@ -2,6 +2,7 @@ import {
   buildPlotFormValues,
   createPlotFormSchema,
   formatAreaInput,
+  formatMeasuredAreaInput,
   type PlotFormValues,
 } from './plotForm';
 import { buildPlot } from '../../tests/factories';
@@ -35,12 +36,18 @@ it('reopens an area in acres as it was typed', () => {
 });
 
 it('keeps the stored areas exactly when only the name is edited in imperial units', () => {
-  expect(parseForm({ name: ' Tunnel ' }, 'imperial').data).toEqual({ ...plot, name: 'Tunnel' });
+  expect(parseForm({ name: ' Tunnel ' }, 'imperial').data).toEqual({
+    ...plot,
+    name: 'Tunnel',
+  });
 });
 
 it.each<[Partial<PlotFormValues>, string]>([
   [{ name: '  ' }, 'plots.errors.nameRequired'],
-  [{ area: '' }, 'validation.required'],
+  [{ area: '' }, 'plots.errors.areaRequired'],
+  [{ plotCount: '101' }, 'plots.errors.tooManyPlots'],
+  [{ plotCount: '2.5' }, 'validation.wholeNumber'],
+  [{ name: 'x'.repeat(59), plotCount: '2' }, 'validation.tooLong'],
   [{ area: '0' }, 'validation.positive'],
   [{ area: '4 x 12' }, 'validation.number'],
   [{ area: '200000', areaUnit: 'ha' }, 'validation.tooLarge'],
@@ -60,4 +67,10 @@ it('removes a crop area whose field was cleared', () => {
 
 it('keeps the past area of a crop that leaves the plot', () => {
   expect(parseForm({ crops: [] }).data?.cropAreas).toEqual(plot.cropAreas);
+});
+
+it('rounds a measured area to whole square feet', () => {
+  const settings = { language: 'en', unitSystem: 'imperial' } as const;
+
+  expect(formatMeasuredAreaInput(48, settings).area).toBe('517');
 });

@@ -4,15 +4,17 @@ import { z } from 'zod/v3';
 
 import { limits } from './limits.generated';
 import { formatNumberInput } from './numbers';
-import { createNumberSchema, createOptionalNumberSchema } from './numberSchemas';
+import { createOptionalNumberSchema } from './numberSchemas';
 import {
   findCropAreaError,
   getDefaultLocation,
+  getPlotLocation,
   PLOT_KINDS,
   setCropArea,
   type CropSeason,
   type PlotLocation,
 } from './plots';
+import { listSeriesNames, MAX_SERIES_LENGTH } from './plotSeries';
 import type { Plot } from './records';
 import {
   convertFromMetric,
@@ -21,7 +23,7 @@ import {
   M2_PER_HECTARE,
   type InputSettings,
 } from './units';
-import type { UnitSystem, UserResponse } from '../api/generated';
+import type { Language, UnitSystem, UserResponse } from '../api/generated';
 
 export const AREA_UNITS = ['m²', 'ha'] as const;
 
@@ -32,9 +34,13 @@ type AreaInput = { area: string; areaUnit: AreaUnit };
 export type PlotFormValues = Pick<Plot, 'name' | 'kind' | 'covered' | 'crops'> &
   AreaInput & {
     location: PlotLocation;
+    /** The number of identical plots to create. Empty stands for 1. */
+    plotCount: string;
     /** Only the fields that were typed in, so that the others keep their stored values. */
     cropAreaEdits: (CropSeason & { area: string })[];
   };
+
+export type PlotFormOutput = { plot: Plot; plotCount: number };
 
 const M2_PER_UNIT = { 'm²': 1, ha: M2_PER_HECTARE };
 /** The 6 decimals of a stored area, in hectares. */
@@ -72,24 +78,38 @@ export function formatAreaInput(
   return { area: formatNumberInput(areaM2 > 0 ? value : null, language), areaUnit };
 }
 
+/** Rounds the area of a drawn polygon, whose decimals are below the precision of a tap. */
+export function formatMeasuredAreaInput(areaM2: number, settings: InputSettings): AreaInput {
+  const { unitSystem } = settings;
+  const value = convertFromM2(areaM2, getAreaUnit(areaM2, unitSystem), unitSystem);
+  return formatAreaInput(areaM2, settings, value < 100 ? 2 : 0);
+}
+
 export function buildPlotFormValues(plot: Plot, settings: InputSettings): PlotFormValues {
-  const { name, kind, covered, crops, centroid, polygon, isLocationDefaulted } = plot;
+  const { name, kind, covered, crops } = plot;
   return {
     name,
     kind,
     covered,
     crops,
     ...formatAreaInput(plot.areaM2, settings),
-    location: { centroid, polygon, isLocationDefaulted },
+    location: getPlotLocation(plot),
+    plotCount: '',
     cropAreaEdits: [],
   };
 }
 
-/** The output is `initialPlot` with the form's values applied. */
-export function createPlotFormSchema(
+export function createPlotCountSchema(language: Language): z.ZodType<number, z.ZodTypeDef, string> {
+  return createOptionalNumberSchema('count', language)
+    .transform((count) => count ?? 1)
+    .refine((count) => count <= MAX_SERIES_LENGTH, 'plots.errors.tooManyPlots');
+}
+
+/** The output's `plot` is `initialPlot` with the form's values applied. */
+export function createPlotSeriesSchema(
   initialPlot: Plot,
   { language, unitSystem }: InputSettings,
-): z.ZodType<Plot, z.ZodTypeDef, PlotFormValues> {
+): z.ZodType<PlotFormOutput, z.ZodTypeDef, PlotFormValues> {
   function convertToM2(area: number, unit: AreaUnit): number {
     // The stored area is kept exactly, since a round trip through imperial units would alter it.
     return area === convertFromM2(initialPlot.areaM2, unit, unitSystem)
@@ -107,9 +127,12 @@ export function createPlotFormSchema(
       kind: z.enum(PLOT_KINDS),
       covered: z.boolean(),
       crops: z.array(z.string()).max(limits.MAX_CROPS, 'plots.errors.tooManyCrops'),
-      area: createNumberSchema('quantity', language),
+      area: createOptionalNumberSchema('quantity', language).pipe(
+        z.number({ message: 'plots.errors.areaRequired' }),
+      ),
       areaUnit: z.enum(AREA_UNITS),
       location: z.custom<PlotLocation>(),
+      plotCount: createPlotCountSchema(language),
       cropAreaEdits: z.array(
         z.object({
           crop: z.string(),
@@ -118,7 +141,7 @@ export function createPlotFormSchema(
         }),
       ),
     })
-    .transform(({ area, areaUnit, location, cropAreaEdits, ...fields }, context) => {
+    .transform(({ area, areaUnit, location, plotCount, cropAreaEdits, ...fields }, context) => {
       let plot: Plot = {
         ...initialPlot,
         ...fields,
@@ -128,6 +151,11 @@ export function createPlotFormSchema(
       if (plot.areaM2 > limits.MAX_NUMBER) {
         context.addIssue({ code: 'custom', path: ['area'], message: 'validation.tooLarge' });
       }
+      if (
+        listSeriesNames(plot.name, plotCount).some((name) => name.length > limits.MAX_NAME_LENGTH)
+      ) {
+        context.addIssue({ code: 'custom', path: ['name'], message: 'validation.tooLong' });
+      }
       for (const [index, edit] of cropAreaEdits.entries()) {
         const areaM2 = edit.area === null ? null : convertToM2(edit.area, 'm²');
         const message = findCropAreaError(plot, areaM2);
@@ -136,6 +164,14 @@ export function createPlotFormSchema(
         }
         plot = setCropArea(plot, edit, areaM2);
       }
-      return plot;
+      return { plot, plotCount };
     });
+}
+
+/** For a form without a `plotCount` field. */
+export function createPlotFormSchema(
+  initialPlot: Plot,
+  settings: InputSettings,
+): z.ZodType<Plot, z.ZodTypeDef, PlotFormValues> {
+  return createPlotSeriesSchema(initialPlot, settings).transform(({ plot }) => plot);
 }

@@ -22,3 +22,17 @@ it('finds the last watering in an earlier season without counting its volume', (
 
   expect(summarizePlot([watering], 2026, BRITTANY)).toMatchObject({ lastWateredAt: at, waterL: 0 });
 });
+
+it('gives a sown crop a harvest of 0 beside the harvested one', () => {
+  const sowing = buildActivity(plot, {
+    at: '2026-07-12T08:00:00Z',
+    type: 'sowing',
+    crop: 'carrot',
+    quantity: 5,
+    unit: 'g',
+  });
+
+  const { harvestKgByCrop } = summarizePlot([sowing, ...harvests], 2026, BRITTANY);
+
+  expect(Object.fromEntries(harvestKgByCrop)).toEqual({ carrot: 0, tomato: 4.75 });
+});

@@ -1,4 +1,4 @@
-import { getDefaultLocation, listSeasonCrops, setCropArea } from './plots';
+import { getDefaultLocation, listSeasonCrops, setCropArea, sortPlotsByName } from './plots';
 import { BRITTANY, buildPlot, buildUser } from '../../tests/factories';
 
 const TOMATO_2025 = { crop: 'tomato', season: 2025, areaM2: 10 };
@@ -39,4 +39,16 @@ it('returns the same plot when the crop area is unchanged', () => {
 
 it('lists a former crop in a season where it has an area', () => {
   expect(listSeasonCrops(plot, 2025)).toEqual(['carrot', 'tomato']);
+});
+
+it('sorts the numbers in plot names by value', () => {
+  const plots = ['Tunnel 1', 'Bed 10', 'bed 2'].map((name) => buildPlot({ name }));
+
+  expect(sortPlotsByName(plots).map(({ name }) => name)).toEqual(['bed 2', 'Bed 10', 'Tunnel 1']);
+});
+
+it('sorts archived plots last', () => {
+  const archivedPlot = buildPlot({ name: 'Allotment', archived: true });
+
+  expect(sortPlotsByName([archivedPlot, plot])).toEqual([plot, archivedPlot]);
 });

@@ -1,6 +1,9 @@
+import sortBy from 'lodash/sortBy';
 import union from 'lodash/union';
 
+import type { CropCatalog } from './cropCatalog';
 import type { Plot } from './records';
+import { normalizeName } from './text';
 import type { Coordinate, CropArea, PlotKind, UserResponse } from '../api/generated';
 
 export type PlotLocation = Pick<Plot, 'centroid' | 'polygon' | 'isLocationDefaulted'>;
@@ -12,6 +15,20 @@ export const PLOT_KINDS = [
   'market_garden',
   'field',
 ] as const satisfies PlotKind[];
+
+const SORT_KEY_DIGIT_COUNT = 10;
+
+/** Sorts numbers by value, so that "Bed 2" precedes "Bed 10". Archived plots come last. */
+export function sortPlotsByName(plots: Plot[]): Plot[] {
+  return sortBy(plots, 'archived', ({ name }) =>
+    normalizeName(name).replace(/\d+/g, (digits) => digits.padStart(SORT_KEY_DIGIT_COUNT, '0')),
+  );
+}
+
+/** Returns the normalized name of `plot`, then the search terms of its crops. */
+export function listPlotSearchTerms({ name, crops }: Plot, catalog: CropCatalog): string[] {
+  return [normalizeName(name), ...crops.flatMap(catalog.getSearchTerms)];
+}
 
 export function findHomeCoordinate({ homeLat, homeLng }: UserResponse): Coordinate | null {
   return homeLat !== null && homeLng !== null ? { lat: homeLat, lng: homeLng } : null;
@@ -26,6 +43,10 @@ export function getDefaultLocation(user: UserResponse): PlotLocation {
     polygon: null,
     isLocationDefaulted: true,
   };
+}
+
+export function getPlotLocation({ centroid, polygon, isLocationDefaulted }: Plot): PlotLocation {
+  return { centroid, polygon, isLocationDefaulted };
 }
 
 export function isSameCropSeason(first: CropSeason, second: CropSeason): boolean {

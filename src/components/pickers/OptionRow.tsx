@@ -23,6 +23,7 @@ export function OptionRow({ option, isMultiple = false, isSelected, onPress }: P
       aria-checked={isSelected}
       title={option.label}
       subtitle={option.description}
+      numberOfLines={2}
       leading={option.image}
       onPress={onPress}
       trailing={

@@ -35,9 +35,16 @@ type Props<Value extends string> = SelectionProps<Value> & {
 };
 
 const MAX_OPTIONS_WITHOUT_SEARCH = 8;
+const MIN_VISIBLE_ROW_COUNT = 4;
 
 function getSearchTerms(option: Option): string[] {
   return option.searchTerms ?? [normalizeName(option.label)];
+}
+
+/** Returns the index of the row above the selection, unless the selection is among the first rows. */
+function findScrollIndex(options: Option[], [selectedValue]: string[]): number | undefined {
+  const selectedIndex = options.findIndex(({ value }) => value === selectedValue);
+  return selectedIndex < MIN_VISIBLE_ROW_COUNT ? undefined : selectedIndex - 1;
 }
 
 export function OptionSheet<Value extends string>({
@@ -120,6 +127,9 @@ export function OptionSheet<Value extends string>({
         // A new query starts at the best match, whatever was scrolled to before.
         key={normalizedQuery}
         data={matches}
+        initialScrollIndex={
+          isMultiple || normalizedQuery ? undefined : findScrollIndex(options, draft)
+        }
         extraData={draft}
         keyExtractor={(option) => option.value}
         renderItem={({ item }) => renderOption(item)}

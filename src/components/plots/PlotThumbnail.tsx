@@ -2,20 +2,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Polygon } from 'react-native-svg';
 
+import { PlotKindIcon } from './PlotKindIcon';
 import { fitToSquare } from '../../domain/projection';
 import type { Plot } from '../../domain/records';
 import { useTheme } from '../../theme/ThemeContext';
 import { IconTile } from '../IconTile';
 import { getPolygonStyle } from '../map/getPolygonStyle';
-import { PathIcon } from '../PathIcon';
 
 type Props = Pick<Plot, 'polygon' | 'kind'> & { size: number };
 
-const KIND_GLYPHS = {
-  vegetable_garden: 'sprout',
-  market_garden: 'carrot',
-  field: 'barley',
-} as const;
 const OUTLINE_RATIO = 0.76;
 
 /** A plot's outline to scale, or the icon of its kind when it has none. */
@@ -38,11 +33,7 @@ export function PlotThumbnail({ polygon, kind, size }: Props): ReactNode {
           </Svg>
         </View>
       )}
-      <PathIcon
-        name={vertices ? 'sprout' : KIND_GLYPHS[kind]}
-        size={vertices ? size / 4 : size / 2}
-        color={strokeColor}
-      />
+      <PlotKindIcon kind={kind} size={vertices ? size / 4 : size / 2} />
     </IconTile>
   );
 }

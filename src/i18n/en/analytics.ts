@@ -6,8 +6,6 @@ export const analytics = {
   calculationOf: 'How this is calculated: {{name}}',
   estimate: 'estimate',
   percent: '{{number}}%',
-  showLess: 'Show less',
-  showMore: 'Show {{number}} more',
   pending_one: '{{count}} pending entry is not counted yet.',
   pending_other: '{{count}} pending entries are not counted yet.',
   filter: {

@@ -15,6 +15,8 @@ export const common = {
   save: 'Save',
   search: 'Search',
   seeAll: 'See all',
+  showLess: 'Show less',
+  showMore: 'Show {{number}} more',
   undo: 'Undo',
   today: 'Today',
   yesterday: 'Yesterday',

@@ -1,6 +1,7 @@
 export const weather = {
   title: 'Weather',
   openForecast: 'Opens the forecast for the coming days',
+  changePlot: 'Change plot',
   nextHours: 'Next hours',
   comingDays: 'Coming days',
   loading: 'Loading the forecast',
@@ -12,10 +13,10 @@ export const weather = {
   outdated: 'Not up to date',
   percent: '{{value}}%',
   approximateLocation: 'This plot is not on the map yet, so its forecast is for the general area.',
-  editPlot: 'Edit plot',
+  setLocation: 'Place it',
   covered: 'This plot is under cover, so it gets no rain advice.',
   credit: 'Based on data from MET Norway',
-  license: 'Licence: CC BY 4.0',
+  license: 'License: CC BY 4.0',
   conditions: {
     clear: 'Clear sky',
     mostly_clear: 'Mostly clear',

@@ -7,8 +7,6 @@ export const analytics: typeof english = {
   calculationOf: 'Comment c’est calculé : {{name}}',
   estimate: 'estimation',
   percent: '{{number}} %',
-  showLess: 'Voir moins',
-  showMore: 'Voir les {{number}} autres',
   pending_one: '{{count}} saisie en attente n’est pas encore comptée.',
   pending_other: '{{count}} saisies en attente ne sont pas encore comptées.',
   filter: {

@@ -17,6 +17,8 @@ export const common: typeof english = {
   save: 'Enregistrer',
   search: 'Rechercher',
   seeAll: 'Tout voir',
+  showLess: 'Voir moins',
+  showMore: 'Voir les {{number}} autres',
   undo: 'Annuler',
   today: 'Aujourd’hui',
   yesterday: 'Hier',

@@ -3,6 +3,7 @@ import type { weather as english } from '../en/weather';
 export const weather: typeof english = {
   title: 'Météo',
   openForecast: 'Ouvre les prévisions des prochains jours',
+  changePlot: 'Changer de parcelle',
   nextHours: 'Prochaines heures',
   comingDays: 'Prochains jours',
   loading: 'Chargement des prévisions',
@@ -15,7 +16,7 @@ export const weather: typeof english = {
   percent: '{{value}} %',
   approximateLocation:
     'Cette parcelle n’est pas encore placée sur la carte : ses prévisions sont celles du secteur.',
-  editPlot: 'Modifier',
+  setLocation: 'La placer',
   covered: 'Cette parcelle est sous abri : elle ne reçoit pas de conseil lié à la pluie.',
   credit: 'D’après les données de MET Norway',
   license: 'Licence : CC BY 4.0',

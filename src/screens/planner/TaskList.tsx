@@ -11,6 +11,7 @@ import { Section } from '../../components/Section';
 import { SyncBanners } from '../../components/SyncBanners';
 import { TaskRow } from '../../components/tasks/TaskRow';
 import { useTaskActions } from '../../components/tasks/useTaskActions';
+import { ToastSlot } from '../../components/ToastSlot';
 import type { Task } from '../../domain/records';
 import { useContentPadding } from '../../hooks/useContentPadding';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
@@ -71,6 +72,7 @@ export function TaskList({ items, today, header, emptyState }: Props): ReactNode
         ListFooterComponent={<ReminderPrompt today={today} />}
         ListFooterComponentStyle={styles.footer}
       />
+      <ToastSlot />
       {taskOverlay}
     </>
   );

@@ -1,50 +1,33 @@
-import without from 'lodash/without';
-import { useState, type ReactNode } from 'react';
+import union from 'lodash/union';
+import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { usePlotActivities } from './usePlotActivities';
 import type { PlotFormControl } from './usePlotForm';
-import { CropImage } from '../../components/art/CropImage';
-import { Chip } from '../../components/Chip';
-import { ChipRow } from '../../components/ChipRow';
 import { Field } from '../../components/form/Field';
-import { CropSheet } from '../../components/pickers/CropSheet';
-import { useCropCatalog } from '../../hooks/useCropCatalog';
+import { CropChecklist } from '../../components/pickers/CropChecklist';
+import { useAppSelector } from '../../store/hooks';
+import { selectUser } from '../../store/sessionSlice';
 
-type Props = { control: PlotFormControl };
+type Props = { control: PlotFormControl; plotId: string };
 
-export function CropsField({ control }: Props): ReactNode {
+const MAX_SUGGESTION_COUNT = 5;
+
+export function CropsField({ control, plotId }: Props): ReactNode {
   const { t } = useTranslation();
-  const { getCropName } = useCropCatalog();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const {
-    field: { value: crops, onChange },
-    fieldState: { error },
-  } = useController({ control, name: 'crops' });
+  const mainCropIds = useAppSelector(selectUser).cropTypes;
+  const loggedCropIds = [...usePlotActivities(plotId).summary.harvestKgByCrop.keys()];
+  const { field, fieldState } = useController({ control, name: 'crops' });
   return (
-    <Field label={t('plots.crops')} errorKey={error?.message}>
-      <ChipRow wrap>
-        {crops.map((crop) => (
-          <Chip
-            key={crop}
-            label={getCropName(crop)}
-            aria-label={t('plots.editor.removeCrop', { crop: getCropName(crop) })}
-            image={<CropImage cropId={crop} />}
-            trailingIcon="close"
-            onPress={() => onChange(without(crops, crop))}
-          />
-        ))}
-        <Chip icon="add" label={t('plots.addCrops')} onPress={() => setIsSheetOpen(true)} />
-      </ChipRow>
-      {isSheetOpen && (
-        <CropSheet
-          title={t('plots.crops')}
-          isMultiple
-          selectedValues={crops}
-          onSelect={onChange}
-          onClose={() => setIsSheetOpen(false)}
-        />
-      )}
+    <Field label={t('plots.crops')} errorKey={fieldState.error?.message}>
+      <CropChecklist
+        selectedIds={field.value}
+        suggestedIds={union(loggedCropIds, mainCropIds).slice(0, MAX_SUGGESTION_COUNT)}
+        sheetTitle={t('plots.crops')}
+        searchLabel={t('plots.addCrops')}
+        onChange={field.onChange}
+      />
     </Field>
   );
 }

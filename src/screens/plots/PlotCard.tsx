@@ -1,49 +1,36 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import union from 'lodash/union';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PlotTags } from './PlotTags';
+import { RestrictionTags } from './RestrictionTags';
 import { usePlotActivities } from './usePlotActivities';
+import { useWateringText } from './useWateringText';
 import { AppText } from '../../components/AppText';
 import { CropImage } from '../../components/art/CropImage';
 import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
 import { Icon } from '../../components/Icon';
 import { PlotThumbnail } from '../../components/plots/PlotThumbnail';
-import { Tag } from '../../components/Tag';
 import { Touchable } from '../../components/Touchable';
 import type { Plot } from '../../domain/records';
 import { joinDetails } from '../../domain/text';
-import { useNow } from '../../hooks/useClock';
 import { useFormat } from '../../hooks/useFormat';
-import { useTreatmentFormat } from '../../hooks/useTreatmentFormat';
 import { spacing } from '../../theme/tokens';
 
-type Props = { plot: Plot; season: number; onPress: () => void };
+type Props = { plot: Plot; onPress: () => void };
 
 const MAX_CROP_IMAGES = 5;
-const MAX_RELATIVE_DAYS = 30;
 
-export function PlotCard({ plot, season, onPress }: Props): ReactNode {
+export function PlotCard({ plot, onPress }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const now = useNow();
-  const { formatRestriction } = useTreatmentFormat();
-  const { summary, restrictions } = usePlotActivities(plot.id, season);
-  const { harvestKg, lastWateredAt } = summary;
-  const hiddenCropCount = plot.crops.length - MAX_CROP_IMAGES;
-
-  function describeLastWatering(): string {
-    if (!lastWateredAt) return t('plots.list.neverWatered');
-    const date = new Date(lastWateredAt);
-    const dayCount = differenceInCalendarDays(now, date);
-    if (dayCount <= 0) return t('plots.list.wateredToday');
-    if (dayCount === 1) return t('plots.list.wateredYesterday');
-    return dayCount <= MAX_RELATIVE_DAYS
-      ? t('plots.list.wateredDaysAgo', { dayCount })
-      : t('plots.list.wateredOn', { date: format.formatDate(date) });
-  }
+  const { summary, restrictions } = usePlotActivities(plot.id);
+  const { harvestKg, harvestKgByCrop, lastWateredAt } = summary;
+  const wateringText = useWateringText(lastWateredAt);
+  const crops = union(plot.crops, [...harvestKgByCrop.keys()]);
+  const hiddenCropCount = crops.length - MAX_CROP_IMAGES;
 
   return (
     <Touchable onPress={onPress} style={styles.item}>
@@ -60,9 +47,9 @@ export function PlotCard({ plot, season, onPress }: Props): ReactNode {
             <AppText variant="caption" color="muted">
               {joinDetails([t(`common.plotKinds.${plot.kind}`), format.formatArea(plot.areaM2)])}
             </AppText>
-            {plot.crops.length > 0 && (
+            {crops.length > 0 && (
               <View aria-hidden style={styles.crops}>
-                {plot.crops.slice(0, MAX_CROP_IMAGES).map((cropId) => (
+                {crops.slice(0, MAX_CROP_IMAGES).map((cropId) => (
                   <CropImage key={cropId} cropId={cropId} size={26} />
                 ))}
                 {hiddenCropCount > 0 && (
@@ -81,19 +68,13 @@ export function PlotCard({ plot, season, onPress }: Props): ReactNode {
             {harvestKg > 0 && (
               <AppText variant="captionStrong">{format.formatWeight(harvestKg)} </AppText>
             )}
-            {t(harvestKg > 0 ? 'plots.list.picked' : 'plots.list.nothingPicked')}
+            {t(harvestKg > 0 ? 'plots.list.harvested' : 'plots.list.noHarvest')}
           </AppText>
           <View style={styles.status}>
-            {restrictions.map((restriction) => (
-              <Tag
-                key={restriction.activity.id}
-                tone="warning"
-                label={formatRestriction(restriction)}
-              />
-            ))}
+            <RestrictionTags restrictions={restrictions} />
             {restrictions.length === 0 && (
               <AppText variant="caption" color="secondary">
-                {describeLastWatering()}
+                {wateringText}
               </AppText>
             )}
           </View>

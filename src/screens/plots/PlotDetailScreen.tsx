@@ -35,7 +35,7 @@ export function PlotDetailScreen({ route }: Props): ReactNode {
   const { restorePlot } = usePlotCommands();
   const { currentSeason, formatSeason } = useSeasons();
   const plot = useAppSelector((state) => selectPlotsById(state)[plotId]);
-  const { activities, summary, restrictions } = usePlotActivities(plotId, currentSeason);
+  const { activities, summary, restrictions } = usePlotActivities(plotId);
 
   function openEditor(): void {
     navigation.navigate('PlotEditor', { recordId: plotId });
@@ -93,11 +93,16 @@ export function PlotDetailScreen({ route }: Props): ReactNode {
             }}
           />
         ))}
-        <PlotOverview plot={plot} onEdit={openEditor} />
+        <PlotOverview plot={plot} />
         <Section title={t('plots.seasonName', { season: formatSeason(currentSeason) })}>
           <PlotFigures summary={summary} />
         </Section>
-        <PlotCrops plot={plot} season={currentSeason} onEdit={openEditor} />
+        <PlotCrops
+          plot={plot}
+          season={currentSeason}
+          harvestKgByCrop={summary.harvestKgByCrop}
+          onEdit={openEditor}
+        />
         <PlotHistory plotId={plotId} activities={activities} />
       </ScrollContent>
       {!plot.archived && (

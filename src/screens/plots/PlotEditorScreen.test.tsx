@@ -138,3 +138,33 @@ it('replaces a "Not saved" entry with the fixed plot', async () => {
   );
   expect(screen.queryByRole('button', { name: 'Fix' })).toBeNull();
 });
+
+it('suggests the main crops of the profile', async () => {
+  const { api, pressControl } = await renderNewPlot();
+
+  await pressControl('Tomato', 'checkbox');
+  await pressControl('Save');
+
+  await waitFor(() => expect(api.getRecords('plot')[1]).toMatchObject({ crops: ['tomato'] }));
+});
+
+it('creates a numbered series of identical plots', async () => {
+  const { api, user, pressControl } = await renderNewPlot();
+  await pressControl(/^Identical plots/);
+  await user.paste(screen.getByLabelText('Number of plots'), '2');
+
+  await pressControl('Save');
+
+  await waitFor(() =>
+    expect(api.getRecords('plot').slice(1)).toMatchObject([
+      { name: 'Tunnel 1', areaM2: 24 },
+      { name: 'Tunnel 2', areaM2: 24 },
+    ]),
+  );
+});
+
+it('offers no series for an existing plot', async () => {
+  await renderExistingPlot();
+
+  expect(screen.queryByText('Identical plots')).toBeNull();
+});

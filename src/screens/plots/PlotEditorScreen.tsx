@@ -6,13 +6,12 @@ import { useTranslation } from 'react-i18next';
 
 import { CropAreasField } from './CropAreasField';
 import { CropsField } from './CropsField';
+import { KindField } from './KindField';
 import { LocationField } from './LocationField';
+import { PlotCountRow } from './PlotCountRow';
 import { usePlotForm } from './usePlotForm';
 import { Button } from '../../components/Button';
-import { Chip } from '../../components/Chip';
-import { ChipRow } from '../../components/ChipRow';
 import { AreaField } from '../../components/form/AreaField';
-import { Field } from '../../components/form/Field';
 import { FormScreen } from '../../components/form/FormScreen';
 import { RejectionBanner } from '../../components/form/RejectionBanner';
 import { TextField } from '../../components/form/TextField';
@@ -23,9 +22,10 @@ import { RowGroup } from '../../components/RowGroup';
 import { StackHeader } from '../../components/StackHeader';
 import { SwitchRow } from '../../components/SwitchRow';
 import { limits } from '../../domain/limits.generated';
-import { createBlankPlot, type PlotFormValues } from '../../domain/plotForm';
-import { PLOT_KINDS, type PlotLocation } from '../../domain/plots';
-import type { Plot } from '../../domain/records';
+import type { RecordChange } from '../../domain/mutations';
+import { createBlankPlot, type PlotFormOutput, type PlotFormValues } from '../../domain/plotForm';
+import type { PlotLocation } from '../../domain/plots';
+import { buildPlotSeries } from '../../domain/plotSeries';
 import { useClock } from '../../hooks/useClock';
 import { useEditedRecord, type EditorParams } from '../../hooks/useEditedRecord';
 import { useRecordCommands } from '../../hooks/useRecordCommands';
@@ -52,18 +52,19 @@ export function PlotEditorScreen({ route }: Props): ReactNode {
     initialPlot,
     pickedLocation,
   );
-  const { value: kind, onChange: setKind } = useController({ control, name: 'kind' }).field;
-  const { value: covered, onChange: setCovered } = useController({
-    control,
-    name: 'covered',
-  }).field;
-  const crops = useWatch({ control, name: 'crops' });
+  const { field: coveredField } = useController({ control, name: 'covered' });
+  const [kind, crops] = useWatch({ control, name: ['kind', 'crops'] });
   const { discardDialog, closeForm } = useDiscardGuard(formState.isDirty);
 
-  const savePlot = useSingleSubmit(async (record: Plot) => {
-    if (!(await saveChanges([{ kind: 'plot', record, original }], fixedMutationId))) return false;
+  const savePlot = useSingleSubmit(async ({ plot, plotCount }: PlotFormOutput) => {
+    const changes = buildPlotSeries(plot, plotCount, randomUUID).map((record): RecordChange => ({
+      kind: 'plot',
+      record,
+      original,
+    }));
+    if (!(await saveChanges(changes, fixedMutationId))) return false;
     closeForm();
-    showToast({ message: t('plots.toasts.saved') });
+    showToast({ message: t('plots.toasts.saved', { count: plotCount }) });
     return true;
   });
 
@@ -96,6 +97,7 @@ export function PlotEditorScreen({ route }: Props): ReactNode {
         label={t('plots.editor.name')}
         placeholder={t('plots.editor.namePlaceholder')}
         maxLength={limits.MAX_NAME_LENGTH}
+        autoFocus={!initial}
         autoComplete="off"
         returnKeyType="next"
         submitBehavior="submit"
@@ -109,30 +111,7 @@ export function PlotEditorScreen({ route }: Props): ReactNode {
         placeholder="0"
         isLarge
       />
-      <Field label={t('plots.editor.kind')}>
-        <ChipRow wrap>
-          {PLOT_KINDS.map((option) => (
-            <Chip
-              key={option}
-              role="radio"
-              label={t(`common.plotKinds.${option}`)}
-              isSelected={option === kind}
-              onPress={() => setKind(option)}
-            />
-          ))}
-        </ChipRow>
-      </Field>
-      <LocationField control={control} plotId={initialPlot.id} kind={kind} />
-      <RowGroup>
-        <SwitchRow
-          icon="umbrella-outline"
-          title={t('plots.covered')}
-          subtitle={t('plots.editor.coveredHint')}
-          value={covered}
-          onChange={setCovered}
-        />
-      </RowGroup>
-      <CropsField control={control} />
+      <CropsField control={control} plotId={initialPlot.id} />
       <CropAreasField
         control={control}
         crops={crops}
@@ -140,6 +119,18 @@ export function PlotEditorScreen({ route }: Props): ReactNode {
         season={cropAreaSeason}
         onSeasonChange={setCropAreaSeason}
       />
+      <KindField control={control} />
+      <LocationField control={control} plotId={initialPlot.id} kind={kind} />
+      <RowGroup>
+        <SwitchRow
+          icon="umbrella-outline"
+          title={t('plots.covered')}
+          subtitle={t('plots.editor.coveredHint')}
+          value={coveredField.value}
+          onChange={coveredField.onChange}
+        />
+        {!initial && <PlotCountRow control={control} />}
+      </RowGroup>
       {discardDialog}
     </FormScreen>
   );

@@ -17,7 +17,7 @@ export function PlotFigures({
   const { t } = useTranslation();
   const { formatWeight, formatMeasure, formatMoney, formatDuration } = useFormat();
   const figures = [
-    { name: 'picked', icon: 'basket-outline', tone: 'harvest', value: formatWeight(harvestKg) },
+    { name: 'harvest', icon: 'basket-outline', tone: 'harvest', value: formatWeight(harvestKg) },
     {
       name: 'water',
       icon: 'water-outline',

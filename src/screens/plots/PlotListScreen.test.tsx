@@ -49,3 +49,14 @@ it.each(['PEPINIERE', 'zucchini'])('finds one of 43 plots by "%s"', async (query
   expect(await screen.findByText('Pépinière')).toBeVisible();
   expect(screen.queryByText('Bed 1')).toBeNull();
 });
+
+it('shows a running pre-harvest interval in the rows of a long list', async () => {
+  const plots = Array.from({ length: 7 }, (_, index) => buildPlot({ name: `Bed ${index + 1}` }));
+
+  await renderPlotList({
+    plots,
+    activities: [buildTreatment(plots[0]!, { at: '2026-07-11T17:20:00Z' })],
+  });
+
+  expect(await screen.findByText('No potato harvest before 25 July')).toBeVisible();
+});

@@ -1,22 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PlotCard } from './PlotCard';
+import { PlotListRow } from './PlotListRow';
 import MagnifierImage from '../../../assets/illustrations/magnifier.svg';
 import NotebookImage from '../../../assets/illustrations/notebook.svg';
 import SeedlingImage from '../../../assets/illustrations/seedling.svg';
 import { FirstSyncGate } from '../../components/FirstSyncGate';
 import { FloatingButton } from '../../components/FloatingButton';
 import { SearchBox } from '../../components/form/SearchBox';
-import { useSeasons } from '../../components/plots/useSeasons';
+import { RowGroupItem } from '../../components/RowGroupItem';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { StackHeader } from '../../components/StackHeader';
 import { StateMessage } from '../../components/StateMessage';
 import { SyncBanners } from '../../components/SyncBanners';
+import { ToastSlot } from '../../components/ToastSlot';
+import { listPlotSearchTerms, sortPlotsByName } from '../../domain/plots';
+import type { Plot } from '../../domain/records';
 import { normalizeName, searchItems } from '../../domain/text';
 import { useContentPadding } from '../../hooks/useContentPadding';
 import { useCropCatalog } from '../../hooks/useCropCatalog';
@@ -26,30 +30,41 @@ import { selectPlots } from '../../store/recordSelectors';
 import { spacing } from '../../theme/tokens';
 
 const STATUSES = ['active', 'archived'] as const;
-const MAX_PLOTS_WITHOUT_SEARCH = 6;
+/** A longer list has compact rows and a search box. */
+const MAX_CARD_COUNT = 6;
 
 export function PlotListScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { getSearchTerms } = useCropCatalog();
-  const { currentSeason } = useSeasons();
+  const catalog = useCropCatalog();
   const padding = useContentPadding({ hasFloatingButton: true });
   const refreshControl = useRefreshControl();
   const allPlots = useAppSelector(selectPlots);
   const [status, setStatus] = useState<(typeof STATUSES)[number]>('active');
   const [query, setQuery] = useState('');
 
-  const plots = allPlots.filter(({ archived }) => archived === (status === 'archived'));
-  const matches = searchItems(plots, query, ({ name, crops }) => [
-    normalizeName(name),
-    ...crops.flatMap(getSearchTerms),
-  ]);
+  const plots = useMemo(
+    () => sortPlotsByName(allPlots.filter(({ archived }) => archived === (status === 'archived'))),
+    [allPlots, status],
+  );
+  const matches = searchItems(plots, query, (plot) => listPlotSearchTerms(plot, catalog));
+  const isLongList = plots.length > MAX_CARD_COUNT;
 
   function addPlot(): void {
     // The new plot must be in the list on return.
     setStatus('active');
     setQuery('');
     navigation.navigate('PlotEditor');
+  }
+
+  function renderPlot(plot: Plot, index: number): ReactElement {
+    const openDetail = (): void => navigation.navigate('PlotDetail', { plotId: plot.id });
+    if (!isLongList) return <PlotCard plot={plot} onPress={openDetail} />;
+    return (
+      <RowGroupItem isFirst={index === 0} isLast={index === matches.length - 1}>
+        <PlotListRow plot={plot} onPress={openDetail} />
+      </RowGroupItem>
+    );
   }
 
   function renderEmptyState(): ReactNode {
@@ -90,7 +105,7 @@ export function PlotListScreen(): ReactNode {
           value={status}
           onChange={setStatus}
         />
-        {(plots.length > MAX_PLOTS_WITHOUT_SEARCH || query !== '') && (
+        {(isLongList || query !== '') && (
           <SearchBox label={t('plots.list.search')} value={query} onChange={setQuery} />
         )}
         <SyncBanners />
@@ -100,13 +115,7 @@ export function PlotListScreen(): ReactNode {
         key={`${status}:${normalizeName(query)}`}
         data={matches}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => (
-          <PlotCard
-            plot={item}
-            season={currentSeason}
-            onPress={() => navigation.navigate('PlotDetail', { plotId: item.id })}
-          />
-        )}
+        renderItem={({ item, index }) => renderPlot(item, index)}
         // Otherwise a first plot that returns through Undo is inserted out of view.
         maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={<FirstSyncGate>{renderEmptyState()}</FirstSyncGate>}
@@ -115,6 +124,7 @@ export function PlotListScreen(): ReactNode {
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
       />
+      <ToastSlot />
       <FloatingButton
         label={t('plots.plot')}
         accessibilityLabel={t('plots.list.add')}

@@ -1,8 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { getCurrentPositionAsync, requestForegroundPermissionsAsync } from 'expo-location';
 
 import { buildPlot } from '../../../tests/factories';
 import { renderPlotList } from '../../../tests/renderPlotList';
+import { setDeviceLocation } from '../../../tests/setDeviceLocation';
 import type { Coordinate } from '../../api/generated';
 import type { Plot } from '../../domain/records';
 
@@ -69,10 +69,7 @@ it('keeps a corrected area when the outline is unchanged', async () => {
 });
 
 it('saves the device position as the point', async () => {
-  jest.mocked(requestForegroundPermissionsAsync).mockResolvedValue({ granted: true } as never);
-  jest
-    .mocked(getCurrentPositionAsync)
-    .mockResolvedValue({ coords: { latitude: 48, longitude: -2 } } as never);
+  setDeviceLocation(SOUTH_WEST);
   const { api, pressControl } = await renderLocation();
 
   await pressControl('My position');
@@ -87,10 +84,23 @@ it('saves the device position as the point', async () => {
 });
 
 it('offers the settings when location is denied', async () => {
-  jest.mocked(requestForegroundPermissionsAsync).mockResolvedValue({ granted: false } as never);
+  setDeviceLocation('denied');
   const { pressControl } = await renderLocation();
 
   await pressControl('My position');
 
   expect(await screen.findByRole('button', { name: 'Open settings' })).toBeVisible();
+});
+
+it('opens the map directly from a plot that is not on it yet', async () => {
+  const plots = [buildPlot({ isLocationDefaulted: true })];
+  const { api, pressControl } = await renderPlotList({ plots });
+  await pressControl(/Kitchen garden/);
+
+  await pressControl('Not on the map yet');
+  pressMap(SOUTH_WEST);
+  await pressControl('Done');
+  await pressControl('Save');
+
+  await waitFor(() => expect(api.getRecords('plot')).toMatchObject([{ centroid: SOUTH_WEST }]));
 });

@@ -1,4 +1,9 @@
-import { CommonActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import {
+  CommonActions,
+  StackActions,
+  useNavigation,
+  type StaticScreenProps,
+} from '@react-navigation/native';
 import isEqual from 'lodash/isEqual';
 import { useMemo, useReducer, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,8 +34,11 @@ import { selectUser } from '../../store/sessionSlice';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { spacing } from '../../theme/tokens';
 
-/** The result goes to the `pickedLocation` parameter of the route with `editorRouteKey`. */
-type Props = StaticScreenProps<{ plotId: string; location: PlotLocation; editorRouteKey: string }>;
+/**
+ * The result goes to the `pickedLocation` parameter of the route with `editorRouteKey`. Without that
+ * key, a plot editor replaces this screen.
+ */
+type Props = StaticScreenProps<{ plotId: string; location: PlotLocation; editorRouteKey?: string }>;
 
 export function PlotLocationScreen({ route }: Props): ReactNode {
   const { plotId, location: initialLocation, editorRouteKey } = route.params;
@@ -42,11 +50,17 @@ export function PlotLocationScreen({ route }: Props): ReactNode {
   const otherPlots = useAppSelector(selectActivePlots).filter(({ id }) => id !== plotId);
   const [draft, dispatch] = useReducer(reduceLocationDraft, initialLocation, createLocationDraft);
   const { location, errorKey } = useMemo(() => resolveLocationDraft(draft), [draft]);
-  const { discardDialog, closeForm } = useDiscardGuard(
+  const { discardDialog, closeForm, closeFormWith } = useDiscardGuard(
     LOCATION_MODES.some((mode) => canUndo(draft, mode)),
   );
 
   function confirmLocation(): void {
+    if (!editorRouteKey) {
+      closeFormWith(
+        StackActions.replace('PlotEditor', { recordId: plotId, pickedLocation: location }),
+      );
+      return;
+    }
     // An unchanged polygon is not returned, or it would overwrite an area that the user corrected.
     const isSamePolygon = location?.polygon && isEqual(location.polygon, initialLocation.polygon);
     if (!isSamePolygon) {

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,16 +12,18 @@ import { ListRow } from '../../components/ListRow';
 import { MapPin } from '../../components/map/MapPin';
 import { Tag } from '../../components/Tag';
 import { getLocationRegion } from '../../domain/plotRegions';
+import { getPlotLocation } from '../../domain/plots';
 import type { Plot } from '../../domain/records';
 import { joinDetails } from '../../domain/text';
 import { useFormat } from '../../hooks/useFormat';
 import { useServices } from '../../services/ServicesContext';
 import { spacing } from '../../theme/tokens';
 
-type Props = { plot: Plot; onEdit: () => void };
+type Props = { plot: Plot };
 
-export function PlotOverview({ plot, onEdit }: Props): ReactNode {
+export function PlotOverview({ plot }: Props): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { formatArea } = useFormat();
   const { MapView } = useServices();
   const { id, name, polygon, centroid } = plot;
@@ -69,7 +72,9 @@ export function PlotOverview({ plot, onEdit }: Props): ReactNode {
             icon="location-outline"
             title={t('plots.detail.noLocation')}
             subtitle={t('plots.detail.noLocationHint')}
-            onPress={onEdit}
+            onPress={() =>
+              navigation.navigate('PlotLocation', { plotId: id, location: getPlotLocation(plot) })
+            }
           />
         </>
       )}

@@ -2,6 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import groupBy from 'lodash/groupBy';
 import { useMemo } from 'react';
 
+import { useSeasons } from '../../components/plots/useSeasons';
 import { listHarvestRestrictions, type HarvestRestriction } from '../../domain/harvestRestrictions';
 import { summarizePlot, type PlotSummary } from '../../domain/plotSummary';
 import type { Activity } from '../../domain/records';
@@ -14,20 +15,22 @@ const selectActivitiesByPlotId = createSelector([selectActivities], (activities)
   groupBy(activities, 'plotId'),
 );
 
-/** Returns all of a plot's activities, newest first, the totals of `season` and today's restrictions. */
-export function usePlotActivities(
-  plotId: string,
-  season: number,
-): { activities: Activity[]; summary: PlotSummary; restrictions: HarvestRestriction[] } {
+/** Returns a plot's activities, newest first, this season's totals and today's restrictions. */
+export function usePlotActivities(plotId: string): {
+  activities: Activity[];
+  summary: PlotSummary;
+  restrictions: HarvestRestriction[];
+} {
   const activitiesByPlotId = useAppSelector(selectActivitiesByPlotId);
   const { region } = useAppSelector(selectUser);
+  const { currentSeason } = useSeasons();
   const today = useToday();
   return useMemo(() => {
     const activities = activitiesByPlotId[plotId] ?? [];
     return {
       activities,
-      summary: summarizePlot(activities, season, region),
+      summary: summarizePlot(activities, currentSeason, region),
       restrictions: listHarvestRestrictions(activities, today),
     };
-  }, [activitiesByPlotId, plotId, season, region, today]);
+  }, [activitiesByPlotId, plotId, currentSeason, region, today]);
 }

@@ -15,6 +15,7 @@ import { StaleCopyBanner } from '../../components/StaleCopyBanner';
 import { HourColumn } from '../../components/weather/HourColumn';
 import { MissingForecastCard } from '../../components/weather/MissingForecastCard';
 import { WeatherHero } from '../../components/weather/WeatherHero';
+import { getPlotLocation } from '../../domain/plots';
 import type { Plot } from '../../domain/records';
 import { useForecast } from '../../hooks/useForecast';
 import { spacing } from '../../theme/tokens';
@@ -57,8 +58,12 @@ export function PlotForecast({ plot }: Props): ReactNode {
           icon="location-outline"
           message={t('weather.approximateLocation')}
           action={{
-            label: t('weather.editPlot'),
-            onPress: () => navigation.navigate('PlotEditor', { recordId: plot.id }),
+            label: t('weather.setLocation'),
+            onPress: () =>
+              navigation.navigate('PlotLocation', {
+                plotId: plot.id,
+                location: getPlotLocation(plot),
+              }),
           }}
         />
       )}

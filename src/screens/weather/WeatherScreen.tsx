@@ -3,11 +3,10 @@ import sortBy from 'lodash/sortBy';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PlotChips } from './PlotChips';
 import { PlotForecast } from './PlotForecast';
 import SunCloudImage from '../../../assets/weather/sun-cloud.svg';
 import { api } from '../../api/generated';
-import { Chip } from '../../components/Chip';
-import { ChipRow } from '../../components/ChipRow';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { StackHeader } from '../../components/StackHeader';
@@ -37,18 +36,8 @@ export function WeatherScreen({ route }: Props): ReactNode {
     <Screen>
       <StackHeader title={t('weather.title')} />
       <ScrollContent refreshControl={refreshControl}>
-        {plots.length > 1 && (
-          <ChipRow>
-            {plots.map(({ id, name }) => (
-              <Chip
-                key={id}
-                role="radio"
-                label={name}
-                isSelected={id === plot?.id}
-                onPress={() => setSelectedPlotId(id)}
-              />
-            ))}
-          </ChipRow>
+        {plot && plots.length > 1 && (
+          <PlotChips plots={plots} selectedPlot={plot} onSelect={setSelectedPlotId} />
         )}
         {plot ? (
           <PlotForecast plot={plot} />

@@ -5,10 +5,10 @@ import { AppText } from '../../../components/AppText';
 import { RatioBar } from '../../../components/charts/RatioBar';
 import { RowGroup } from '../../../components/RowGroup';
 import { Section } from '../../../components/Section';
+import { useCollapsedList } from '../../../components/useCollapsedList';
 import type { ToneName } from '../../../theme/themes';
 import { spacing } from '../../../theme/tokens';
 import { useFigureFormats } from '../figures/useFigureFormats';
-import { useCollapsedList } from '../useCollapsedList';
 
 type Share = { label: string; value: string; sharePercent: number; tone: ToneName };
 

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { useRecommendationContent, type Recommendation } from './useRecommendationContent';
 import { ListRow } from '../../../components/ListRow';
 import { TintedCard } from '../../../components/TintedCard';
+import { useCollapsedList } from '../../../components/useCollapsedList';
 import { createThemedStyles } from '../../../theme/ThemeContext';
 import { radii, spacing } from '../../../theme/tokens';
-import { useCollapsedList } from '../useCollapsedList';
 
 type Props = { recommendations: Recommendation[] };
 

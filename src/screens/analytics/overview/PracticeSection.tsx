@@ -8,9 +8,9 @@ import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { Section } from '../../../components/Section';
 import { Sheet } from '../../../components/Sheet';
+import { useCollapsedList } from '../../../components/useCollapsedList';
 import { useCropCatalog } from '../../../hooks/useCropCatalog';
 import { PracticeCard } from '../insights/PracticeCard';
-import { useCollapsedList } from '../useCollapsedList';
 
 type Props = { comparisons: PracticeComparison[] };
 

@@ -1,18 +1,18 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RankingRow } from './RankingRow';
 import type { Practices } from '../../../api/generated';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { RowGroup } from '../../../components/RowGroup';
 import { Section } from '../../../components/Section';
 import { SegmentedControl } from '../../../components/SegmentedControl';
+import { useCollapsedList } from '../../../components/useCollapsedList';
 import { joinDetails } from '../../../domain/text';
 import { useFigureFormats } from '../figures/useFigureFormats';
 import { CardNotice } from '../insights/CardNotice';
 import type { AnalyticsFilter } from '../queries';
-import { useCollapsedList } from '../useCollapsedList';
-import { RankingRow } from './RankingRow';
 
 type Props = { practices: Practices; filter: AnalyticsFilter };
 

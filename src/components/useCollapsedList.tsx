@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
+import { Button } from './Button';
 
 type CollapsedList<Item> = {
   visibleItems: Item[];
@@ -22,8 +22,8 @@ export function useCollapsedList<Item>(items: Item[], collapsedCount: number): C
         variant="plain"
         label={
           isExpanded
-            ? t('analytics.showLess')
-            : t('analytics.showMore', { number: items.length - collapsedCount })
+            ? t('common.showLess')
+            : t('common.showMore', { number: items.length - collapsedCount })
         }
         onPress={() => setIsExpanded(!isExpanded)}
       />
