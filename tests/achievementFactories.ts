@@ -7,6 +7,7 @@ import type {
 
 export function buildBadge(fields: Partial<BadgeResponse> = {}): BadgeResponse {
   return {
+    id: 'badge-id',
     code: 'waterings_10',
     title: '10 waterings logged',
     rule: 'Log 10 waterings.',
@@ -39,11 +40,20 @@ export function buildChallenge(fields: Partial<ChallengeResponse> = {}): Challen
 
 export function buildJoinedChallenge(value: number, fields: Partial<ChallengeResponse> = {}) {
   const challenge = buildChallenge({ isJoined: true, ...fields });
-  return { ...challenge, progress: { value, completed: value >= challenge.target } };
+  return {
+    ...challenge,
+    progress: {
+      userId: 'user-id',
+      challengeId: challenge.id,
+      value,
+      completed: value >= challenge.target,
+    },
+  };
 }
 
 export function buildEntry(rank: number, fields: Partial<LeaderboardRow> = {}): LeaderboardRow {
   return {
+    boardKey: 'region:FR-BRE:2026-07',
     userId: `user-${rank}`,
     displayName: `Allotment ${rank}`,
     skillLevel: 'amateur',

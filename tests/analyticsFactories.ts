@@ -159,6 +159,7 @@ export function buildCropAnalytics(
     crop: 'tomato',
     figures: buildFigures(),
     baseline: {
+      ownerId: 'user-id',
       crop: 'tomato',
       conventionalCostPerKgEur: 3,
       conventionalWaterLPerM2: null,

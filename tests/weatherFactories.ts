@@ -26,6 +26,7 @@ export function buildHour(time: string, fields: Partial<ForecastHour> = {}): For
 export function buildWeather(fields: Partial<WeatherResponse> = {}): WeatherResponse {
   const startTime = Date.parse('2026-07-14T00:00:00+02:00');
   return {
+    plotId: 'plot-id',
     status: 'ok',
     fetchedAt: '2026-07-14T09:28:00+02:00',
     hours: Array.from({ length: 72 }, (_, index) =>
@@ -45,7 +46,7 @@ export function buildWeather(fields: Partial<WeatherResponse> = {}): WeatherResp
 }
 
 export function buildEmptyWeather(status: WeatherResponse['status']): WeatherResponse {
-  return { status, fetchedAt: null, hours: [], days: [], advice: [] };
+  return { plotId: 'plot-id', status, fetchedAt: null, hours: [], days: [], advice: [] };
 }
 
 export function buildRainAdvice(date: string, plotId = 'plot-id'): SkipWateringAdvice {

@@ -1898,6 +1898,7 @@ export type FrostAdvice = {
   crops: string[];
 };
 export type WeatherResponse = {
+  plotId: string;
   status: WeatherStatus;
   fetchedAt: string | null;
   /** In order, starting up to a day in the past */
@@ -2552,6 +2553,7 @@ export type AnalyticsResponse = {
   practices: Practices;
 };
 export type BaselineResponse = {
+  ownerId: string;
   crop: string;
   conventionalCostPerKgEur: number | null;
   conventionalWaterLPerM2: number | null;
@@ -2871,6 +2873,7 @@ export type BadgeMetric =
 export type BadgeResponse = {
   code: string;
   title: string;
+  id: string;
   rule: string;
   metric: BadgeMetric;
   target: number;
@@ -2886,6 +2889,8 @@ export type PageBadgeResponse = {
 export type ChallengeMetric =
   "activities_count" | "water_saved_L" | "harvest_kg" | "co2_saved_kg";
 export type ChallengeProgress = {
+  userId: string;
+  challengeId: string;
   /** At least 0, in the unit of the metric */
   value: number;
   completed: boolean;
@@ -2917,6 +2922,7 @@ export type FeaturedChallenge = {
   challenge: ChallengeResponse | null;
 };
 export type LeaderboardRow = {
+  boardKey: string;
   userId: string;
   displayName: string;
   skillLevel: SkillLevel;

@@ -2,21 +2,24 @@ import pytest
 
 from tests.analytics.factories import TOMATO_PATH, get_totals, pick_values, set_baseline
 
-DEFAULT_TOMATO_BASELINE = {
-    "crop": "tomato",
-    "conventionalCostPerKgEur": 2.59,
-    "conventionalWaterLPerM2": None,
-    "isCostDefault": True,
-    "isWaterDefault": True,
-    "defaultCostPerKgEur": 2.59,
-    "defaultWeeklyWaterLPerM2": 15,
-}
+
+def build_default_baseline(grower):
+    return {
+        "ownerId": str(grower.user.id),
+        "crop": "tomato",
+        "conventionalCostPerKgEur": 2.59,
+        "conventionalWaterLPerM2": None,
+        "isCostDefault": True,
+        "isWaterDefault": True,
+        "defaultCostPerKgEur": 2.59,
+        "defaultWeeklyWaterLPerM2": 15,
+    }
 
 
 async def test_setting_a_baseline_by_crop_name_returns_it_under_the_crop_id(grower):
     baseline = await set_baseline(grower, "Tomates", cost=3.1, water=206.5)
 
-    assert baseline == DEFAULT_TOMATO_BASELINE | {
+    assert baseline == build_default_baseline(grower) | {
         "conventionalCostPerKgEur": 3.1,
         "conventionalWaterLPerM2": 206.5,
         "isCostDefault": False,
@@ -39,13 +42,13 @@ async def test_deleting_a_baseline_restores_both_defaults(grower):
     response = await grower.delete("/baselines/tomato")
 
     assert response.status_code == 204
-    assert (await grower.get_json(TOMATO_PATH))["baseline"] == DEFAULT_TOMATO_BASELINE
+    assert (await grower.get_json(TOMATO_PATH))["baseline"] == build_default_baseline(grower)
 
 
 async def test_a_baseline_applies_only_to_its_owner(grower, other_grower):
     await set_baseline(other_grower, "tomato", cost=9, water=9)
 
-    assert (await grower.get_json(TOMATO_PATH))["baseline"] == DEFAULT_TOMATO_BASELINE
+    assert (await grower.get_json(TOMATO_PATH))["baseline"] == build_default_baseline(grower)
 
 
 async def test_deleting_a_baseline_keeps_that_of_another_user(grower, other_grower):

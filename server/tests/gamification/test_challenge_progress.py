@@ -69,7 +69,13 @@ async def test_a_deleted_activity_lowers_progress_and_undoes_completion(grower, 
 
     await grower.send_command("DELETE", f"/activities/{activity['id']}")
 
-    assert (await find_challenge(grower))["progress"] == {"value": 3, "completed": False}
+    challenge = await find_challenge(grower)
+    assert challenge["progress"] == {
+        "userId": str(grower.user.id),
+        "challengeId": challenge["id"],
+        "value": 3,
+        "completed": False,
+    }
 
 
 async def test_an_edit_up_to_the_target_completes_the_challenge(grower, plot):

@@ -49,6 +49,7 @@ async def test_the_own_entry_is_returned_when_it_is_not_on_the_page(growers):
     board = await get_board(growers[3], limit=1)
 
     assert board["ownEntry"] == {
+        "boardKey": "region:FR-BRE:2026-07",
         "userId": str(growers[3].user.id),
         "displayName": "Hillside Garden",
         "skillLevel": "amateur",

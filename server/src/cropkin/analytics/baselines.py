@@ -13,6 +13,7 @@ def build_baseline_response(
     *, owner: User, crop: str, reference: CropReference
 ) -> BaselineResponse:
     return BaselineResponse(
+        owner_id=owner.id,
         crop=crop,
         conventional_cost_per_kg_eur=reference.cost_baseline_per_kg_eur,
         conventional_water_l_per_m2=reference.own_water_baseline_l_per_m2,

@@ -1,5 +1,5 @@
 from collections.abc import Collection
-from uuid import UUID
+from uuid import UUID, uuid5
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -10,6 +10,8 @@ from cropkin.gamification.badge_catalog import load_badges
 from cropkin.gamification.badge_metrics import BadgeMetric, measure_metrics
 from cropkin.gamification.models import UserBadge
 from cropkin.gamification.schemas import BadgeResponse, EarnedBadge
+
+BADGE_ID_NAMESPACE = UUID("5d0f8c52-7a1e-4b63-9c47-e2b86a3d91f0")
 
 
 async def fetch_awards(session: AsyncSession, *, user_id: UUID) -> dict[str, UserBadge]:
@@ -52,6 +54,7 @@ async def list_badges(session: AsyncSession, *, user: User) -> list[BadgeRespons
         award = awards.get(badge.code)
         responses.append(
             BadgeResponse(
+                id=uuid5(BADGE_ID_NAMESPACE, badge.code),
                 code=badge.code,
                 title=badge.get_title(user),
                 rule=badge.format_rule(user),

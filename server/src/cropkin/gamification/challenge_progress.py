@@ -78,7 +78,10 @@ async def calculate_progress(
         else:
             value = await aggregate_activities(session, user=user, challenge=challenge)
         progress_by_id[challenge.id] = ChallengeProgress(
-            value=value, completed=value >= challenge.target
+            user_id=user.id,
+            challenge_id=challenge.id,
+            value=value,
+            completed=value >= challenge.target,
         )
     return progress_by_id
 

@@ -117,6 +117,7 @@ async def get_leaderboard(
     own_entry = None
     if summary.score and not summary.is_opted_out:
         own_entry = LeaderboardRow(
+            board_key=board_key,
             user_id=viewer.id,
             display_name=viewer.display_name,
             skill_level=viewer.skill_level,
@@ -126,7 +127,7 @@ async def get_leaderboard(
     has_next_page = len(rows) > query.limit
     return LeaderboardResponse(
         board_key=board_key,
-        items=[row._asdict() for row in rows[: query.limit]],
+        items=[row._asdict() | {"board_key": board_key} for row in rows[: query.limit]],
         next_cursor=encode_numeric_cursor(rows[-1].score, rows[-1].user_id)
         if has_next_page
         else None,

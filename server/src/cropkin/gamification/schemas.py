@@ -21,6 +21,7 @@ class EarnedBadge(Schema):
 class BadgeResponse(EarnedBadge):
     """title and rule are in the language and units of the user's profile."""
 
+    id: UUID
     rule: str
     metric: BadgeMetric
     target: int
@@ -29,6 +30,8 @@ class BadgeResponse(EarnedBadge):
 
 
 class ChallengeProgress(Schema):
+    user_id: UUID
+    challenge_id: UUID
     value: JsonDecimal = Field(description="At least 0, in the unit of the metric")
     completed: bool
 
@@ -62,6 +65,7 @@ class LeaderboardQuery(PageQuery):
 
 
 class LeaderboardRow(Schema):
+    board_key: str
     user_id: UUID
     display_name: str
     skill_level: SkillLevel

@@ -55,7 +55,7 @@ async def get_plot_weather(
 ) -> WeatherResponse:
     plot = await get_owned_record(session, Plot, owner_id=user.id, record_id=id)
     if services.weather_client is None:
-        return build_empty_weather(WeatherStatus.NO_SOURCE)
+        return build_empty_weather(plot, WeatherStatus.NO_SOURCE)
 
     now = datetime.now(UTC)
     tender_crops = await fetch_tender_crops(session, owner_id=user.id, plots=[plot], now=now)

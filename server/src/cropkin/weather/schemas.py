@@ -76,6 +76,7 @@ class WeatherStatus(StrEnum):
 
 
 class WeatherResponse(Schema):
+    plot_id: UUID
     status: WeatherStatus
     fetched_at: datetime | None
     hours: list[ForecastHour] = Field(description="In order, starting up to a day in the past")

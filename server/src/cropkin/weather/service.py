@@ -12,8 +12,10 @@ from cropkin.weather.schemas import WeatherResponse, WeatherStatus
 from cropkin.weather.series import build_series
 
 
-def build_empty_weather(status: WeatherStatus) -> WeatherResponse:
-    return WeatherResponse(status=status, fetched_at=None, hours=[], days=[], advice=[])
+def build_empty_weather(plot: Plot, status: WeatherStatus) -> WeatherResponse:
+    return WeatherResponse(
+        plot_id=plot.id, status=status, fetched_at=None, hours=[], days=[], advice=[]
+    )
 
 
 def build_plot_weather(
@@ -21,12 +23,13 @@ def build_plot_weather(
 ) -> WeatherResponse:
     if forecast.fetched_at is None:
         return build_empty_weather(
-            WeatherStatus.UNAVAILABLE if forecast.has_fetch_failed else WeatherStatus.PENDING
+            plot, WeatherStatus.UNAVAILABLE if forecast.has_fetch_failed else WeatherStatus.PENDING
         )
 
     hours = parse_hours(forecast.hours_json)
     today = now.astimezone(ZoneInfo(time_zone)).date()
     return WeatherResponse(
+        plot_id=plot.id,
         status=WeatherStatus.OK,
         fetched_at=forecast.fetched_at,
         hours=hours,

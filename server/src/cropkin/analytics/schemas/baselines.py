@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from pydantic import Field
 
 from cropkin.core import limits
@@ -20,6 +22,7 @@ class BaselineResponse(Schema):
     isWaterDefault, because the default depends on the weeks watered in a period.
     """
 
+    owner_id: UUID
     crop: str
     conventional_cost_per_kg_eur: JsonDecimal | None
     conventional_water_l_per_m2: JsonDecimal | None
