@@ -1657,7 +1657,8 @@ export type PlotCreate = {
   name: string;
   kind: PlotKind;
   areaM2: number;
-  centroid: Coordinate;
+  /** Defaults to that of polygon, else the home location, else that of the region */
+  centroid?: Coordinate;
   createdAt?: string;
 };
 export type PlotUpdate = {

@@ -37,6 +37,8 @@ parametrize_invalid_fields = pytest.mark.parametrize(
         ({"note": "x" * 5_001}, {"note": "string_too_long"}),
         ({"at": "2026-07-14T09:40:00"}, {"at": "timezone_aware"}),
         ({"at": "0001-01-01T00:00:00+14:00"}, {"at": "greater_than_equal"}),
+        ({"at": "20260714"}, {"at": "value_error"}),
+        ({"at": 2026}, {"at": "value_error"}),
         ({"lat": 48.1}, {"lat": "incomplete_coordinate"}),
     ],
     ids=abbreviate,

@@ -43,7 +43,13 @@ async def test_a_crop_name_resolves_to_its_id(grower):
 
 @pytest.mark.parametrize(
     ("field", "value"),
-    [("title", "  "), ("estMin", -1), ("repeatEveryDays", 0), ("dueDate", "2026-02-30")],
+    [
+        ("title", "  "),
+        ("estMin", -1),
+        ("repeatEveryDays", 0),
+        ("dueDate", "2026-02-30"),
+        ("dueDate", 0),
+    ],
 )
 async def test_an_invalid_field_is_named_in_the_error(grower, field, value):
     response = await grower.post("/tasks", json=build_task_body(**{field: value}))

@@ -15,6 +15,10 @@ async def test_first_sync_returns_the_record_as_its_own_route_does(grower, store
     assert page[stored_resource.collection] == [await grower.get_json(stored_resource.path)]
 
 
+async def test_empty_cursor_starts_at_the_beginning(grower, plot):
+    assert (await grower.get_json("/sync", cursor=""))["plots"] == [plot]
+
+
 async def test_sync_without_changes_is_empty_and_keeps_the_cursor(grower, stored_resource):
     cursor = (await grower.get_json("/sync"))["cursor"]
 

@@ -2,12 +2,15 @@ from datetime import date, datetime, time, timedelta
 from typing import Annotated
 from zoneinfo import ZoneInfo
 
-from pydantic import Field
+from pydantic import BeforeValidator, Field
 
 from cropkin.core import limits
+from cropkin.core.schemas import reject_unix_time
 
 CalendarDate = Annotated[
-    date, Field(ge=date(limits.MIN_YEAR, 1, 1), le=date(limits.MAX_YEAR, 1, 1))
+    date,
+    Field(ge=date(limits.MIN_YEAR, 1, 1), le=date(limits.MAX_YEAR, 1, 1)),
+    BeforeValidator(reject_unix_time),
 ]
 
 

@@ -1,6 +1,6 @@
 """The base class and field types shared by all request and response bodies."""
 
-from datetime import UTC, datetime
+from datetime import UTC, date, datetime
 from decimal import Decimal
 from typing import Annotated
 
@@ -8,6 +8,7 @@ from pydantic import (
     AfterValidator,
     AwareDatetime,
     BaseModel,
+    BeforeValidator,
     ConfigDict,
     Field,
     PlainSerializer,
@@ -50,6 +51,13 @@ def constrain_text(*, min_length: int = 0, max_length: int) -> StringConstraints
     )
 
 
+def reject_unix_time(value: object) -> object:
+    """Pydantic reads a number, or text such as "20260714", as seconds since 1970."""
+    if isinstance(value, date) or (isinstance(value, str) and value.count("-") >= 2):
+        return value
+    raise ValueError("expected RFC 3339 text that starts with YYYY-MM-DD")
+
+
 Name = Annotated[str, constrain_text(min_length=1, max_length=limits.MAX_NAME_LENGTH)]
 Label = Annotated[str, constrain_text(max_length=limits.MAX_LABEL_LENGTH)]
 Note = Annotated[str, constrain_text(max_length=limits.MAX_NOTE_LENGTH)]
@@ -86,6 +94,7 @@ Timestamp = Annotated[
         le=datetime(limits.MAX_YEAR, 1, 1, tzinfo=UTC),
     ),
     AfterValidator(lambda value: value.astimezone(UTC)),
+    BeforeValidator(reject_unix_time),
 ]
 # The square of a much smaller angle underflows, which PostgreSQL treats as an error.
 _FLUSH_TO_ZERO = AfterValidator(lambda value: value if abs(value) >= SMALLEST_DEGREES else 0.0)

@@ -12,8 +12,12 @@ from cropkin.core.schemas import Coordinate, JsonDecimal, Name, Quantity, Schema
 from cropkin.plots.models import PlotKind
 
 
+def build_shape(points: list[Coordinate]) -> Polygon:
+    return Polygon([(point.lng, point.lat) for point in points])
+
+
 def validate_polygon(points: list[Coordinate]) -> list[Coordinate]:
-    if not Polygon([(point.lng, point.lat) for point in points]).is_valid:
+    if not build_shape(points).is_valid:
         raise PydanticCustomError("invalid_polygon", "polygon has crossing edges or no area")
     return points
 
@@ -46,7 +50,10 @@ class PlotCreate(OptionalPlotFields):
     name: Name
     kind: PlotKind
     area_m2: Quantity
-    centroid: Coordinate
+    centroid: Coordinate | MISSING = Field(
+        default=MISSING,
+        description="Defaults to that of polygon, else the home location, else that of the region",
+    )
     # The first plot created is the default, also when queued plots arrive in another order.
     created_at: Timestamp = Field(default_factory=lambda: datetime.now(UTC))
 

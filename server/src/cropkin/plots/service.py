@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from pydantic import MISSING
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -9,9 +10,9 @@ from cropkin.catalog.service import resolve_crop, resolve_crops
 from cropkin.core.database import assign_columns
 from cropkin.core.errors import InvalidFieldError
 from cropkin.core.pagination import PageQuery, RecordPage, fetch_page
-from cropkin.core.schemas import dump_column_values
+from cropkin.core.schemas import Coordinate, dump_column_values
 from cropkin.plots.models import Plot
-from cropkin.plots.schemas import OptionalPlotFields, PlotCreate, PlotUpdate
+from cropkin.plots.schemas import OptionalPlotFields, PlotCreate, PlotUpdate, build_shape
 
 
 async def resolve_plot_crops(
@@ -32,8 +33,24 @@ async def resolve_plot_crops(
         )
 
 
+def set_default_centroid(fields: PlotCreate, *, owner: User) -> None:
+    if fields.polygon:
+        center = build_shape(fields.polygon).centroid
+        fields.centroid = Coordinate(lat=center.y, lng=center.x)
+    elif owner.default_position:
+        fields.centroid, fields.is_location_defaulted = owner.default_position, True
+    else:
+        raise InvalidFieldError(
+            "region_required",
+            "a plot without centroid or polygon requires regionCode or a home location",
+            field="centroid",
+        )
+
+
 async def create_plot(session: AsyncSession, *, owner: User, fields: PlotCreate) -> Plot | None:
     async def build_record(revision: int) -> Plot:
+        if fields.centroid is MISSING:
+            set_default_centroid(fields, owner=owner)
         await resolve_plot_crops(session, owner=owner, fields=fields)
         return Plot(owner_id=owner.id, revision=revision, **dump_column_values(fields))
 
