@@ -18,6 +18,7 @@ from sqlalchemy import (
     bindparam,
     case,
     func,
+    literal_column,
     select,
     true,
 )
@@ -61,8 +62,9 @@ MATCHES_FILTER = and_(
 # Whole-plot activities match too.
 MATCHES_CROP = func.coalesce(Activity.crop == FILTER_CROP, true())
 
-# Grouping sorts its keys, and the C collation compares text fastest.
-CROP_KEY = Activity.crop.collate("C")
+# A grouping key whose type has no order, so that PostgreSQL groups by hashing. Otherwise it plans
+# for the average logbook and sorts, which takes twice as long on a large one.
+HASH_ONLY_KEY = literal_column("'0'::xid", Integer)
 # Separates whole-plot activities by plot, since their shares differ.
 WHOLE_PLOT_KEY = case((Activity.crop.is_(None), Activity.plot_id))
 
@@ -73,13 +75,17 @@ def build_interval_index(parameter_name: str) -> ColumnElement[int]:
     return func.width_bucket(Activity.at, interval_starts, type_=Integer) - 1
 
 
-SELECT_GROUPS = select(
-    Activity.plot_id,
-    CROP_KEY,
-    func.max(Activity.at),
-    func.array_agg(build_interval_index("week_part_starts")).filter(IS_WATERING_IN_LITERS),
-    *SUM_COLUMNS,
-).group_by(Activity.plot_id, CROP_KEY)
+SELECT_GROUPS = (
+    select(
+        Activity.plot_id,
+        Activity.crop,
+        func.max(Activity.at),
+        func.array_agg(build_interval_index("week_part_starts")).filter(IS_WATERING_IN_LITERS),
+        *SUM_COLUMNS,
+    )
+    .group_by(Activity.plot_id, Activity.crop, HASH_ONLY_KEY)
+    .order_by(Activity.crop)
+)
 
 
 async def fetch_activity_groups(

@@ -11,8 +11,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from cropkin.activities.models import Activity, ActivityType
 from cropkin.analytics.activity_groups import (
-    CROP_KEY,
     FILTER_CROP,
+    HASH_ONLY_KEY,
     MATCHES_CROP,
     MATCHES_FILTER,
     WHOLE_PLOT_KEY,
@@ -45,12 +45,14 @@ CHART_KEYS = (
     build_interval_index("month_starts"),
     Activity.type,
     # Only a harvest needs its crop, for a price and a baseline.
-    case((IS_HARVEST, CROP_KEY)),
+    case((IS_HARVEST, Activity.crop)),
     # Only the charts of one crop take shares.
     case((FILTER_CROP.is_not(None), WHOLE_PLOT_KEY)),
 )
 SELECT_CHART_SUMS = (
-    select(*CHART_KEYS, *SUM_COLUMNS).where(MATCHES_FILTER, MATCHES_CROP).group_by(*CHART_KEYS)
+    select(*CHART_KEYS, *SUM_COLUMNS)
+    .where(MATCHES_FILTER, MATCHES_CROP)
+    .group_by(*CHART_KEYS, HASH_ONLY_KEY)
 )
 
 

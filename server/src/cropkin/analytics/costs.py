@@ -11,13 +11,18 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from cropkin.activities.models import Activity
 from cropkin.analytics.activity_groups import (
-    CROP_KEY,
+    HASH_ONLY_KEY,
     MATCHES_CROP,
     MATCHES_FILTER,
     WHOLE_PLOT_KEY,
     ActivityFilter,
 )
-from cropkin.analytics.formulas import calculate_shares, round_to_cents, sort_amounts_descending
+from cropkin.analytics.formulas import (
+    ZERO,
+    calculate_shares,
+    round_to_cents,
+    sort_amounts_descending,
+)
 from cropkin.analytics.models import HAS_COSTS
 from cropkin.analytics.plantings import Planting
 from cropkin.analytics.schemas.figures import LabelCost
@@ -28,61 +33,59 @@ COST_LINES = (
     .table_valued(column("label", Text), column("amountEur", Numeric))
     .render_derived(with_types=True)
 )
-COST_KEYS = (COST_LINES.c["label"].collate("C"), CROP_KEY, WHOLE_PLOT_KEY)
-SELECT_COST_ROWS = (
+COST_KEYS = (COST_LINES.c["label"], Activity.crop, WHOLE_PLOT_KEY)
+SELECT_COSTS = (
     select(*COST_KEYS, func.sum(COST_LINES.c["amountEur"]))
     .join_from(Activity, COST_LINES, true())
-    .where(MATCHES_FILTER, MATCHES_CROP, HAS_COSTS)
-    .group_by(*COST_KEYS)
+    .where(MATCHES_FILTER, MATCHES_CROP, HAS_COSTS, COST_LINES.c["amountEur"] > 0)
+    .group_by(*COST_KEYS, HASH_ONLY_KEY)
 )
 
-
-class CostRow(NamedTuple):
-    """Exactly one of crop and whole_plot_id is set."""
-
-    label: str
-    crop: str | None
-    whole_plot_id: UUID | None
-    cost_eur: Decimal
+CostByLabel = dict[str, Decimal]
 
 
-def sum_by_label(rows: Iterable[CostRow]) -> dict[str, Decimal]:
-    cost_by_label: dict[str, Decimal] = defaultdict(Decimal)
-    for row in rows:
-        cost_by_label[row.label] += row.cost_eur
-    return cost_by_label
+class CostBreakdown(NamedTuple):
+    total: CostByLabel
+    # Without the crops' shares of whole-plot activities.
+    by_crop: dict[str, CostByLabel]
+    whole_plot_by_id: dict[UUID, CostByLabel]
+
+    def sum_crop_costs(self, crop: str, *, plantings: Iterable[Planting]) -> CostByLabel:
+        """Include the share that each of plantings has in the costs of its whole plot."""
+        cost_by_label = defaultdict(Decimal, self.by_crop.get(crop, {}))
+        for planting in plantings:
+            if planting.whole_plot_share:
+                for label, cost_eur in self.whole_plot_by_id.get(planting.plot.id, {}).items():
+                    cost_by_label[label] += cost_eur * planting.whole_plot_share
+        return cost_by_label
 
 
-def sum_crop_costs(
-    rows: Iterable[CostRow], *, crop: str, plantings: Iterable[Planting]
-) -> dict[str, Decimal]:
-    """Sum by label the rows of crop and its share of the whole-plot rows."""
-    shares = {planting.plot.id: planting.whole_plot_share for planting in plantings}
-    cost_by_label: dict[str, Decimal] = defaultdict(Decimal)
-    for label, row_crop, whole_plot_id, cost_eur in rows:
-        if row_crop == crop:
-            cost_by_label[label] += cost_eur
-        elif whole_plot_id and (share := shares.get(whole_plot_id)):
-            cost_by_label[label] += cost_eur * share
-    return cost_by_label
-
-
-async def fetch_cost_rows(
-    session: AsyncSession, *, activity_filter: ActivityFilter
-) -> list[CostRow]:
-    """Each row takes the costliest spelling of its label."""
-    result = await session.execute(SELECT_COST_ROWS, activity_filter)
-    rows = [CostRow._make(row) for row in result.all()]
+def choose_labels(cost_by_spelling: Mapping[str, Decimal]) -> dict[str, str]:
+    """Map each spelling to the costliest one that has the same normalized name."""
     labels: dict[str, str] = {}
-    label_by_spelling = {
+    return {
         spelling: labels.setdefault(normalize_name(spelling), spelling)
-        for spelling, _ in sort_amounts_descending(sum_by_label(rows))
+        for spelling, _ in sort_amounts_descending(cost_by_spelling)
     }
-    return [
-        CostRow(label_by_spelling[spelling], crop, plot_id, cost_eur)
-        for spelling, crop, plot_id, cost_eur in rows
-        if cost_eur
-    ]
+
+
+async def fetch_costs(session: AsyncSession, *, activity_filter: ActivityFilter) -> CostBreakdown:
+    rows = (await session.execute(SELECT_COSTS, activity_filter)).all()
+    cost_by_spelling: CostByLabel = defaultdict(Decimal)
+    for spelling, _, _, cost_eur in rows:
+        cost_by_spelling[spelling] += cost_eur
+    label_by_spelling = choose_labels(cost_by_spelling)
+
+    costs = CostBreakdown(total={}, by_crop={}, whole_plot_by_id={})
+    for spelling, crop, whole_plot_id, cost_eur in rows:
+        label = label_by_spelling[spelling]
+        if crop is None:
+            cost_by_label = costs.whole_plot_by_id.setdefault(whole_plot_id, {})
+        else:
+            cost_by_label = costs.by_crop.setdefault(crop, {})
+        cost_by_label[label] = cost_by_label.get(label, ZERO) + cost_eur
+        costs.total[label] = costs.total.get(label, ZERO) + cost_eur
+    return costs
 
 
 def build_label_costs(cost_by_label: Mapping[str, Decimal]) -> Iterator[LabelCost]:

@@ -25,6 +25,7 @@ from cropkin.analytics.valuation import Profit, calculate_profit
 from cropkin.analytics.varieties import VarietySums, combine_varieties
 
 MAX_RANKING_LENGTH = 20
+MIN_COMPARED_COUNT = 2
 
 
 class Candidate(NamedTuple):
@@ -100,7 +101,7 @@ def build_practice_figures(
 def compare_candidates(
     candidates: Iterable[Candidate], *, crop: str, references: CropReferences
 ) -> PracticeComparison | None:
-    """Return None unless 2 or more candidates have a harvest."""
+    """Return None unless MIN_COMPARED_COUNT candidates have a harvest."""
 
     def calculate_score(candidate: Candidate) -> Decimal:
         """Return the margin per m², or the yield for a crop that has no price."""
@@ -109,7 +110,7 @@ def compare_candidates(
         return production.sums.harvest_kg / production.area_m2 if margin is None else margin
 
     harvested = [candidate for candidate in candidates if candidate.production.sums.harvest_kg]
-    if len(harvested) < 2:
+    if len(harvested) < MIN_COMPARED_COUNT:
         return None
     best, *others = sorted(harvested, key=calculate_score, reverse=True)
     rest = combine_productions([candidate.production for candidate in others], crop=crop)
@@ -127,6 +128,8 @@ def compare_candidates(
 def compare_plots(
     plantings: Sequence[Planting], *, crop: str, references: CropReferences
 ) -> PracticeComparison | None:
+    if len(plantings) < MIN_COMPARED_COUNT:
+        return None
     candidates = [Candidate(combine_plantings([item]), plot=item.plot) for item in plantings]
     return compare_candidates(candidates, crop=crop, references=references)
 

@@ -3,7 +3,7 @@
 from collections.abc import Collection, Iterator, Sequence
 from uuid import UUID
 
-from cropkin.analytics.costs import CostRow, build_label_costs, sum_crop_costs
+from cropkin.analytics.costs import CostBreakdown, build_label_costs
 from cropkin.analytics.formulas import calculate_difference_percent, is_above_threshold
 from cropkin.analytics.peers import PeerMedians
 from cropkin.analytics.reports import Report
@@ -22,7 +22,7 @@ def find_cost_excesses(
     *,
     crops: Sequence[CropFigures],
     medians: PeerMedians,
-    cost_rows: Sequence[CostRow],
+    costs: CostBreakdown,
 ) -> Iterator[CostAbovePeers]:
     for figures in crops:
         value = figures.cost_per_kg_eur
@@ -30,8 +30,8 @@ def find_cost_excesses(
         if value is None or median is None or not is_above_threshold(value=value, reference=median):
             continue
         plantings = report.plantings_by_crop[figures.crop]
-        cost_by_label = sum_crop_costs(cost_rows, crop=figures.crop, plantings=plantings)
-        # cost_rows comes from a later query than figures, so a concurrent delete can empty it.
+        cost_by_label = costs.sum_crop_costs(figures.crop, plantings=plantings)
+        # costs comes from a later query than figures, so a concurrent delete can empty it.
         if largest_cost := next(build_label_costs(cost_by_label), None):
             yield CostAbovePeers(
                 code="cost_above_peers",
@@ -84,7 +84,7 @@ def build_recommendations(
     crops: Sequence[CropFigures],
     plot_ids: Collection[UUID],
     medians: PeerMedians,
-    cost_rows: Sequence[CostRow],
+    costs: CostBreakdown,
 ) -> list[Recommendation]:
     """A plot of plot_ids is flagged for water only when none of its crops is."""
     crop_excesses = list(find_crop_water_excesses(crops))
@@ -94,7 +94,7 @@ def build_recommendations(
         for planting in report.plantings_by_crop[excess.crop]
     }
     return [
-        *find_cost_excesses(report, crops=crops, medians=medians, cost_rows=cost_rows),
+        *find_cost_excesses(report, crops=crops, medians=medians, costs=costs),
         *crop_excesses,
         *(item for item in find_plot_water_excesses(report) if item.plot_id in unflagged_plot_ids),
     ]

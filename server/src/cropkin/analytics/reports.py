@@ -6,7 +6,7 @@ from decimal import Decimal
 from functools import cached_property
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import any_, bindparam, select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from cropkin.accounts.models import User
@@ -37,8 +37,9 @@ from cropkin.core.errors import NotFoundError
 from cropkin.plots.models import Plot
 
 SELECT_REPORT_GROUPS = SELECT_GROUPS.where(MATCHES_FILTER)
-SELECT_CROP_PLOT_IDS = (
-    select(Activity.plot_id).where(IS_OWNED, Activity.crop == FILTER_CROP).distinct()
+SELECT_CROP_PLOT_IDS = union(
+    select(Activity.plot_id).where(IS_OWNED, Activity.crop == FILTER_CROP),
+    select(Plot.id).where(Plot.owner_id == bindparam("owner_id"), any_(Plot.crops) == FILTER_CROP),
 )
 
 
@@ -111,7 +112,7 @@ class Report:
 async def fetch_crop_plot_ids(
     session: AsyncSession, *, scope: Scope, plots: Mapping[UUID, PlotRow]
 ) -> list[UUID]:
-    """Return the plots in scope on which its crop has an activity or an own area, in any period."""
+    """Return the plots in scope that list its crop, or ever had an activity or an area of it."""
     parameters = {"owner_id": scope.owner.id, "crop": scope.crop}
     logged_plot_ids = set(await session.scalars(SELECT_CROP_PLOT_IDS, parameters))
     return [

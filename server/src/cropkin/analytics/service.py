@@ -3,9 +3,10 @@ from datetime import datetime
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from cropkin.accounts.models import User
-from cropkin.analytics import costs, formulas
+from cropkin.analytics import formulas
 from cropkin.analytics.baselines import build_baseline_response
 from cropkin.analytics.charts import fetch_charts
+from cropkin.analytics.costs import build_label_costs, fetch_costs
 from cropkin.analytics.history import (
     build_crop_history,
     fetch_logbook_summary,
@@ -108,7 +109,7 @@ async def get_analytics(
     charts = await fetch_charts(
         session, report=report, figures=totals, water_balances=report.plot_water_balances
     )
-    cost_rows = await costs.fetch_cost_rows(session, activity_filter=report.activity_filter)
+    costs = await fetch_costs(session, activity_filter=report.activity_filter)
     variety_sums = await fetch_variety_sums(session, activity_filter=report.activity_filter)
     costed_crops = [figures.crop for figures in crops if figures.cost_per_kg_eur]
     medians = await fetch_peer_medians(
@@ -116,7 +117,7 @@ async def get_analytics(
     )
     forecasts = await fetch_weather_recommendations(session, report=report, now=now)
     excesses = build_recommendations(
-        report, crops=crops, plot_ids=report.plots, medians=medians, cost_rows=cost_rows
+        report, crops=crops, plot_ids=report.plots, medians=medians, costs=costs
     )
     return AnalyticsResponse(
         period=describe_period(scope, season=query.season, now=now),
@@ -137,7 +138,7 @@ async def get_analytics(
         ],
         water_by_plot=report.plot_water_balances,
         months=charts.months,
-        costs_by_label=list(costs.build_label_costs(costs.sum_by_label(cost_rows))),
+        costs_by_label=list(build_label_costs(costs.total)),
         labor_by_type=charts.labor_by_type,
         practices=build_practices(report, variety_sums=variety_sums),
         recommendations=[*forecasts, *excesses],
@@ -160,8 +161,7 @@ async def get_crop_analytics(
     charts = await fetch_charts(
         session, report=report, figures=figures, water_balances=water_balances
     )
-    cost_rows = await costs.fetch_cost_rows(session, activity_filter=report.activity_filter)
-    cost_by_label = costs.sum_crop_costs(cost_rows, crop=crop, plantings=plantings)
+    costs = await fetch_costs(session, activity_filter=report.activity_filter)
     plantings_by_season = await fetch_season_plantings(session, report=report, crop=crop)
     history = build_crop_history(plantings_by_season)
     medians = await fetch_peer_medians(
@@ -174,7 +174,7 @@ async def get_crop_analytics(
         crops=[figures],
         plot_ids=[planting.plot.id for planting in plantings],
         medians=medians,
-        cost_rows=cost_rows,
+        costs=costs,
     )
     return CropAnalyticsResponse(
         period=describe_period(scope, season=query.season, now=now),
@@ -186,7 +186,7 @@ async def get_crop_analytics(
         area_seasons=list_area_seasons(plantings_by_season, period_seasons=period.seasons),
         water_by_plot=water_balances,
         months=charts.months,
-        costs_by_label=list(costs.build_label_costs(cost_by_label)),
+        costs_by_label=list(build_label_costs(costs.sum_crop_costs(crop, plantings=plantings))),
         labor_by_type=charts.labor_by_type,
         comparison=build_comparison(user=owner, figures=figures, medians=medians),
         season_yields=season_yields,

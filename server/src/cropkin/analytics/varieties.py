@@ -8,7 +8,7 @@ from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from cropkin.activities.models import Activity
-from cropkin.analytics.activity_groups import CROP_KEY, MATCHES_FILTER, ActivityFilter
+from cropkin.analytics.activity_groups import HASH_ONLY_KEY, MATCHES_FILTER, ActivityFilter
 from cropkin.analytics.models import HAS_COSTS
 from cropkin.analytics.plantings import Planting, PlotSummary
 from cropkin.analytics.production import Production, combine_plantings
@@ -25,11 +25,11 @@ from cropkin.catalog.service import normalize_name
 # Maps (plot id, crop) to the sums of each variety.
 VarietySums = Mapping[tuple[UUID, str], Mapping[str, Sums]]
 
-VARIETY_KEYS = (Activity.plot_id, CROP_KEY, Activity.variety)
+VARIETY_KEYS = (Activity.plot_id, Activity.crop, Activity.variety)
 SELECT_VARIETY_SUMS = (
     select(*VARIETY_KEYS, *HARVEST_AND_COST_COLUMNS)
     .where(MATCHES_FILTER, Activity.variety.is_not(None), IS_HARVEST | HAS_COSTS)
-    .group_by(*VARIETY_KEYS)
+    .group_by(*VARIETY_KEYS, HASH_ONLY_KEY)
     .order_by(func.min(Activity.at), Activity.variety)
 )
 

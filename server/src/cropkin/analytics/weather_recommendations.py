@@ -1,6 +1,6 @@
 """Turns the weather advice of each plot into recommendations."""
 
-from collections.abc import Collection, Iterable
+from collections.abc import Iterable
 from datetime import date, datetime
 from typing import TypeVar
 from uuid import UUID
@@ -56,13 +56,11 @@ async def fetch_weather_recommendations(
     session: AsyncSession, *, report: Report, now: datetime
 ) -> list[FrostForecast | RainForecast]:
     """Return none for a period that excludes now. The scope's plot and crop narrow them."""
-    owner, period = report.scope.owner, report.scope.period
-    plot_id, crop = report.scope.plot_id, report.scope.crop
+    owner, period, crop = report.scope.owner, report.scope.period, report.scope.crop
     if not period.starts_at <= now < period.ends_before:
         return []
-    plot_ids: Collection[UUID] = [plot_id] if plot_id else report.plots
-    advice = await list_weather_advice(session, owner=owner, now=now)
-    advice = [item for item in advice if item.plot_id in plot_ids]
+    plot_ids = report.activity_filter["plot_ids"]
+    advice = await list_weather_advice(session, owner=owner, now=now, plot_ids=plot_ids)
     frost = [item for item in advice if isinstance(item, FrostAdvice)]
     rain = [item for item in advice if isinstance(item, SkipWateringAdvice)]
     if crop:

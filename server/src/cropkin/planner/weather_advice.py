@@ -1,7 +1,8 @@
 """The advice for all plots of an owner, from the cached forecasts."""
 
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from datetime import datetime
+from uuid import UUID
 
 from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -35,10 +36,12 @@ async def list_unfetched_cells(session: AsyncSession, *, owner: User) -> set[Gri
 
 
 async def list_plot_advice(
-    session: AsyncSession, *, owner: User, now: datetime
+    session: AsyncSession, *, owner: User, now: datetime, plot_ids: Collection[UUID] | None = None
 ) -> list[PlotAdvice]:
     """Return an item for each unarchived plot of owner that has advice, in three queries."""
     plots = await list_unarchived_plots(session, owner=owner)
+    if plot_ids is not None:
+        plots = [plot for plot in plots if plot.id in plot_ids]
     cells = [get_grid_cell(plot.centroid) for plot in plots]
     series_by_cell = await load_cached_series(session, cells=cells)
     tender_crops = await fetch_tender_crops(session, owner_id=owner.id, plots=plots, now=now)
@@ -61,8 +64,8 @@ async def list_plot_advice(
 
 
 async def list_weather_advice(
-    session: AsyncSession, *, owner: User, now: datetime
+    session: AsyncSession, *, owner: User, now: datetime, plot_ids: Collection[UUID] | None = None
 ) -> list[WeatherAdvice]:
-    """Return the advice for all unarchived plots of owner, by date."""
-    items = await list_plot_advice(session, owner=owner, now=now)
+    """Return by date the advice for the unarchived plots of owner, or for those in plot_ids."""
+    items = await list_plot_advice(session, owner=owner, now=now, plot_ids=plot_ids)
     return sorted((advice for item in items for advice in item.advice), key=lambda item: item.date)

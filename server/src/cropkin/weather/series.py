@@ -3,6 +3,7 @@
 from bisect import bisect_left
 from collections.abc import Iterator, Sequence
 from datetime import date, datetime, timedelta
+from functools import lru_cache
 from typing import NamedTuple, TypedDict
 from zoneinfo import ZoneInfo
 
@@ -51,14 +52,23 @@ def calculate_precip_within(
     return series["precips_mm"][index] * (overlap_seconds / (step_end - step_start))
 
 
+@lru_cache(maxsize=256)
+def list_day_ranges(
+    first_day: date, *, day_count: int, time_zone: str
+) -> Sequence[tuple[date, float, float]]:
+    """Return each day with its start and end timestamps. Memoized, because plots share them."""
+    days = [first_day + timedelta(days=offset) for offset in range(day_count + 1)]
+    boundaries = [get_day_start(day, time_zone=time_zone).timestamp() for day in days]
+    return list(zip(days, boundaries, boundaries[1:], strict=False))
+
+
 def split_by_day(series: ForecastSeries, *, time_zone: str, today: date) -> Iterator[DaySteps]:
     """Yield today and each later day that series covers to its end, if a step starts on it."""
     start_times, precips_mm = series["start_times"], series["precips_mm"]
     last_day = datetime.fromtimestamp(series["end_times"][-1], ZoneInfo(time_zone)).date()
     day_count = max((last_day - today).days, 1)
-    days = [today + timedelta(days=offset) for offset in range(day_count + 1)]
-    boundaries = [get_day_start(day, time_zone=time_zone).timestamp() for day in days]
-    for day, start_time, end_time in zip(days, boundaries, boundaries[1:], strict=False):
+    day_ranges = list_day_ranges(today, day_count=day_count, time_zone=time_zone)
+    for day, start_time, end_time in day_ranges:
         indexes = range(bisect_left(start_times, start_time), bisect_left(start_times, end_time))
         if not indexes:
             continue
