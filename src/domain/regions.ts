@@ -2,7 +2,7 @@ import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 
 import { normalizeName } from './text';
-import type { Language, Region } from '../api/generated';
+import type { Language, Region, UnitSystem } from '../api/generated';
 
 export function getRegionName(region: Region, language: Language): string {
   return language === 'fr' ? region.nameFr : region.nameEn;
@@ -10,6 +10,10 @@ export function getRegionName(region: Region, language: Language): string {
 
 export function getCountryName(region: Region, language: Language): string {
   return language === 'fr' ? region.countryFr : region.countryEn;
+}
+
+export function getDefaultUnitSystem(region: Region | null): UnitSystem {
+  return region?.code.startsWith('US-') ? 'imperial' : 'metric';
 }
 
 /** Returns the normalized names of the region and its country, with and without hyphens. */

@@ -40,7 +40,7 @@ export function SkillLevelField({ control }: Props): ReactNode {
               style={[styles.card, isSelected && styles.selectedCard]}
             >
               <View aria-hidden style={styles.imageRow}>
-                <Image width={36} height={36} />
+                <Image width={32} height={32} />
                 <Icon
                   name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
                   size={24}
@@ -73,5 +73,5 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     backgroundColor: colors.card,
   },
   selectedCard: { borderColor: colors.primary, backgroundColor: tones.primary.background },
-  imageRow: { flexDirection: 'row', justifyContent: 'space-between', marginBottom: spacing.sm },
+  imageRow: { flexDirection: 'row', justifyContent: 'space-between', marginBottom: spacing.xs },
 }));

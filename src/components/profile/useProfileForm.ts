@@ -42,7 +42,7 @@ type ProfileForm = {
   /** The user's text for the last failed save. */
   saveError?: string;
   /** Sends the changed fields only. Resolves to false when the request fails. */
-  saveProfile(values: ProfileValues): Promise<boolean>;
+  saveProfile(values: ProfileValues, otherFields?: UserUpdate): Promise<boolean>;
 };
 
 /** Leaves out the business fields for an amateur, whose form hides them. */
@@ -65,8 +65,9 @@ export function useProfileForm(): ProfileForm {
     defaultValues: { displayName, skillLevel, region, cropTypes, siret: siret ?? '', isOrganic },
   });
 
-  async function saveProfile(values: ProfileValues): Promise<boolean> {
-    const userUpdate: UserUpdate = omitBy(convertToUserUpdate(values), (value, name) =>
+  async function saveProfile(values: ProfileValues, otherFields?: UserUpdate): Promise<boolean> {
+    const fields = { ...convertToUserUpdate(values), ...otherFields };
+    const userUpdate: UserUpdate = omitBy(fields, (value, name) =>
       isEqual(value, initialUser[name as keyof UserUpdate]),
     );
     const result = await updateUser({ userUpdate });

@@ -61,7 +61,7 @@ export const onboarding = {
   },
   profile: {
     title: 'Tell us about you',
-    subtitle: 'You can change all of this later.',
+    footnote: 'You can change all of this later.',
     signedInAs: 'Signed in as {{email}}',
     submit: 'Continue',
     name: 'Display name',
@@ -86,8 +86,8 @@ export const onboarding = {
     },
   },
   location: {
-    title: 'Where do you grow?',
-    subtitle: 'This is optional. Without it, Cropkin uses the centre of your region.',
+    title: 'Use your location?',
+    subtitle: 'This is optional. Without it, Cropkin uses the center of your region.',
     benefits: {
       weather: { title: 'Local weather', description: 'Rain and frost for your own ground' },
       plots: { title: 'Quicker plots', description: 'New plots start in the right place' },

@@ -63,7 +63,7 @@ export const onboarding: typeof english = {
   },
   profile: {
     title: 'Parlez-nous de vous',
-    subtitle: 'Vous pourrez tout modifier plus tard.',
+    footnote: 'Vous pourrez tout modifier plus tard.',
     signedInAs: 'Compte : {{email}}',
     submit: 'Continuer',
     name: 'Nom affiché',
@@ -85,7 +85,7 @@ export const onboarding: typeof english = {
     },
   },
   location: {
-    title: 'Où cultivez-vous ?',
+    title: 'Utiliser votre position ?',
     subtitle: 'C’est facultatif. Sans position, Cropkin utilise le centre de votre région.',
     benefits: {
       weather: { title: 'Météo locale', description: 'La pluie et le gel, chez vous' },

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { getCurrentPositionAsync } from 'expo-location';
+import { getCurrentPositionAsync, type LocationObject } from 'expo-location';
 import { Linking } from 'react-native';
 
 import { renderApp } from '../../../tests/renderApp';
@@ -49,7 +49,7 @@ it('continues without a location when none is available', async () => {
 
 it('discards a position that arrives after the step was skipped', async () => {
   setDeviceLocation('no_fix');
-  let resolvePosition: (position: any) => void;
+  let resolvePosition: (position: LocationObject) => void;
   jest
     .mocked(getCurrentPositionAsync)
     .mockReturnValue(new Promise((resolve) => (resolvePosition = resolve)));
@@ -58,7 +58,7 @@ it('discards a position that arrives after the step was skipped', async () => {
   await user.press(screen.getByRole('button', { name: 'Skip for now' }));
 
   await act(async () => {
-    resolvePosition({ coords: { latitude: 48.1, longitude: -1.7 } });
+    resolvePosition({ coords: { latitude: 48.1, longitude: -1.7 } } as LocationObject);
     await jest.advanceTimersByTimeAsync(1_000);
   });
 

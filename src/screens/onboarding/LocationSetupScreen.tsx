@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -23,12 +24,18 @@ const BENEFITS = [
   { name: 'privacy', icon: 'lock-closed-outline', tone: 'fertilizing' },
 ] as const;
 
-const HERO_HEIGHT_RATIO = 0.26;
+/** The illustration takes the height that the rest leaves, so that every benefit is in view. */
+const HERO_HEIGHT = { min: 96, max: 240 };
+const OTHER_CONTENT_HEIGHT = 560;
 
 export function LocationSetupScreen(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const heroHeight = useWindowDimensions().height * HERO_HEIGHT_RATIO;
+  const heroHeight = clamp(
+    useWindowDimensions().height - OTHER_CONTENT_HEIGHT,
+    HERO_HEIGHT.min,
+    HERO_HEIGHT.max,
+  );
   const { isSaving, error, saveDeviceLocation } = useHomeLocation();
 
   function finishOnboarding(): void {

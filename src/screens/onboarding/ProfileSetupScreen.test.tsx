@@ -1,7 +1,8 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { BRITTANY } from '../../../tests/factories';
 import { buildErrorResponse } from '../../../tests/FakeApi';
+import { pressControl } from '../../../tests/pressControl';
 import { renderApp } from '../../../tests/renderApp';
 
 const profile = { displayName: '', regionCode: null, region: null, cropTypes: [] };
@@ -26,7 +27,22 @@ it('saves the profile and opens the location step', async () => {
     skillLevel: 'pro',
     regionCode: BRITTANY.code,
     cropTypes: ['carrot'],
+    unitSystem: 'metric',
   });
+});
+
+it('starts a grower in the United States on imperial units', async () => {
+  const oregon = { ...BRITTANY, code: 'US-OR', nameEn: 'Oregon' };
+  const { api } = await renderApp({
+    profile: { ...profile, displayName: 'Allotment 12' },
+    configureApi: (fakeApi) => fakeApi.setResponse('GET /catalog/regions', { items: [oregon] }),
+  });
+  await pressControl(/Choose your region/);
+  await pressControl(/Oregon/, 'radio');
+
+  await pressControl('Continue');
+
+  await waitFor(() => expect(api.user.unitSystem).toBe('imperial'));
 });
 
 it('requires a name and a region', async () => {

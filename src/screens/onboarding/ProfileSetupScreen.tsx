@@ -9,6 +9,7 @@ import { FormScreen } from '../../components/form/FormScreen';
 import { SubmitError } from '../../components/form/SubmitError';
 import { ProfileFields } from '../../components/profile/ProfileFields';
 import { useProfileForm } from '../../components/profile/useProfileForm';
+import { getDefaultUnitSystem } from '../../domain/regions';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { preferencesChanged } from '../../store/preferencesSlice';
 import { selectUser } from '../../store/sessionSlice';
@@ -23,7 +24,7 @@ export function ProfileSetupScreen(): ReactNode {
   const submitForm = form.handleSubmit((values) => {
     // Set first: a saved region without this preference would end onboarding.
     dispatch(preferencesChanged({ locationStepUserId: userId }));
-    return saveProfile(values);
+    return saveProfile(values, { unitSystem: getDefaultUnitSystem(values.region) });
   });
 
   return (
@@ -41,16 +42,12 @@ export function ProfileSetupScreen(): ReactNode {
         </>
       }
     >
-      <StepTitle
-        title={t('onboarding.profile.title')}
-        subtitle={t('onboarding.profile.subtitle')}
-      />
+      <StepTitle title={t('onboarding.profile.title')} />
       <ProfileFields control={form.control} />
-      {email ? (
-        <AppText variant="caption" color="muted">
-          {t('onboarding.profile.signedInAs', { email })}
-        </AppText>
-      ) : null}
+      <AppText variant="caption" color="muted">
+        {t('onboarding.profile.footnote')}
+        {email ? `\n${t('onboarding.profile.signedInAs', { email })}` : null}
+      </AppText>
     </FormScreen>
   );
 }

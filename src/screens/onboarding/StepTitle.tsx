@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { spacing } from '../../theme/tokens';
 
-type Props = { title: string; subtitle: string };
+type Props = { title: string; subtitle?: string };
 
 export function StepTitle({ title, subtitle }: Props): ReactNode {
   return (
@@ -12,7 +12,7 @@ export function StepTitle({ title, subtitle }: Props): ReactNode {
       <AppText role="heading" variant="title">
         {title}
       </AppText>
-      <AppText color="secondary">{subtitle}</AppText>
+      {subtitle ? <AppText color="secondary">{subtitle}</AppText> : null}
     </View>
   );
 }
