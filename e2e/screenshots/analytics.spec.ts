@@ -35,10 +35,11 @@ test('overview and crop of an amateur', async ({ phone, capture }) => {
   await captureFrom(t('analytics.ranking.title'), 'analytics-ranking');
   await captureFrom(t('analytics.crop.sectionTitle'), 'analytics-selected-crop');
   await captureFrom(t('analytics.practices.title'), 'analytics-practices');
-  await phone
-    .getText(buildPattern(t('analytics.practices.bestPlot', { name: '' })))
-    .first()
-    .click();
+  await phone.press(
+    new RegExp(
+      t('analytics.practices.summary', { name: '.+', restResult: '.+' }).replace(/\s/g, '\\s'),
+    ),
+  );
   await capture('analytics-practice-sheet');
   await phone.press(t('common.close'));
   await captureFrom(t('analytics.breakdowns.costs'), 'analytics-breakdowns');

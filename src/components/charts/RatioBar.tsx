@@ -8,7 +8,7 @@ import { radii, spacing } from '../../theme/tokens';
 type Props = {
   /** From 0 to 1. */
   ratio: number;
-  /** Without a tone, the bar is grey. */
+  /** Without a tone, the bar is gray. */
   tone?: ToneName;
 };
 

@@ -8,6 +8,11 @@ export const analytics = {
   percent: '{{number}}%',
   pending_one: '{{count}} pending entry is not counted yet.',
   pending_other: '{{count}} pending entries are not counted yet.',
+  actions: {
+    harvest: 'Log a harvest',
+    watering: 'Log a watering',
+    openLogbook: 'Open the logbook',
+  },
   filter: {
     recent: 'Last 12 months',
     byPlot: 'Filter by plot',
@@ -108,6 +113,7 @@ export const analytics = {
   practices: {
     title: 'Most profitable practices',
     bestPlot: 'Best plot: {{name}}',
+    summary: 'Best on {{name}} · {{restResult}} elsewhere',
     bestSeason: 'Best season: {{name}}',
     otherPlots_one: 'Beside your other plot',
     otherPlots_other: 'Beside your {{count}} other plots',
@@ -164,7 +170,7 @@ export const analytics = {
     waterTitle: '{{name}}: try watering less',
     water: '{{water}} used for a baseline of {{baseline}}',
     rainTitle: 'Rain is coming: skip watering',
-    rain: '{{day}}: up to {{amount}} on {{plots}}.',
+    rain: '{{day}}: up to {{amount}} of rain on {{plots}}.',
     frostTitle: 'Frost risk: cover tender crops',
     frost: '{{day}}: down to {{temperature}} overnight on {{plots}}. At risk: {{crops}}.',
   },
@@ -179,6 +185,8 @@ export const analytics = {
   area: {
     set: 'Set area',
     approximate: 'This crop shares a plot with others, so its area is approximate.',
+    wholePlot: 'This yield counts the whole plot. Does the crop take up only part of it?',
+    share: '{{percent}} of the plot',
     approximateTag: 'approximate area',
     intro: 'Enter the ground that this crop takes up, for a true yield and a fair comparison.',
     field: 'Area on {{plot}} in {{season}}',

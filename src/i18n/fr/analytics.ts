@@ -9,6 +9,11 @@ export const analytics: typeof english = {
   percent: '{{number}} %',
   pending_one: '{{count}} saisie en attente n’est pas encore comptée.',
   pending_other: '{{count}} saisies en attente ne sont pas encore comptées.',
+  actions: {
+    harvest: 'Noter une récolte',
+    watering: 'Noter un arrosage',
+    openLogbook: 'Ouvrir le journal',
+  },
   filter: {
     recent: '12 derniers mois',
     byPlot: 'Filtrer par parcelle',
@@ -109,6 +114,7 @@ export const analytics: typeof english = {
   practices: {
     title: 'Pratiques les plus rentables',
     bestPlot: 'Meilleure parcelle : {{name}}',
+    summary: 'En tête : {{name}} · {{restResult}} ailleurs',
     bestSeason: 'Meilleure saison : {{name}}',
     otherPlots_one: 'Face à votre autre parcelle',
     otherPlots_other: 'Face à vos {{count}} autres parcelles',
@@ -180,6 +186,8 @@ export const analytics: typeof english = {
   area: {
     set: 'Définir la surface',
     approximate: 'Cette culture partage une parcelle avec d’autres : sa surface est approximative.',
+    wholePlot: 'Ce rendement compte toute la parcelle. La culture n’en occupe qu’une partie ?',
+    share: '{{percent}} de la parcelle',
     approximateTag: 'surface approximative',
     intro:
       'Indiquez la place qu’occupe cette culture, pour un rendement exact et une comparaison juste.',

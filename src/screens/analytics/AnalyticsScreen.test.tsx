@@ -54,6 +54,98 @@ it('says what a missing figure needs', async () => {
   expect(screen.getByText('Add costs to an activity to get this figure.')).toBeOnTheScreen();
 });
 
+it('opens a watering form from a missing water figure', async () => {
+  const totals = buildFigures({ waterLPerM2: null }, { waterLPerM2: 'no_watering_in_liters' });
+  const { pressControl } = await renderAnalytics({ plots: [buildPlot()], report: { totals } });
+  await pressControl('Water, No volume logged');
+
+  await pressControl('Log a watering');
+
+  expect(await screen.findByRole('radio', { name: 'Watering' })).toBeChecked();
+});
+
+it('opens the logbook from a figure that needs an activity to be edited', async () => {
+  const { pressControl } = await renderAnalytics();
+  await pressControl('Labor, No time logged');
+
+  await pressControl('Open the logbook');
+
+  expect(await screen.findByRole('heading', { name: 'Logbook' })).toBeOnTheScreen();
+});
+
+it.each([
+  [/^Yield,/, ['÷']],
+  [/^CO₂ saved/, ['−', '−']],
+  [/^CO₂e estimate/, ['+']],
+])('shows the operators between the operands of %s', async (name, expectedOperators) => {
+  const { pressControl } = await renderAnalytics();
+
+  await pressControl(name);
+
+  const operators = screen.getAllByText(/^[+−÷]$/).map(({ props }) => props.children);
+  expect(operators).toEqual(expectedOperators);
+});
+
+it.each([
+  [/^Water,/, '43 plots'],
+  [/^Water saved/, 'Baseline for 43 plots'],
+])('counts many plots instead of listing them in %s', async (name, expectedText) => {
+  const waterByPlot = Array.from({ length: 43 }, (_, index) => ({
+    plotId: `plot-${index}`,
+    plotName: `Bed ${index}`,
+    areaM2: 30,
+    isAreaApproximate: false,
+    wateredWeekCount: 1,
+    baselineWaterLPerM2: 15,
+    isBaselineEstimate: true,
+    baselineWaterL: 450,
+    waterL: 400,
+    waterSavedL: 50,
+  }));
+  const { pressControl } = await renderAnalytics({ report: { waterByPlot } });
+
+  await pressControl(name);
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+it.each([
+  [2, /€2.00\/m².*Best on Tunnel · €1.00\/m² elsewhere/],
+  [null, /6 kg\/m².*Best on Tunnel · 4 kg\/m² elsewhere/],
+])('compares the best plot of a crop whose margin is %s', async (marginPerM2Eur, expectedText) => {
+  const best = {
+    areaM2: 10,
+    isAreaApproximate: false,
+    yieldKgPerM2: 6,
+    marginPerM2Eur,
+    isRevenueEstimate: false,
+    waterLPerM2: null,
+    fertilizerKgPerM2: null,
+    hasCompost: false,
+    treatmentKgPerM2: null,
+    laborMinPerM2: null,
+    costPerM2Eur: null,
+  };
+  const rest = { ...best, yieldKgPerM2: 4, marginPerM2Eur: marginPerM2Eur && 1 };
+  const plotComparisons = [
+    {
+      crop: 'tomato',
+      bestPlotId: 'plot',
+      bestPlotName: 'Tunnel',
+      bestSeason: null,
+      best,
+      rest,
+      restCount: 1,
+    },
+  ];
+
+  await renderAnalytics({
+    report: { practices: { ...buildAnalytics().practices, plotComparisons } },
+  });
+
+  expect(await screen.findByRole('button', { name: /^Best on/ })).toHaveTextContent(expectedText);
+});
+
 it.each([
   [/^Money saved/, '10 kg × €3.00/kg'],
   [/^CO₂ saved/, '10 kg × 0.75'],
@@ -83,7 +175,7 @@ it.each([
     report: { months, totals: buildFigures({ laborMin }) },
   });
 
-  await pressControl(/^Labou?r$/, 'radio');
+  await pressControl('Labor', 'radio');
 
   expect(screen.getByRole('radio', { name: /^June 2026/ })).toHaveTextContent(`${expectedValue}J`);
   // The labor tile shows the unit too.

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ShareSection } from './ShareSection';
-import { getFigures, type Report } from '../figures/calculationLines';
 import { useFigureFormats } from '../figures/useFigureFormats';
+import { getFigures, type Report } from '../report';
 
 type Props = { report: Report };
 

@@ -56,9 +56,10 @@ export function CropSettings({
           title={t('analytics.lines.area')}
           subtitle={joinDetails([
             formatArea(figures.areaM2),
-            ...areaByPlot.map((plot) => plot.isCounted && plot.plotName),
             figures.isAreaApproximate && t('analytics.area.approximateTag'),
+            ...areaByPlot.map((plot) => plot.isCounted && plot.plotName),
           ])}
+          numberOfLines={2}
           trailing={editLabel}
           onPress={() => navigation.navigate('CropArea', { crop, areaSeasons })}
         />

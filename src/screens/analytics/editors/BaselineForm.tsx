@@ -9,6 +9,7 @@ import { EditorIntro } from './EditorIntro';
 import { useMeasureInput } from './useMeasureInput';
 import { api, type BaselineResponse, type BaselineUpdate } from '../../../api/generated';
 import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { TextField } from '../../../components/form/TextField';
 import { useDiscardGuard } from '../../../components/form/useDiscardGuard';
@@ -74,30 +75,39 @@ export function BaselineForm({ baseline }: Props): ReactNode {
       submitCount={formState.submitCount}
     >
       <EditorIntro crop={crop} message={t('analytics.baseline.intro')} />
-      <TextField
-        control={control}
-        name="conventionalCostPerKgEur"
-        label={t('analytics.baseline.cost')}
-        hint={
-          defaultCostPerKgEur === null
-            ? t('analytics.baseline.customCostHint')
-            : t('analytics.baseline.costHint', {
-                price: formatUnitPrice(defaultCostPerKgEur, 'kg'),
-              })
-        }
-        suffix={costInput.symbol}
-        inputMode="decimal"
-      />
-      <TextField
-        control={control}
-        name="conventionalWaterLPerM2"
-        label={t('analytics.baseline.water')}
-        hint={t('analytics.baseline.waterHint', {
-          weeklyRate: formatAmount(baseline.defaultWeeklyWaterLPerM2, 'L/m²'),
-        })}
-        suffix={waterInput.symbol}
-        inputMode="decimal"
-      />
+      <Card>
+        <TextField
+          control={control}
+          name="conventionalCostPerKgEur"
+          label={t('analytics.baseline.cost')}
+          hint={
+            defaultCostPerKgEur === null
+              ? t('analytics.baseline.customCostHint')
+              : t('analytics.baseline.costHint', {
+                  price: formatUnitPrice(defaultCostPerKgEur, 'kg'),
+                })
+          }
+          icon="pricetag-outline"
+          placeholder={costInput.formatInput(defaultCostPerKgEur)}
+          suffix={costInput.symbol}
+          inputMode="decimal"
+          isLarge
+        />
+      </Card>
+      <Card>
+        <TextField
+          control={control}
+          name="conventionalWaterLPerM2"
+          label={t('analytics.baseline.water')}
+          hint={t('analytics.baseline.waterHint', {
+            weeklyRate: formatAmount(baseline.defaultWeeklyWaterLPerM2, 'L/m²'),
+          })}
+          icon="water-outline"
+          suffix={waterInput.symbol}
+          inputMode="decimal"
+          isLarge
+        />
+      </Card>
       {(ownCost !== null || ownWater !== null) && (
         <Button
           variant="secondary"

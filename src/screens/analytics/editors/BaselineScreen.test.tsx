@@ -51,3 +51,9 @@ it('restores the defaults', async () => {
   await screen.findByText('Baseline saved');
   expect(api.getRequests('DELETE /baselines/tomato')).toHaveLength(1);
 });
+
+it('shows the estimated cost as the placeholder, in the units of the grower', async () => {
+  await openEditor({ profile: { unitSystem: 'imperial' } });
+
+  expect(screen.getByLabelText('Conventional cost')).toHaveProp('placeholder', '1.36');
+});

@@ -73,3 +73,11 @@ it('refetches analytics once, after the last of several writes', async () => {
     expect(methods).toEqual(['GET', 'PATCH', 'PATCH', 'PATCH', 'PATCH', 'GET']);
   });
 });
+
+it('shows the share of the plot that the typed area covers', async () => {
+  const { user } = await openEditor([2026]);
+
+  await user.paste(await screen.findByLabelText('Area on Kitchen garden in 2026'), '25');
+
+  expect(screen.getByText('25% of the plot')).toBeOnTheScreen();
+});

@@ -2,14 +2,16 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { StaticScreenProps } from '@react-navigation/native';
 import uniq from 'lodash/uniq';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod/v3';
 
+import { AreaShare } from './AreaShare';
 import { EditorIntro } from './EditorIntro';
 import { useMeasureInput } from './useMeasureInput';
 import type { PlotSeason } from '../../../api/generated';
 import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { TextField } from '../../../components/form/TextField';
 import { useDiscardGuard } from '../../../components/form/useDiscardGuard';
@@ -57,6 +59,7 @@ export function CropAreaScreen({ route }: Props): ReactNode {
       fields.map(({ name, areaM2 }) => [name, areaInput.formatInput(areaM2)]),
     ),
   });
+  const areaTexts = useWatch({ control });
   const { dirtyFields, isDirty, isSubmitting, submitCount, touchedFields } = formState;
   const { discardDialog, closeForm } = useDiscardGuard(isDirty);
 
@@ -97,17 +100,22 @@ export function CropAreaScreen({ route }: Props): ReactNode {
       submitCount={submitCount}
     >
       <EditorIntro crop={crop} message={t('analytics.area.intro')} />
-      {fields.map(({ name, plot, season }) => (
-        <TextField
-          key={name}
-          control={control}
-          name={name}
-          label={t('analytics.area.field', { plot: plot.name, season: formatSeason(season) })}
-          hint={t('analytics.area.hint', { area: formatMeasure(plot.areaM2, 'm²') })}
-          suffix={areaInput.symbol}
-          inputMode="decimal"
-          onChangeText={(text) => fillEarlierSeasons(plot.id, season, text)}
-        />
+      {fields.map(({ name, plot, season, areaM2 }) => (
+        <Card key={name}>
+          <TextField
+            control={control}
+            name={name}
+            label={t('analytics.area.field', { plot: plot.name, season: formatSeason(season) })}
+            hint={t('analytics.area.hint', { area: formatMeasure(plot.areaM2, 'm²') })}
+            suffix={areaInput.symbol}
+            inputMode="decimal"
+            onChangeText={(text) => fillEarlierSeasons(plot.id, season, text)}
+          />
+          <AreaShare
+            areaM2={areaInput.createSchema(areaM2).safeParse(areaTexts[name]).data ?? plot.areaM2}
+            plotAreaM2={plot.areaM2}
+          />
+        </Card>
       ))}
       {discardDialog}
     </FormScreen>

@@ -56,12 +56,21 @@ export function CalculationSheet({
       </TintedCard>
       {lines.length > 0 && (
         <RowGroup>
-          {lines.map(({ label, detail, value }, index) => (
+          {lines.map(({ label, detail, value, operator }, index) => (
             <ListRow
               key={index}
               title={label}
               subtitle={detail}
-              trailing={<AppText variant="bodyStrong">{value}</AppText>}
+              trailing={
+                <View style={styles.operand}>
+                  {index > 0 && operator ? (
+                    <AppText variant="heading" color="primary">
+                      {operator}
+                    </AppText>
+                  ) : null}
+                  <AppText variant="bodyStrong">{value}</AppText>
+                </View>
+              }
             />
           ))}
         </RowGroup>
@@ -80,6 +89,7 @@ export function CalculationSheet({
 
 const styles = StyleSheet.create({
   result: { padding: spacing.lg, gap: spacing.xs },
+  operand: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   note: { flexDirection: 'row', gap: spacing.sm },
   noteText: { flex: 1 },
 });

@@ -1,43 +1,24 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getFigures, listCalculationLines, type Report } from './calculationLines';
+import { listCalculationLines } from './calculationLines';
 import { listCalculationNotes } from './calculationNotes';
 import { CalculationSheet } from './CalculationSheet';
 import type { FigureName } from './figureFormats';
 import { findMissingReason } from './findMissingReason';
+import { useFigureAction } from './useFigureAction';
 import { useFigureFormats } from './useFigureFormats';
-import type { LabeledAction } from '../../../components/TextButton';
+import { getFigures, type Report } from '../report';
 
 type Props = { name: FigureName; report: Report; onClose: () => void };
 
 export function FigureSheet({ name, report, onClose }: Props): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const formats = useFigureFormats();
   const figures = getFigures(report);
   const context = { t, formats, report, figures };
   const reason = findMissingReason(name, figures);
-
-  function findAction(): LabeledAction | undefined {
-    if (!('crop' in report)) return undefined;
-    const { crop, areaSeasons } = report;
-    if (
-      reason === 'approximate_area' ||
-      (!reason && (name === 'yieldKgPerM2' || name === 'waterLPerM2'))
-    ) {
-      return {
-        label: t('analytics.area.set'),
-        onPress: () => navigation.navigate('CropArea', { crop, areaSeasons }),
-      };
-    }
-    if (name !== 'savingsEur' && name !== 'waterSavedL') return undefined;
-    return {
-      label: t('analytics.baseline.set'),
-      onPress: () => navigation.navigate('Baseline', { crop }),
-    };
-  }
+  const action = useFigureAction(name, report);
 
   return (
     <CalculationSheet
@@ -50,7 +31,7 @@ export function FigureSheet({ name, report, onClose }: Props): ReactNode {
       formula={t(`analytics.formulas.${name}`)}
       lines={reason ? [] : listCalculationLines(name, context)}
       notes={reason ? [t(`analytics.missing.${reason}.hint`)] : listCalculationNotes(name, context)}
-      action={findAction()}
+      action={action}
       onClose={onClose}
     />
   );

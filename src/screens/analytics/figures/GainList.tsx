@@ -51,7 +51,6 @@ export function GainList({ names, figures, onExplain }: Props): ReactNode {
             accessibilityHint={t('analytics.calculation')}
             value={formats.formatFigure(name, figures[name])}
             isNegative={(figures[name] ?? 0) < 0}
-
             onPress={() => onExplain(name)}
           />
         );

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { countGridColumns } from './countGridColumns';
 import type { FigureName } from './figureFormats';
 import { FigureText } from './FigureText';
 import { findMissingReason } from './findMissingReason';
@@ -25,8 +26,6 @@ const METRICS = [
   { name: 'laborMin', icon: 'time-outline', tone: 'fertilizing' },
 ] as const;
 
-/** The limits within which every label and value fits on one line of a third of the screen. */
-const THREE_COLUMN_LIMITS = { minWindowWidth: 385, maxValueLength: 10 };
 const MIN_REVENUE_WITHOUT_CENTS_EUR = 100;
 
 export function MetricGrid({ figures, onExplain }: Props): ReactNode {
@@ -41,9 +40,10 @@ export function MetricGrid({ figures, onExplain }: Props): ReactNode {
       : formatFigure(name, value);
   }
 
-  const hasThreeColumns =
-    width / fontScale >= THREE_COLUMN_LIMITS.minWindowWidth &&
-    METRICS.every(({ name }) => formatValue(name).length <= THREE_COLUMN_LIMITS.maxValueLength);
+  const columnCount = countGridColumns(
+    METRICS.map(({ name }) => formatValue(name)),
+    width / fontScale,
+  );
   const footnote = joinDetails([
     figures.isRevenueEstimate && t('analytics.tiles.revenueEstimate'),
     figures.operands.co2.hasExcludedCompost && t('analytics.tiles.compostExcluded'),
@@ -60,7 +60,7 @@ export function MetricGrid({ figures, onExplain }: Props): ReactNode {
             aria-label={`${t(`analytics.figures.${name}`, units)}, ${text}`}
             accessibilityHint={t('analytics.calculation')}
             onPress={() => onExplain(name)}
-            style={[styles.cell, { flexBasis: hasThreeColumns ? '30%' : '45%' }]}
+            style={[styles.cell, { flexBasis: columnCount === 3 ? '30%' : '45%' }]}
           >
             <TintedCard tone={tone} style={styles.tile}>
               <View style={styles.heading}>

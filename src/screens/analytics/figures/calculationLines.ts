@@ -2,17 +2,17 @@ import type { TFunction } from 'i18next';
 import unionBy from 'lodash/unionBy';
 
 import type { FigureFormats, FigureName } from './figureFormats';
-import type {
-  AnalyticsResponse,
-  CropAnalyticsResponse,
-  Figures,
-  PlotArea,
-} from '../../../api/generated';
+import type { Figures, PlotArea } from '../../../api/generated';
 import { joinDetails } from '../../../domain/text';
+import type { Report } from '../report';
 
-export type Report = AnalyticsResponse | CropAnalyticsResponse;
-
-export type CalculationLine = { label: string; detail?: string; value: string };
+/** `operator` combines the line with those above it. */
+export type CalculationLine = {
+  label: string;
+  detail?: string;
+  value: string;
+  operator?: Operator;
+};
 
 export type CalculationContext = {
   t: TFunction;
@@ -23,9 +23,15 @@ export type CalculationContext = {
 
 type AreaPart = Pick<PlotArea, 'plotId' | 'plotName' | 'areaM2'>;
 
-export function getFigures(report: Report): Figures {
-  return 'totals' in report ? report.totals : report.figures;
-}
+type Operator = (typeof OPERATORS)[number];
+
+/** Lists the operands of each operator. */
+type Formula = Partial<Record<Operator, (context: CalculationContext) => CalculationLine[]>>;
+
+/** In the order in which they apply. */
+const OPERATORS = ['+', '−', '÷'] as const;
+/** More plots than this are shown as a count. */
+const MAX_LISTED_PLOT_COUNT = 5;
 
 function listHarvest({ t, formats, figures }: CalculationContext): CalculationLine[] {
   return [{ label: t('analytics.lines.harvest'), value: formats.formatHarvest(figures.harvestKg) }];
@@ -44,7 +50,10 @@ function buildAreaLine(
 ): CalculationLine {
   return {
     label: t('analytics.lines.area'),
-    detail: joinDetails(plots.map((plot) => `${plot.plotName} ${formatAmount(plot.areaM2, 'm²')}`)),
+    detail:
+      plots.length > MAX_LISTED_PLOT_COUNT
+        ? t('analytics.lines.plotCount', { count: plots.length })
+        : joinDetails(plots.map((plot) => `${plot.plotName} (${formatAmount(plot.areaM2, 'm²')})`)),
     value: formatAmount(areaM2, 'm²'),
   };
 }
@@ -92,7 +101,24 @@ function listBaselineWater({
   t,
   formats: { formatAmount },
   report,
+  figures,
 }: CalculationContext): CalculationLine[] {
+  const plotCount = report.waterByPlot.length;
+  const { baselineWaterL, baselineWaterLPerM2, wateredAreaM2 } = figures.operands.water;
+  if (
+    plotCount > MAX_LISTED_PLOT_COUNT &&
+    baselineWaterL !== null &&
+    baselineWaterLPerM2 !== null
+  ) {
+    const plot = t('analytics.lines.plotCount', { count: plotCount });
+    return [
+      {
+        label: t('analytics.lines.baselineWater', { plot }),
+        detail: `${formatAmount(baselineWaterLPerM2, 'L/m²')} × ${formatAmount(wateredAreaM2, 'm²')}`,
+        value: formatAmount(baselineWaterL, 'L'),
+      },
+    ];
+  }
   return report.waterByPlot.map((plot) => ({
     label: t('analytics.lines.baselineWater', { plot: plot.plotName }),
     detail: joinDetails([
@@ -132,17 +158,17 @@ function listLabor({ t, formats, report }: CalculationContext): CalculationLine[
   }));
 }
 
-const LINE_BUILDERS = {
-  savingsEur: [listBaselineCost, listCosts],
-  yieldKgPerM2: [listHarvest, listArea],
-  costPerKgEur: [listCosts, listHarvest],
-  revenueEur: [listRevenue],
-  marginEur: [listRevenue, listCosts],
-  waterLPerM2: [listWater, listWaterArea],
-  waterSavedL: [listBaselineWater, listWater],
-  co2eKg: [listEmissions],
-  co2SavedKg: [listShopFootprint, listEmissions],
-  laborMin: [listLabor],
+const FORMULAS: Record<FigureName, Formula> = {
+  savingsEur: { '+': listBaselineCost, '−': listCosts },
+  yieldKgPerM2: { '+': listHarvest, '÷': listArea },
+  costPerKgEur: { '+': listCosts, '÷': listHarvest },
+  revenueEur: { '+': listRevenue },
+  marginEur: { '+': listRevenue, '−': listCosts },
+  waterLPerM2: { '+': listWater, '÷': listWaterArea },
+  waterSavedL: { '+': listBaselineWater, '−': listWater },
+  co2eKg: { '+': listEmissions },
+  co2SavedKg: { '+': listShopFootprint, '−': listEmissions },
+  laborMin: { '+': listLabor },
 };
 
 /** Returns the server's operands for a figure, in the order of its formula. */
@@ -150,5 +176,8 @@ export function listCalculationLines(
   name: FigureName,
   context: CalculationContext,
 ): CalculationLine[] {
-  return LINE_BUILDERS[name].flatMap((listLines) => listLines(context));
+  return OPERATORS.flatMap((operator) => {
+    const lines = FORMULAS[name][operator]?.(context) ?? [];
+    return lines.map((line) => ({ ...line, operator }));
+  });
 }

@@ -16,6 +16,7 @@ it.each([
   ['metric', 'laborMin', 90, '1.5 h'],
   ['metric', 'revenueEur', null, '–'],
   ['imperial', 'yieldKgPerM2', 5, '1.02 lb/ft²'],
+  ['imperial', 'yieldKgPerM2', 0.12, '0.025 lb/ft²'],
   ['imperial', 'yieldKgPerM2', 1e-9, '<0.0001 lb/ft²'],
   ['imperial', 'costPerKgEur', 2, '€0.91'],
 ] as const)('formats a %s %s of %s as %s', (system, name, value, expected) => {
@@ -24,4 +25,8 @@ it.each([
 
 it('shows a harvest to the gram', () => {
   expect(createFormats('metric').formatHarvest(432.255)).toBe('432.255\u00a0kg');
+});
+
+it('shows a large imperial harvest in whole pounds', () => {
+  expect(createFormats('imperial').formatHarvest(816.8)).toBe('1,801\u00a0lb');
 });

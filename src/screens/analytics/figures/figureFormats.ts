@@ -22,7 +22,7 @@ export type FigureFormats = NumberFormats & {
   units: { weightUnit: string; areaUnit: string };
   formatDecimal(value: number): string;
   formatAmount(value: number, unit: MetricUnit): string;
-  /** To the gram below one tonne. */
+  /** In the metric system, to the gram below 1,000 kg. */
   formatHarvest(weightKg: number): string;
   /** A price per `unit`, without the unit. */
   formatPrice(amountEur: number, unit: 'kg' | 'm²'): string;
@@ -48,7 +48,8 @@ function getFractionDigits(value: number): number {
   const size = Math.abs(value);
   if (size >= 100) return 0;
   if (size >= 10) return 1;
-  return size >= 0.1 ? 2 : 4;
+  if (size >= 0.1) return 2;
+  return size >= 0.01 ? 3 : 4;
 }
 
 function isTooSmall(value: number): boolean {
@@ -72,7 +73,7 @@ export function createFigureFormats(
       UNIT_SEPARATOR +
       getUnitSymbol(unit, system),
     formatHarvest: (weightKg) =>
-      weightKg >= 1 && weightKg < 1000
+      system === 'metric' && weightKg >= 1 && weightKg < 1000
         ? base.formatQuantity(weightKg, 'kg')
         : formats.formatAmount(weightKg, 'kg'),
     formatPrice(amountEur, unit) {

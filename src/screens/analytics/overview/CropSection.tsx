@@ -25,7 +25,10 @@ export function CropSection({ report, filter, figures, onSelectCrop }: Props): R
   const navigation = useNavigation();
   const { crop } = figures;
   const query = useCropAnalytics(crop, filter);
-  const cropRecommendations = query.data?.recommendations ?? [];
+  // A crop's forecasts are a subset of those in `report`, which cover every plot.
+  const cropRecommendations = (query.data?.recommendations ?? []).filter(
+    ({ code }) => code !== 'rain_forecast' && code !== 'frost_forecast',
+  );
   const openCrop = (): void => navigation.navigate('CropAnalytics', { crop, ...filter });
 
   return (
@@ -36,7 +39,7 @@ export function CropSection({ report, filter, figures, onSelectCrop }: Props): R
       >
         <CropChips crops={report.crops} selectedCrop={crop} onSelect={onSelectCrop} />
         <CropHero figures={figures} hint={t('analytics.crop.allFigures')} onPress={openCrop} />
-        <SelectedCropInsights query={query} />
+        <SelectedCropInsights query={query} recommendations={cropRecommendations} />
       </Section>
       <RecommendationSection
         recommendations={differenceWith(report.recommendations, cropRecommendations, isEqual)}

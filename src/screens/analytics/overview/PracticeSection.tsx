@@ -1,10 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PracticeRow } from './PracticeRow';
 import type { PracticeComparison } from '../../../api/generated';
-import { CropImage } from '../../../components/art/CropImage';
-import { IconTile } from '../../../components/IconTile';
-import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { Section } from '../../../components/Section';
 import { Sheet } from '../../../components/Sheet';
@@ -27,17 +25,11 @@ export function PracticeSection({ comparisons }: Props): ReactNode {
   return (
     <Section title={t('analytics.practices.title')}>
       <RowGroup>
-        {visibleItems.map(({ crop, bestPlotName }) => (
-          <ListRow
-            key={crop}
-            leading={
-              <IconTile>
-                <CropImage cropId={crop} size={28} />
-              </IconTile>
-            }
-            title={getCropName(crop)}
-            subtitle={t('analytics.practices.bestPlot', { name: bestPlotName })}
-            onPress={() => setOpenCrop(crop)}
+        {visibleItems.map((comparison) => (
+          <PracticeRow
+            key={comparison.crop}
+            comparison={comparison}
+            onPress={() => setOpenCrop(comparison.crop)}
           />
         ))}
         {toggleButton}

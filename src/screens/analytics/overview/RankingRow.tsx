@@ -48,7 +48,6 @@ export function RankingRow({ entry, isPerArea, filter }: Props): ReactNode {
       ])}
       value={isPerArea ? formatPrice(entry.marginPerM2Eur, 'm²') : formatMoney(entry.marginEur)}
       isNegative={entry.marginEur < 0}
-
       onPress={openEntry}
     />
   );

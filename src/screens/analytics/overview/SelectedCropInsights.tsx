@@ -8,10 +8,11 @@ import { SkeletonRows } from '../../../components/SkeletonRows';
 import { useFormat } from '../../../hooks/useFormat';
 import type { StoredQuery } from '../../../hooks/useStoredQuery';
 import { CropInsights } from '../insights/CropInsights';
+import type { Recommendation } from '../insights/useRecommendationContent';
 
-type Props = { query: StoredQuery<CropAnalyticsResponse> };
+type Props = { query: StoredQuery<CropAnalyticsResponse>; recommendations: Recommendation[] };
 
-export function SelectedCropInsights({ query }: Props): ReactNode {
+export function SelectedCropInsights({ query, recommendations }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatAge } = useFormat();
   const { data, fetchedAt, error, refetch } = query;
@@ -25,7 +26,7 @@ export function SelectedCropInsights({ query }: Props): ReactNode {
           {t('analytics.crop.updated', { age: formatAge(fetchedAt) })}
         </AppText>
       )}
-      <CropInsights report={data} />
+      <CropInsights report={{ ...data, recommendations }} />
     </>
   );
 }
