@@ -47,6 +47,8 @@ test('planner', async ({ phone, capture }) => {
   await phone.openTab('Planner');
   await expect(phone.getText('Sow carrots')).toBeVisible();
   await capture('planner-calendar');
+  await phone.press(/^\S+ \d{4}$/);
+  await capture('planner-calendar-toggled');
 
   await phone.press(t('planner.views.list'), 'radio');
   await capture('planner-list');
@@ -77,7 +79,6 @@ test('empty planner and task form', async ({ phone, capture }) => {
   await phone.launch(account);
   await phone.openTab('Planner');
   await expect(phone.getText(t('planner.calendar.emptyDay'))).toBeVisible();
-  await phone.press(t('planner.calendar.nextMonth'));
   await capture('planner-empty-day');
   await phone.press(t('planner.views.list'), 'radio');
   await capture('planner-empty-list');

@@ -71,11 +71,22 @@ test('plot list and detail', async ({ phone, page, capture }) => {
 
 test('long plot list', async ({ phone, capture }) => {
   const account = await Account.signUp();
-  for (let number = 1; number <= 43; number++) await account.createPlot({ name: `Bed ${number}` });
+  const cropLists = [['leek'], ['carrot'], ['kale'], ['radish', 'spinach']];
+  for (let number = 1; number <= 43; number++) {
+    const crops = cropLists[number % cropLists.length]!;
+    const plot = await account.createPlot({ name: `Bed ${number}`, kind: 'market_garden', crops });
+    if (number <= 3)
+      await account.createActivity(plot, { crop: crops[0], quantity: 12.5 * number });
+  }
   await openPlotList(phone, account);
   await capture('plots-list-long');
   await phone.fill(phone.t('plots.list.search'), 'orchard', 'searchbox');
   await capture('plots-list-no-results');
+
+  await phone.press(phone.t('common.back'));
+  await phone.press(phone.t('logbook.addActivity'));
+  await phone.press(phone.t('activityForm.plot.all'));
+  await capture('plots-picker');
 });
 
 test('plot editor and location', async ({ phone, context, capture }) => {
@@ -108,13 +119,12 @@ test('plot editor and location', async ({ phone, context, capture }) => {
   await phone.press(t('common.done'));
   await capture('plots-editor-outline');
 
-  await phone.press(t('plots.addCrops'));
   await phone.press(/^Tomat(o|e)$/, 'checkbox');
   await phone.press(/^(Potato|Pomme de terre)$/, 'checkbox');
-  await phone.press(t('common.apply'));
   await phone.press(new RegExp(t('plots.editor.cropAreas')));
   await phone.fill(/Potato|Pomme de terre/, '120');
-  await phone.page.mouse.move(8, 300);
-  await phone.page.mouse.wheel(0, 2000);
   await capture('plots-editor-crop-areas');
+  await phone.press(new RegExp(t('plots.editor.series')));
+  await phone.fill(t('plots.editor.plotCount'), '12');
+  await capture('plots-editor-series');
 });

@@ -112,3 +112,16 @@ for (const timezoneId of ['Pacific/Honolulu', 'Pacific/Auckland']) {
     });
   });
 }
+
+test.describe('on a small phone', () => {
+  test.use({ viewport: { width: 360, height: 640 } });
+
+  test("today's first task is in view below the calendar", async ({ phone }) => {
+    const account = await Account.signUp();
+    await account.createTask({ title: 'Mow', dueDate: getToday() });
+
+    await openPlanner(phone, account);
+
+    await expect(phone.getControl('checkbox', 'Mow')).toBeInViewport({ ratio: 1 });
+  });
+});

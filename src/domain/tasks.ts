@@ -1,5 +1,6 @@
 import { addYears } from 'date-fns/addYears';
 import { parseISO } from 'date-fns/parseISO';
+import orderBy from 'lodash/orderBy';
 import sumBy from 'lodash/sumBy';
 
 import { addCalendarDays, formatCalendarDate } from './calendarDates';
@@ -45,6 +46,13 @@ export function compareTasks(first: Task, second: Task): number {
     compareStrings(first.createdAt, second.createdAt) ||
     compareStrings(first.id, second.id)
   );
+}
+
+/** Keeps the latest due dates, so that a backlog never hides today. On one date, keeps the oldest. */
+export function limitTasks(tasks: Task[], maxCount: number): Task[] {
+  return orderBy(tasks, ['dueDate', 'createdAt'], ['desc', 'asc'])
+    .slice(0, maxCount)
+    .sort(compareTasks);
 }
 
 export function sumOpenMinutes(tasks: Task[]): number {

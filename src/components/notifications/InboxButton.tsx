@@ -4,17 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { api } from '../../api/generated';
-import { createThemedStyles } from '../../theme/ThemeContext';
-import { radii, spacing } from '../../theme/tokens';
-import { AppText } from '../AppText';
+import { CountBadge } from '../CountBadge';
 import { IconButton } from '../IconButton';
-
-const MAX_BADGE_COUNT = 9;
 
 export function InboxButton(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const styles = useStyles();
   const count = api.useCountUnreadNotificationsQuery().data?.unreadCount ?? 0;
 
   return (
@@ -24,28 +19,7 @@ export function InboxButton(): ReactNode {
         label={count > 0 ? t('notifications.unreadButton', { count }) : t('notifications.title')}
         onPress={() => navigation.navigate('Inbox')}
       />
-      {count > 0 && (
-        <View aria-hidden style={styles.badge}>
-          <AppText variant="tag" color="onFill" align="center" allowFontScaling={false}>
-            {count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : count}
-          </AppText>
-        </View>
-      )}
+      <CountBadge count={count} />
     </View>
   );
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  badge: {
-    position: 'absolute',
-    top: 2,
-    left: '50%',
-    minWidth: 20,
-    paddingHorizontal: spacing.xs,
-    borderRadius: radii.pill,
-    borderWidth: 2,
-    borderColor: colors.page,
-    backgroundColor: colors.errorFill,
-    pointerEvents: 'none',
-  },
-}));

@@ -45,3 +45,20 @@ it("opens the Planner on the next task's day", async () => {
 
   expect(await screen.findByRole('checkbox', { name: 'Mow' })).toBeOnTheScreen();
 });
+
+it("shows the first five of today's tasks, before any overdue one", async () => {
+  const todayTasks = ['1', '2', '3', '4', '5', '6'].map((title) =>
+    buildTask({ title, createdAt: `2026-07-0${title}T00:00:00Z` }),
+  );
+
+  await renderApp({ plots, tasks: [buildTask({ dueDate: '2026-07-01' }), ...todayTasks] });
+
+  const checkboxes = await screen.findAllByRole('checkbox');
+  expect(checkboxes.map(({ props }) => props.accessibilityLabel)).toEqual([
+    '1',
+    '2',
+    '3',
+    '4',
+    '5',
+  ]);
+});

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { TaskRow } from './TaskRow';
 import { useTaskActions } from './useTaskActions';
+import { limitTasks } from '../../domain/tasks';
 import { joinDetails } from '../../domain/text';
 import { useFormat } from '../../hooks/useFormat';
 import { useToday } from '../../hooks/useToday';
@@ -40,8 +41,7 @@ export function DueTasksSection(): ReactNode {
       action={{ label: t('common.tabs.Planner'), onPress: () => openPlanner(today) }}
     >
       <RowGroup>
-        {/* The latest ones, so that a backlog never hides today's tasks. */}
-        {dueTasks.slice(-MAX_ROW_COUNT).map((task) => (
+        {limitTasks(dueTasks, MAX_ROW_COUNT).map((task) => (
           <TaskRow
             key={task.id}
             task={task}

@@ -1,30 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
-import { parseISO } from 'date-fns/parseISO';
 import compact from 'lodash/compact';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { describeRepeat } from './describeRepeat';
+import { TaskDetails } from './TaskDetails';
 import type { Task } from '../../domain/records';
-import { getMaxDueDate, getWorkDate, isOpenTask, isOverdueTask } from '../../domain/tasks';
-import { joinDetails } from '../../domain/text';
-import { useCropCatalog } from '../../hooks/useCropCatalog';
-import { useFormat } from '../../hooks/useFormat';
-import { useRainAdvice } from '../../hooks/useRainAdvice';
+import { getMaxDueDate, isOpenTask } from '../../domain/tasks';
 import { useTaskCommands } from '../../hooks/useTaskCommands';
 import { useToday } from '../../hooks/useToday';
 import { useAppSelector } from '../../store/hooks';
-import { selectPlotsById } from '../../store/recordSelectors';
 import { selectLinkedActivity } from '../../store/taskSelectors';
-import { spacing } from '../../theme/tokens';
-import { AppText } from '../AppText';
+import { Button } from '../Button';
 import { MenuRow } from '../MenuRow';
 import type { MenuItem } from '../MenuSheet';
 import { RowGroup } from '../RowGroup';
 import { Sheet } from '../Sheet';
-import { Tag } from '../Tag';
-import { AdviceBanner } from '../weather/AdviceBanner';
 
 type Props = {
   task: Task;
@@ -46,24 +36,17 @@ export function TaskSheet({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
-  const { formatDay, formatDuration } = useFormat();
-  const { getCropName } = useCropCatalog();
   const { skipTask, deleteTask } = useTaskCommands();
-  const plotName = useAppSelector((state) => selectPlotsById(state)[task.plotId ?? '']?.name);
   const activity = useAppSelector((state) => selectLinkedActivity(state, task));
-  const { dueDate, estMin, repeatEveryDays, activityType, crop, note } = task;
+  const { dueDate, repeatEveryDays } = task;
   const isOpen = isOpenTask(task);
-  const wateredPlotId = isOpen && activityType === 'watering' ? task.plotId : null;
-  const rainAdvice = useRainAdvice([wateredPlotId], getWorkDate(task, today));
 
   const actions = compact<MenuItem>([
-    isOpen
-      ? {
-          icon: 'checkmark-circle-outline',
-          label: t('planner.actions.complete'),
-          onPress: onToggle,
-        }
-      : { icon: 'arrow-undo-outline', label: t('planner.actions.reopen'), onPress: onToggle },
+    !isOpen && {
+      icon: 'arrow-undo-outline',
+      label: t('planner.actions.reopen'),
+      onPress: onToggle,
+    },
     activity && {
       icon: 'book-outline',
       label: t('planner.actions.viewActivity'),
@@ -99,31 +82,20 @@ export function TaskSheet({
     },
   ]);
 
+  const footer = isOpen && (
+    <Button
+      icon="checkmark"
+      label={t('planner.actions.complete')}
+      onPress={() => {
+        onClose();
+        onToggle();
+      }}
+    />
+  );
+
   return (
-    <Sheet title={task.title} onClose={onClose}>
-      <View style={styles.tags}>
-        <Tag
-          tone={isOverdueTask(task, today) ? 'warning' : 'primary'}
-          icon="calendar-outline"
-          label={formatDay(parseISO(dueDate))}
-        />
-        {repeatEveryDays !== null && (
-          <Tag tone="neutral" icon="repeat" label={describeRepeat(t, repeatEveryDays)} />
-        )}
-        {estMin > 0 && <Tag tone="neutral" icon="time-outline" label={formatDuration(estMin)} />}
-        {activityType && (
-          <Tag tone={activityType} label={t(`common.activityTypes.${activityType}`)} />
-        )}
-      </View>
-      {(plotName ?? crop) ? (
-        <AppText variant="label">{joinDetails([plotName, crop && getCropName(crop)])}</AppText>
-      ) : null}
-      {note ? (
-        <AppText color="secondary" selectable>
-          {note}
-        </AppText>
-      ) : null}
-      {rainAdvice && <AdviceBanner advice={rainAdvice} />}
+    <Sheet title={task.title} footer={footer} onClose={onClose}>
+      <TaskDetails task={task} />
       <RowGroup>
         {actions.map((item) => (
           <MenuRow key={item.label} item={item} onClose={onClose} />
@@ -132,7 +104,3 @@ export function TaskSheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-});

@@ -40,6 +40,15 @@ describe('completing', () => {
     expect(api.getRecords('activity')).toEqual([]);
   });
 
+  it('is possible from the sheet of the task', async () => {
+    const { api } = await openWithTask();
+    await pressControl(/^Pick/);
+
+    await pressControl('Mark as done');
+
+    await waitForTasks(api, [{ status: 'done' }]);
+  });
+
   it('prefills the activity with the plot, minutes, type and crop', async () => {
     const { api } = await completeWithHarvest();
 
@@ -48,6 +57,15 @@ describe('completing', () => {
         { plotId: TUNNEL.id, laborMin: 25, type: 'harvest', crop: 'carrot' },
       ]),
     );
+  });
+
+  it('focuses the quantity of a planned harvest', async () => {
+    await openWithTask({ activityType: 'harvest', crop: 'carrot' });
+    await pressControl('Pick', 'checkbox');
+
+    await pressControl('Log the activity');
+
+    expect(await screen.findByLabelText('Quantity')).toHaveProp('autoFocus', true);
   });
 
   it('shows the logged quantity on the task', async () => {
@@ -139,6 +157,22 @@ describe('postponing', () => {
     await pressControl('Tomorrow');
 
     await waitForTasks(api, [{ dueDate: '2026-07-15' }]);
+  });
+
+  it('shows the work that is already planned on each date', async () => {
+    const dueDate = '2026-07-15';
+    await openPlanner({
+      tasks: [
+        buildTask({ title: 'Pick', repeatEveryDays: 1 }),
+        buildTask({ dueDate, estMin: 60 }),
+        buildTask({ dueDate, estMin: 30 }),
+      ],
+    });
+    await pressControl(/^Pick/);
+
+    await pressControl('Postpone');
+
+    expect(screen.getByRole('button', { name: 'Tomorrow' })).toHaveTextContent(/2 tasks · 1 h 30/);
   });
 
   it('takes the local day from the date picker', async () => {

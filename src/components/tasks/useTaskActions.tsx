@@ -33,9 +33,9 @@ export function useTaskActions(): TaskActions {
 
   // AlertDialog calls onClose for both answers, so only the committed state identifies a decline.
   const [declinedTask, setDeclinedTask] = useState<Task>();
-  const confirmCompletion = useEffectEvent(showCompletionToast);
+  const announceCompletion = useEffectEvent(showCompletionToast);
   useEffect(() => {
-    if (declinedTask) confirmCompletion(declinedTask);
+    if (declinedTask) announceCompletion(declinedTask);
   }, [declinedTask]);
 
   async function toggleTask(task: Task): Promise<void> {
@@ -48,7 +48,12 @@ export function useTaskActions(): TaskActions {
   }
 
   function openActivityForm(task: Task): void {
-    navigation.navigate('ActivityForm', { prefill: buildActivityPrefill(task), taskId: task.id });
+    navigation.navigate('ActivityForm', {
+      prefill: buildActivityPrefill(task),
+      taskId: task.id,
+      // The quantity is then the only required field that the task leaves empty.
+      focusQuantity: task.activityType === 'harvest' && task.crop !== null,
+    });
   }
 
   function renderOverlay(kind: OverlayState['kind'], task: Task): ReactNode {

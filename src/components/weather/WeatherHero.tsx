@@ -23,7 +23,7 @@ type Props = {
   renderDetails: (textColor: ColorName) => ReactNode;
 };
 
-/** The current conditions of a plot, greyed when the forecast is stale. */
+/** The current conditions of a plot, grayed when the forecast is stale. */
 export function WeatherHero({ plotName, forecast, advice, renderDetails }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();

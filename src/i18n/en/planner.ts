@@ -10,8 +10,8 @@ export const planner = {
   views: { label: 'View', calendar: 'Calendar', list: 'List' },
   filters: { open: 'To do', finished: 'Finished' },
   calendar: {
-    previousMonth: 'Previous month',
-    nextMonth: 'Next month',
+    month: { previous: 'Previous month', next: 'Next month', toggle: 'Shows one week' },
+    week: { previous: 'Previous week', next: 'Next week', toggle: 'Shows the whole month' },
     showToday: 'Go to today',
     taskCount_one: '{{count}} task',
     taskCount_other: '{{count}} tasks',

@@ -12,8 +12,16 @@ export const planner: typeof english = {
   views: { label: 'Affichage', calendar: 'Calendrier', list: 'Liste' },
   filters: { open: 'À faire', finished: 'Terminées' },
   calendar: {
-    previousMonth: 'Mois précédent',
-    nextMonth: 'Mois suivant',
+    month: {
+      previous: 'Mois précédent',
+      next: 'Mois suivant',
+      toggle: 'Affiche une seule semaine',
+    },
+    week: {
+      previous: 'Semaine précédente',
+      next: 'Semaine suivante',
+      toggle: 'Affiche le mois entier',
+    },
     showToday: 'Revenir à aujourd’hui',
     taskCount_one: '{{count}} tâche',
     taskCount_other: '{{count}} tâches',

@@ -49,7 +49,6 @@ export function ListView({ today, onAddTask }: Props): ReactNode {
       today={today}
       header={
         <>
-          <FrostBanner date={today} today={today} />
           <ChipRow wrap>
             {FILTERS.map((value) => (
               <Chip
@@ -61,6 +60,7 @@ export function ListView({ today, onAddTask }: Props): ReactNode {
               />
             ))}
           </ChipRow>
+          {showsOpenTasks && <FrostBanner date={today} today={today} />}
         </>
       }
       emptyState={

@@ -46,6 +46,24 @@ describe('calendar', () => {
     expect(listTaskTitles()).toEqual(['Prune']);
   });
 
+  it('collapses to the selected week', async () => {
+    await openPlanner();
+
+    await pressControl('July 2026');
+
+    expect(screen.getAllByRole('button', { name: /^\w+day \d+ July$/ })).toHaveLength(7);
+  });
+
+  it('shows the days of the next month in a week that spans two', async () => {
+    await openPlanner({ tasks: TASKS });
+    await pressControl('July 2026');
+
+    await pressControl('Next week');
+    await pressControl('Next week');
+
+    expect(screen.getByRole('button', { name: 'Saturday 1 August, 1 task' })).toBeOnTheScreen();
+  });
+
   it('shows a future occurrence without a checkbox', async () => {
     await openPlanner({ tasks: [buildTask({ title: 'Water', repeatEveryDays: 3 })] });
 

@@ -58,3 +58,13 @@ it('shows the rain tag on a pending task', async () => {
 
   expect(await screen.findByRole('button', { name: 'Rain: skip?' })).toHaveTextContent(/Pending/);
 });
+
+it('shows no frost warning above the finished tasks', async () => {
+  await openWithAdvice(buildFrostAdvice('2026-07-14'));
+  await pressControl('List', 'radio');
+  await screen.findByText(/^Risk of frost tonight.*tomatoes/);
+
+  await pressControl('Finished', 'radio');
+
+  expect(screen.queryByText(/^Risk of frost tonight.*tomatoes/)).toBeNull();
+});

@@ -1,9 +1,9 @@
 import chunk from 'lodash/chunk';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CalendarDay } from './CalendarDay';
-import { MonthHeader } from './MonthHeader';
+import { CalendarHeader, type CalendarPeriod } from './CalendarHeader';
 import { Card } from '../../../components/Card';
 import { DAYS_PER_WEEK } from '../../../domain/calendarDates';
 import type { Agenda } from '../../../domain/taskAgenda';
@@ -18,18 +18,34 @@ type Props = {
   onSelectDate: (date: string) => void;
 };
 
-export function MonthCalendar({ agenda, today, selectedDate, onSelectDate }: Props): ReactNode {
+/** In a shorter window, a month leaves no room for the selected day's tasks. */
+const MIN_MONTH_WINDOW_HEIGHT = 720;
+
+export function CalendarCard({ agenda, today, selectedDate, onSelectDate }: Props): ReactNode {
+  const { height } = useWindowDimensions();
+  const [period, setPeriod] = useState<CalendarPeriod>(
+    height < MIN_MONTH_WINDOW_HEIGHT ? 'week' : 'month',
+  );
+  const weeks = chunk(Object.keys(agenda), DAYS_PER_WEEK).filter(
+    (dates) => period === 'month' || dates.includes(selectedDate),
+  );
   const month = selectedDate.slice(0, 'yyyy-MM'.length);
   const maxDueDate = getMaxDueDate(today);
 
   // Index keys let a month change update the cells instead of mounting new ones.
   return (
     <Card isPadded={false} style={styles.card}>
-      <MonthHeader today={today} selectedDate={selectedDate} onSelectDate={onSelectDate} />
-      {chunk(Object.keys(agenda), DAYS_PER_WEEK).map((dates, weekIndex) => (
+      <CalendarHeader
+        today={today}
+        selectedDate={selectedDate}
+        period={period}
+        onSelectDate={onSelectDate}
+        onPeriodChange={setPeriod}
+      />
+      {weeks.map((dates, weekIndex) => (
         <View key={weekIndex} style={styles.week}>
           {dates.map((date, dayIndex) =>
-            date.startsWith(month) ? (
+            period === 'week' || date.startsWith(month) ? (
               <CalendarDay
                 key={dayIndex}
                 date={date}

@@ -10,32 +10,60 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
+import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
-import { DAYS_PER_WEEK, formatCalendarDate } from '../../../domain/calendarDates';
+import { Touchable } from '../../../components/Touchable';
+import { addCalendarDays, DAYS_PER_WEEK, formatCalendarDate } from '../../../domain/calendarDates';
 import { getMaxDueDate } from '../../../domain/tasks';
 import { useFormat } from '../../../hooks/useFormat';
-import { spacing } from '../../../theme/tokens';
+import { sizes, spacing } from '../../../theme/tokens';
 
-type Props = { today: string; selectedDate: string; onSelectDate: (date: string) => void };
+export type CalendarPeriod = 'week' | 'month';
 
-export function MonthHeader({ today, selectedDate, onSelectDate }: Props): ReactNode {
+type Props = {
+  today: string;
+  selectedDate: string;
+  period: CalendarPeriod;
+  onSelectDate: (date: string) => void;
+  onPeriodChange: (period: CalendarPeriod) => void;
+};
+
+export function CalendarHeader({
+  today,
+  selectedDate,
+  period,
+  onSelectDate,
+  onPeriodChange,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const { dateLocale, formatPattern } = useFormat();
   const month = startOfMonth(parseISO(selectedDate));
   const weekStart = startOfWeek(month, { locale: dateLocale });
+  const title = upperFirst(formatPattern(month, 'LLLL yyyy'));
+  const isMonth = period === 'month';
 
-  function selectMonth(monthOffset: number): void {
-    const targetMonth = addMonths(month, monthOffset);
-    const isCurrentMonth = isSameMonth(targetMonth, parseISO(today));
-    onSelectDate(isCurrentMonth ? today : formatCalendarDate(targetMonth));
+  /** A month opens on its first day, or on today. A week keeps the weekday. */
+  function getAdjacentDate(offset: number): string {
+    if (!isMonth) return addCalendarDays(selectedDate, offset * DAYS_PER_WEEK);
+    const targetMonth = addMonths(month, offset);
+    return isSameMonth(targetMonth, parseISO(today)) ? today : formatCalendarDate(targetMonth);
   }
 
   return (
     <View>
       <View style={styles.row}>
-        <AppText role="heading" aria-live="polite" variant="section" style={styles.title}>
-          {upperFirst(formatPattern(month, 'LLLL yyyy'))}
-        </AppText>
+        <Touchable
+          aria-label={title}
+          aria-expanded={isMonth}
+          accessibilityHint={t(`planner.calendar.${period}.toggle`)}
+          onPress={() => onPeriodChange(isMonth ? 'week' : 'month')}
+          style={styles.periodButton}
+        >
+          <AppText aria-live="polite" variant="section" style={styles.title}>
+            {title}
+          </AppText>
+          <Icon name={isMonth ? 'caret-up' : 'caret-down'} size={14} color="primary" />
+        </Touchable>
         {selectedDate !== today && (
           <IconButton
             icon="today-outline"
@@ -46,14 +74,14 @@ export function MonthHeader({ today, selectedDate, onSelectDate }: Props): React
         )}
         <IconButton
           icon="chevron-back"
-          label={t('planner.calendar.previousMonth')}
-          onPress={() => selectMonth(-1)}
+          label={t(`planner.calendar.${period}.previous`)}
+          onPress={() => onSelectDate(getAdjacentDate(-1))}
         />
         <IconButton
           icon="chevron-forward"
-          label={t('planner.calendar.nextMonth')}
-          disabled={isSameMonth(month, parseISO(getMaxDueDate(today)))}
-          onPress={() => selectMonth(1)}
+          label={t(`planner.calendar.${period}.next`)}
+          disabled={getAdjacentDate(1) > getMaxDueDate(today)}
+          onPress={() => onSelectDate(getAdjacentDate(1))}
         />
       </View>
       <View aria-hidden style={styles.row}>
@@ -75,6 +103,14 @@ export function MonthHeader({ today, selectedDate, onSelectDate }: Props): React
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  title: { flex: 1, paddingLeft: spacing.md },
+  periodButton: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingLeft: spacing.md,
+  },
+  title: { flexShrink: 1 },
   weekday: { flex: 1, paddingBottom: spacing.xs },
 });

@@ -6,8 +6,8 @@ import { startOfWeek } from 'date-fns/startOfWeek';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CalendarCard } from './CalendarCard';
 import { DayHeading } from './DayHeading';
-import { MonthCalendar } from './MonthCalendar';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
@@ -51,7 +51,7 @@ export function CalendarView({ today, selectedDate, onSelectDate, onAddTask }: P
       today={today}
       header={
         <>
-          <MonthCalendar
+          <CalendarCard
             agenda={agenda}
             today={today}
             selectedDate={selectedDate}

@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { getLastNotificationResponse } from 'expo-notifications';
+import { getLastNotificationResponse, type NotificationResponse } from 'expo-notifications';
 import { Linking } from 'react-native';
 
 import { FakeReminders } from '../../../../dev/fakes/FakeReminders';
@@ -78,16 +78,13 @@ describe('schedule', () => {
     await waitFor(() => expect(reminders.scheduledReminders).toEqual([]));
   });
 
-  it('is emptied when due tasks are muted, and other muted kinds are kept', async () => {
-    const { api, reminders } = await openWithScheduledReminder();
+  it('is emptied when reminders are turned off', async () => {
+    const { reminders } = await openWithScheduledReminder();
     await pressControl('Task reminders');
 
     await pressControl('Turn off reminders');
 
     await waitFor(() => expect(reminders.scheduledReminders).toEqual([]));
-    expect(api.getRequests('PUT /notifications/preferences')[0]?.body).toEqual({
-      mutedKinds: ['new_comment', 'task_digest'],
-    });
   });
 
   it('is emptied at sign-out', async () => {
@@ -110,6 +107,19 @@ describe('schedule', () => {
   });
 });
 
+it('keeps the other muted kinds when reminders are turned off', async () => {
+  const { api } = await openWithScheduledReminder();
+  await pressControl('Task reminders');
+
+  await pressControl('Turn off reminders');
+
+  await waitFor(() =>
+    expect(api.getRequests('PUT /notifications/preferences')[0]?.body).toEqual({
+      mutedKinds: ['new_comment', 'task_digest'],
+    }),
+  );
+});
+
 describe('pressing a reminder', () => {
   it('opens the Planner from another screen', async () => {
     const { reminders } = await openWithScheduledReminder();
@@ -121,7 +131,7 @@ describe('pressing a reminder', () => {
   });
 
   it('opens the Planner at launch', async () => {
-    jest.mocked(getLastNotificationResponse).mockReturnValueOnce({} as any);
+    jest.mocked(getLastNotificationResponse).mockReturnValueOnce({} as NotificationResponse);
 
     await renderApp({ plots: [buildPlot()] });
 
