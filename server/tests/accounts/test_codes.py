@@ -51,10 +51,12 @@ async def test_neither_code_nor_address_is_stored_in_plain_text(code, session_fa
     assert EMAIL.encode() not in row.email_hash
 
 
-async def test_spaces_in_the_code_and_case_in_the_address_are_ignored(code, verify_code):
-    response = await verify_code(f" {code[:3]} {code[3:]}\n", email=EMAIL.upper())
+async def test_spaces_in_the_code_are_ignored(code, verify_code):
+    assert (await verify_code(f" {code[:3]} {code[3:]}\n")).status_code == 200
 
-    assert response.status_code == 200
+
+async def test_the_case_of_the_address_is_ignored(code, verify_code):
+    assert (await verify_code(code, email=EMAIL.upper())).status_code == 200
 
 
 async def test_a_code_works_once_even_concurrently(code, verify_code):
@@ -96,7 +98,7 @@ async def test_concurrent_attempts_share_the_limit(code, verify_code):
     assert list(map(get_error, responses)).count((401, "invalid_code")) == 5
 
 
-async def test_the_sixth_unused_code_in_an_hour_is_refused(request_code):
+async def test_the_sixth_unused_code_from_one_ip_is_refused(request_code):
     responses = [await request_code() for _ in range(6)]
 
     assert [item.status_code for item in responses] == [202] * 5 + [429]

@@ -11,7 +11,7 @@ from tests.accounts.factories import build_bearer_header
 from tests.responses import get_error
 
 
-async def test_another_device_is_told_of_the_deletion(
+async def test_another_device_gets_account_deleted(
     sign_up, sign_in_with_password, anonymous_client
 ):
     headers = build_bearer_header(await sign_up())
@@ -21,7 +21,7 @@ async def test_another_device_is_told_of_the_deletion(
     assert get_error(await anonymous_client.get("/me", headers=headers)) == (401, "account_deleted")
 
 
-async def test_a_device_is_still_told_after_the_purge(grower, run_job):
+async def test_account_deleted_outlives_the_purge(grower, run_job):
     await grower.delete("/me")
 
     await run_job(purge_deleted_accounts, datetime.now(UTC) + timedelta(days=30))
@@ -42,7 +42,7 @@ async def test_a_token_is_kept_until_its_session_would_have_expired(
     assert get_error(await grower.get("/me")) == (401, expected_code)
 
 
-async def test_a_token_revoked_before_the_deletion_is_not_told(
+async def test_a_token_revoked_before_the_deletion_gets_session_expired(
     sign_up, sign_in_with_password, anonymous_client
 ):
     headers = build_bearer_header(await sign_up())
@@ -61,7 +61,7 @@ async def test_the_token_of_another_user_is_not_marked(grower, other_grower):
     assert get_error(await other_grower.get("/me")) == (401, "session_expired")
 
 
-async def test_a_sign_in_concurrent_with_the_deletion_is_not_told(
+async def test_a_sign_in_concurrent_with_the_deletion_gets_invalid_credentials(
     sign_up, sign_in_with_password, anonymous_client, monkeypatch
 ):
     async def verify_password_after_deletion(password, password_hash):

@@ -85,12 +85,15 @@ async def test_a_mail_failure_is_explained(submit_email, services):
     assert "We couldn’t send the code" in (await submit_email()).text
 
 
-async def test_both_forms_limit_the_client_address(
-    code, submit_email, submit_code, settings, monkeypatch
-):
+async def test_the_email_form_limits_the_client_address(code, submit_email, settings, monkeypatch):
     monkeypatch.setattr(settings, "auth_requests_per_ip_per_hour", 1)
 
     assert "Too many tries" in (await submit_email()).text
+
+
+async def test_the_code_form_limits_the_client_address(code, submit_code, settings, monkeypatch):
+    monkeypatch.setattr(settings, "auth_requests_per_ip_per_hour", 1)
+
     assert "Too many tries" in (await submit_code(code)).text
 
 

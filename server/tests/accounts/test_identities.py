@@ -37,7 +37,7 @@ async def test_concurrent_first_sign_ins_share_one_account(sign_in_with_provider
         ("google", {"email": EMAIL, "email_verified": True, "hd": "example.com"}),
     ],
 )
-async def test_a_vouched_address_links_to_its_account(
+async def test_an_authoritative_email_claim_links_to_its_account(
     sign_in_with_provider, create_grower, provider, claims
 ):
     grower = await create_grower(email=claims["email"].lower())
@@ -55,7 +55,7 @@ async def test_a_vouched_address_links_to_its_account(
         ("google", {"email_verified": False, "hd": "example.com"}),
     ],
 )
-async def test_an_unvouched_address_gets_a_separate_account_without_an_email(
+async def test_an_unverified_email_claim_gets_a_separate_account_without_an_email(
     sign_in_with_provider, create_grower, provider, claims
 ):
     grower = await create_grower(email=EMAIL)
@@ -66,7 +66,7 @@ async def test_an_unvouched_address_gets_a_separate_account_without_an_email(
     assert response.json()["user"]["email"] is None
 
 
-async def test_a_verified_but_unvouched_address_with_an_account_is_refused(
+async def test_a_verified_but_not_authoritative_claim_with_an_account_is_refused(
     sign_in_with_provider, create_grower
 ):
     await create_grower(email=EMAIL)

@@ -15,8 +15,8 @@ async def registered_user(create_grower):
 
 
 @pytest.fixture
-def sign_in(anonymous_client, registered_user):
-    return lambda **fields: anonymous_client.post("/auth/login", json=build_credentials(**fields))
+def sign_in(sign_in_with_password, registered_user):
+    return sign_in_with_password
 
 
 async def test_correct_password_returns_the_user(sign_in, registered_user):

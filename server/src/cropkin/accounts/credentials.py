@@ -49,7 +49,7 @@ async def lock_credentials(session: AsyncSession, *, user: User, token: str) -> 
     return await get_auth_session(session, token=token)
 
 
-def is_other_session(auth_session: AuthSession) -> ColumnElement[bool]:
+def match_other_sessions(auth_session: AuthSession) -> ColumnElement[bool]:
     return (AuthSession.user_id == auth_session.user_id) & (
         AuthSession.token_hash != auth_session.token_hash
     )
@@ -84,12 +84,12 @@ async def replace_password(
         await check_current_password(user, change.current_password)
     user.password_hash = await hash_password(change.new_password)
     auth_session.code_verified_at = None
-    await revoke_sessions(session, is_other_session(auth_session))
+    await revoke_sessions(session, match_other_sessions(auth_session))
 
 
 async def revoke_other_sessions(session: AsyncSession, *, user: User, token: str) -> None:
     auth_session = await lock_credentials(session, user=user, token=token)
-    await revoke_sessions(session, is_other_session(auth_session))
+    await revoke_sessions(session, match_other_sessions(auth_session))
 
 
 async def build_account_security(
@@ -99,7 +99,7 @@ async def build_account_security(
     providers = await session.scalars(select(Identity.provider).where(Identity.user_id == user.id))
     count_result = await session.execute(
         select(func.count()).where(
-            is_other_session(auth_session), AuthSession.expires_at > func.now()
+            match_other_sessions(auth_session), AuthSession.expires_at > func.now()
         )
     )
     return AccountSecurity(
