@@ -23,6 +23,10 @@ export function SessionProvider({ children }: Props): ReactNode {
     return restoreJob.stopJob;
   }, [services]);
 
+  // Android remounts the app in the same JavaScript runtime when it recreates the activity. The
+  // previous store must not keep replaying the queue beside the new one.
+  useEffect(() => () => activeSession?.store.abortRequests(), [activeSession]);
+
   if (!activeSession) return null;
   return (
     <SessionContext value={activeSession}>

@@ -14,7 +14,7 @@ export async function readSession({
   secureStore,
   storage,
 }: Services): Promise<AuthResponse | null> {
-  // Android cannot decrypt a value that a backup restored from another phone.
+  // Android's keystore can fail to decrypt the value, and signing in again replaces it.
   const json = await secureStore.getItemAsync(CREDENTIALS_KEY).catch(() => null);
   if (!json) return null;
 
