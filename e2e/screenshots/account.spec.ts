@@ -72,3 +72,20 @@ test('export and deletion', async ({ phone, capture }) => {
   await expect(phone.getControl('button', /Google$/)).toBeVisible();
   await capture('account-deleted');
 });
+
+test('account screens offline', async ({ phone, capture }) => {
+  const { t } = phone;
+  await phone.launch(await Account.signUp());
+  await phone.press(t('common.profileButton'));
+  await phone.setAirplaneMode(true);
+  await phone.press(t('account.security.title'));
+  await expect(phone.getControl('button', t('common.retry'))).toBeVisible();
+  await capture('account-security-offline');
+  await phone.press(t('common.back'));
+
+  await phone.press(t('account.deletion.title'));
+  await phone.press(t('account.deletion.submit'));
+  await phone.press(t('account.deletion.confirm'));
+  await expect(phone.getText(t('errors.network_error'))).toBeVisible();
+  await capture('account-delete-offline');
+});

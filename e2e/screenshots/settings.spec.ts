@@ -65,3 +65,10 @@ test('settings with a pending entry', async ({ phone, capture }) => {
   await scrollToTop(phone.getControl('heading', t('settings.sync.title')));
   await capture('settings-pending');
 });
+
+test('settings of a moderator', async ({ phone, capture }) => {
+  await phone.launch(await Account.signInSeeded('moderator'));
+  await phone.press(new RegExp(phone.t('common.profileButton')));
+  await expect(phone.getText(phone.t('settings.moderation.title'))).toBeVisible();
+  await capture('settings-moderator');
+});

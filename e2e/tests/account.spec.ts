@@ -49,6 +49,16 @@ test('acceptance check 12: a deleted account is signed out, and its post shows "
   await expect(secondPhone.getText('Mill Lane Plot')).toBeHidden();
 });
 
+test('an open app learns that another device has deleted the account', async ({ phone }) => {
+  const account = await Account.signUp();
+  await phone.launch(await account.signInAgain());
+  await expect(phone.getControl('button', 'Add your first plot')).toBeVisible();
+
+  await account.http.delete('/me');
+
+  await expect(phone.getText(/^Your account has been deleted/)).toBeVisible();
+});
+
 test('a mailed code creates an account', async ({ phone }) => {
   const email = generateEmail();
 

@@ -11,6 +11,7 @@ import { ToastHeightContext } from '../../hooks/useShowToast';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { sizes, spacing } from '../../theme/tokens';
 import { Screen } from '../Screen';
+import { ToastSlot } from '../ToastSlot';
 import { ErrorScrollContext } from './ErrorScrollContext';
 import { ScrollIntoViewContext } from './ScrollIntoViewContext';
 
@@ -81,6 +82,7 @@ export function FormScreen({ header, footer, submitCount, children }: Props): Re
           </ErrorScrollContext>
         </View>
       </KeyboardAwareScrollView>
+      <ToastSlot />
       <KeyboardStickyView offset={{ opened: bottomInset }}>
         <View
           onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}

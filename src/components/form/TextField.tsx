@@ -7,7 +7,7 @@ import { Field, type FieldProps } from './Field';
 type Props<Values extends FieldValues, Output> = ControlledTextBoxProps<Values, Output> &
   Omit<FieldProps, 'errorKey'>;
 
-/** A labelled text input bound to a react-hook-form field. */
+/** A labeled text input bound to a react-hook-form field. */
 export function TextField<Values extends FieldValues, Output>({
   control,
   name,

@@ -11,7 +11,7 @@ export const about = {
     title: 'Sources and credits',
     mitLicense: 'MIT License',
     transcriptions:
-      'The Mesclun, AGRIBALYSE and EPPO figures and licences were taken from other projects’ copies, and not checked with their publishers.',
+      'The Mesclun, AGRIBALYSE and EPPO figures and licenses were taken from other projects’ copies, and not checked with their publishers.',
     weather: {
       title: 'Weather',
       source: 'Based on data from MET Norway. CC BY 4.0.',
@@ -21,7 +21,7 @@ export const about = {
       title: 'Crop calendars and yields',
       source:
         'Adapted from Kevin Morel (INRAE), 2023, Pépinière-Mesclun v1.1, doi:10.57745/IQVM2I. Licence Ouverte 2.0.',
-      note: 'For north-west France. Days to harvest count from sowing or transplanting.',
+      note: 'For northwest France. Days to harvest count from sowing or transplanting.',
     },
     prices: {
       title: 'Reference prices and water use',
@@ -36,7 +36,7 @@ export const about = {
     frost: {
       title: 'Frost tolerance',
       source: 'OpenPlantDB. CC0.',
-      note: 'It cites no sources. Nine crops were labelled by an AI model.',
+      note: 'It cites no sources. Nine crops were labeled by an AI model.',
     },
     cropCodes: {
       title: 'Crop codes',
@@ -48,7 +48,7 @@ export const about = {
       title: 'Regions',
       source:
         'Names: ISO 3166-2, through the iso3166-2 project (MIT), and Unicode CLDR. Positions: Natural Earth (public domain) and the countries gem (MIT).',
-      note: 'Positions are map label points, not true centres. Some regions have only their country’s position.',
+      note: 'Positions are map label points, not true centers. Some regions have only their country’s position.',
     },
     artwork: {
       title: 'Pictures and icons',
@@ -78,7 +78,7 @@ export const about = {
       },
       estimates: {
         heading: 'Estimates and advice',
-        text: 'Forecasts, savings, footprints, predictions and other growers’ tips can be wrong. Use your own judgement and follow product labels. It is up to you to check that your records meet the rules that apply to you.',
+        text: 'Forecasts, savings, footprints, predictions and other growers’ tips can be wrong. Use your own judgment and follow product labels. It is up to you to check that your records meet the rules that apply to you.',
       },
       availability: {
         heading: 'Availability',
@@ -103,7 +103,7 @@ export const about = {
       },
       location: {
         heading: 'Location',
-        text: 'Your phone’s position is read only with your permission, and never in the background. A shared activity appears on the map at the centre of a 1 km square.',
+        text: 'Your phone’s position is read only with your permission, and never in the background. A shared activity appears on the map at the center of a 1 km square.',
       },
       comparisons: {
         heading: 'Comparisons and leaderboards',

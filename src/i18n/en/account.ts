@@ -13,7 +13,7 @@ export const account = {
     set: 'Set a password',
     description: 'Saving signs out your other devices. This phone stays signed in.',
     current: 'Current password',
-    currentHint: 'Forgotten it? Sign out, then choose “Forgot password?”.',
+    currentHint: 'Forgot it? Sign out, then choose “Forgot password?”.',
     new: 'New password',
     submit: 'Save password',
     saved: 'Password saved',

@@ -18,6 +18,7 @@ export const settings = {
   version: 'Cropkin, version {{version}}',
   notifications: 'Notifications',
   community: 'Community and privacy',
+  publicProfile: 'Your public profile',
   blockedUsers: 'Blocked users',
   peerComparison: {
     title: 'Peer comparison',
@@ -31,7 +32,7 @@ export const settings = {
   homeLocation: {
     title: 'Home location',
     description:
-      'New plots start here, and get its weather until you move them. Without it, they start at the centre of your region. Other growers never see it.',
+      'New plots start here, and get its weather until you move them. Without it, they start at the center of your region. Other growers never see it.',
     chooseOnMap: 'Choose on the map',
     map: 'Map of your home location',
     mapHint: 'Tap the map where you grow. Other growers never see this spot.',

@@ -19,6 +19,7 @@ export const settings: typeof english = {
   version: 'Cropkin, version {{version}}',
   notifications: 'Notifications',
   community: 'Communauté et vie privée',
+  publicProfile: 'Votre profil public',
   blockedUsers: 'Personnes bloquées',
   peerComparison: {
     title: 'Comparaison entre pairs',

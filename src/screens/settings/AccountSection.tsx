@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SettingIcon } from './SettingIcon';
 import { useSessionControls } from '../../auth/SessionContext';
 import { AlertDialog } from '../../components/AlertDialog';
 import { ListRow } from '../../components/ListRow';
@@ -24,18 +25,18 @@ export function AccountSection(): ReactNode {
     <Section title={t('settings.account')}>
       <RowGroup>
         <ListRow
-          icon="shield-checkmark-outline"
+          leading={<SettingIcon icon="shield-checkmark-outline" tone="maintenance" />}
           title={t('account.security.title')}
           subtitle={email && !hasPassword ? t('account.security.noPassword') : undefined}
           onPress={() => navigation.navigate('Security')}
         />
         <ListRow
-          icon="information-circle-outline"
+          leading={<SettingIcon icon="information-circle-outline" tone="primary" />}
           title={t('about.title')}
           onPress={() => navigation.navigate('About')}
         />
         <ListRow
-          icon="log-out-outline"
+          leading={<SettingIcon icon="log-out-outline" tone="error" />}
           title={t('settings.signOut.action')}
           titleColor="error"
           trailing={null}

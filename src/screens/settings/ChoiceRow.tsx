@@ -1,12 +1,11 @@
 import { useState, type ReactNode } from 'react';
 
-import type { Glyph } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import type { Option } from '../../components/pickers/OptionRow';
 import { OptionSheet } from '../../components/pickers/OptionSheet';
 
 type Props<Value extends string> = {
-  icon: Glyph;
+  leading: ReactNode;
   title: string;
   options: Option<Value>[];
   value: Value;
@@ -15,7 +14,7 @@ type Props<Value extends string> = {
 
 /** A row that shows a setting's value, and opens a sheet of its options. */
 export function ChoiceRow<Value extends string>({
-  icon,
+  leading,
   title,
   options,
   value,
@@ -30,7 +29,7 @@ export function ChoiceRow<Value extends string>({
   return (
     <>
       <ListRow
-        icon={icon}
+        leading={leading}
         title={title}
         value={options.find((option) => option.value === value)?.label}
         onPress={() => setIsSheetOpen(true)}

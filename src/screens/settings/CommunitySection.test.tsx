@@ -46,3 +46,11 @@ it.each([/^Peer comparison/, /^Appear on leaderboards/])(
     expect(await screen.findByRole('switch', { name, checked: true })).toBeOnTheScreen();
   },
 );
+
+it("opens the grower's own public profile", async () => {
+  const { api } = await openSettings();
+
+  await pressControl('Your public profile');
+
+  await waitFor(() => expect(api.getRequests(`GET /users/${api.user.id}`)).not.toEqual([]));
+});

@@ -3,22 +3,31 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LeaderboardRow } from './LeaderboardRow';
+import { SettingIcon } from './SettingIcon';
 import { useUserSetting } from './useUserSetting';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { SwitchRow } from '../../components/SwitchRow';
+import { useAppSelector } from '../../store/hooks';
+import { selectUser } from '../../store/sessionSlice';
 
 export function CommunitySection(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const userId = useAppSelector(selectUser).id;
   const [isOptedIn, saveOptIn] = useUserSetting('peerComparisonOptIn');
 
   return (
     <Section title={t('settings.community')}>
       <RowGroup>
+        <ListRow
+          leading={<SettingIcon icon="person-circle-outline" tone="primary" />}
+          title={t('settings.publicProfile')}
+          onPress={() => navigation.navigate('PublicProfile', { userId })}
+        />
         <SwitchRow
-          icon="people-outline"
+          leading={<SettingIcon icon="people-outline" tone="watering" />}
           title={t('settings.peerComparison.title')}
           subtitle={t('settings.peerComparison.description')}
           value={isOptedIn}
@@ -26,7 +35,7 @@ export function CommunitySection(): ReactNode {
         />
         <LeaderboardRow />
         <ListRow
-          icon="ban-outline"
+          leading={<SettingIcon icon="ban-outline" tone="fertilizing" />}
           title={t('settings.blockedUsers')}
           onPress={() => navigation.navigate('BlockedUsers')}
         />

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SettingIcon } from './SettingIcon';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
@@ -14,22 +15,22 @@ export function DataSection(): ReactNode {
     <Section title={t('settings.data')}>
       <RowGroup>
         <ListRow
-          icon="clipboard-outline"
+          leading={<SettingIcon icon="clipboard-outline" tone="treatment" />}
           title={t('treatments.register.title')}
           onPress={() => navigation.navigate('TreatmentRegister')}
         />
         <ListRow
-          icon="grid-outline"
+          leading={<SettingIcon icon="grid-outline" tone="success" />}
           title={t('settings.importSpreadsheet')}
           onPress={() => navigation.navigate('Import')}
         />
         <ListRow
-          icon="download-outline"
+          leading={<SettingIcon icon="download-outline" tone="watering" />}
           title={t('account.export.title')}
           onPress={() => navigation.navigate('ExportAccount')}
         />
         <ListRow
-          icon="trash-outline"
+          leading={<SettingIcon icon="trash-outline" tone="error" />}
           title={t('account.deletion.title')}
           onPress={() => navigation.navigate('DeleteAccount')}
         />

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Coordinate } from '../../api/generated';
 import { AppText } from '../../components/AppText';
@@ -11,24 +11,20 @@ import { useDiscardGuard } from '../../components/form/useDiscardGuard';
 import { MapPin } from '../../components/map/MapPin';
 import { useHomeLocation } from '../../components/profile/useHomeLocation';
 import { Screen } from '../../components/Screen';
+import { ScreenFooter } from '../../components/ScreenFooter';
 import { StackHeader } from '../../components/StackHeader';
 import { getStartRegion } from '../../domain/plotRegions';
 import { findHomeCoordinate, getDefaultLocation } from '../../domain/plots';
-import { useBottomInset } from '../../hooks/useBottomInset';
 import { useShowToast } from '../../hooks/useShowToast';
 import { useServices } from '../../services/ServicesContext';
 import { useAppSelector } from '../../store/hooks';
 import { selectUser } from '../../store/sessionSlice';
-import { createThemedStyles } from '../../theme/ThemeContext';
-import { spacing } from '../../theme/tokens';
 
 export function HomeLocationScreen(): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const navigation = useNavigation();
   const showToast = useShowToast();
   const { MapView } = useServices();
-  const paddingBottom = useBottomInset() + spacing.md;
   const user = useAppSelector(selectUser);
   const { isSaving, error, saveCoordinate } = useHomeLocation();
   const [pickedCoordinate, setPickedCoordinate] = useState<Coordinate>();
@@ -60,7 +56,7 @@ export function HomeLocationScreen(): ReactNode {
           onPress={setPickedCoordinate}
         />
       </View>
-      <View style={[styles.footer, { paddingBottom }]}>
+      <ScreenFooter>
         <AppText color="secondary">{t('settings.homeLocation.mapHint')}</AppText>
         <SubmitError message={error?.message} />
         <Button
@@ -69,13 +65,12 @@ export function HomeLocationScreen(): ReactNode {
           isLoading={isSaving}
           onPress={saveLocation}
         />
-      </View>
+      </ScreenFooter>
       {discardDialog}
     </Screen>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   map: { flex: 1 },
-  footer: { gap: spacing.md, padding: spacing.lg, backgroundColor: colors.card },
-}));
+});

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SettingIcon } from './SettingIcon';
 import { useSaveFailureToast } from './useSaveFailureToast';
 import { api } from '../../api/generated';
 import { ListRow } from '../../components/ListRow';
@@ -24,10 +25,10 @@ export function LeaderboardRow(): ReactNode {
   }
 
   const rowProps = {
-    icon: 'podium-outline',
+    leading: <SettingIcon icon="podium-outline" tone="warning" />,
     title: t('settings.leaderboards.title'),
     subtitle: t('settings.leaderboards.description'),
-  } as const;
+  };
 
   if (preferences) {
     return <SwitchRow {...rowProps} value={!preferences.isOptedOut} onChange={saveVisibility} />;

@@ -3,22 +3,20 @@ import sum from 'lodash/sum';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { api } from '../../api/generated';
+import { SettingIcon } from './SettingIcon';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Tag } from '../../components/Tag';
+import { useReportedCounts } from '../../hooks/useReportedCounts';
 
 export function ModerationRow(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { data: counts } = api.useCountReportedContentQuery(undefined, {
-    refetchOnMountOrArgChange: true,
-  });
-  const count = counts ? sum(Object.values(counts)) : 0;
+  const count = sum(Object.values(useReportedCounts().counts));
 
   return (
     <ListRow
-      icon="flag-outline"
+      leading={<SettingIcon icon="flag-outline" tone="warning" />}
       title={t('settings.moderation.title')}
       onPress={() => navigation.navigate('Moderation')}
       trailing={

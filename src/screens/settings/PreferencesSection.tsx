@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceRow } from './ChoiceRow';
+import { SettingIcon } from './SettingIcon';
 import { useUserSetting } from './useUserSetting';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
@@ -25,7 +26,7 @@ export function PreferencesSection(): ReactNode {
     <Section title={t('settings.preferences')}>
       <RowGroup>
         <ChoiceRow
-          icon="scale-outline"
+          leading={<SettingIcon icon="scale-outline" tone="fertilizing" />}
           title={t('settings.units.title')}
           options={UNIT_SYSTEMS.map((value) => ({
             value,
@@ -36,21 +37,21 @@ export function PreferencesSection(): ReactNode {
           onChange={saveUnitSystem}
         />
         <ChoiceRow
-          icon="language-outline"
+          leading={<SettingIcon icon="language-outline" tone="watering" />}
           title={t('settings.language.title')}
           options={LANGUAGES.map((value) => ({ value, label: t(`settings.language.${value}`) }))}
           value={preferences.language}
           onChange={(language) => dispatch(preferencesChanged({ language }))}
         />
         <ChoiceRow
-          icon="contrast-outline"
+          leading={<SettingIcon icon="contrast-outline" tone="treatment" />}
           title={t('settings.theme.title')}
           options={THEMES.map((value) => ({ value, label: t(`settings.theme.${value}`) }))}
           value={preferences.theme}
           onChange={(theme) => dispatch(preferencesChanged({ theme }))}
         />
         <ListRow
-          icon="notifications-outline"
+          leading={<SettingIcon icon="notifications-outline" tone="harvest" />}
           title={t('settings.notifications')}
           onPress={() => navigation.navigate('NotificationSettings')}
         />

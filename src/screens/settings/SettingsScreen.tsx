@@ -6,7 +6,6 @@ import { AppVersion } from './AppVersion';
 import { CommunitySection } from './CommunitySection';
 import { DataSection } from './DataSection';
 import { PreferencesSection } from './PreferencesSection';
-import { ProfileHeader } from './ProfileHeader';
 import { ProfileSection } from './ProfileSection';
 import { SyncSection } from './SyncSection';
 import { Screen } from '../../components/Screen';
@@ -19,7 +18,6 @@ export function SettingsScreen(): ReactNode {
     <Screen>
       <StackHeader title={t('settings.title')} />
       <ScrollContent>
-        <ProfileHeader />
         <ProfileSection />
         <PreferencesSection />
         <CommunitySection />

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
+import { SettingIcon } from './SettingIcon';
 import { SyncStatusRow } from './SyncStatusRow';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
@@ -43,14 +44,19 @@ export function SyncSection(): ReactNode {
       <RowGroup>
         <SyncStatusRow />
         <ListRow
-          icon="alert-circle-outline"
+          leading={
+            <SettingIcon
+              icon="alert-circle-outline"
+              tone={rejectedCount > 0 ? 'error' : 'neutral'}
+            />
+          }
           title={t('settings.sync.notSaved')}
           titleColor={rejectedCount > 0 ? 'error' : undefined}
           value={rejectedCount > 0 ? formatNumber(rejectedCount) : t('settings.sync.none')}
           onPress={() => navigation.navigate('NotSaved')}
         />
         <ListRow
-          icon="sync-outline"
+          leading={<SettingIcon icon="sync-outline" tone="watering" />}
           title={t('settings.sync.syncNow')}
           titleColor="primary"
           aria-busy={isSyncing}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Icon } from '../../components/Icon';
+import { SettingIcon } from './SettingIcon';
 import { ListRow } from '../../components/ListRow';
 import { selectHasSyncFailed, selectIsOffline } from '../../store/connectionSlice';
 import { useAppSelector } from '../../store/hooks';
@@ -10,10 +10,10 @@ import { selectHasPulled } from '../../store/snapshotSlice';
 import type { RootState } from '../../store/types';
 
 const STATUS_ICONS = {
-  offline: { name: 'cloud-offline-outline', tone: 'warning' },
-  delayed: { name: 'time-outline', tone: 'warning' },
-  syncing: { name: 'cloud-upload-outline', tone: 'primary' },
-  synced: { name: 'cloud-done-outline', tone: 'primary' },
+  offline: { icon: 'cloud-offline-outline', tone: 'warning' },
+  delayed: { icon: 'time-outline', tone: 'warning' },
+  syncing: { icon: 'cloud-upload-outline', tone: 'primary' },
+  synced: { icon: 'cloud-done-outline', tone: 'primary' },
 } as const;
 
 function selectSyncStatus(state: RootState): keyof typeof STATUS_ICONS {
@@ -30,7 +30,7 @@ export function SyncStatusRow(): ReactNode {
   return (
     <ListRow
       aria-live="polite"
-      leading={<Icon {...STATUS_ICONS[status]} size={22} />}
+      leading={<SettingIcon {...STATUS_ICONS[status]} />}
       title={t(`settings.sync.statuses.${status}`)}
       subtitle={
         pendingCount > 0

@@ -46,7 +46,7 @@ it('starts at the initial region', () => {
   expect(renderMap()).toHaveProp('initialRegion', NATIVE_REGION);
 });
 
-it('shows labelled imagery in satellite view', () => {
+it('shows labeled imagery in satellite view', () => {
   expect(renderMap({ isSatellite: true })).toHaveProp('mapType', 'hybrid');
 });
 

@@ -4,7 +4,7 @@ import { nativeDocuments } from './nativeDocuments';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
-it('resolves to null when the picker is cancelled', async () => {
+it('resolves to null when the picker is canceled', async () => {
   jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null });
 
   expect(await nativeDocuments.pickDocument(['text/*'])).toBeNull();

@@ -12,6 +12,7 @@ import { Screen } from '../../../components/Screen';
 import { ScrollContent } from '../../../components/ScrollContent';
 import { StackHeader } from '../../../components/StackHeader';
 import { ScreenIntro } from '../ScreenIntro';
+import { SettingIcon } from '../SettingIcon';
 
 export function AboutScreen(): ReactNode {
   const { t } = useTranslation();
@@ -29,12 +30,12 @@ export function AboutScreen(): ReactNode {
         <RowGroup>
           <ContactRow />
           <ListRow
-            icon="document-text-outline"
+            leading={<SettingIcon icon="document-text-outline" tone="fertilizing" />}
             title={t('about.terms.title')}
             onPress={() => setOpenDocument('terms')}
           />
           <ListRow
-            icon="lock-closed-outline"
+            leading={<SettingIcon icon="lock-closed-outline" tone="maintenance" />}
             title={t('about.privacy.title')}
             onPress={() => setOpenDocument('privacy')}
           />

@@ -42,7 +42,7 @@ export function CreditsSection(): ReactNode {
           </View>
         ))}
         <ListRow
-          icon="document-text-outline"
+          leading={<IconTile icon="document-text-outline" />}
           title={t('about.credits.mitLicense')}
           onPress={() => setIsLicenseOpen(true)}
         />

@@ -8,11 +8,13 @@ import type { ApiError } from '../../../api/apiClient';
 import { useSessionControls } from '../../../auth/SessionContext';
 import { AlertDialog } from '../../../components/AlertDialog';
 import { Button } from '../../../components/Button';
-import { FormScreen } from '../../../components/form/FormScreen';
 import { SubmitError } from '../../../components/form/SubmitError';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
+import { Screen } from '../../../components/Screen';
+import { ScreenFooter } from '../../../components/ScreenFooter';
+import { ScrollContent } from '../../../components/ScrollContent';
 import { StackHeader } from '../../../components/StackHeader';
 import { describeError } from '../../../i18n/describeError';
 import { useAppSelector } from '../../../store/hooks';
@@ -45,46 +47,44 @@ export function DeleteAccountScreen(): ReactNode {
   }
 
   return (
-    <FormScreen
-      submitCount={0}
-      header={<StackHeader title={t('account.deletion.title')} />}
-      footer={
-        <>
-          <SubmitError message={error && describeError(t, error)} />
-          <Button
-            variant="secondary"
-            icon="download-outline"
-            label={t('account.deletion.exportFirst')}
-            disabled={isDeleting}
-            onPress={() => navigation.navigate('ExportAccount')}
-          />
-          <Button
-            variant="danger"
-            label={t('account.deletion.submit')}
-            isLoading={isDeleting}
-            onPress={() => setIsDialogOpen(true)}
-          />
-        </>
-      }
-    >
-      <ScreenIntro
-        image={
-          <IconTile tone="warning" size={88} isRound>
-            <WarningImage width={48} height={48} />
-          </IconTile>
-        }
-        title={t('account.deletion.heading')}
-        description={t('account.deletion.description', { account: email ?? displayName })}
-      />
-      <RowGroup>
-        {EFFECTS.map(({ name, ...tile }) => (
-          <ListRow
-            key={name}
-            leading={<IconTile {...tile} />}
-            {...t(`account.deletion.effects.${name}`, { returnObjects: true })}
-          />
-        ))}
-      </RowGroup>
+    <Screen>
+      <StackHeader title={t('account.deletion.title')} />
+      <ScrollContent>
+        <ScreenIntro
+          image={
+            <IconTile tone="warning" size={88} isRound>
+              <WarningImage width={48} height={48} />
+            </IconTile>
+          }
+          title={t('account.deletion.heading')}
+          description={t('account.deletion.description', { account: email ?? displayName })}
+        />
+        <RowGroup>
+          {EFFECTS.map(({ name, ...tile }) => (
+            <ListRow
+              key={name}
+              leading={<IconTile {...tile} />}
+              {...t(`account.deletion.effects.${name}`, { returnObjects: true })}
+            />
+          ))}
+        </RowGroup>
+      </ScrollContent>
+      <ScreenFooter>
+        <SubmitError message={error && describeError(t, error)} />
+        <Button
+          variant="secondary"
+          icon="download-outline"
+          label={t('account.deletion.exportFirst')}
+          disabled={isDeleting}
+          onPress={() => navigation.navigate('ExportAccount')}
+        />
+        <Button
+          variant="danger"
+          label={t('account.deletion.submit')}
+          isLoading={isDeleting}
+          onPress={() => setIsDialogOpen(true)}
+        />
+      </ScreenFooter>
       {isDialogOpen && (
         <AlertDialog
           isDestructive
@@ -97,6 +97,6 @@ export function DeleteAccountScreen(): ReactNode {
           onClose={() => setIsDialogOpen(false)}
         />
       )}
-    </FormScreen>
+    </Screen>
   );
 }

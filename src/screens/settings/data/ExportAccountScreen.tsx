@@ -5,10 +5,12 @@ import NotebookImage from '../../../../assets/illustrations/notebook.svg';
 import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
 import { ExportButton } from '../../../components/ExportButton';
-import { FormScreen } from '../../../components/form/FormScreen';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
+import { Screen } from '../../../components/Screen';
+import { ScreenFooter } from '../../../components/ScreenFooter';
+import { ScrollContent } from '../../../components/ScrollContent';
 import { StackHeader } from '../../../components/StackHeader';
 import { useFileExport } from '../../../hooks/useFileExport';
 import { useToday } from '../../../hooks/useToday';
@@ -35,10 +37,39 @@ export function ExportAccountScreen(): ReactNode {
   const fileName = `cropkin-${useToday()}.zip`;
 
   return (
-    <FormScreen
-      submitCount={0}
-      header={<StackHeader title={t('account.export.title')} />}
-      footer={
+    <Screen>
+      <StackHeader title={t('account.export.title')} />
+      <ScrollContent>
+        <ScreenIntro
+          image={
+            <IconTile tone="primary" size={88} isRound>
+              <NotebookImage width={52} height={52} />
+            </IconTile>
+          }
+          title={t('account.export.heading')}
+          description={t('account.export.description')}
+        />
+        {unsyncedCount > 0 && (
+          <Banner
+            tone="warning"
+            icon="cloud-upload-outline"
+            message={t('account.export.unsynced', { count: unsyncedCount })}
+          />
+        )}
+        <RowGroup>
+          {CONTENTS.map(({ name, ...tile }) => (
+            <ListRow
+              key={name}
+              leading={<IconTile {...tile} />}
+              {...t(`account.export.contents.${name}`, { returnObjects: true })}
+            />
+          ))}
+        </RowGroup>
+        <AppText variant="caption" color="muted">
+          {t('account.export.note')}
+        </AppText>
+      </ScrollContent>
+      <ScreenFooter>
         <ExportButton
           label={t('account.export.submit')}
           fileExport={fileExport}
@@ -46,36 +77,7 @@ export function ExportAccountScreen(): ReactNode {
             fileExport.exportFile({ url: '/me/export', fileName, mimeType: 'application/zip' })
           }
         />
-      }
-    >
-      <ScreenIntro
-        image={
-          <IconTile tone="primary" size={88} isRound>
-            <NotebookImage width={52} height={52} />
-          </IconTile>
-        }
-        title={t('account.export.heading')}
-        description={t('account.export.description')}
-      />
-      {unsyncedCount > 0 && (
-        <Banner
-          tone="warning"
-          icon="cloud-upload-outline"
-          message={t('account.export.unsynced', { count: unsyncedCount })}
-        />
-      )}
-      <RowGroup>
-        {CONTENTS.map(({ name, ...tile }) => (
-          <ListRow
-            key={name}
-            leading={<IconTile {...tile} />}
-            {...t(`account.export.contents.${name}`, { returnObjects: true })}
-          />
-        ))}
-      </RowGroup>
-      <AppText variant="caption" color="muted">
-        {t('account.export.note')}
-      </AppText>
-    </FormScreen>
+      </ScreenFooter>
+    </Screen>
   );
 }
