@@ -13,7 +13,7 @@ const CSV = `Date;Crop;Quantity;Unit;Plot;Cost;Weather
 late summer;Onion;3;kg;Lower field;;
 09/09/2024;Leek;a few;kg;Lower field;;
 10/09/2024;Leek;2;barrows;Lower field;;
-11/09/2024;Leek;0;kg;Lower field;;`;
+11/09/2024;Leek;lots;kg;Lower field;;`;
 
 function scrollToHeading(phone: Phone, name: string) {
   return scrollToTop(phone.getControl('heading', name));
@@ -50,7 +50,7 @@ test('import steps', async ({ phone, capture }) => {
   await capture('imports-columns');
   await scrollToHeading(phone, t('imports.totals.title'));
   await capture('imports-totals');
-  await phone.press(t('common.seeAll'));
+  await phone.press(/a few/);
   await capture('imports-row-errors');
   await phone.press(t('common.close'));
 
@@ -70,6 +70,18 @@ test('import steps', async ({ phone, capture }) => {
   await capture('imports-history');
   await phone.press(t('common.undo'));
   await capture('imports-undo');
+});
+
+test('import guesses', async ({ phone, capture }) => {
+  const { t } = phone;
+  const content = 'Date,Légume,Poids (kg),Note\n03/08/2024,Mâche,1,5\n25/08/2024,Céleri,2,Abîmé';
+  await openImportScreen(phone);
+  await pickFile(phone, Buffer.from(content, 'latin1'));
+  await phone.getText(t('imports.questions.titles.encoding')).waitFor();
+  await capture('imports-guesses');
+
+  await phone.press(/^Poids/);
+  await capture('imports-column-picker');
 });
 
 test('import failures', async ({ phone, capture }) => {

@@ -1,7 +1,12 @@
+import { readFile } from 'node:fs/promises';
+
 import { Account } from '../support/Account';
 import { expect, test } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
 import { downloadCsv, openImportScreen, pickFile } from '../support/spreadsheets';
+
+const COMPLETE_CSV =
+  'date,type,plot,plot area (m2),crop,kg\n2024-08-23,harvest,Tunnel,24,tomato,4.2';
 
 async function answerTypeAndPlot(phone: Phone) {
   await phone.press('Harvest', 'radio');
@@ -64,12 +69,11 @@ test('undoing an import deletes its activities', async ({ phone }) => {
 });
 
 test('a second import of the same file adds nothing', async ({ phone }) => {
-  const content = 'date,type,plot,plot area (m2),crop,kg\n2024-08-23,harvest,Tunnel,24,tomato,4.2';
   await openImportScreen(phone);
-  await pickFile(phone, content);
+  await pickFile(phone, COMPLETE_CSV);
   await phone.press('Import 1 harvest');
 
-  await pickFile(phone, content, { buttonName: 'Import another file' });
+  await pickFile(phone, COMPLETE_CSV, { buttonName: 'Import another file' });
 
   await expect(phone.getText('Nothing to add')).toBeVisible();
   await expect(phone.getText(/^1 row is already in your logbook/)).toBeVisible();
@@ -115,4 +119,45 @@ test('the logbook CSV holds the activities of the current filters', async ({ pho
   const [, ...rows] = (await downloadCsv(phone)).trim().split('\n');
 
   expect(rows).toEqual([expect.stringMatching(/Harvest.*Tomato.*4\.2.*Market & café/)]);
+});
+
+test('the chosen sheet of a workbook is imported', async ({ phone }) => {
+  const account = await openImportScreen(phone);
+  await pickFile(phone, await readFile('e2e/files/two-seasons.xlsx'), { name: 'Harvests.xlsx' });
+  await phone.press('2025', 'radio');
+  await answerTypeAndPlot(phone);
+
+  await phone.press('Import 2 harvests');
+
+  await expect
+    .poll(() => account.listActivities())
+    .toMatchObject([
+      { at: '2025-08-04T10:00:00Z', crop: 'lambs_lettuce', quantity: 1.125 },
+      { at: '2025-08-03T10:00:00Z', crop: 'tomato', quantity: 4.2, costs: [{ amountEur: 2.5 }] },
+    ]);
+});
+
+test('choosing a spelling corrects the accents of a Macintosh file', async ({ phone }) => {
+  const account = await openImportScreen(phone);
+  await pickFile(phone, Buffer.from('DATE;L\x83GUME;KG\r25/06/2026;C\x83LERI;2', 'latin1'));
+  await phone.press('LÉGUME', 'radio');
+  await answerTypeAndPlot(phone);
+
+  await phone.press('Import 1 harvest');
+
+  await expect.poll(() => account.listActivities()).toMatchObject([{ crop: 'celery' }]);
+});
+
+test('the screen stays open while the file is being imported', async ({ phone }) => {
+  await openImportScreen(phone);
+  await pickFile(phone, COMPLETE_CSV);
+  await phone.getControl('button', 'Import 1 harvest').waitFor();
+  // A request that is never continued stays pending.
+  await phone.page.route('**/imports', () => {});
+  await phone.press('Import 1 harvest');
+
+  await phone.press('Close');
+
+  await expect(phone.getText(/^The import is under way/)).toBeVisible();
+  await expect(phone.getText('Importing')).toBeVisible();
 });

@@ -2036,6 +2036,8 @@ export type RowErrorCode =
   | "repeated_header"
   | "total_row"
   | "too_many_cells"
+  | "split_number"
+  | "adjacent_table"
   | "missing_value"
   | "invalid_value"
   | "invalid_date"
@@ -2083,11 +2085,16 @@ export type ImportRowError = {
   column: string | null;
   value: string | null;
 };
+export type ImportErrorGroup = {
+  firstError: ImportRowError;
+  rows: number[];
+};
 export type QuestionKind =
   | "sheet_name"
   | "columns"
   | "date_order"
   | "decimal_separator"
+  | "split_number"
   | "labor_unit"
   | "default_type"
   | "default_plot"
@@ -2114,6 +2121,8 @@ export type ImportUnit =
   | "head"
   | "crate"
   | "punnet";
+export type DateOrder = "day_first" | "month_first";
+export type DecimalSeparator = "point" | "comma";
 export type ImportQuestion = {
   kind: QuestionKind;
   status: QuestionStatus;
@@ -2123,11 +2132,19 @@ export type ImportQuestion = {
   unit: ImportUnit | null;
   /** The first ambiguous cell. */
   sample: string | null;
+  /** What the rest of the file implies. It applies while the status is `optional`. */
+  inferredAnswer: DateOrder | DecimalSeparator | null;
   /** Applied only when sent in options.crops. */
   suggestedCrop: string | null;
   suggestedVariety: string | null;
   firstRow: number;
   rowCount: number;
+};
+export type CodePage = "cp1252" | "mac-roman" | "cp850";
+export type EncodingSample = {
+  encoding: CodePage;
+  text: string;
+  isUsed: boolean;
 };
 export type ImportColumn = {
   index: number;
@@ -2179,11 +2196,17 @@ export type ImportResult = {
   skippedCount: number;
   /** The rows that depend on a required question. */
   pendingCount: number;
+  errorCount: number;
+  /** At most 1000, by row. */
   errors: ImportRowError[];
+  /** Lists every row in errorCount. */
+  errorGroups: ImportErrorGroup[];
   questions: ImportQuestion[];
   /** Empty for a text file. */
   sheetNames: string[];
   sheetName: string | null;
+  /** One word in each possible encoding. Empty when the encoding is certain. */
+  encodingSamples: EncodingSample[];
   columns: ImportColumn[];
   /** Of the rows in importedCount. */
   totals: ImportTotals;
@@ -2196,8 +2219,7 @@ export type ColumnChoice = {
   /** null ignores the column. */
   field: ImportField | null;
 };
-export type DateOrder = "day_first" | "month_first";
-export type DecimalSeparator = "point" | "comma";
+export type SplitNumberReading = "one_number" | "two_cells";
 export type LaborUnit = "minutes" | "hours";
 export type CropChoice = {
   /** The subject of a `crop` question. */
@@ -2223,10 +2245,12 @@ export type PlotChoice = {
 };
 export type ImportOptions = {
   sheetName?: string | null;
+  encoding?: CodePage | null;
   /** A column that is not listed keeps its guess. */
   columns?: ColumnChoice[];
   dateOrder?: DateOrder | null;
   decimalSeparator?: DecimalSeparator | null;
+  splitNumber?: SplitNumberReading | null;
   laborUnit?: LaborUnit | null;
   defaultDate?: string | null;
   defaultYear?: number | null;

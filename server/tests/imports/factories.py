@@ -3,6 +3,9 @@ from io import BytesIO
 
 from openpyxl import Workbook
 
+HARVESTS = "date,crop,kg\n2026-06-25,leek,1.5\n2026-06-25,leek,1.5\n2026-06-26,tomato,4\n"
+TUNNEL_HARVEST = "date,crop,kg,plot,plot area (m²)\n2026-06-25,Yacon,1,Tunnel,80"
+
 
 def build_workbook(**rows_by_sheet_name):
     workbook = Workbook(write_only=True)
@@ -46,3 +49,11 @@ def select_values(records, *names):
 
 def find_questions(result, kind):
     return [question for question in result["questions"] if question["kind"] == kind]
+
+
+def get_counts(result):
+    return result["importedCount"], result["skippedCount"]
+
+
+async def undo_import(grower, result):
+    await grower.send_command("DELETE", f"/imports/{result['id']}")

@@ -92,3 +92,17 @@ async def test_a_time_column_of_words_is_not_guessed(grower, plot):
     result = await import_file(grower, plot, "date,crop,kg,Time\n2026-06-25,leek,2,morning")
 
     assert (result["importedCount"], result["columns"][3]["field"]) == (1, None)
+
+
+@pytest.mark.parametrize(
+    ("kind", "content", "expected"),
+    [
+        ("date_order", f"{US_DATES}\n06/16/2025,leek,1", "month_first"),
+        ("date_order", US_DATES, None),
+        ("decimal_separator", "date;crop;kg\n25/06/2026;leek;1,250", "comma"),
+    ],
+)
+async def test_a_question_states_the_inferred_answer(grower, plot, kind, content, expected):
+    [question] = find_questions(await preview_file(grower, plot, content), kind)
+
+    assert question["inferredAnswer"] == expected

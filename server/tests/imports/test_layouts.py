@@ -5,6 +5,9 @@ from openpyxl import load_workbook
 
 from tests.imports.factories import build_workbook, import_file, preview_file, select_values
 
+ADJACENT_TABLES = (
+    "date,crop,kg,,date,crop,kg\n2025-06-25,leek,2,,2026-06-25,pea,0.5\n,,,,2026-06-26,pea,1"
+)
 FIRST_TABLE = "date,crop,weight (kg),cost\n2025-06-25,leek,2,15\n\n"
 
 
@@ -88,3 +91,76 @@ async def test_a_remark_beyond_the_last_header_keeps_its_row(grower, plot):
     result = await import_file(grower, plot, "date,crop,kg\n2026-06-25,leek,2,very thin")
 
     assert result["totals"]["harvestKg"] == 2
+
+
+@pytest.mark.parametrize(
+    "content",
+    [
+        ADJACENT_TABLES,
+        "date,crop,kg,date,crop,kg\n2025-06-25,leek,2,2026-06-25,pea,0.5\n,,,2026-06-26,pea,1",
+        "date,crop,kg,,Culture,Jour,g\n2025-06-25,leek,2,,Ail,2026-06-25,500\n2025-06-26,pea,1,,,,",
+    ],
+)
+async def test_reads_both_of_two_adjacent_tables(grower, plot, content):
+    result = await import_file(grower, plot, content)
+
+    assert (result["importedCount"], result["totals"]["harvestKg"], result["errors"]) == (
+        3,
+        3.5,
+        [],
+    )
+
+
+async def test_adjacent_tables_are_skipped_in_a_second_import(grower, plot):
+    await import_file(grower, plot, ADJACENT_TABLES)
+
+    result = await import_file(grower, plot, f"{ADJACENT_TABLES}\n2025-06-27,leek,4,,,,")
+
+    assert (result["importedCount"], result["skippedCount"]) == (1, 3)
+
+
+async def test_a_question_about_one_table_leaves_the_adjacent_row_ready(grower, plot):
+    content = "date,crop,weight,,date,crop,kg\n2025-06-25,leek,2,,2026-06-25,pea,1"
+
+    result = await preview_file(grower, plot, content)
+
+    assert (result["importedCount"], result["pendingCount"]) == (1, 1)
+
+
+async def test_reports_an_adjacent_summary_instead_of_counting_it(grower, plot):
+    content = "date,crop,kg,,crop,total kg\n2026-06-25,leek,2,,leek,2"
+
+    result = await import_file(grower, plot, content, defaultDate="2026-06-01")
+
+    assert result["totals"]["harvestKg"] == 2
+    assert select_values(result["errors"], "row", "code", "value") == [
+        (2, "adjacent_table", "leek 2")
+    ]
+
+
+async def test_the_cost_of_an_adjacent_table_is_not_added_to_a_harvest(grower, plot):
+    content = "date,crop,kg,,date,product,cost\n2026-06-25,leek,2,,2026-03-01,Twine,8"
+
+    assert (await import_file(grower, plot, content))["totals"]["costEur"] == 0
+
+
+async def test_an_empty_column_does_not_split_one_table(grower, plot):
+    content = "Sowing date,Crop,,Harvest date,kg\n2026-03-01,leek,,2026-06-25,2"
+
+    result = await import_file(grower, plot, content)
+
+    assert select_values(result["previewRows"], "at", "quantity") == [("2026-06-25T10:00:00Z", 2)]
+
+
+async def test_a_merged_date_applies_in_an_adjacent_table(grower, plot):
+    rows = [
+        ["date", "crop", "kg", None, "date", "crop", "kg"],
+        ["2025-06-25", "leek", 1, None, "2026-06-25", "leek", 2],
+        [None, None, None, None, None, "pea", 3],
+    ]
+
+    result = await preview_file(
+        grower, plot, build_formatted_workbook(rows, merged_ranges=["E2:E3"])
+    )
+
+    assert result["totals"]["harvestKg"] == 6

@@ -51,7 +51,7 @@ export const imports: typeof english = {
       '{{number}} lignes sont déjà dans votre journal : elles ne sont pas ajoutées à nouveau.',
     errorCount_one: '{{number}} ligne sera écartée',
     errorCount_other: '{{number}} lignes seront écartées',
-    sampleRows: 'Premières lignes',
+    previewRows: 'Premières lignes',
     updating: 'Mise à jour de l’aperçu',
     questionsLeft_one: 'Encore {{count}} question',
     questionsLeft_other: 'Encore {{count}} questions',
@@ -62,6 +62,7 @@ export const imports: typeof english = {
     optional: 'Facultatif',
     requiredCount: '{{number}} sans réponse',
     other: 'Autre',
+    encodingHint: 'Règle la lecture des accents et des symboles de ce fichier.',
     chooseDate: 'Choisir une date',
     sections: {
       general: 'À propos de ce fichier',
@@ -71,8 +72,10 @@ export const imports: typeof english = {
     },
     titles: {
       sheet_name: 'Quelle feuille faut-il importer ?',
+      encoding: 'Quelle écriture est la bonne ?',
       date_order: 'Dans « {{sample}} », que lit-on en premier ?',
       decimal_separator: 'Dans « {{sample}} », que marque le séparateur ?',
+      split_number: '« {{sample}} », est-ce un nombre ou deux valeurs ?',
       labor_unit: 'Le temps « {{sample}} » est-il en minutes ou en heures ?',
       default_type: 'Quelle activité pour les lignes sans type ?',
       default_plot: 'Quelle parcelle pour les lignes qui n’en ont pas ?',
@@ -87,6 +90,8 @@ export const imports: typeof english = {
     month_first: 'Le mois',
     decimals: 'Les décimales',
     thousands: 'Les milliers',
+    one_number: 'Un nombre',
+    two_cells: 'Deux valeurs',
     minutes: 'Minutes',
     hours: 'Heures',
   },
@@ -171,6 +176,7 @@ export const imports: typeof english = {
     title_one: '{{number}} ligne écartée',
     title_other: '{{number}} lignes écartées',
     row: 'Ligne {{row}}',
+    example: 'comme « {{value}} »',
     value: '« {{value}} »',
     hint: 'Vous pouvez corriger le fichier et le réimporter : seules les lignes manquantes sont ajoutées.',
     causes: {
@@ -178,6 +184,9 @@ export const imports: typeof english = {
       repeated_header: 'Elle répète les noms de colonnes.',
       total_row: 'Elle ressemble à un total, pas à une activité.',
       too_many_cells: 'Elle a plus de cellules qu’il n’y a de colonnes.',
+      split_number: 'Cette virgule peut marquer les décimales ou séparer deux colonnes.',
+      adjacent_table:
+        'Ces cellules sont dans un tableau voisin, sans colonne de date ou de culture.',
       missing_value: 'Cette valeur manque.',
       invalid_value: 'Cette valeur n’a pas été comprise.',
       invalid_date: 'Cette date n’est pas valide.',
@@ -192,16 +201,6 @@ export const imports: typeof english = {
       unsupported_currency: 'Les montants doivent être en euros.',
       too_many_names: 'Le fichier contient trop de nouveaux noms de cultures ou de parcelles.',
     },
-  },
-  formats: {
-    title: 'Dates et nombres',
-    dateOrder: 'Ordre des dates',
-    decimalSeparator: 'Séparateur décimal',
-    detected: 'Automatique',
-    day_first: 'Jour d’abord',
-    month_first: 'Mois d’abord',
-    comma: 'Virgule',
-    point: 'Point',
   },
   fileErrors: {
     malformed_csv: {

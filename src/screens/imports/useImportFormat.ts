@@ -6,7 +6,7 @@ import { useFormat } from '../../hooks/useFormat';
 
 type ImportFormats = {
   /** The values of a plural text that shows `number`. */
-  buildCount(count: number): { count: number; number: string };
+  buildPluralValues(count: number): { count: number; number: string };
   /** "781 harvests", or "781 activities" when not all are harvests. */
   formatImportedCount(result: ImportResult): string;
   formatPeriod(dates: Pick<ImportTotals, 'firstDate' | 'lastDate'>): string | null;
@@ -15,18 +15,18 @@ type ImportFormats = {
 export function useImportFormat(): ImportFormats {
   const { t } = useTranslation();
   const { formatDate, formatNumber } = useFormat();
-  const buildCount: ImportFormats['buildCount'] = (count) => ({
+  const buildPluralValues: ImportFormats['buildPluralValues'] = (count) => ({
     count,
     number: formatNumber(count),
   });
 
   return {
-    buildCount,
+    buildPluralValues,
     formatImportedCount({ importedCount, totals }) {
       const isAllHarvests = totals.types.every(({ type }) => type === 'harvest');
       return t(
         isAllHarvests ? 'imports.harvestCount' : 'logbook.activityCount',
-        buildCount(importedCount),
+        buildPluralValues(importedCount),
       );
     },
     formatPeriod({ firstDate, lastDate }) {

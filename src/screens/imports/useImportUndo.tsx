@@ -23,7 +23,7 @@ export function useImportUndo(
   onUndone?: () => void,
 ): ImportUndo {
   const { t } = useTranslation();
-  const { buildCount } = useImportFormat();
+  const { buildPluralValues } = useImportFormat();
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
   const [sendUndo, { isLoading, isSuccess }] = api.useUndoImportMutation();
@@ -49,7 +49,7 @@ export function useImportUndo(
         icon="arrow-undo-outline"
         isDestructive
         title={t('imports.undo.title')}
-        message={t('imports.undo.message', buildCount(importedCount))}
+        message={t('imports.undo.message', buildPluralValues(importedCount))}
         confirmLabel={t('imports.undo.action')}
         cancelLabel={t('imports.undo.cancel')}
         onConfirm={() => void undoImport(id)}

@@ -2,7 +2,6 @@
 
 from functools import cache
 
-from fastapi.concurrency import run_in_threadpool
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from cropkin.accounts.models import User
@@ -10,8 +9,8 @@ from cropkin.activities.models import ActivityType
 from cropkin.catalog.schemas import Language
 from cropkin.catalog.service import build_crop_index, load_crops, normalize_name
 from cropkin.exports import columns
-from cropkin.exports.csv_format import CsvColumn, write_csv
-from cropkin.exports.entries import Entry, fetch_entries
+from cropkin.exports.csv_format import CsvColumn, build_csv
+from cropkin.exports.entries import Entry, stream_entry_pages
 from cropkin.exports.schemas import LogbookExportQuery
 
 TYPE_NAMES = {
@@ -84,7 +83,7 @@ async def build_logbook_csv(
     session: AsyncSession, *, owner: User, query: LogbookExportQuery
 ) -> bytes:
     language = query.language or owner.language
-    entries = await fetch_entries(session, owner=owner, filters=query, language=language)
+    pages = stream_entry_pages(session, owner=owner, filters=query, language=language)
     if words := normalize_name(query.query).split():
-        entries = (entry for entry in entries if contains_words(entry, words))
-    return await run_in_threadpool(write_csv, LOGBOOK_COLUMNS, entries, language)
+        pages = ((entry for entry in page if contains_words(entry, words)) async for page in pages)
+    return await build_csv(LOGBOOK_COLUMNS, pages, language)

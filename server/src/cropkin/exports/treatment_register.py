@@ -4,15 +4,14 @@ from datetime import date, timedelta
 from decimal import Decimal
 from typing import Literal
 
-from fastapi.concurrency import run_in_threadpool
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from cropkin.accounts.models import User
 from cropkin.activities.models import ActivityType, QuantityUnit
 from cropkin.activities.schemas import ActivityFilters
 from cropkin.exports import columns
-from cropkin.exports.csv_format import CsvColumn, write_csv
-from cropkin.exports.entries import Entry, fetch_entries
+from cropkin.exports.csv_format import CsvColumn, build_csv
+from cropkin.exports.entries import Entry, stream_entry_pages
 from cropkin.exports.schemas import RegisterExportQuery
 
 M2_PER_HECTARE = 10_000
@@ -94,5 +93,5 @@ async def build_register_csv(
 ) -> bytes:
     language = query.language or owner.language
     filters = ActivityFilters.model_validate(dict(query) | {"type": [ActivityType.TREATMENT]})
-    entries = await fetch_entries(session, owner=owner, filters=filters, language=language)
-    return await run_in_threadpool(write_csv, REGISTER_COLUMNS, entries, language)
+    pages = stream_entry_pages(session, owner=owner, filters=filters, language=language)
+    return await build_csv(REGISTER_COLUMNS, pages, language)

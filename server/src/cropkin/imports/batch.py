@@ -6,18 +6,29 @@ from decimal import Decimal
 from uuid import UUID, uuid4
 from zoneinfo import ZoneInfo
 
-from pydantic_core import to_json
-from sqlalchemy import Text, bindparam, cast, column, func, insert, select
+from sqlalchemy import (
+    BigInteger,
+    Insert,
+    Text,
+    bindparam,
+    cast,
+    column,
+    func,
+    insert,
+    literal,
+    select,
+)
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from cropkin.accounts.records import allocate_revision
 from cropkin.activities.models import Activity, ActivityType, QuantityUnit
+from cropkin.core.schemas import convert_to_camel_case
+from cropkin.imports.conversion import ImportedActivity
 from cropkin.imports.schemas import ImportCropTotal, ImportTotals, ImportTypeTotal
 
 ROWS_PER_STATEMENT = 2_000
-INSERTED_COLUMNS = [item for item in Activity.__table__.columns if item.server_default is None]
-INSERTED_COLUMN_NAMES = [str(item.name) for item in INSERTED_COLUMNS]
+JSON_FIELD_NAMES = [*ImportedActivity.model_fields, *ImportedActivity.model_computed_fields]
 
 
 class ActivityBatch:
@@ -39,12 +50,8 @@ class ActivityBatch:
     def activity_count(self) -> int:
         return len(self.json_rows)
 
-    def add_activity(self, activity: Activity) -> None:
-        """activity.revision must be its index in the batch."""
-        activity.import_id = self.import_id
-        attributes = vars(activity)
-        values = {name: attributes.get(name) for name in INSERTED_COLUMN_NAMES}
-        self.json_rows.append(to_json(values))
+    def add_activity(self, activity: ImportedActivity) -> None:
+        self.json_rows.append(activity.model_dump_json(by_alias=True).encode())
         self.plot_ids.add(activity.plot_id)
         self.dates.add(activity.at.astimezone(self.zone).date())
         self.type_counts[activity.type] += 1
@@ -77,18 +84,31 @@ class ActivityBatch:
         )
 
 
+def build_insert_statement(*, owner_id: UUID, import_id: UUID) -> Insert:
+    """The parameters are json_rows, an array of ImportedActivity, and first_revision."""
+    json_columns = [
+        column(convert_to_camel_case(name), Activity.__table__.columns[name].type)
+        for name in JSON_FIELD_NAMES
+    ]
+    records = (
+        func.jsonb_to_recordset(cast(bindparam("json_rows", type_=Text), JSONB))
+        .table_valued(*json_columns)
+        .render_derived(with_types=True)
+    )
+    revision = bindparam("first_revision", type_=BigInteger) + func.row_number().over() - 1
+    return insert(Activity).from_select(
+        [*JSON_FIELD_NAMES, "owner_id", "import_id", "revision"],
+        select(*records.c, literal(owner_id), literal(import_id), revision),
+    )
+
+
 async def insert_batch(session: AsyncSession, batch: ActivityBatch, *, owner_id: UUID) -> None:
     """Give each activity its own revision, because sync pages are ranges of revisions."""
     last_revision = await allocate_revision(session, owner_id=owner_id, count=batch.activity_count)
     first_revision = last_revision - batch.activity_count + 1
-    records = (
-        func.jsonb_to_recordset(cast(bindparam("json_rows", type_=Text), JSONB))
-        .table_valued(*(column(item.name, item.type) for item in INSERTED_COLUMNS))
-        .render_derived(with_types=True)
-    )
-    values = [item + first_revision if item.name == "revision" else item for item in records.c]
-    statement = insert(Activity).from_select(INSERTED_COLUMN_NAMES, select(*values))
+    statement = build_insert_statement(owner_id=owner_id, import_id=batch.import_id)
     connection = await session.connection()
     for start in range(0, batch.activity_count, ROWS_PER_STATEMENT):
-        json_rows = b",".join(batch.json_rows[start : start + ROWS_PER_STATEMENT])
-        await connection.execute(statement, {"json_rows": f"[{json_rows.decode()}]"})
+        json_rows = b",".join(batch.json_rows[start : start + ROWS_PER_STATEMENT]).decode()
+        parameters = {"json_rows": f"[{json_rows}]", "first_revision": first_revision + start}
+        await connection.execute(statement, parameters)

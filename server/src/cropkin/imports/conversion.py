@@ -7,12 +7,13 @@ from textwrap import shorten
 from uuid import uuid4
 from zoneinfo import ZoneInfo
 
-from pydantic import ValidationError
+from pydantic import ValidationError, computed_field
 
 from cropkin.accounts.models import User
-from cropkin.activities.models import Activity, ActivityType, QuantityUnit
+from cropkin.activities.models import ActivityType, QuantityUnit
 from cropkin.activities.schemas import ActivityCreate
-from cropkin.activities.service import build_activity
+from cropkin.activities.service import sum_costs
+from cropkin.activities.validation import validate_activity
 from cropkin.core import limits
 from cropkin.core.errors import InvalidFieldError
 from cropkin.imports.crops import CropResolver
@@ -44,6 +45,15 @@ ROW_ERROR_CODES = {
 }
 
 
+class ImportedActivity(ActivityCreate):
+    """Used instead of Activity, whose construction takes longer than the validation."""
+
+    @computed_field  # type: ignore[prop-decorator]
+    @property
+    def cost_eur(self) -> Decimal:
+        return sum_costs(self.costs)
+
+
 def build_row_error(validation_code: str, location: tuple[int | str, ...]) -> RowError:
     fields = (FIELDS_BY_ATTRIBUTE.get(str(part)) for part in location)
     code = ROW_ERROR_CODES.get(validation_code, RowErrorCode.INVALID_VALUE)
@@ -62,7 +72,9 @@ def build_cost_lines(record: SourceRecord) -> list[dict[str, object]]:
     if not record.cost_eur:
         return []
     # The logbook export joins the labels of all cost lines, which can exceed one label's length.
-    label = shorten(record.cost_label, limits.MAX_LABEL_LENGTH, placeholder="…")
+    label = record.cost_label and shorten(
+        record.cost_label, limits.MAX_LABEL_LENGTH, placeholder="…"
+    )
     return [{"label": label, "amount_eur": record.cost_eur}]
 
 
@@ -88,7 +100,7 @@ class RecordConverter:
         weight_g = self.crops.require_item_weight_g(row, crop_id=crop_id, unit=unit)
         return value * weight_g / 1000, QuantityUnit.KILOGRAM, None if value % 1 else int(value)
 
-    def convert_record(self, row: Row, record: SourceRecord, *, revision: int) -> Activity:
+    def convert_record(self, row: Row, record: SourceRecord) -> ImportedActivity:
         crop_id, chosen_variety = None, None
         if record.crop_name:
             crop_id, chosen_variety = self.crops.resolve_crop(row, record.crop_name)
@@ -115,10 +127,11 @@ class RecordConverter:
             "note": record.note,
         }
         try:
-            fields = ActivityCreate.model_validate(values)
-            return build_activity(fields, owner_id=self.owner.id, revision=revision)
+            activity = ImportedActivity.model_validate(values)
+            validate_activity(activity)
         except ValidationError as error:
             details = error.errors()[0]
             raise build_row_error(details["type"], details["loc"]) from error
         except InvalidFieldError as error:
             raise build_row_error(error.code, (error.fields[0].field,)) from error
+        return activity

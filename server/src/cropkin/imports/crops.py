@@ -4,6 +4,7 @@ import re
 from collections.abc import Mapping
 from decimal import Decimal
 from difflib import get_close_matches
+from functools import cache
 
 from cropkin.catalog.schemas import Language
 from cropkin.catalog.service import build_crop_index, load_crops, normalize_name
@@ -64,6 +65,7 @@ class CropResolver:
         self.catalog_ids = build_crop_index(self.language)
         self.known_ids = {**custom_crops, **self.catalog_ids}
         self.first_spellings: dict[str, str] = {}
+        self.normalize_name = cache(normalize_name)
         self.choices = {normalize_name(choice.name): choice for choice in cells.options.crops}
         self.item_weights_g = {
             (normalize_name(item.crop), item.unit): item.weight_g
@@ -71,12 +73,12 @@ class CropResolver:
         }
 
     def find_crop_id(self, name: str) -> str | None:
-        crop_id = self.known_ids.get(normalize_name(name))
+        crop_id = self.known_ids.get(self.normalize_name(name))
         return crop_id or self.catalog_ids.get(normalize_keyword(name))
 
     def register_spelling(self, name: str) -> str:
         """Return the first spelling of name, which becomes the id of a custom crop."""
-        key = normalize_name(name)
+        key = self.normalize_name(name)
         is_full = len(self.first_spellings) >= limits.MAX_IMPORT_NEW_NAMES
         if is_full and key not in self.first_spellings:
             raise RowError(RowErrorCode.TOO_MANY_NAMES, ImportField.CROP)
@@ -84,7 +86,7 @@ class CropResolver:
 
     def resolve_crop(self, row: Row, name: str) -> tuple[str, str | None]:
         """Return the crop id and the chosen variety. Without a choice, name is a custom crop."""
-        choice = self.choices.get(normalize_name(name))
+        choice = self.choices.get(self.normalize_name(name))
         crop_id = self.find_crop_id(name)
         if crop_id is None:
             crop_id = self.register_spelling(name)

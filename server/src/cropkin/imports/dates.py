@@ -48,6 +48,8 @@ MONTH_NAME_DATE = re.compile(
     rf"|[a-z]+\.? {DAY}"
     rf"|\d{{4}}[-/ ][a-z]+[-/ ]{DAY})(?:{TIME_SUFFIX})?"
 )
+# The common form, which does not need the much slower dateutil.
+ISO_DATE = re.compile(r"\d{4}-\d\d-\d\d(?: \d\d:\d\d(?::\d\d)?)?")
 YEAR_FIRST_DATE = re.compile(r"\d{4}([-/. ])(?:0?[1-9]|1[0-2])\1\d|\d{8}$")
 # The day numbers of the years 1954 to 2064.
 SERIAL_DATE = re.compile(r"[2-5]\d{4}(?:[.,]\d+)?")
@@ -119,6 +121,8 @@ def parse_date(date_text: str, order: DateOrder) -> datetime:
     if match := NUMERIC_DATE.fullmatch(date_text):
         # dateutil treats dayfirst as a hint, and would swap an impossible month silently.
         date_text = f"{build_numeric_date(match, order)}{match['time'] or ''}"
+    if ISO_DATE.fullmatch(date_text):
+        return datetime.fromisoformat(date_text)
     if YEAR_FIRST_DATE.match(date_text):
         return parse_with_default(date_text, date.min)
 

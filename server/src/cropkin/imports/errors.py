@@ -10,6 +10,8 @@ class RowErrorCode(StrEnum):
     REPEATED_HEADER = auto()
     TOTAL_ROW = auto()
     TOO_MANY_CELLS = auto()
+    SPLIT_NUMBER = auto()
+    ADJACENT_TABLE = auto()
     MISSING_VALUE = auto()
     INVALID_VALUE = auto()
     INVALID_DATE = auto()
@@ -29,13 +31,19 @@ class RowError(Exception):
     """Excludes one row from the import."""
 
     def __init__(
-        self, code: RowErrorCode, field: ImportField | None = None, column_index: int | None = None
+        self,
+        code: RowErrorCode,
+        field: ImportField | None = None,
+        column_index: int | None = None,
+        *,
+        value: str | None = None,
     ) -> None:
-        """column_index defaults to the primary column of field."""
+        """column_index defaults to the primary column of field, and value to its cell."""
         super().__init__(code)
         self.code = code
         self.field = field
         self.column_index = column_index
+        self.value = value
 
 
 class FileError(InvalidFieldError):

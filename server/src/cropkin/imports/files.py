@@ -6,20 +6,18 @@ from collections.abc import Iterator
 from io import StringIO
 from itertools import islice
 
-from bs4 import UnicodeDammit
-
 from cropkin.core import limits
 from cropkin.core.errors import InvalidFieldError
+from cropkin.imports.encodings import decode_text, list_encoding_samples
 from cropkin.imports.errors import EmptyFileError, FileTooLargeError, UnsupportedFileError
 from cropkin.imports.headers import HEADER_SEARCH_ROW_COUNT, MAX_READ_ROW_COUNT, find_header_fields
+from cropkin.imports.options import CodePage, ImportOptions
 from cropkin.imports.rows import Sheet, iterate_rows
 from cropkin.imports.workbooks import read_workbook
 
 ZIP_SIGNATURE = b"PK\x03\x04"
 # XLS or an encrypted XLSX, and PDF.
 UNSUPPORTED_SIGNATURES = (b"\xd0\xcf\x11\xe0", b"%PDF")
-# Tried in order on a file without a byte order mark. Statistical detectors misread short files.
-EXCEL_ENCODINGS = ["utf-8", "windows-1252"]
 # The comma is last, so that it loses a tie: it may be the decimal separator.
 DELIMITERS = "\t;|,"
 DELIMITER_SAMPLE_LENGTH = 32_768
@@ -52,18 +50,19 @@ def iterate_csv_records(text: str, delimiter: str) -> Iterator[list[str]]:
         ) from error
 
 
-def read_text_file(content: bytes) -> Sheet:
-    decoded = UnicodeDammit(content, user_encodings=EXCEL_ENCODINGS)
-    text = decoded.unicode_markup
-    if text is None or decoded.contains_replacement_characters:
-        raise UnsupportedFileError
+def read_text_file(content: bytes, chosen_encoding: CodePage | None) -> Sheet:
+    text, encoding = decode_text(content, chosen_encoding)
     sample = text[:DELIMITER_SAMPLE_LENGTH]
     delimiter = max(DELIMITERS, key=lambda candidate: score_delimiter(sample, candidate))
     rows = iterate_rows(iterate_csv_records(text, delimiter))
-    return Sheet(list(islice(rows, MAX_READ_ROW_COUNT)), delimiter=delimiter)
+    return Sheet(
+        list(islice(rows, MAX_READ_ROW_COUNT)),
+        delimiter=delimiter,
+        encoding_samples=list_encoding_samples(content, encoding),
+    )
 
 
-def read_sheet(content: bytes, *, sheet_name: str | None) -> Sheet:
+def read_sheet(content: bytes, options: ImportOptions) -> Sheet:
     if len(content) > limits.MAX_IMPORT_BYTES:
         raise FileTooLargeError(max_bytes=limits.MAX_IMPORT_BYTES)
     if not content:
@@ -71,5 +70,5 @@ def read_sheet(content: bytes, *, sheet_name: str | None) -> Sheet:
     if content.startswith(UNSUPPORTED_SIGNATURES):
         raise UnsupportedFileError
     if content.startswith(ZIP_SIGNATURE):
-        return read_workbook(content, sheet_name=sheet_name)
-    return read_text_file(content)
+        return read_workbook(content, sheet_name=options.sheet_name)
+    return read_text_file(content, options.encoding)

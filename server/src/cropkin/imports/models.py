@@ -24,7 +24,7 @@ class Import(Base):
     first_date: Mapped[date]
     last_date: Mapped[date]
     created_plot_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid))
-    # In a table with the same fingerprint, row_numbers are skipped whatever the options.
+    # In a sheet with the same fingerprint, row_numbers (Row.key) are skipped whatever the options.
     table_fingerprint: Mapped[int] = mapped_column(BigInteger)
     row_numbers: Mapped[list[int]] = mapped_column(JSONB, deferred=True)
     # In any other table, each of these skips one row with the same values.

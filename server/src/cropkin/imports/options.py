@@ -70,6 +70,14 @@ STANDARD_UNITS_BY_TYPE = {
 }
 
 
+class CodePage(StrEnum):
+    """The encodings of Excel's "CSV", "CSV (Macintosh)" and "CSV (MS-DOS)" formats."""
+
+    WINDOWS = "cp1252"
+    MACINTOSH = "mac-roman"
+    MS_DOS = "cp850"
+
+
 class DateOrder(StrEnum):
     DAY_FIRST = auto()
     MONTH_FIRST = auto()
@@ -78,6 +86,13 @@ class DateOrder(StrEnum):
 class DecimalSeparator(StrEnum):
     POINT = auto()
     COMMA = auto()
+
+
+class SplitNumberReading(StrEnum):
+    """The meaning of an unquoted 1,5 in a comma-separated file."""
+
+    ONE_NUMBER = auto()
+    TWO_CELLS = auto()
 
 
 class LaborUnit(StrEnum):
@@ -116,11 +131,13 @@ class PlotChoice(Schema):
 
 class ImportOptions(Schema):
     sheet_name: str | None = None
+    encoding: CodePage | None = None
     columns: list[ColumnChoice] = Field(
         default=[], description="A column that is not listed keeps its guess."
     )
     date_order: DateOrder | None = None
     decimal_separator: DecimalSeparator | None = None
+    split_number: SplitNumberReading | None = None
     labor_unit: LaborUnit | None = None
     default_date: CalendarDate | None = None
     default_year: Year | None = None

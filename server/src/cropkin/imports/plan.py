@@ -1,28 +1,33 @@
 """Decides the outcome of every row. It has no database access, and runs off the event loop."""
 
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass
+from itertools import chain
 from typing import NamedTuple
 
 from cropkin.accounts.models import User
-from cropkin.activities.models import Activity
-from cropkin.core import limits
 from cropkin.imports.batch import ActivityBatch
-from cropkin.imports.conversion import RecordConverter
+from cropkin.imports.conversion import ImportedActivity, RecordConverter
 from cropkin.imports.crops import CropResolver
+from cropkin.imports.error_log import ErrorLog
 from cropkin.imports.errors import RowError, RowErrorCode
+from cropkin.imports.fingerprints import (
+    Fingerprints,
+    calculate_record_fingerprints,
+    calculate_sheet_fingerprint,
+)
 from cropkin.imports.models import Import
 from cropkin.imports.options import ImportField, ImportRequest
 from cropkin.imports.plots import NewPlot, PlotResolver
 from cropkin.imports.questions import QuestionLog
 from cropkin.imports.readers.cells import CellReader
-from cropkin.imports.readers.records import Fingerprints, RecordReader, SourceRecord
+from cropkin.imports.readers.layout import LayoutReader
+from cropkin.imports.readers.records import RecordReader, SourceRecord
 from cropkin.imports.repeats import RepeatFilter
-from cropkin.imports.rows import Row, calculate_fingerprint
+from cropkin.imports.rows import Row
 from cropkin.imports.schemas import (
     ImportPreviewRow,
     ImportResult,
-    ImportRowError,
     QuestionKind,
     QuestionStatus,
 )
@@ -32,7 +37,6 @@ from cropkin.plots.models import Plot
 PREVIEW_ROW_COUNT = 20
 # A table without any of these has not been recognized.
 IDENTIFYING_FIELDS = {ImportField.CROP, ImportField.QUANTITY, ImportField.TYPE}
-NON_RECORD_CODES = {RowErrorCode.TOTAL_ROW, RowErrorCode.REPEATED_HEADER}
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -68,43 +72,29 @@ class ImportPlan:
             cells, language=account.owner.language, custom_crops=account.custom_crops
         )
 
-        self.table_fingerprint = calculate_fingerprint(self.sheet.rows)
-        self.known_row_numbers: set[int] = set()
+        self.table_fingerprint = calculate_sheet_fingerprint(self.sheet, request.content)
+        self.imported_row_keys: set[int] = set()
         self.other_imports: list[Import] = []
         for earlier_import in account.imports:
             if earlier_import.table_fingerprint == self.table_fingerprint:
-                self.known_row_numbers.update(earlier_import.row_numbers)
+                self.imported_row_keys.update(earlier_import.row_numbers)
             else:
                 self.other_imports.append(earlier_import)
 
         self.batch = ActivityBatch(time_zone=account.owner.time_zone)
-        self.fingerprints_by_row_number: dict[int, Fingerprints] = {}
+        self.fingerprints_by_row_key: dict[int, Fingerprints] = {}
         self.preview_rows: list[ImportPreviewRow] = []
-        self.errors: list[ImportRowError] = []
+        self.errors = ErrorLog()
         self.skipped_count = 0
 
-    def add_preview_row(self, row: Row, activity: Activity) -> None:
+    def add_preview_row(self, row: Row, activity: ImportedActivity) -> None:
         context = {"row": row.number, "plot_name": self.plots.names_by_id[activity.plot_id]}
-        self.preview_rows.append(ImportPreviewRow.model_validate(vars(activity) | context))
+        self.preview_rows.append(ImportPreviewRow.model_validate(activity.model_dump() | context))
 
     def add_error(self, table: Table, row: Row, error: RowError) -> None:
         # In a pending row, the error may come from a placeholder.
-        if self.questions.is_pending(row):
-            return
-        index = error.column_index
-        if index is None and error.field:
-            index = table.get_primary_index(error.field)
-        header = "" if index is None else table.section.headers[index]
-        value = row.get_cell(index) if error.field else " ".join(row.list_texts())
-        self.errors.append(
-            ImportRowError(
-                row=row.number,
-                code=error.code,
-                field=error.field,
-                column=header or None,
-                value=str(value)[: limits.MAX_LABEL_LENGTH] or None,
-            )
-        )
+        if not self.questions.is_pending(row):
+            self.errors.record_error(table, row, error)
 
     def add_record(self, parsed_row: ParsedRow, repeats: RepeatFilter) -> None:
         table, converter, row, record, fingerprints = parsed_row
@@ -112,20 +102,22 @@ class ImportPlan:
             self.skipped_count += 1
             return
         try:
-            activity = converter.convert_record(row, record, revision=self.batch.activity_count)
+            activity = converter.convert_record(row, record)
         except RowError as error:
             self.add_error(table, row, error)
             return
         if not self.questions.is_pending(row):
             self.batch.add_activity(activity)
-            self.fingerprints_by_row_number[row.number] = fingerprints
+            self.fingerprints_by_row_key[row.key] = fingerprints
             if len(self.preview_rows) < PREVIEW_ROW_COUNT:
                 self.add_preview_row(row, activity)
 
     def parse_rows(self, table: Table) -> Iterator[ParsedRow]:
         """Count each row that is not yielded as exactly one of skipped, pending or an error."""
         options = self.request.options
-        reader = RecordReader(CellReader(table, options, self.questions), self.request)
+        cells = CellReader(table, options, self.questions)
+        layout = LayoutReader(cells)
+        reader = RecordReader(cells, self.request)
         converter = RecordConverter(self.account.owner, self.crops, self.plots, reader.measures)
         is_recognized = (
             options.columns or IDENTIFYING_FIELDS & self.first_table.column_indexes.keys()
@@ -135,33 +127,29 @@ class ImportPlan:
         for row in table.section.later_header_rows:
             self.add_error(table, row, RowError(RowErrorCode.REPEATED_HEADER))
         for row in table.rows:
-            if self.sheet.has_alternatives:
+            if self.sheet.has_several_dated_sheets:
                 self.questions.require_answer(
                     row, QuestionKind.SHEET_NAME, options.sheet_name, placeholder=""
                 )
             activity_id = table.get_cell(row, ImportField.ACTIVITY_ID)
-            if row.number in self.known_row_numbers or activity_id in self.account.activity_ids:
+            if row.key in self.imported_row_keys or activity_id in self.account.activity_ids:
                 if not self.questions.is_pending(row):
                     self.skipped_count += 1
             elif not is_recognized:
                 self.questions.record_question(row, QuestionKind.COLUMNS, QuestionStatus.REQUIRED)
             else:
                 try:
-                    table.check_row_layout(row)
-                    record = reader.read_record(row)
+                    record = reader.read_record(layout.align_row(row))
                 except RowError as error:
                     self.add_error(table, row, error)
                 else:
-                    yield ParsedRow(table, converter, row, record, record.calculate_fingerprints())
+                    fingerprints = calculate_record_fingerprints(record)
+                    yield ParsedRow(table, converter, row, record, fingerprints)
 
     def list_source_fingerprints(self) -> list[int]:
         """Return [] for a file that is imported whole: under other defaults, its rows are new."""
-        is_partial = self.skipped_count or any(
-            error.code not in NON_RECORD_CODES for error in self.errors
-        )
-        return (
-            [row.source for row in self.fingerprints_by_row_number.values()] if is_partial else []
-        )
+        is_partial = self.skipped_count or self.errors.has_unread_records
+        return [row.source for row in self.fingerprints_by_row_key.values()] if is_partial else []
 
     def list_new_plots(self) -> list[NewPlot]:
         return [plot for plot in self.plots.new_plots.values() if plot.id in self.batch.plot_ids]
@@ -171,11 +159,14 @@ class ImportPlan:
             id=None,
             imported_count=self.batch.activity_count,
             skipped_count=self.skipped_count,
-            pending_count=len(self.questions.pending_row_numbers),
-            errors=sorted(self.errors, key=lambda error: error.row),
+            pending_count=len(self.questions.pending_row_keys),
+            error_count=self.errors.error_count,
+            errors=self.errors.list_errors(),
+            error_groups=self.errors.list_groups(),
             questions=self.questions.list_questions(),
             sheet_names=list(self.sheet.workbook_sheet_names),
             sheet_name=self.sheet.name,
+            encoding_samples=list(self.sheet.encoding_samples),
             columns=list(self.first_table.describe_columns()),
             totals=self.batch.build_totals(),
             preview_rows=self.preview_rows,
@@ -188,8 +179,13 @@ def build_plan(
     tables: Sequence[Table], request: ImportRequest, account: AccountSnapshot
 ) -> ImportPlan:
     plan = ImportPlan(tables[0], request, account)
-    parsed_rows = [parsed_row for table in tables for parsed_row in plan.parse_rows(table)]
-    repeats = RepeatFilter(plan.other_imports, (row.fingerprints for row in parsed_rows))
+    parsed_rows: Iterable[ParsedRow] = chain.from_iterable(map(plan.parse_rows, tables))
+    file_fingerprints = []
+    # Only the check for a corrected file needs all records in memory at once.
+    if any(earlier_import.source_fingerprints for earlier_import in plan.other_imports):
+        parsed_rows = list(parsed_rows)
+        file_fingerprints = [row.fingerprints for row in parsed_rows]
+    repeats = RepeatFilter(plan.other_imports, file_fingerprints)
     for parsed_row in parsed_rows:
         plan.add_record(parsed_row, repeats)
     return plan

@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from decimal import Decimal
+from functools import cache
 from uuid import UUID, uuid4
 
 from cropkin.core import limits
@@ -32,6 +33,7 @@ class PlotResolver:
         self.existing_ids = {normalize_keyword(plot.name): plot.id for plot in reversed(plots)}
         self.names_by_id = {plot.id: plot.name for plot in plots}
         self.choices = {normalize_keyword(item.name): item for item in cells.options.plots}
+        self.normalize_keyword = cache(normalize_keyword)
         self.new_plots: dict[str, NewPlot] = {}
 
     def build_new_plot(
@@ -45,7 +47,7 @@ class PlotResolver:
         return NewPlot(uuid4(), name, area_m2)
 
     def resolve_plot_id(self, row: Row, name: str, measures: MeasureReader) -> UUID:
-        key = normalize_keyword(name)
+        key = self.normalize_keyword(name)
         choice = self.choices.get(key)
         if choice and choice.plot_id:
             self.questions.record_question(

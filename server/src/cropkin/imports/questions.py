@@ -1,10 +1,11 @@
 from typing import TypeVar
 
-from cropkin.imports.options import ImportUnit
+from cropkin.imports.options import DateOrder, DecimalSeparator, ImportUnit
 from cropkin.imports.rows import Row
 from cropkin.imports.schemas import ImportQuestion, QuestionKind, QuestionStatus
 
 AnswerT = TypeVar("AnswerT")
+FormatT = TypeVar("FormatT", DateOrder, DecimalSeparator)
 
 
 class QuestionLog:
@@ -14,7 +15,7 @@ class QuestionLog:
         self.questions: dict[
             tuple[QuestionKind, str | None, ImportUnit | None], ImportQuestion
         ] = {}
-        self.pending_row_numbers: set[int] = set()
+        self.pending_row_keys: set[int] = set()
 
     def record_question(
         self,
@@ -25,6 +26,7 @@ class QuestionLog:
         subject: str | None = None,
         unit: ImportUnit | None = None,
         sample: str | None = None,
+        inferred_answer: DateOrder | DecimalSeparator | None = None,
     ) -> ImportQuestion:
         question = self.questions.get((kind, subject, unit))
         if question is None:
@@ -34,6 +36,7 @@ class QuestionLog:
                 subject=subject,
                 unit=unit,
                 sample=sample,
+                inferred_answer=inferred_answer,
                 suggested_crop=None,
                 suggested_variety=None,
                 first_row=row.number,
@@ -42,8 +45,8 @@ class QuestionLog:
         question.row_count += 1
         if status is QuestionStatus.REQUIRED:
             # Earlier rows may have recorded the same question as optional.
-            question.status = status
-            self.pending_row_numbers.add(row.number)
+            question.status, question.inferred_answer = status, None
+            self.pending_row_keys.add(row.key)
         return question
 
     def require_answer(
@@ -69,20 +72,22 @@ class QuestionLog:
         self,
         row: Row,
         kind: QuestionKind,
-        answer: AnswerT | None,
+        answer: FormatT | None,
         *,
-        inferred: AnswerT | None,
-        placeholder: AnswerT,
+        inferred: FormatT | None,
+        placeholder: FormatT,
         sample: str,
-    ) -> AnswerT:
+    ) -> FormatT:
         """Like require_answer, but inferred makes the question optional."""
         if answer is None and inferred is not None:
-            self.record_question(row, kind, QuestionStatus.OPTIONAL, sample=sample)
+            self.record_question(
+                row, kind, QuestionStatus.OPTIONAL, sample=sample, inferred_answer=inferred
+            )
             return inferred
         return self.require_answer(row, kind, answer, placeholder=placeholder, sample=sample)
 
     def is_pending(self, row: Row) -> bool:
-        return row.number in self.pending_row_numbers
+        return row.key in self.pending_row_keys
 
     def list_questions(self) -> list[ImportQuestion]:
         kinds = list(QuestionKind)

@@ -3,8 +3,8 @@
 from collections import Counter
 from collections.abc import Iterable, Sequence
 
+from cropkin.imports.fingerprints import Fingerprints
 from cropkin.imports.models import Import
-from cropkin.imports.readers.records import Fingerprints
 
 
 class RepeatFilter:

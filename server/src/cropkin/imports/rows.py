@@ -5,13 +5,11 @@ import unicodedata
 from collections.abc import Iterable, Iterator, Mapping, Sequence
 from datetime import time, timedelta
 from decimal import Decimal
-from hashlib import blake2b
 from typing import NamedTuple
-
-from pydantic_core import to_json
 
 from cropkin.core import limits
 from cropkin.imports.errors import FileError, FileTooLargeError, TooManyRowsError
+from cropkin.imports.schemas import EncodingSample
 
 MAX_SPREADSHEET_ROW_NUMBER = 1_048_576
 # A workbook stores a repeated string once, so its cells can hold more text than its XML.
@@ -27,6 +25,13 @@ MergedRanges = Mapping[tuple[int, int], int]
 class Row(NamedTuple):
     number: int
     cells: list[Cell]
+    # The sheet column of cells[0]. It is above 0 in a table to the right of another.
+    column_offset: int = 0
+
+    @property
+    def key(self) -> int:
+        """Unique in the sheet, whereas adjacent tables share their row numbers."""
+        return self.column_offset * MAX_SPREADSHEET_ROW_NUMBER + self.number
 
     def get_cell(self, index: int | None) -> Cell:
         return self.cells[index] if index is not None and index < len(self.cells) else ""
@@ -38,16 +43,17 @@ class Row(NamedTuple):
 class Sheet(NamedTuple):
     rows: list[Row]
     delimiter: str | None = None
+    encoding_samples: Sequence[EncodingSample] = ()
     name: str | None = None
     workbook_sheet_names: Sequence[str] = ()
-    # True when several sheets of the workbook hold dated records.
-    has_alternatives: bool = False
+    has_several_dated_sheets: bool = False
     merged_ranges: MergedRanges | None = None
 
 
 def clean_text(text: str) -> str:
-    visible_text = INVISIBLE_CHARACTERS.sub("", text).replace("\r\n", "\n").replace("\r", "\n")
-    return unicodedata.normalize("NFC", visible_text).strip()
+    if not text.isprintable():
+        text = INVISIBLE_CHARACTERS.sub("", text).replace("\r\n", "\n").replace("\r", "\n")
+    return unicodedata.normalize("NFC", text).strip()
 
 
 def convert_cell(value: object) -> Cell:
@@ -85,14 +91,9 @@ def iterate_rows(records: Iterable[Sequence[object]]) -> Iterator[Row]:
                 f"row {number} has more than {limits.MAX_IMPORT_COLUMNS} columns",
             )
         row = Row(number, [convert_cell(value) for value in record[: limits.MAX_IMPORT_COLUMNS]])
-        texts = row.list_texts()
-        character_count += len(record) + sum(map(len, texts))
+        text = "".join(map(str, row.cells))
+        character_count += len(record) + len(text)
         if character_count > MAX_CHARACTER_COUNT:
             raise FileTooLargeError(max_bytes=MAX_CHARACTER_COUNT)
-        if any(text.strip("-") for text in texts):
+        if text.strip("-"):
             yield row
-
-
-def calculate_fingerprint(value: object) -> int:
-    """Return a hash of the JSON form of value that fits a PostgreSQL bigint."""
-    return int.from_bytes(blake2b(to_json(value), digest_size=8).digest(), signed=True)

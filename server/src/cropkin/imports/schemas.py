@@ -8,7 +8,9 @@ from cropkin.activities.models import ActivityType, QuantityUnit
 from cropkin.core.schemas import JsonDecimal, Schema
 from cropkin.gamification.schemas import EarnedBadge
 from cropkin.imports.errors import RowErrorCode
-from cropkin.imports.options import ImportField, ImportUnit
+from cropkin.imports.options import CodePage, DateOrder, DecimalSeparator, ImportField, ImportUnit
+
+MAX_DETAILED_ERROR_COUNT = 1_000
 
 
 class QuestionKind(StrEnum):
@@ -18,6 +20,7 @@ class QuestionKind(StrEnum):
     COLUMNS = auto()
     DATE_ORDER = auto()
     DECIMAL_SEPARATOR = auto()
+    SPLIT_NUMBER = auto()
     LABOR_UNIT = auto()
     DEFAULT_TYPE = auto()
     DEFAULT_PLOT = auto()
@@ -46,10 +49,19 @@ class ImportQuestion(Schema):
     )
     unit: ImportUnit | None = Field(description="What an `item_weight` question counts.")
     sample: str | None = Field(description="The first ambiguous cell.")
+    inferred_answer: DateOrder | DecimalSeparator | None = Field(
+        description="What the rest of the file implies. It applies while the status is `optional`."
+    )
     suggested_crop: str | None = Field(description="Applied only when sent in options.crops.")
     suggested_variety: str | None
     first_row: int
     row_count: int
+
+
+class EncodingSample(Schema):
+    encoding: CodePage
+    text: str
+    is_used: bool
 
 
 class ImportColumn(Schema):
@@ -66,6 +78,13 @@ class ImportRowError(Schema):
     field: ImportField | None
     column: str | None = Field(description="The header of the column.")
     value: str | None
+
+
+class ImportErrorGroup(Schema):
+    """The rows whose errors have the same code and field."""
+
+    first_error: ImportRowError
+    rows: list[int]
 
 
 class ImportPreviewRow(Schema):
@@ -110,10 +129,15 @@ class ImportResult(Schema):
     imported_count: int = Field(description="In a dry run, the rows that are ready to import.")
     skipped_count: int = Field(description="The rows that are already in the logbook.")
     pending_count: int = Field(description="The rows that depend on a required question.")
-    errors: list[ImportRowError]
+    error_count: int
+    errors: list[ImportRowError] = Field(description=f"At most {MAX_DETAILED_ERROR_COUNT}, by row.")
+    error_groups: list[ImportErrorGroup] = Field(description="Lists every row in errorCount.")
     questions: list[ImportQuestion]
     sheet_names: list[str] = Field(description="Empty for a text file.")
     sheet_name: str | None
+    encoding_samples: list[EncodingSample] = Field(
+        description="One word in each possible encoding. Empty when the encoding is certain."
+    )
     columns: list[ImportColumn]
     totals: ImportTotals = Field(description="Of the rows in importedCount.")
     preview_rows: list[ImportPreviewRow]

@@ -90,13 +90,14 @@ def fill_merged_cells(
     """Copy the top cell of each range down the columns in indexes."""
     if not ranges:
         return rows
-    filled_rows = [Row(row.number, row.cells.copy()) for row in rows]
+    filled_rows = [row._replace(cells=row.cells.copy()) for row in rows]
     for index in indexes:
         top_cell: Cell = ""
         last_number = 0
         for row in filled_rows:
             if row.number > last_number:
-                top_cell, last_number = row.get_cell(index), ranges.get((row.number, index), 0)
+                top_cell = row.get_cell(index)
+                last_number = ranges.get((row.number, row.column_offset + index), 0)
             else:
                 row.cells.extend([""] * (index + 1 - len(row.cells)))
                 row.cells[index] = top_cell

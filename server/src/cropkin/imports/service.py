@@ -58,9 +58,7 @@ async def plan_import(session: AsyncSession, *, owner: User, request: ImportRequ
     plot_ids = {request.default_plot_id, *(choice.plot_id for choice in request.options.plots)}
     for plot_id in filter(None, plot_ids):
         await get_owned_record(session, Plot, owner_id=owner.id, record_id=plot_id)
-    sheet = await run_in_threadpool(
-        read_sheet, request.content, sheet_name=request.options.sheet_name
-    )
+    sheet = await run_in_threadpool(read_sheet, request.content, request.options)
     tables = await run_in_threadpool(build_tables, sheet, request.options.columns)
     has_activity_ids = any(ImportField.ACTIVITY_ID in table.column_indexes for table in tables)
     account = await fetch_account_snapshot(session, owner=owner, with_activity_ids=has_activity_ids)
@@ -127,8 +125,8 @@ async def run_import(session: AsyncSession, *, owner: User, request: ImportReque
             last_date=result.totals.last_date,
             created_plot_ids=[plot.id for plot in plan.list_new_plots()],
             table_fingerprint=plan.table_fingerprint,
-            row_numbers=list(plan.fingerprints_by_row_number),
-            row_fingerprints=[row.resolved for row in plan.fingerprints_by_row_number.values()],
+            row_numbers=list(plan.fingerprints_by_row_key),
+            row_fingerprints=[row.resolved for row in plan.fingerprints_by_row_key.values()],
             source_fingerprints=plan.list_source_fingerprints(),
         )
     )

@@ -1,12 +1,13 @@
 """The data rows below one header, with a field assigned to each column."""
 
-import re
 from collections.abc import Iterator, Mapping, Sequence
 from dataclasses import dataclass
-from itertools import islice, pairwise
+from functools import cached_property
+from itertools import chain, islice
 
 from cropkin.core import limits
 from cropkin.core.errors import InvalidFieldError
+from cropkin.imports.adjacent_tables import split_adjacent_tables
 from cropkin.imports.columns import (
     SAMPLE_SEARCH_COUNT,
     ColumnIndexes,
@@ -16,23 +17,16 @@ from cropkin.imports.columns import (
 from cropkin.imports.errors import (
     EmptyFileError,
     FileError,
-    RowError,
-    RowErrorCode,
     TooManyRowsError,
 )
-from cropkin.imports.headers import MAX_READ_ROW_COUNT, UNIT_WORDS
+from cropkin.imports.headers import MAX_READ_ROW_COUNT
 from cropkin.imports.options import ColumnChoice, ImportField
 from cropkin.imports.rows import Cell, Row, Sheet
 from cropkin.imports.schemas import ImportColumn
 from cropkin.imports.sections import Section, fill_merged_cells, split_sections
-from cropkin.imports.vocabulary import EMPTY_KEYWORDS, normalize_keyword
 
 SAMPLE_COUNT = 3
 MAX_TABLE_COUNT = 500
-# After a crop name, "moyenne" is a size.
-TOTAL_LABEL = re.compile(
-    r"\b(?:(?:sub)?totals?|totaux|sum|somme|cumul|average|^mean|^moyenne)\b", re.IGNORECASE
-)
 # Copying one of these down a merged range would multiply its total.
 SUMMED_FIELDS = {
     ImportField.QUANTITY,
@@ -41,11 +35,6 @@ SUMMED_FIELDS = {
     ImportField.LABOR,
     ImportField.COST,
 }
-
-
-def is_remark(cell: Cell) -> bool:
-    keyword = normalize_keyword(str(cell))
-    return keyword[:1].isalpha() and keyword not in UNIT_WORDS and keyword not in EMPTY_KEYWORDS
 
 
 def map_fields_by_index(column_indexes: ColumnIndexes) -> dict[int, ImportField]:
@@ -60,50 +49,22 @@ class Table:
     guessed_indexes: ColumnIndexes
     column_indexes: ColumnIndexes
 
+    @cached_property
+    def primary_indexes(self) -> dict[ImportField, int]:
+        return {field: indexes[0] for field, indexes in self.column_indexes.items()}
+
     def get_headers(self, field: ImportField) -> dict[int, str]:
         return {index: self.section.headers[index] for index in self.column_indexes.get(field, [])}
-
-    def get_primary_index(self, field: ImportField) -> int | None:
-        return self.column_indexes[field][0] if field in self.column_indexes else None
 
     def get_header(self, field: ImportField) -> str:
         return next(iter(self.get_headers(field).values()), "")
 
     def get_cell(self, row: Row, field: ImportField) -> Cell:
-        return row.get_cell(self.column_indexes[field][0]) if field in self.column_indexes else ""
+        return row.get_cell(self.primary_indexes.get(field))
 
     def collect_cells(self, field: ImportField) -> set[Cell]:
         indexes = self.column_indexes.get(field, [])
         return {row.get_cell(index) for index in indexes for row in self.rows} - {""}
-
-    def has_shifted_cells(self, row: Row) -> bool:
-        """Detect a delimiter inside an unquoted value, as in a comma-separated 1,5."""
-        if self.section.header_row is None or self.sheet.delimiter is None:
-            return False
-        column_count = len(self.section.header_row.cells)
-        extra_cells = row.cells[column_count:]
-        if not extra_cells:
-            return False
-        has_split_number = self.sheet.delimiter == "," and any(
-            str(left).isdigit() and str(right).isdigit() for left, right in pairwise(row.cells)
-        )
-        # A shift would move the last column's number, not a remark, into the first extra cell.
-        last_field = map_fields_by_index(self.column_indexes).get(column_count - 1)
-        if last_field in SUMMED_FIELDS and all(map(is_remark, filter(None, extra_cells))):
-            return has_split_number and not extra_cells[0]
-        return any(extra_cells) or has_split_number
-
-    def is_total_row(self, row: Row) -> bool:
-        """The label is in the date or crop cell, or in any cell when both are empty."""
-        texts = [str(self.get_cell(row, field)) for field in (ImportField.DATE, ImportField.CROP)]
-        has_label = any(map(TOTAL_LABEL.search, texts if any(texts) else row.list_texts()))
-        return has_label and not self.get_cell(row, ImportField.ACTIVITY_ID)
-
-    def check_row_layout(self, row: Row) -> None:
-        if self.is_total_row(row):
-            raise RowError(RowErrorCode.TOTAL_ROW)
-        if self.has_shifted_cells(row):
-            raise RowError(RowErrorCode.TOO_MANY_CELLS)
 
     def describe_columns(self) -> Iterator[ImportColumn]:
         fields = map_fields_by_index(self.column_indexes)
@@ -137,16 +98,27 @@ def build_table(
     )
 
 
-def build_tables(sheet: Sheet, choices: Sequence[ColumnChoice]) -> list[Table]:
-    """choices index the first table, and apply to the columns of the same name in the others."""
-    first_section, *later_sections = sections = split_sections(sheet.rows)
+def list_sections(sheet: Sheet) -> list[Section]:
+    """Raise FileError as soon as a limit is exceeded."""
+    if len(sheet.rows) >= MAX_READ_ROW_COUNT:
+        raise TooManyRowsError
+    sections = []
+    row_count = 0
+    for section in chain.from_iterable(map(split_adjacent_tables, split_sections(sheet.rows))):
+        sections.append(section)
+        row_count += len(section.rows) + len(section.later_header_rows)
+        if row_count > limits.MAX_IMPORT_ROWS:
+            raise TooManyRowsError
+        if len(sections) > MAX_TABLE_COUNT:
+            raise FileError("file_too_large", f"file has more than {MAX_TABLE_COUNT} tables")
     if not any(section.rows for section in sections):
         raise EmptyFileError
-    row_count = sum(len(section.rows) + len(section.later_header_rows) for section in sections)
-    if row_count > limits.MAX_IMPORT_ROWS or len(sheet.rows) >= MAX_READ_ROW_COUNT:
-        raise TooManyRowsError
-    if len(sections) > MAX_TABLE_COUNT:
-        raise FileError("file_too_large", f"file has more than {MAX_TABLE_COUNT} distinct headers")
+    return sections
+
+
+def build_tables(sheet: Sheet, choices: Sequence[ColumnChoice]) -> list[Table]:
+    """choices index the first table, and apply to the columns of the same name in the others."""
+    first_section, *later_sections = list_sections(sheet)
     column_count = len(first_section.headers)
     if any(choice.index >= column_count for choice in choices):
         raise InvalidFieldError(

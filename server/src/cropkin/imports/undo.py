@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import delete, exists, func, insert, literal, select
+from sqlalchemy import delete, exists, func, insert, literal, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from cropkin.accounts.models import RecordKind, Tombstone, User
@@ -23,6 +23,11 @@ async def delete_imported_activities(session: AsyncSession, record: Import) -> N
     )
     for post in shared_posts.all():
         await erase_post(session, post)
+    await session.execute(
+        update(Post)
+        .where(Post.activity_id.in_(select(Activity.id).where(is_imported)))
+        .values(activity_id=None, linked_activity=None)
+    )
 
     activity_count = await session.scalar(select(func.count()).where(is_imported))
     if not activity_count:

@@ -126,7 +126,7 @@ def select_sheet(workbook: Workbook, *, sheet_name: str | None) -> Sheet:
         read_worksheet_rows(workbook, sheet_name, max_count=MAX_READ_ROW_COUNT),
         name=sheet_name,
         workbook_sheet_names=list(fields_by_name),
-        has_alternatives=len(dated_names) > 1,
+        has_several_dated_sheets=len(dated_names) > 1,
     )
 
 

@@ -18,10 +18,7 @@ class CsvResponse(Response):
 
 def build_csv_response(content: bytes, *, name: str, time_zone: str) -> CsvResponse:
     today = datetime.now(ZoneInfo(time_zone)).date()
-    headers = {
-        "Cache-Control": "no-store",
-        "Content-Disposition": f'attachment; filename="cropkin-{name}-{today}.csv"',
-    }
+    headers = {"Content-Disposition": f'attachment; filename="cropkin-{name}-{today}.csv"'}
     return CsvResponse(content, headers=headers)
 
 

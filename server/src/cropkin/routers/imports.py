@@ -1,21 +1,26 @@
-from datetime import timedelta
 from http import HTTPStatus
 from typing import Annotated
+from urllib.parse import unquote
 from uuid import UUID
 
-from fastapi import APIRouter, Form, Query, UploadFile
+from fastapi import APIRouter, Depends, Form, Query, UploadFile
 from pydantic import BeforeValidator
 from pydantic_core import from_json
 
 from cropkin.activities.models import ActivityType
 from cropkin.core.pagination import Page, PageQuery, RecordPage
-from cropkin.core.rate_limits import enforce_rate_limit
 from cropkin.core.schemas import Schema
 from cropkin.imports import service, undo
 from cropkin.imports.models import Import
 from cropkin.imports.options import STANDARD_UNITS_BY_TYPE, ImportOptions, ImportRequest
 from cropkin.imports.schemas import ImportResult, ImportSummary
-from cropkin.routers.dependencies import CurrentUser, DatabaseSession
+from cropkin.routers.auth_limits import count_attempt
+from cropkin.routers.dependencies import (
+    AppSessionFactory,
+    BearerToken,
+    CurrentUser,
+    DatabaseSession,
+)
 
 # The app sends a dry run after each answer.
 IMPORT_REQUESTS_PER_HOUR = 1_000
@@ -36,7 +41,14 @@ class ImportForm(Schema):
     options: Annotated[ImportOptions | None, BeforeValidator(parse_json_part)] = None
 
 
-@router.post("")
+async def limit_import_requests(token: BearerToken, session_factory: AppSessionFactory) -> None:
+    """Keyed on token, so that it runs before the request takes its own database connection."""
+    await count_attempt(
+        session_factory, key=f"import:{token}", hourly_limit=IMPORT_REQUESTS_PER_HOUR
+    )
+
+
+@router.post("", dependencies=[Depends(limit_import_requests)])
 async def import_spreadsheet(
     form: Annotated[ImportForm, Form(media_type="multipart/form-data")],
     session: DatabaseSession,
@@ -46,11 +58,9 @@ async def import_spreadsheet(
 
     Unless `dryRun` is set, a required question gives 422 with the code `import_<kind>_required`.
     """
-    await enforce_rate_limit(
-        session, key=f"import:{user.id}", limit=IMPORT_REQUESTS_PER_HOUR, window=timedelta(hours=1)
-    )
     request = ImportRequest(
-        file_name=form.file.filename or "",
+        # React Native percent-encodes the name.
+        file_name=unquote(form.file.filename or ""),
         content=await form.file.read(),
         default_plot_id=form.plot_id,
         default_type=form.type,

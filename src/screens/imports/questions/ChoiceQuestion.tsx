@@ -15,6 +15,7 @@ import { imports } from '../../../i18n/en/imports';
 const ANSWER_NAMES = {
   date_order: 'dateOrder',
   decimal_separator: 'decimalSeparator',
+  split_number: 'splitNumber',
   labor_unit: 'laborUnit',
   default_type: 'type',
   default_year: 'defaultYear',
@@ -30,6 +31,7 @@ type Props = QuestionProps & { kind: ChoiceKind };
 
 const DATE_ORDERS = ['day_first', 'month_first'] as const;
 const DECIMAL_SEPARATORS = ['comma', 'point'] as const;
+const SPLIT_NUMBER_READINGS = ['one_number', 'two_cells'] as const;
 const LABOR_UNITS = ['minutes', 'hours'] as const;
 const UNITS = Object.keys(imports.units) as ImportUnit[];
 
@@ -44,6 +46,10 @@ export function ChoiceQuestion({ kind, question, answers, onAnswer }: Props): Re
       const isDecimal = sample.includes(value === 'comma' ? ',' : '.');
       return { value, label: t(`imports.answers.${isDecimal ? 'decimals' : 'thousands'}`) };
     }),
+    split_number: SPLIT_NUMBER_READINGS.map((value) => ({
+      value,
+      label: t(`imports.answers.${value}`),
+    })),
     labor_unit: LABOR_UNITS.map((value) => ({ value, label: t(`imports.answers.${value}`) })),
     default_type: ACTIVITY_TYPES.map((value) => ({
       value,
@@ -61,7 +67,7 @@ export function ChoiceQuestion({ kind, question, answers, onAnswer }: Props): Re
       <OptionChips
         title={title}
         options={options.map(({ value, label }) => ({ value: String(value), label }))}
-        value={answers[name]?.toString()}
+        value={(answers[name] ?? question.inferredAnswer)?.toString()}
         onClear={() => onAnswer({ [name]: null })}
         onChange={(text) =>
           onAnswer({ [name]: options.find(({ value }) => String(value) === text)?.value })

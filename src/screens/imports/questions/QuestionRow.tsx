@@ -13,15 +13,16 @@ import { useImportFormat } from '../useImportFormat';
 
 type Props = {
   title: string;
+  hint?: string;
   /** Absent for a choice that the server did not ask for. */
   question?: ImportQuestion;
   /** The chips that answer the question. */
   children: ReactNode;
 };
 
-export function QuestionRow({ title, question, children }: Props): ReactNode {
+export function QuestionRow({ title, hint, question, children }: Props): ReactNode {
   const { t } = useTranslation();
-  const { buildCount } = useImportFormat();
+  const { buildPluralValues } = useImportFormat();
   const errorScroll = useContext(ErrorScrollContext);
   const viewRef = useRef<View>(null);
   const isRequired = question?.status === 'required';
@@ -35,10 +36,15 @@ export function QuestionRow({ title, question, children }: Props): ReactNode {
       <View style={styles.heading}>
         <View style={styles.texts}>
           <AppText variant="bodyStrong">{title}</AppText>
+          {hint && (
+            <AppText variant="caption" color="muted">
+              {hint}
+            </AppText>
+          )}
           {question && (
             <AppText variant="caption" color="muted">
               {joinDetails([
-                t('imports.rowCount', buildCount(question.rowCount)),
+                t('imports.rowCount', buildPluralValues(question.rowCount)),
                 question.status !== 'answered' && t(`imports.questions.${question.status}`),
               ])}
             </AppText>

@@ -3,14 +3,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceQuestion } from './ChoiceQuestion';
-import { CropChip } from './CropChip';
 import { CropQuestion } from './CropQuestion';
+import { DefaultCropQuestion } from './DefaultCropQuestion';
 import { DefaultDateQuestion } from './DefaultDateQuestion';
 import { DefaultPlotQuestion } from './DefaultPlotQuestion';
+import { EncodingQuestion } from './EncodingQuestion';
 import { ItemWeightQuestion } from './ItemWeightQuestion';
-import { OptionChips } from './OptionChips';
 import { PlotQuestion } from './PlotQuestion';
-import { QuestionRow } from './QuestionRow';
+import { SheetQuestion } from './SheetQuestion';
 import type { AnswerProps } from './types';
 import type { ImportQuestion, ImportResult, QuestionKind } from '../../../api/generated';
 import { RowGroup } from '../../../components/RowGroup';
@@ -24,12 +24,10 @@ type Props = AnswerProps & { result: ImportResult };
 const LIST_KINDS = ['plot', 'crop', 'item_weight'] as const;
 const MIN_VISIBLE_COUNT = 4;
 
-export function QuestionSections({
-  result: { questions, sheetNames, sheetName },
-  answers,
-  onAnswer,
-}: Props): ReactNode {
+export function QuestionSections({ result, answers, onAnswer }: Props): ReactNode {
   const { t } = useTranslation();
+  const { questions, sheetNames, encodingSamples } = result;
+  const answerProps = { answers, onAnswer };
   const listQuestions = (kind: QuestionKind): ImportQuestion[] =>
     questions.filter((question) => question.kind === kind);
   const listUnanswered = (kind: QuestionKind): ImportQuestion[] =>
@@ -40,12 +38,10 @@ export function QuestionSections({
     label: t('imports.crops.acceptAll'),
     onPress: () => onAnswer({ crops: suggestions }),
   };
-  const [sheetQuestion] = listQuestions('sheet_name');
-  const sheetTitle = t('imports.questions.titles.sheet_name');
 
   function renderQuestion(question: ImportQuestion): ReactNode {
     const key = [question.kind, question.unit, question.subject].join();
-    const props = { question, answers, onAnswer };
+    const props = { question, ...answerProps };
     switch (question.kind) {
       case 'sheet_name':
       case 'columns':
@@ -55,20 +51,7 @@ export function QuestionSections({
       case 'default_date':
         return <DefaultDateQuestion key={key} {...props} />;
       case 'default_crop':
-        return (
-          <QuestionRow
-            key={key}
-            title={t('imports.questions.titles.default_crop')}
-            question={question}
-          >
-            <CropChip
-              sheetTitle={t('imports.fields.crop')}
-              placeholder={t('activityForm.crop.sheetTitle')}
-              cropId={answers.defaultCrop}
-              onChange={(defaultCrop) => onAnswer({ defaultCrop })}
-            />
-          </QuestionRow>
-        );
+        return <DefaultCropQuestion key={key} {...props} />;
       case 'plot':
         return <PlotQuestion key={key} {...props} unansweredNames={unansweredPlotNames} />;
       case 'crop':
@@ -81,15 +64,9 @@ export function QuestionSections({
   }
 
   const generalRows = compact([
-    sheetNames.length > 1 && (
-      <QuestionRow key="sheet" title={sheetTitle} question={sheetQuestion}>
-        <OptionChips
-          title={sheetTitle}
-          options={sheetNames.map((name) => ({ value: name, label: name }))}
-          value={answers.sheetName ?? (sheetQuestion ? null : sheetName)}
-          onChange={(name) => onAnswer({ sheetName: name })}
-        />
-      </QuestionRow>
+    sheetNames.length > 1 && <SheetQuestion key="sheet" result={result} {...answerProps} />,
+    encodingSamples.length > 1 && (
+      <EncodingQuestion key="encoding" samples={encodingSamples} {...answerProps} />
     ),
     ...questions
       .filter(({ kind }) => !LIST_KINDS.some((listKind) => listKind === kind))
@@ -107,12 +84,16 @@ export function QuestionSections({
         const firstRequiredIndex = listQuestions(kind).findIndex(
           ({ status }) => status === 'required',
         );
-        const number = countRequiredQuestions(listQuestions(kind));
+        const requiredCount = countRequiredQuestions(listQuestions(kind));
         return (
           <Section
             key={kind}
             title={t(`imports.questions.sections.${kind}`)}
-            summary={number > 0 ? t('imports.questions.requiredCount', { number }) : undefined}
+            summary={
+              requiredCount > 0
+                ? t('imports.questions.requiredCount', { number: requiredCount })
+                : undefined
+            }
             action={kind === 'crop' && suggestions.length > 0 ? acceptAction : undefined}
           >
             <ExpandableGroup minCount={Math.max(MIN_VISIBLE_COUNT, firstRequiredIndex + 1)}>

@@ -83,7 +83,7 @@ export function ImportDone({ fileName, result, isPulled }: Props): ReactNode {
             onPress={() => void pickSpreadsheet()}
           />
         </RowGroup>
-        <RowErrorSection errors={result.errors} />
+        <RowErrorSection result={result} />
       </ScrollContent>
       <ScreenFooter>
         <ButtonRow>

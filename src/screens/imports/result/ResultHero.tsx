@@ -17,13 +17,13 @@ type Props = { fileName: string; result: ImportResult };
 export function ResultHero({ fileName, result }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatQuantity } = useFormat();
-  const { buildCount, formatImportedCount, formatPeriod } = useImportFormat();
-  const { importedCount, pendingCount, skippedCount, errors, totals } = result;
+  const { buildPluralValues, formatImportedCount, formatPeriod } = useImportFormat();
+  const { importedCount, pendingCount, skippedCount, errorCount, totals } = result;
 
   function getTexts(): [headline: string, details: string] {
     if (pendingCount > 0) {
-      const rowCount = importedCount + pendingCount + skippedCount + errors.length;
-      return [t('imports.rowCount', buildCount(rowCount)), t('imports.review.pendingHint')];
+      const rowCount = importedCount + pendingCount + skippedCount + errorCount;
+      return [t('imports.rowCount', buildPluralValues(rowCount)), t('imports.review.pendingHint')];
     }
     if (importedCount === 0)
       return [t('imports.review.nothingNew'), t('imports.review.nothingNewHint')];
@@ -57,7 +57,7 @@ export function ResultHero({ fileName, result }: Props): ReactNode {
         <Banner
           tone="watering"
           icon="copy-outline"
-          message={t('imports.review.skippedCount', buildCount(skippedCount))}
+          message={t('imports.review.skippedCount', buildPluralValues(skippedCount))}
         />
       )}
     </>

@@ -1,62 +1,60 @@
-import { FlashList } from '@shopify/flash-list';
-import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ImportRowError } from '../../../api/generated';
+import { ErrorGroupSheet } from './ErrorGroupSheet';
+import type { ImportErrorGroup, ImportResult } from '../../../api/generated';
 import { AppText } from '../../../components/AppText';
-import { Icon } from '../../../components/Icon';
+import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
-import { RowGroup } from '../../../components/RowGroup';
 import { Section } from '../../../components/Section';
-import { Sheet } from '../../../components/Sheet';
 import { joinDetails } from '../../../domain/text';
+import { ExpandableGroup } from '../ExpandableGroup';
 import { useImportFormat } from '../useImportFormat';
 
-type Props = { errors: ImportRowError[] };
+type Props = { result: ImportResult };
 
-const VISIBLE_ERROR_COUNT = 3;
-
-export function RowErrorSection({ errors }: Props): ReactNode {
+/** One row per cause. */
+export function RowErrorSection({ result: { errorCount, errors, errorGroups } }: Props): ReactNode {
   const { t } = useTranslation();
-  const { buildCount } = useImportFormat();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  if (errors.length === 0) return null;
+  const { buildPluralValues } = useImportFormat();
+  const [openGroup, setOpenGroup] = useState<ImportErrorGroup>();
+  if (errorCount === 0) return null;
 
-  function renderError({ row, code, field, column, value }: ImportRowError): ReactElement {
+  function renderGroup(group: ImportErrorGroup): ReactNode {
+    const { row, code, field, column, value } = group.firstError;
+    const isSingleRow = group.rows.length === 1;
     return (
       <ListRow
+        key={`${code}:${field}`}
         accessible
-        leading={<Icon name="alert-circle-outline" size={22} tone="warning" />}
-        title={t('imports.rowErrors.row', { row })}
+        leading={<IconTile icon="alert-circle-outline" tone="warning" />}
+        title={
+          isSingleRow
+            ? t('imports.rowErrors.row', { row })
+            : t('imports.rowCount', buildPluralValues(group.rows.length))
+        }
         titleDetail={joinDetails([
           column ?? (field && t(`imports.fields.${field}`)),
-          value && t('imports.rowErrors.value', { value }),
+          value && t(`imports.rowErrors.${isSingleRow ? 'value' : 'example'}`, { value }),
         ])}
         subtitle={t(`imports.rowErrors.causes.${code}`)}
+        onPress={isSingleRow ? undefined : () => setOpenGroup(group)}
       />
     );
   }
 
-  const title = t('imports.rowErrors.title', buildCount(errors.length));
-  const seeAllAction = { label: t('common.seeAll'), onPress: () => setIsSheetOpen(true) };
   return (
-    <Section title={title} action={errors.length > VISIBLE_ERROR_COUNT ? seeAllAction : undefined}>
-      <RowGroup>
-        {errors.slice(0, VISIBLE_ERROR_COUNT).map((error) => (
-          <Fragment key={error.row}>{renderError(error)}</Fragment>
-        ))}
-      </RowGroup>
+    <Section title={t('imports.rowErrors.title', buildPluralValues(errorCount))}>
+      <ExpandableGroup minCount={4}>{errorGroups.map(renderGroup)}</ExpandableGroup>
       <AppText variant="caption" color="muted">
         {t('imports.rowErrors.hint')}
       </AppText>
-      {isSheetOpen && (
-        <Sheet title={title} layout="full" onClose={() => setIsSheetOpen(false)}>
-          <FlashList
-            data={errors}
-            keyExtractor={({ row }) => String(row)}
-            renderItem={({ item }) => renderError(item)}
-          />
-        </Sheet>
+      {openGroup && (
+        <ErrorGroupSheet
+          group={openGroup}
+          errors={errors}
+          onClose={() => setOpenGroup(undefined)}
+        />
       )}
     </Section>
   );

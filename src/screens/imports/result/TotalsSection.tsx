@@ -21,7 +21,7 @@ export function TotalsSection({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatDuration, formatMoney, formatNumber, formatWeight } = useFormat();
-  const { buildCount } = useImportFormat();
+  const { buildPluralValues } = useImportFormat();
   const { getCropName } = useCropCatalog();
   if (importedCount === 0 || pendingCount > 0) return null;
 
@@ -61,7 +61,7 @@ export function TotalsSection({
               key={crop}
               leading={<CropImage cropId={crop} size={32} />}
               title={getCropName(crop)}
-              subtitle={t('logbook.activityCount', buildCount(activityCount))}
+              subtitle={t('logbook.activityCount', buildPluralValues(activityCount))}
               trailing={
                 harvestKg > 0 && <AppText variant="bodyStrong">{formatWeight(harvestKg)}</AppText>
               }

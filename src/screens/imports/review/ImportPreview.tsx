@@ -2,12 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ColumnSection } from './ColumnSection';
-import { SampleRow } from './SampleRow';
+import { PreviewRow } from './PreviewRow';
 import type { ImportResult } from '../../../api/generated';
 import { Banner } from '../../../components/Banner';
 import { Section } from '../../../components/Section';
 import { ExpandableGroup } from '../ExpandableGroup';
-import { FormatSection } from '../questions/FormatSection';
 import { QuestionSections } from '../questions/QuestionSections';
 import type { AnswerProps } from '../questions/types';
 import { ResultHero } from '../result/ResultHero';
@@ -25,19 +24,18 @@ export function ImportPreview({ fileName, result, ...answerProps }: Props): Reac
         <Banner tone="warning" icon="grid-outline" message={t('imports.columns.unrecognized')} />
       )}
       <QuestionSections result={result} {...answerProps} />
-      <RowErrorSection errors={result.errors} />
+      <RowErrorSection result={result} />
       <TotalsSection result={result} />
       <ColumnSection columns={result.columns} {...answerProps} />
       {result.previewRows.length > 0 && (
-        <Section title={t('imports.review.sampleRows')}>
+        <Section title={t('imports.review.previewRows')}>
           <ExpandableGroup minCount={4}>
             {result.previewRows.map((row) => (
-              <SampleRow key={row.row} row={row} />
+              <PreviewRow key={row.row} row={row} />
             ))}
           </ExpandableGroup>
         </Section>
       )}
-      <FormatSection questions={result.questions} {...answerProps} />
     </>
   );
 }

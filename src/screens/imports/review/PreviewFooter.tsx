@@ -33,7 +33,7 @@ export function PreviewFooter({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const formats = useFormat();
-  const { buildCount, formatImportedCount } = useImportFormat();
+  const { buildPluralValues, formatImportedCount } = useImportFormat();
   const pickSpreadsheet = useSpreadsheetPicker();
   const questionCount = countRequiredQuestions(result.questions);
   const error = previewError ?? (result.importedCount > 0 ? importError : undefined);
@@ -79,9 +79,9 @@ export function PreviewFooter({
           message={describeImportError(t, formats, error)}
         />
       )}
-      {!error && result.errors.length > 0 && (
+      {!error && result.errorCount > 0 && (
         <AppText variant="captionStrong" tone="warning" align="center">
-          {t('imports.review.errorCount', buildCount(result.errors.length))}
+          {t('imports.review.errorCount', buildPluralValues(result.errorCount))}
         </AppText>
       )}
       {renderButton()}

@@ -11,22 +11,13 @@ import { useImportUndo } from '../useImportUndo';
 
 type Props = { summary: ImportSummary };
 
-/** React Native percent-encodes the name of an uploaded file, and other clients do not. */
-function decodeFileName(fileName: string): string {
-  try {
-    return decodeURIComponent(fileName);
-  } catch {
-    return fileName;
-  }
-}
-
 export function ImportHistoryRow({ summary }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatWeight } = useFormat();
-  const { buildCount } = useImportFormat();
+  const { buildPluralValues } = useImportFormat();
   const { isUndoing, openDialog, dialog } = useImportUndo(summary);
   const totals = joinDetails([
-    t('logbook.activityCount', buildCount(summary.importedCount)),
+    t('logbook.activityCount', buildPluralValues(summary.importedCount)),
     summary.harvestKg > 0 && formatWeight(summary.harvestKg),
   ]);
   const importDate = t('imports.history.importedOn', {
@@ -37,7 +28,7 @@ export function ImportHistoryRow({ summary }: Props): ReactNode {
     <>
       <ListRow
         icon="document-text-outline"
-        title={decodeFileName(summary.fileName)}
+        title={summary.fileName}
         subtitle={`${totals}\n${importDate}`}
         trailing={
           <Button

@@ -1,14 +1,13 @@
 import re
 from collections.abc import Mapping
-from dataclasses import dataclass
 from decimal import Decimal
-from functools import cached_property
+from functools import lru_cache
 from typing import NamedTuple
 
 from cropkin.core import limits
 from cropkin.core.cell_text import unescape_cell_text
 from cropkin.imports.errors import RowError, RowErrorCode
-from cropkin.imports.numbers import expand_fraction, list_readings, split_amount
+from cropkin.imports.numbers import CACHE_SIZE, expand_fraction, list_readings, split_amount
 from cropkin.imports.options import ImportField, ImportOptions
 from cropkin.imports.questions import AnswerT, QuestionLog
 from cropkin.imports.readers.separators import SeparatorResolver
@@ -32,6 +31,13 @@ class Amount(NamedTuple):
     unit_keyword: str
 
 
+class WrittenNumber(NamedTuple):
+    text: str
+    unit_keyword: str
+    # None when it depends on the decimal separator.
+    value: Decimal | None
+
+
 def convert_to_text(cell: Cell) -> str:
     return "" if cell == "" else unescape_cell_text(str(cell))
 
@@ -42,23 +48,43 @@ def convert_to_keyword(cell: Cell) -> str:
     return "" if keyword in EMPTY_KEYWORDS else keyword
 
 
-@dataclass(frozen=True)
+def parse_numbers(text: str) -> list[WrittenNumber] | None:
+    """Return [] for an empty text, and None for one that is not an amount."""
+    keyword = convert_to_keyword(expand_fraction(text))
+    numbers = []
+    for number_text, unit_keyword in split_amount(keyword):
+        values = set(list_readings(number_text).values())
+        if not values:
+            return None
+        value = values.pop() if len(values) == 1 else None
+        numbers.append(WrittenNumber(number_text, unit_keyword, value))
+    return None if keyword and not numbers else numbers
+
+
 class CellReader:
     """Reads the cell of a field as text, as a keyword or as numbers."""
 
-    table: Table
-    options: ImportOptions
-    questions: QuestionLog
-
-    @cached_property
-    def separators(self) -> SeparatorResolver:
-        return SeparatorResolver(self.table, self.options, self.questions)
+    def __init__(self, table: Table, options: ImportOptions, questions: QuestionLog) -> None:
+        self.table = table
+        self.options = options
+        self.questions = questions
+        self.indexes = table.primary_indexes
+        self.separators = SeparatorResolver(table, options, questions)
+        # Cells repeat across rows. The caches are per file, so that they are freed with it.
+        self.convert_to_keyword = lru_cache(CACHE_SIZE)(convert_to_keyword)
+        self.parse_numbers = lru_cache(CACHE_SIZE)(parse_numbers)
 
     def read_text(self, row: Row, field: ImportField) -> str:
-        return convert_to_text(self.table.get_cell(row, field))
+        return convert_to_text(row.get_cell(self.indexes[field])) if field in self.indexes else ""
+
+    def read_label(self, row: Row, field: ImportField) -> str:
+        """Replace line breaks, non-breaking spaces and runs of spaces with one space."""
+        return " ".join(self.read_text(row, field).split())
 
     def read_keyword(self, row: Row, field: ImportField) -> str:
-        return convert_to_keyword(self.table.get_cell(row, field))
+        if field not in self.indexes:
+            return ""
+        return self.convert_to_keyword(str(row.get_cell(self.indexes[field])))
 
     def read_name(self, row: Row, field: ImportField) -> str | None:
         keyword = self.read_keyword(row, field)
@@ -66,7 +92,7 @@ class CellReader:
             return None
         if keyword in DITTO_KEYWORDS or FORMULA_ERROR.fullmatch(keyword):
             raise RowError(RowErrorCode.INVALID_VALUE, field)
-        name = " ".join(self.read_text(row, field).split())
+        name = self.read_label(row, field)
         if len(name) > limits.MAX_NAME_LENGTH:
             raise RowError(RowErrorCode.TEXT_TOO_LONG, field)
         return name
@@ -93,37 +119,26 @@ class CellReader:
             raise RowError(RowErrorCode.MISSING_VALUE, field)
         return self.questions.require_answer(row, kind, default, placeholder=placeholder)
 
-    def parse_amounts(self, row: Row, index: int, keyword: str) -> list[Amount]:
-        """Return [] when keyword is not an amount."""
-        amounts = []
-        for number_text, unit_keyword in split_amount(keyword):
-            readings = list_readings(number_text)
-            if not readings:
-                return []
-            if len(values := set(readings.values())) == 1:
-                amounts.append(Amount(values.pop(), unit_keyword))
-            else:
-                separator = self.separators.resolve_separator(row, index, number_text, unit_keyword)
-                amounts.append(Amount(readings[separator], unit_keyword))
-        return amounts
-
     def read_amounts(self, row: Row, field: ImportField, index: int) -> list[Amount]:
         """Return no amount for an empty cell, and two for a cell such as "2 lb 3 oz"."""
         cell = row.get_cell(index)
-        if isinstance(cell, Decimal):
-            amounts = [Amount(cell, "")]
-        elif keyword := cell and convert_to_keyword(expand_fraction(cell)):
-            amounts = self.parse_amounts(row, index, keyword)
-        else:
-            return []
-        if not amounts:
+        numbers = (
+            self.parse_numbers(cell) if isinstance(cell, str) else [WrittenNumber("", "", cell)]
+        )
+        if numbers is None:
             raise RowError(RowErrorCode.INVALID_NUMBER, field, index)
-        if not all(value.is_finite() and 0 <= value <= limits.MAX_NUMBER for value, _ in amounts):
-            raise RowError(RowErrorCode.OUT_OF_RANGE, field, index)
+        amounts = []
+        for text, unit_keyword, value in numbers:
+            if value is None:
+                separator = self.separators.resolve_separator(row, index, text, unit_keyword)
+                value = list_readings(text)[separator]
+            if not (value.is_finite() and 0 <= value <= limits.MAX_NUMBER):
+                raise RowError(RowErrorCode.OUT_OF_RANGE, field, index)
+            amounts.append(Amount(value, unit_keyword))
         return amounts
 
     def read_amount(self, row: Row, field: ImportField) -> Amount | None:
-        index = self.table.get_primary_index(field)
+        index = self.indexes.get(field)
         if index is None:
             return None
         amounts = self.read_amounts(row, field, index)

@@ -1,12 +1,10 @@
 from dataclasses import dataclass
 from datetime import date, time
 from decimal import Decimal
-from typing import NamedTuple
 from uuid import UUID
 
 from cropkin.activities.models import ActivityType
 from cropkin.activities.validation import TYPES_REQUIRING_CROP
-from cropkin.catalog.service import normalize_name
 from cropkin.imports import vocabulary
 from cropkin.imports.errors import RowError, RowErrorCode
 from cropkin.imports.headers import find_header_unit
@@ -15,7 +13,7 @@ from cropkin.imports.readers.cells import CellReader
 from cropkin.imports.readers.measures import MeasureReader
 from cropkin.imports.readers.quantities import QuantityReader, SourceQuantity
 from cropkin.imports.readers.timestamps import TimestampReader
-from cropkin.imports.rows import Row, calculate_fingerprint
+from cropkin.imports.rows import Row
 
 PLACEHOLDER_PLOT_ID = UUID(int=0)
 PLACEHOLDER_CROP_ID = "tomato"
@@ -28,15 +26,7 @@ TREATMENT_FIELDS = {
 }
 
 
-class Fingerprints(NamedTuple):
-    """Equal for the same row in another file format, number format or letter case."""
-
-    # Independent of the default date, plot, type and unit.
-    source: int
-    resolved: int
-
-
-@dataclass(kw_only=True)
+@dataclass(kw_only=True, slots=True)
 class SourceRecord:
     """The values of one row with defaults applied, before its crop and plot are resolved."""
 
@@ -58,23 +48,6 @@ class SourceRecord:
     is_compost: bool
     treatment: dict[str, object]
     note: str
-
-    def calculate_fingerprints(self) -> Fingerprints:
-        texts = [self.crop_name, self.variety, self.product, self.note]
-        values = [
-            str(self.time_of_day),
-            self.quantity and self.quantity.value.normalize(),
-            self.labor_min,
-            self.cost_eur or None,
-            normalize_name(self.plot) if isinstance(self.plot, str) else None,
-            *(text and normalize_name(text) for text in texts),
-        ]
-        plot_id = self.plot if isinstance(self.plot, UUID) else None
-        unit = self.quantity and self.quantity.unit
-        return Fingerprints(
-            source=calculate_fingerprint([*values, None if self.is_day_defaulted else self.day]),
-            resolved=calculate_fingerprint([*values, self.day, plot_id, self.type, unit]),
-        )
 
 
 class RecordReader:
@@ -148,14 +121,14 @@ class RecordReader:
             type=activity_type,
             plot=plot,
             crop_name=crop_name,
-            variety=self.cells.read_text(row, ImportField.VARIETY),
+            variety=self.cells.read_label(row, ImportField.VARIETY),
             quantity=quantity,
             item_count=item_count or (quantity.item_count if quantity else None),
             labor_min=self.measures.read_labor_minutes(row),
             cost_eur=self.measures.read_money(row, ImportField.COST),
             cost_label=self.cells.read_text(row, ImportField.COST_LABEL),
             sale_price_per_kg_eur=self.measures.read_money(row, ImportField.SALE_PRICE),
-            product=self.cells.read_text(row, ImportField.PRODUCT),
+            product=self.cells.read_label(row, ImportField.PRODUCT),
             is_compost=bool(is_compost),
             treatment=self.read_treatment(row),
             note=self.cells.read_text(row, ImportField.NOTE),

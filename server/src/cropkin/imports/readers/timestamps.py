@@ -104,7 +104,7 @@ class TimestampReader:
     def read_timestamp(self, row: Row) -> tuple[date, time | None]:
         """The time has a tzinfo only when the cell has an offset."""
         cell = row.get_cell(self.date_index)
-        if not convert_to_keyword(cell):
+        if not self.cells.convert_to_keyword(str(cell)):
             return self.read_default_date(row), self.read_time_column(row)
         try:
             timestamp = self.parse_date_cell(row, convert_to_text(cell))

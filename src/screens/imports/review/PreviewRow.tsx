@@ -12,7 +12,7 @@ import { useFormat } from '../../../hooks/useFormat';
 
 type Props = { row: ImportPreviewRow };
 
-export function SampleRow({ row }: Props): ReactNode {
+export function PreviewRow({ row }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatDuration, formatMoney, formatQuantity } = useFormat();
   const { getCropName } = useCropCatalog();

@@ -1,0 +1,71 @@
+"""Decodes a text file, and lists the other readings of its accents."""
+
+import re
+from contextlib import suppress
+from itertools import islice
+
+import chardet
+
+from cropkin.core import limits
+from cropkin.imports.errors import UnsupportedFileError
+from cropkin.imports.options import CodePage
+from cropkin.imports.schemas import EncodingSample
+
+UNICODE_ENCODINGS = ["utf-8", "utf-8-sig", "utf-16", "utf-16-le", "utf-16-be"]
+NON_ASCII_BYTE = re.compile(rb"[\x80-\xff]")
+WORD_START = re.compile(rb"\w*\Z")
+WORD_END = re.compile(rb"[\w\x80-\xff]*")
+SAMPLE_RADIUS = 12
+SAMPLE_SEARCH_COUNT = 1_000
+
+
+def decode_text(content: bytes, chosen_encoding: CodePage | None) -> tuple[str, str]:
+    """Return the text and the name of its encoding."""
+    encoding = (
+        chosen_encoding
+        or chardet.detect(
+            content,
+            include_encodings=[*UNICODE_ENCODINGS, *CodePage],
+            # The first accent can be in the last row.
+            max_bytes=limits.MAX_IMPORT_BYTES,
+            compat_names=False,
+        )["encoding"]
+    )
+    if encoding is None:
+        raise UnsupportedFileError
+    try:
+        return content.decode(encoding), encoding
+    except UnicodeDecodeError as error:
+        raise UnsupportedFileError from error
+
+
+def extract_word(content: bytes, index: int) -> bytes:
+    start = WORD_START.findall(content, max(index - SAMPLE_RADIUS, 0), index)[0]
+    return bytes(start + WORD_END.findall(content, index, index + SAMPLE_RADIUS)[0])
+
+
+def list_valid_code_pages(content: bytes) -> list[CodePage]:
+    code_pages = []
+    for code_page in CodePage:
+        with suppress(UnicodeDecodeError):
+            content.decode(code_page)
+            code_pages.append(code_page)
+    return code_pages
+
+
+def list_encoding_samples(content: bytes, encoding: str) -> list[EncodingSample]:
+    """Return one word in each of its readings, or [] for ASCII and Unicode, which have one."""
+    if encoding in UNICODE_ENCODINGS or content.isascii():
+        return []
+    code_pages = list_valid_code_pages(content)
+    matches = islice(NON_ASCII_BYTE.finditer(content), SAMPLE_SEARCH_COUNT)
+    sample_word = max(
+        (extract_word(content, match.start()) for match in matches),
+        key=lambda word: len(set(map(word.decode, code_pages))),
+    )
+    samples: dict[str, EncodingSample] = {}
+    for code_page in code_pages:
+        text, is_used = sample_word.decode(code_page), code_page == encoding
+        if is_used or text not in samples:
+            samples[text] = EncodingSample(encoding=code_page, text=text, is_used=is_used)
+    return list(samples.values())

@@ -1,0 +1,76 @@
+import pytest
+
+from tests.imports.factories import import_file, preview_file, select_values, send_file
+from tests.responses import get_error
+
+FRENCH_FILE = "date;culture;quantité\r\n25/06/2026;Mâche;1,5\r\n"
+NOTE_FILE = "date;crop;kg;note\n2026-06-25;leek;2;Sold to the café"
+
+
+@pytest.mark.parametrize(
+    "encoding", ["cp1252", "mac-roman", "cp850", "utf-8-sig", "utf-8", "utf-16", "utf-16-le"]
+)
+async def test_reads_a_french_file_in_each_excel_encoding(grower, plot, encoding):
+    await import_file(grower, plot, FRENCH_FILE.encode(encoding), defaultUnit="kg")
+
+    assert select_values(await grower.list_items("/activities"), "at", "crop", "quantity") == [
+        ("2026-06-25T10:00:00Z", "lambs_lettuce", 1.5)
+    ]
+
+
+@pytest.mark.parametrize("encoding", ["cp1252", "utf-8"])
+async def test_reads_a_first_accent_at_the_end_of_a_long_file(grower, plot, encoding):
+    ascii_rows = f"2026-06-25;leek;1;{'thin ' * 900}\n" * 50
+    content = f"date;crop;kg;note\n{ascii_rows}2026-06-25;Mâche;1;".encode(encoding)
+
+    result = await preview_file(grower, plot, content)
+
+    assert select_values(result["totals"]["crops"], "crop") == [("leek",), ("lambs_lettuce",)]
+
+
+async def test_lists_a_word_in_each_code_page(grower, plot):
+    result = await preview_file(grower, plot, FRENCH_FILE.encode("cp1252"))
+
+    assert select_values(result["encodingSamples"], "encoding", "text", "isUsed") == [
+        ("cp1252", "quantité", True),
+        ("mac-roman", "quantitÈ", False),
+        ("cp850", "quantitÚ", False),
+    ]
+
+
+async def test_lists_equal_readings_once(grower, plot):
+    content = "date;crop;kg;note\n2026-06-25;leek;2;£4".encode("cp1252")
+
+    result = await preview_file(grower, plot, content)
+
+    assert select_values(result["encodingSamples"], "text") == [("£4",), ("ú4",)]
+
+
+@pytest.mark.parametrize(
+    "content", [FRENCH_FILE.encode(), FRENCH_FILE.encode("utf-16"), b"crop;kg\nleek;2"]
+)
+async def test_lists_no_sample_for_a_certain_encoding(grower, plot, content):
+    assert (await preview_file(grower, plot, content))["encodingSamples"] == []
+
+
+async def test_the_chosen_encoding_overrides_the_guess(grower, plot):
+    result = await import_file(grower, plot, NOTE_FILE.encode("cp1252"), encoding="cp850")
+
+    assert result["previewRows"][0]["note"] == "Sold to the cafÚ"
+
+
+async def test_refuses_a_chosen_encoding_that_cannot_decode_the_file(grower, plot):
+    response = await send_file(
+        grower, plot, "crop;kg\nFève;2".encode("mac-roman"), encoding="cp1252"
+    )
+
+    assert get_error(response) == (422, "unsupported_file")
+
+
+async def test_the_same_file_adds_nothing_under_another_encoding(grower, plot):
+    content = NOTE_FILE.encode("cp1252")
+    await import_file(grower, plot, content, encoding="cp850")
+
+    result = await import_file(grower, plot, content, encoding="cp1252")
+
+    assert (result["importedCount"], result["skippedCount"]) == (0, 1)

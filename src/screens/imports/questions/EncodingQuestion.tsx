@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { OptionChips } from './OptionChips';
+import { QuestionRow } from './QuestionRow';
+import type { AnswerProps } from './types';
+import type { EncodingSample } from '../../../api/generated';
+
+type Props = AnswerProps & { samples: EncodingSample[] };
+
+/** Labels each encoding with its reading of one word of the file. */
+export function EncodingQuestion({ samples, answers, onAnswer }: Props): ReactNode {
+  const { t } = useTranslation();
+  const title = t('imports.questions.titles.encoding');
+
+  return (
+    <QuestionRow title={title} hint={t('imports.questions.encodingHint')}>
+      <OptionChips
+        title={title}
+        options={samples.map(({ encoding, text }) => ({ value: encoding, label: text }))}
+        value={answers.encoding ?? samples.find(({ isUsed }) => isUsed)?.encoding}
+        onChange={(encoding) => onAnswer({ encoding })}
+      />
+    </QuestionRow>
+  );
+}
