@@ -1,3 +1,5 @@
+import pytest
+
 from tests.analytics.factories import (
     TOMATO_PATH,
     build_costs,
@@ -92,14 +94,22 @@ async def test_totals_include_a_whole_plot_cost_that_cannot_be_split(grower, plo
     assert (await get_totals(grower))["costEur"] == 40
 
 
-async def test_costs_by_label_merge_spellings_and_list_the_largest_first(grower, plot):
-    await log_work(grower, plot, costs=build_costs(20, "Terreau") + build_costs(18, "Bâche"))
-    await log_work(grower, plot, crop=None, costs=build_costs(12, "bache"))
+async def test_costs_by_label_list_the_largest_first(grower, plot):
+    await log_work(grower, plot, costs=build_costs(20, "Crates") + build_costs(30, "Mulch"))
 
     assert (await grower.get_json("/analytics"))["costsByLabel"] == [
-        {"label": "Bâche", "costEur": 30, "sharePercent": 60},
-        {"label": "Terreau", "costEur": 20, "sharePercent": 40},
+        {"label": "Mulch", "costEur": 30, "sharePercent": 60},
+        {"label": "Crates", "costEur": 20, "sharePercent": 40},
     ]
+
+
+async def test_spellings_of_a_cost_label_merge_under_the_costliest(grower, plot):
+    await log_work(grower, plot, costs=build_costs(18, "Bâche"))
+    await log_work(grower, plot, crop=None, costs=build_costs(12, "bache"))
+
+    [entry] = (await grower.get_json("/analytics"))["costsByLabel"]
+
+    assert pick_values(entry, "label", "costEur") == ("Bâche", 30)
 
 
 async def test_labor_by_type_lists_the_largest_first(grower, plot):
@@ -113,13 +123,26 @@ async def test_labor_by_type_lists_the_largest_first(grower, plot):
     ]
 
 
-async def test_the_breakdowns_of_a_crop_hold_only_its_share(grower, plot):
+@pytest.fixture
+async def shared_plot_analytics(grower, plot):
+    """The analytics of a tomato crop that takes 3/4 of the whole-plot activities."""
     await grower.create_activity(plot, quantity=30)
     await grower.create_activity(plot, crop="carrot", quantity=10, laborMin=7, costs=build_costs(9))
     await log_work(grower, plot, crop=None, laborMin=60, costs=build_costs(40, "Mulch"))
+    return await grower.get_json(TOMATO_PATH, season=2026)
 
-    analytics = await grower.get_json(TOMATO_PATH, season=2026)
 
-    assert analytics["costsByLabel"] == [{"label": "Mulch", "costEur": 30, "sharePercent": 100}]
-    assert [entry["laborMin"] for entry in analytics["laborByType"]] == [45]
-    assert pick_values(analytics["months"][6], "harvestKg", "costEur", "laborMin") == (30, 30, 45)
+def test_the_cost_labels_of_a_crop_hold_only_its_share(shared_plot_analytics):
+    [entry] = shared_plot_analytics["costsByLabel"]
+
+    assert pick_values(entry, "label", "costEur") == ("Mulch", 30)
+
+
+def test_the_labor_of_a_crop_holds_only_its_share(shared_plot_analytics):
+    assert [entry["laborMin"] for entry in shared_plot_analytics["laborByType"]] == [45]
+
+
+def test_the_months_of_a_crop_hold_only_its_share(shared_plot_analytics):
+    july = shared_plot_analytics["months"][6]
+
+    assert pick_values(july, "harvestKg", "costEur", "laborMin") == (30, 30, 45)

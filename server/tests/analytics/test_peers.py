@@ -148,11 +148,13 @@ async def test_a_peers_new_plot_area_changes_the_next_median(grower, create_peer
 @pytest.mark.parametrize(
     "columns",
     [
+        {"region_code": "FR-IDF"},
+        {"skill_level": SkillLevel.PRO},
         {"peer_comparison_opt_in": False},
         {"deletion_requested_at": datetime(2026, 8, 1, tzinfo=UTC)},
     ],
 )
-async def test_a_peer_who_withdraws_leaves_the_next_median(
+async def test_a_peer_who_leaves_the_group_leaves_the_next_median(
     grower, create_peers, session_factory, columns
 ):
     (peer, _), *_ = await create_peers(HARVESTS_KG)
@@ -160,6 +162,26 @@ async def test_a_peer_who_withdraws_leaves_the_next_median(
 
     async with session_factory.begin() as session:
         await session.execute(update(User).where(User.id == peer.user.id).values(**columns))
+
+    assert (await get_comparison(grower))["status"] == "too_few_peers"
+
+
+async def test_a_peer_who_opts_back_in_returns_to_the_next_median(grower, create_peers):
+    (peer, _), *_ = await create_peers(HARVESTS_KG)
+    await get_comparison(grower)
+    await peer.patch_json("/me", {"peerComparisonOptIn": False})
+    await get_comparison(grower)
+
+    await peer.patch_json("/me", {"peerComparisonOptIn": True})
+
+    assert (await get_comparison(grower))["medianYieldKgPerM2"] == 0.4
+
+
+async def test_the_growers_own_snapshot_is_not_a_peer(grower, plot, create_peers):
+    await grower.create_activity(plot)
+    (peer, _), *_ = await create_peers(HARVESTS_KG[:4])
+
+    await get_comparison(peer)
 
     assert (await get_comparison(grower))["status"] == "too_few_peers"
 

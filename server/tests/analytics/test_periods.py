@@ -71,6 +71,13 @@ async def test_seasons_lists_those_with_an_activity_newest_first(grower, plot):
     assert (await grower.get_json("/analytics", season=2020))["seasons"] == [2026, 2020]
 
 
+async def test_seasons_include_one_that_starts_just_after_many_activities(grower, plot):
+    for day in ["2024-12-27", "2024-12-28", "2024-12-29", "2024-12-30", "2025-01-02"]:
+        await log_work(grower, plot, at=build_timestamp(day))
+
+    assert (await grower.get_json("/analytics"))["seasons"] == [2025, 2024]
+
+
 async def test_the_plot_filter_leaves_out_other_plots(grower, plot):
     await grower.create_activity(plot, quantity=50)
     await grower.create_activity(await grower.create_plot(), quantity=7)

@@ -1,6 +1,7 @@
 from tests.analytics.factories import (
     TOMATO_PATH,
     build_costs,
+    build_crop_areas,
     build_timestamp,
     log_watering,
     log_work,
@@ -136,6 +137,17 @@ async def test_a_past_season_splits_whole_plot_costs_with_the_other_crops(grower
     comparison = (await grower.get_json(TOMATO_PATH))["seasonComparison"]
 
     assert pick_values(comparison["best"], "costPerM2Eur", "isAreaApproximate") == (0.3, True)
+
+
+async def test_a_season_bears_its_share_on_a_plot_where_the_crop_has_only_an_area(grower, plot):
+    await grower.create_activity(plot, quantity=1, at=build_timestamp("2024-07-01"))
+    await grower.create_activity(plot, quantity=300)
+    other_plot = await grower.create_plot(crops=[], cropAreas=build_crop_areas(tomato=10))
+    await log_work(grower, other_plot, crop=None, costs=build_costs(40))
+
+    comparison = (await grower.get_json(TOMATO_PATH))["seasonComparison"]
+
+    assert comparison["best"]["costPerM2Eur"] == 0.4
 
 
 async def test_one_plot_in_one_season_has_no_comparison(grower, plot):

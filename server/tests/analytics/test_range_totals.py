@@ -2,7 +2,7 @@ from datetime import date
 
 import pytest
 
-from cropkin.analytics.range_totals import calculate_range_totals
+from cropkin.analytics.range_totals import fetch_range_totals
 from tests.analytics.factories import log_watering, log_work, set_baseline
 
 
@@ -10,7 +10,7 @@ from tests.analytics.factories import log_watering, log_work, set_baseline
 def get_range_totals(grower, session_factory):
     async def get_totals_from_10_to_20_july():
         async with session_factory() as session:
-            return await calculate_range_totals(
+            return await fetch_range_totals(
                 session, owner=grower.user, from_date=date(2026, 7, 10), to_date=date(2026, 7, 20)
             )
 

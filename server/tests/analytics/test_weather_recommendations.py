@@ -74,6 +74,16 @@ async def test_a_crop_that_is_not_on_the_plot_gets_no_forecast(grower, create_fo
     assert await get_recommendations(grower, "/analytics/crops/basil") == []
 
 
+async def test_a_listed_crop_without_activities_gets_the_frost_forecast(
+    grower, create_forecast_plot
+):
+    await create_forecast_plot(FROSTY_HOUR, crops=["basil"])
+
+    [item] = await get_recommendations(grower, "/analytics/crops/basil")
+
+    assert item["code"] == "frost_forecast"
+
+
 async def test_the_plot_filter_excludes_the_forecast_of_other_plots(grower, create_forecast_plot):
     await create_forecast_plot(RAINY_HOUR, name="Beds")
     hill = await create_forecast_plot(RAINY_HOUR, lat=49, name="Hill")

@@ -57,6 +57,13 @@ async def test_a_page_holds_the_latest_shares_sorted_by_distance(grower, plot):
     assert get_ids(await list_nearby(grower, limit=2)) == get_ids([nearer, farther])
 
 
+async def test_the_next_page_holds_the_earlier_shares(grower, plot):
+    oldest, *_ = [await grower.create_activity(plot, shared=True) for _ in range(3)]
+    first_page = await grower.get_json("/nearby/activities", **CENTER, limit=2)
+
+    assert get_ids(await list_nearby(grower, cursor=first_page["nextCursor"])) == [oldest["id"]]
+
+
 async def test_a_private_activity_linked_to_a_post_is_not_listed(grower, plot):
     activity = await grower.create_activity(plot)
     await grower.create_post(activityId=activity["id"])

@@ -3,7 +3,7 @@ from zoneinfo import ZoneInfo
 
 import pytest
 
-from cropkin.gamification.leaderboards import get_options
+from cropkin.gamification.leaderboard_options import fetch_leaderboard_options
 from cropkin.jobs.gamification import recompute_leaderboards
 from tests.community.map_factories import mark_account_deleted
 from tests.responses import get_field_errors
@@ -131,11 +131,17 @@ async def test_a_malformed_board_key_is_refused(grower, board_key):
     assert list(get_field_errors(response)) == ["boardKey"]
 
 
-async def test_options_hold_the_region_main_crops_scored_crops_and_months(growers, session_factory):
+@pytest.fixture
+async def options(growers, session_factory):
     async with session_factory() as session:
-        options = await get_options(session, user=growers[0].user, now=RUN_AT)
+        return await fetch_leaderboard_options(session, user=growers[0].user, now=RUN_AT)
 
+
+def test_options_list_the_region_then_main_crops_then_scored_crops(options):
     assert [board.name for board in options.boards] == ["Brittany", "Leeks", "Tomatoes"]
+
+
+def test_options_list_the_computed_months_latest_first(options):
     assert options.months == ["2026-07", "2026-06"]
 
 

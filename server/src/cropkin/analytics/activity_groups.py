@@ -2,15 +2,15 @@
 
 from collections.abc import Mapping, Sequence
 from datetime import datetime
-from typing import NamedTuple, TypedDict
+from typing import Any, NamedTuple, TypedDict
 from uuid import UUID
 
 from sqlalchemy import (
     ARRAY,
     ColumnElement,
     DateTime,
-    Executable,
     Integer,
+    Select,
     Text,
     Uuid,
     and_,
@@ -27,6 +27,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from cropkin.activities.models import Activity
 from cropkin.analytics.periods import WeekPart
 from cropkin.analytics.sums import IS_WATERING_IN_LITERS, SUM_COLUMNS, Sums, parse_sums
+from cropkin.core.database import fetch_rows
 
 
 class ActivityFilter(TypedDict):
@@ -90,14 +91,16 @@ SELECT_GROUPS = (
 
 async def fetch_activity_groups(
     session: AsyncSession,
-    statement: Executable,
+    statement: Select[*tuple[Any, ...]],
     parameters: Mapping[str, object],
     *,
     week_parts: Sequence[WeekPart] = (),
 ) -> list[ActivityGroup]:
     """statement extends SELECT_GROUPS. Without week_parts, watered_week_parts is empty."""
-    result = await session.execute(
-        statement, {**parameters, "week_part_starts": [part.starts_at for part in week_parts]}
+    rows = await fetch_rows(
+        session,
+        statement,
+        {**parameters, "week_part_starts": [part.starts_at for part in week_parts]},
     )
     return [
         ActivityGroup(
@@ -107,5 +110,5 @@ async def fetch_activity_groups(
             [week_parts[index] for index in set(indexes)] if week_parts and indexes else [],
             parse_sums(values),
         )
-        for plot_id, crop, last_at, indexes, *values in result.all()
+        for plot_id, crop, last_at, indexes, *values in rows
     ]

@@ -40,6 +40,7 @@ from cropkin.analytics.sums import (
 )
 from cropkin.analytics.valuation import calculate_profit
 from cropkin.analytics.water import WaterBalance, split_baseline_by_month
+from cropkin.core.database import fetch_rows
 
 CHART_KEYS = (
     build_interval_index("month_starts"),
@@ -103,14 +104,14 @@ async def fetch_charts(
     month_starts = scope.period.list_month_starts()
     plantings = report.plantings_by_crop.get(scope.crop, []) if scope.crop else []
     shares = {planting.plot.id: planting.whole_plot_share for planting in plantings}
-    result = await session.execute(
-        SELECT_CHART_SUMS, {**report.activity_filter, "month_starts": month_starts}
+    rows = await fetch_rows(
+        session, SELECT_CHART_SUMS, {**report.activity_filter, "month_starts": month_starts}
     )
 
     month_sums: dict[int, list[Sums]] = defaultdict(list)
     harvest_sums: dict[int, dict[str, Sums]] = defaultdict(dict)
     labor_by_type: dict[str, Decimal] = defaultdict(Decimal)
-    for month_index, activity_type, harvested_crop, whole_plot_id, *values in result.all():
+    for month_index, activity_type, harvested_crop, whole_plot_id, *values in rows:
         sums = parse_sums(values)
         if whole_plot_id:
             sums = add_share(ZERO_SUMS, shared_sums=sums, share=shares.get(whole_plot_id, ZERO))

@@ -27,6 +27,7 @@ from cropkin.analytics.models import HAS_COSTS
 from cropkin.analytics.plantings import Planting
 from cropkin.analytics.schemas.figures import LabelCost
 from cropkin.catalog.service import normalize_name
+from cropkin.core.database import fetch_rows
 
 COST_LINES = (
     func.jsonb_to_recordset(Activity.costs)
@@ -70,7 +71,7 @@ def choose_labels(cost_by_spelling: Mapping[str, Decimal]) -> dict[str, str]:
 
 
 async def fetch_costs(session: AsyncSession, *, activity_filter: ActivityFilter) -> CostBreakdown:
-    rows = (await session.execute(SELECT_COSTS, activity_filter)).all()
+    rows = await fetch_rows(session, SELECT_COSTS, activity_filter)
     cost_by_spelling: CostByLabel = defaultdict(Decimal)
     for spelling, _, _, cost_eur in rows:
         cost_by_spelling[spelling] += cost_eur

@@ -1,59 +1,27 @@
-"""Queries over all of a grower's seasons."""
+"""The production of one crop in each of a grower's seasons."""
 
 from collections import defaultdict
 from collections.abc import Mapping
 from datetime import datetime
-from typing import NamedTuple
 
-from sqlalchemy import bindparam, func, select, true
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from cropkin.activities.models import Activity, ActivityType
 from cropkin.analytics.activity_groups import (
-    IS_OWNED,
     MATCHES_FILTER,
     SELECT_GROUPS,
-    TIMESTAMP_ARRAY,
     build_interval_index,
     fetch_activity_groups,
 )
-from cropkin.analytics.formulas import MIN_ACTIVITY_COUNT
+from cropkin.analytics.logbook_summary import TIME_SPAN
 from cropkin.analytics.periods import build_season_period
 from cropkin.analytics.plantings import Planting, group_plantings_by_crop, summarize_plots
 from cropkin.analytics.production import Production, combine_plantings
 from cropkin.analytics.reports import Report, Scope
-from cropkin.core import limits
 
 SEASON_INDEX = build_interval_index("season_starts")
 SELECT_SEASON_GROUPS = SELECT_GROUPS.where(MATCHES_FILTER).group_by(SEASON_INDEX)
-SELECT_TIME_SPAN = select(func.min(Activity.at), func.max(Activity.at)).where(IS_OWNED)
-SEASON_RANGES = (
-    func.unnest(
-        bindparam("starts", type_=TIMESTAMP_ARRAY), bindparam("ends", type_=TIMESTAMP_ARRAY)
-    )
-    .table_valued("starts_at", "ends_before")
-    .render_derived()
-)
-# The first few activities of each season decide both the season list and the empty state.
-FIRST_ACTIVITIES = (
-    select(Activity.at, Activity.type)
-    .where(
-        IS_OWNED,
-        Activity.at >= SEASON_RANGES.c.starts_at,
-        Activity.at < SEASON_RANGES.c.ends_before,
-    )
-    .order_by(Activity.at)
-    .limit(MIN_ACTIVITY_COUNT)
-    .lateral()
-)
-SELECT_FIRST_ACTIVITIES = select(FIRST_ACTIVITIES).join_from(
-    SEASON_RANGES, FIRST_ACTIVITIES, true()
-)
-
-
-class LogbookSummary(NamedTuple):
-    seasons: list[int]
-    remaining_activity_count: int
+SELECT_TIME_SPAN = select(TIME_SPAN)
 
 
 async def fetch_season_boundaries(session: AsyncSession, *, scope: Scope) -> list[datetime]:
@@ -65,20 +33,6 @@ async def fetch_season_boundaries(session: AsyncSession, *, scope: Scope) -> lis
         return []
     seasons = range(calendar.get_season(first_at), calendar.get_season(last_at) + 2)
     return [calendar.get_season_start(season) for season in seasons]
-
-
-async def fetch_logbook_summary(session: AsyncSession, *, scope: Scope) -> LogbookSummary:
-    """Ignore the period and plot of scope, so that a filter never causes the empty state."""
-    boundaries = await fetch_season_boundaries(session, scope=scope)
-    parameters = {"owner_id": scope.owner.id, "starts": boundaries[:-1], "ends": boundaries[1:]}
-    result = await session.execute(SELECT_FIRST_ACTIVITIES, parameters)
-    rows = result.all()
-    seasons = {scope.period.calendar.get_season(row.at) for row in rows}
-    has_harvest = any(row.type is ActivityType.HARVEST for row in rows)
-    return LogbookSummary(
-        seasons=sorted((season for season in seasons if season >= limits.MIN_YEAR), reverse=True),
-        remaining_activity_count=0 if has_harvest else max(MIN_ACTIVITY_COUNT - len(rows), 0),
-    )
 
 
 async def fetch_season_plantings(

@@ -97,8 +97,12 @@ SELECT_OUTDATED_USERS = (
         SNAPSHOTS.c.revision.is_not(None) | FIRST_ACTIVITY_AT.is_not(None),
     )
 )
-LOCK_GROUP = select(func.pg_advisory_xact_lock(func.hashtext("peer_snapshots:" + GROUP_KEY)))
-SELECT_PEER_GROUPS = SELECT_GROUPS.where(Activity.owner_id == any_(USER_IDS), IS_IN_PERIOD)
+BEGIN_REFRESH = select(
+    func.pg_advisory_xact_lock(func.hashtext("peer_snapshots:" + GROUP_KEY)),
+    # Snapshots that a crash loses are computed again, so the commit need not wait for the disk.
+    func.set_config("synchronous_commit", "off", True),
+)
+SELECT_PEER_ACTIVITY_GROUPS = SELECT_GROUPS.where(Activity.owner_id == any_(USER_IDS), IS_IN_PERIOD)
 # Covers every period, so that the snapshots of periods that are no longer requested go too.
 DELETE_STALE_SNAPSHOTS = (
     delete(PeerSnapshot)
@@ -170,7 +174,7 @@ async def insert_snapshots(
     parameters = build_peer_parameters(group, period=period)
     plots = await fetch_plots(session, owner_ids=list(revisions))
     groups = await fetch_activity_groups(
-        session, SELECT_PEER_GROUPS, parameters | {"user_ids": list(revisions)}
+        session, SELECT_PEER_ACTIVITY_GROUPS, parameters | {"user_ids": list(revisions)}
     )
     crop_rows = build_crop_rows(summarize_plots(plots, groups=groups, period=period))
 
@@ -189,11 +193,14 @@ async def insert_snapshots(
 
 
 async def refresh_snapshots(session: AsyncSession, *, group: PeerGroup, period: Period) -> None:
-    """Requests for the same peers refresh one at a time, and reuse each other's rows."""
+    """Requests for the same peers refresh one at a time, and reuse each other's rows.
+
+    The transaction of session may commit asynchronously, so it must write no user's records.
+    """
     parameters = build_peer_parameters(group, period=period)
     if not (await session.execute(SELECT_OUTDATED_USERS, parameters)).first():
         return
-    await session.execute(LOCK_GROUP, parameters)
+    await session.execute(BEGIN_REFRESH, parameters)
     rows = (await session.execute(SELECT_OUTDATED_USERS, parameters)).all()
     for start_index in range(0, len(rows), REFRESH_BATCH_SIZE):
         batch = rows[start_index : start_index + REFRESH_BATCH_SIZE]

@@ -3,11 +3,12 @@
 from collections.abc import Collection, Mapping, Sequence
 from decimal import Decimal
 from functools import cache
+from typing import Any
 
 from sqlalchemy import (
     ColumnElement,
-    Executable,
     Numeric,
+    Select,
     case,
     cast,
     func,
@@ -31,13 +32,14 @@ from cropkin.analytics.peer_snapshots import (
 from cropkin.analytics.periods import Period
 from cropkin.analytics.references import REQUESTED_CROPS
 from cropkin.analytics.schemas.figures import CropFigures
-from cropkin.analytics.schemas.insights import (
+from cropkin.analytics.schemas.peers import (
     Comparison,
     ComparisonMetric,
     ComparisonStatus,
     MetricComparison,
 )
 from cropkin.catalog.service import normalize_name
+from cropkin.core.database import fetch_rows
 
 # Maps (crop, metric) to its median. A pair with too few peers is absent.
 PeerMedians = Mapping[tuple[str, ComparisonMetric], Decimal]
@@ -55,7 +57,7 @@ def build_median_column(values: InstrumentedAttribute[float | None]) -> ColumnEl
 
 
 @cache
-def select_medians(metrics: tuple[ComparisonMetric, ...]) -> Executable:
+def select_medians(metrics: tuple[ComparisonMetric, ...]) -> Select[*tuple[Any, ...]]:
     medians = (
         select(*(build_median_column(METRIC_COLUMNS[metric]) for metric in metrics))
         .where(
@@ -83,13 +85,14 @@ async def fetch_peer_medians(
     group = PeerGroup(user.region_code, user.skill_level, caller_id=user.id)
     await refresh_snapshots(session, group=group, period=period)
     crops_by_normalized_name = {normalize_name(crop): crop for crop in crops}
-    result = await session.execute(
+    rows = await fetch_rows(
+        session,
         select_medians(tuple(metrics)),
         {**build_peer_parameters(group, period=period), "crops": list(crops_by_normalized_name)},
     )
     return {
         (crops_by_normalized_name[normalized_name], metric): median
-        for normalized_name, *medians in result
+        for normalized_name, *medians in rows
         for metric, median in zip(metrics, medians, strict=True)
         if median is not None
     }

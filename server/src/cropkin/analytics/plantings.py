@@ -13,6 +13,7 @@ from cropkin.analytics.activity_groups import ActivityGroup
 from cropkin.analytics.formulas import calculate_shares
 from cropkin.analytics.periods import Period, WeekPart
 from cropkin.analytics.sums import ZERO_SUMS, Sums, add_share, add_sums
+from cropkin.core.database import fetch_rows
 from cropkin.plots.models import CropAreaJson, Plot
 
 
@@ -56,8 +57,8 @@ SELECT_PLOTS = (
 
 
 async def fetch_plots(session: AsyncSession, *, owner_ids: list[UUID]) -> dict[UUID, PlotRow]:
-    result = await session.execute(SELECT_PLOTS, {"owner_ids": owner_ids})
-    return {plot.id: plot for plot in map(PlotRow._make, result.all())}
+    rows = await fetch_rows(session, SELECT_PLOTS, {"owner_ids": owner_ids})
+    return {plot.id: plot for plot in map(PlotRow._make, rows)}
 
 
 def get_own_areas(plot: PlotRow, *, seasons: Sequence[int]) -> dict[str, Decimal]:

@@ -4,7 +4,7 @@ from collections.abc import Mapping, Sequence
 
 from cropkin.analytics import formulas
 from cropkin.analytics.production import Production
-from cropkin.analytics.schemas.insights import (
+from cropkin.analytics.schemas.prediction import (
     Prediction,
     PredictionStatus,
     SeasonYield,

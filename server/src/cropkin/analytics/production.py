@@ -53,14 +53,14 @@ class Production(NamedTuple):
 def combine_plantings(plantings: Sequence[Planting]) -> Production:
     """All plantings must be of the same crop."""
     sums = add_sums(planting.sums for planting in plantings)
-    counted = filter_counted_in_area(plantings)
+    area_plantings = filter_counted_in_area(plantings)
     water_plantings = filter_counted_in_water_area(plantings)
     return Production(
         sums=sums,
         sums_by_crop={plantings[0].crop: sums} if plantings else {},
-        area_m2=sum((planting.area_m2 for planting in counted), ZERO),
+        area_m2=sum((planting.area_m2 for planting in area_plantings), ZERO),
         water_area_m2=sum((planting.area_m2 for planting in water_plantings), ZERO),
-        is_area_approximate=any(planting.is_area_approximate for planting in counted),
+        is_area_approximate=any(planting.is_area_approximate for planting in area_plantings),
         is_water_area_approximate=any(planting.is_area_approximate for planting in water_plantings),
     )
 

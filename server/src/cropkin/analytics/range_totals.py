@@ -21,7 +21,7 @@ class RangeTotals(NamedTuple):
     watered_week_count: int
 
 
-async def calculate_range_totals(
+async def fetch_range_totals(
     session: AsyncSession, *, owner: User, from_date: date, to_date: date
 ) -> RangeTotals:
     """Include both dates, in the owner's time zone. Water always uses the default weekly rate."""

@@ -8,7 +8,7 @@ from cropkin.analytics.formulas import calculate_difference_percent, is_above_th
 from cropkin.analytics.peers import PeerMedians
 from cropkin.analytics.reports import Report
 from cropkin.analytics.schemas.figures import CropFigures
-from cropkin.analytics.schemas.insights import ComparisonMetric
+from cropkin.analytics.schemas.peers import ComparisonMetric
 from cropkin.analytics.schemas.recommendations import (
     CostAbovePeers,
     CropWaterAboveBaseline,

@@ -14,6 +14,7 @@ from cropkin.analytics.formulas import get_weekly_water_rate
 from cropkin.analytics.models import Baseline
 from cropkin.analytics.sums import IS_HARVEST
 from cropkin.catalog.service import load_crops
+from cropkin.core.database import fetch_rows
 
 
 class CropReference(NamedTuple):
@@ -77,9 +78,11 @@ def get_default_water_rate(user: User) -> Decimal:
 async def fetch_references(
     session: AsyncSession, *, owner_id: UUID, crops: Collection[str]
 ) -> CropReferences:
-    result = await session.execute(SELECT_REFERENCES, {"owner_id": owner_id, "crops": list(crops)})
+    rows = await fetch_rows(
+        session, SELECT_REFERENCES, {"owner_id": owner_id, "crops": list(crops)}
+    )
     references = {}
-    for crop, latest_price_per_kg_eur, own_cost_per_kg_eur, own_water_l_per_m2 in result:
+    for crop, latest_price_per_kg_eur, own_cost_per_kg_eur, own_water_l_per_m2 in rows:
         catalog_crop = load_crops().get(crop)
         references[crop] = CropReference(
             latest_price_per_kg_eur=latest_price_per_kg_eur,

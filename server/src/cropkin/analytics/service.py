@@ -7,29 +7,28 @@ from cropkin.analytics import formulas
 from cropkin.analytics.baselines import build_baseline_response
 from cropkin.analytics.charts import fetch_charts
 from cropkin.analytics.costs import build_label_costs, fetch_costs
+from cropkin.analytics.crop_areas import build_crop_plot_areas, list_area_seasons
 from cropkin.analytics.history import (
     build_crop_history,
-    fetch_logbook_summary,
     fetch_season_plantings,
 )
+from cropkin.analytics.logbook_summary import fetch_logbook_summary
 from cropkin.analytics.peers import build_comparison, fetch_peer_medians
 from cropkin.analytics.periods import build_calendar, build_period
-from cropkin.analytics.plantings import Planting, filter_counted_in_area
+from cropkin.analytics.plantings import filter_counted_in_area
 from cropkin.analytics.practices import build_practices, compare_plots, compare_seasons
 from cropkin.analytics.prediction import build_season_yields, build_yield_change, predict_yield
 from cropkin.analytics.recommendations import build_recommendations
 from cropkin.analytics.references import get_default_water_rate
 from cropkin.analytics.reports import Scope, load_report
-from cropkin.analytics.schemas.insights import ComparisonMetric
+from cropkin.analytics.schemas.peers import ComparisonMetric
 from cropkin.analytics.schemas.responses import (
     AnalyticsConstants,
     AnalyticsPeriod,
     AnalyticsQuery,
     AnalyticsResponse,
     CropAnalyticsResponse,
-    CropPlotArea,
     PlotArea,
-    PlotSeason,
 )
 from cropkin.analytics.varieties import fetch_variety_sums
 from cropkin.analytics.weather_recommendations import fetch_weather_recommendations
@@ -64,36 +63,6 @@ def build_constants(owner: User) -> AnalyticsConstants:
     )
 
 
-def build_crop_plot_areas(plantings: list[Planting]) -> list[CropPlotArea]:
-    counted_plot_ids = {planting.plot.id for planting in filter_counted_in_area(plantings)}
-    return [
-        CropPlotArea(
-            plot_id=planting.plot.id,
-            plot_name=planting.plot.name,
-            area_m2=planting.area_m2,
-            harvest_kg=planting.sums.harvest_kg,
-            plot_area_m2=planting.plot.area_m2,
-            has_own_area=planting.has_own_area,
-            is_area_approximate=planting.is_area_approximate,
-            is_counted=planting.plot.id in counted_plot_ids,
-            whole_plot_share_percent=planting.whole_plot_share * 100,
-        )
-        for planting in plantings
-    ]
-
-
-def list_area_seasons(
-    plantings_by_season: dict[int, list[Planting]], *, period_seasons: range
-) -> list[PlotSeason]:
-    """Outside period_seasons, include each harvest without an own area, which affects the trend."""
-    return [
-        PlotSeason(plot_id=planting.plot.id, season=season)
-        for season, plantings in reversed(plantings_by_season.items())
-        for planting in plantings
-        if season in period_seasons or (planting.sums.harvest_kg and not planting.has_own_area)
-    ]
-
-
 async def get_analytics(
     session: AsyncSession, *, owner: User, query: AnalyticsQuery, now: datetime
 ) -> AnalyticsResponse:
@@ -111,12 +80,12 @@ async def get_analytics(
     )
     costs = await fetch_costs(session, activity_filter=report.activity_filter)
     variety_sums = await fetch_variety_sums(session, activity_filter=report.activity_filter)
-    costed_crops = [figures.crop for figures in crops if figures.cost_per_kg_eur]
+    crops_with_costs = [figures.crop for figures in crops if figures.cost_per_kg_eur]
     medians = await fetch_peer_medians(
-        session, user=owner, crops=costed_crops, metrics=[ComparisonMetric.COST], period=period
+        session, user=owner, crops=crops_with_costs, metrics=[ComparisonMetric.COST], period=period
     )
-    forecasts = await fetch_weather_recommendations(session, report=report, now=now)
-    excesses = build_recommendations(
+    weather_recommendations = await fetch_weather_recommendations(session, report=report, now=now)
+    excess_recommendations = build_recommendations(
         report, crops=crops, plot_ids=report.plots, medians=medians, costs=costs
     )
     return AnalyticsResponse(
@@ -141,7 +110,7 @@ async def get_analytics(
         costs_by_label=list(build_label_costs(costs.total)),
         labor_by_type=charts.labor_by_type,
         practices=build_practices(report, variety_sums=variety_sums),
-        recommendations=[*forecasts, *excesses],
+        recommendations=[*weather_recommendations, *excess_recommendations],
     )
 
 
@@ -168,8 +137,8 @@ async def get_crop_analytics(
         session, user=owner, crops=[crop], metrics=list(ComparisonMetric), period=period
     )
     season_yields = build_season_yields(history, current_season=period.calendar.get_season(now))
-    forecasts = await fetch_weather_recommendations(session, report=report, now=now)
-    excesses = build_recommendations(
+    weather_recommendations = await fetch_weather_recommendations(session, report=report, now=now)
+    excess_recommendations = build_recommendations(
         report,
         crops=[figures],
         plot_ids=[planting.plot.id for planting in plantings],
@@ -194,5 +163,5 @@ async def get_crop_analytics(
         prediction=predict_yield(season_yields),
         plot_comparison=compare_plots(plantings, crop=crop, references=references),
         season_comparison=compare_seasons(history, crop=crop, references=references),
-        recommendations=[*forecasts, *excesses],
+        recommendations=[*weather_recommendations, *excess_recommendations],
     )

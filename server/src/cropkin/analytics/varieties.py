@@ -21,6 +21,7 @@ from cropkin.analytics.sums import (
     parse_sums,
 )
 from cropkin.catalog.service import normalize_name
+from cropkin.core.database import fetch_rows
 
 # Maps (plot id, crop) to the sums of each variety.
 VarietySums = Mapping[tuple[UUID, str], Mapping[str, Sums]]
@@ -38,10 +39,10 @@ async def fetch_variety_sums(
     session: AsyncSession, *, activity_filter: ActivityFilter
 ) -> VarietySums:
     """Merge the spellings of a variety under the earliest one."""
-    result = await session.execute(SELECT_VARIETY_SUMS, activity_filter)
+    rows = await fetch_rows(session, SELECT_VARIETY_SUMS, activity_filter)
     names: dict[tuple[str, str], str] = {}
     variety_sums: dict[tuple[UUID, str], dict[str, Sums]] = defaultdict(dict)
-    for plot_id, crop, spelling, *values in result.all():
+    for plot_id, crop, spelling, *values in rows:
         if crop is None or spelling is None:
             continue
         variety = names.setdefault((crop, normalize_name(spelling)), spelling)
@@ -56,12 +57,12 @@ async def fetch_variety_sums(
 def split_planting(planting: Planting, sums_by_variety: Mapping[str, Sums]) -> dict[str, Planting]:
     """Each variety keeps its own costs and takes those without a variety by harvest weight."""
     total = planting.sums
-    named = add_sums(sums_by_variety.values())
-    unnamed_costs = Sums(cost_eur=total.cost_eur - named.cost_eur)
+    variety_cost_eur = sum(sums.cost_eur for sums in sums_by_variety.values())
+    shared_costs = Sums(cost_eur=total.cost_eur - variety_cost_eur)
     return {
         variety: planting._replace(
             sums=add_share(
-                sums, shared_sums=unnamed_costs, share=sums.harvest_kg / (total.harvest_kg or 1)
+                sums, shared_sums=shared_costs, share=sums.harvest_kg / (total.harvest_kg or 1)
             ),
             is_area_approximate=planting.is_area_approximate or sums.harvest_kg < total.harvest_kg,
         )

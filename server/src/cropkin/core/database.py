@@ -1,10 +1,12 @@
 import asyncio
+from collections.abc import Mapping, Sequence
 from datetime import datetime
 from decimal import Decimal
 from enum import StrEnum
+from typing import TypeVarTuple
 
 from pydantic_core import from_json
-from sqlalchemy import ARRAY, URL, DateTime, Enum, MetaData, Numeric, Text, make_url
+from sqlalchemy import ARRAY, URL, DateTime, Enum, MetaData, Numeric, Row, Select, Text, make_url
 from sqlalchemy import exc as sqlalchemy_errors
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
@@ -24,6 +26,7 @@ CONNECT_TIMEOUT_SECONDS = 5
 TRANSIENT_DATABASE_ERRORS = (sqlalchemy_errors.OperationalError, sqlalchemy_errors.TimeoutError)
 
 SessionFactory = async_sessionmaker[AsyncSession]
+ColumnTs = TypeVarTuple("ColumnTs")
 
 
 class Base(DeclarativeBase):
@@ -100,6 +103,14 @@ async def acquire_connection(session: AsyncSession) -> None:
         raise ServiceUnavailableError(
             "service_unavailable", f"no database connection within {CHECKOUT_TIMEOUT_SECONDS} s"
         ) from error
+
+
+async def fetch_rows(
+    session: AsyncSession, statement: Select[*ColumnTs], parameters: Mapping[str, object]
+) -> Sequence[Row[*ColumnTs]]:
+    """Select columns without the overhead of the ORM. Pending changes are not flushed first."""
+    connection = await session.connection()
+    return (await connection.execute(statement, parameters)).all()
 
 
 def assign_columns(record: Base, values: dict[str, object]) -> None:

@@ -1,7 +1,8 @@
 from collections.abc import Collection
+from datetime import datetime
 from uuid import UUID, uuid5
 
-from sqlalchemy import select
+from sqlalchemy import Row, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from cropkin.accounts.models import User
@@ -13,9 +14,15 @@ from cropkin.gamification.schemas import BadgeResponse, EarnedBadge
 
 BADGE_ID_NAMESPACE = UUID("5d0f8c52-7a1e-4b63-9c47-e2b86a3d91f0")
 
+SELECT_AWARDS = select(UserBadge.badge_code, UserBadge.activity_id, UserBadge.earned_at).where(
+    UserBadge.user_id == bindparam("user_id")
+)
 
-async def fetch_awards(session: AsyncSession, *, user_id: UUID) -> dict[str, UserBadge]:
-    awards = await session.scalars(select(UserBadge).where(UserBadge.user_id == user_id))
+Award = Row[str, UUID | None, datetime]
+
+
+async def fetch_awards(session: AsyncSession, *, user_id: UUID) -> dict[str, Award]:
+    awards = await session.execute(SELECT_AWARDS, {"user_id": user_id})
     return {award.badge_code: award for award in awards}
 
 

@@ -1,11 +1,10 @@
 """Progress is computed from activities on each read, so a write has nothing to update."""
 
 from collections.abc import Sequence
-from datetime import datetime, timedelta
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, func, select, update
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from cropkin.accounts.models import User
@@ -13,16 +12,12 @@ from cropkin.activities.models import Activity
 from cropkin.analytics.activity_groups import MATCHES_FILTER
 from cropkin.analytics.formulas import ZERO
 from cropkin.analytics.periods import Period, build_calendar
-from cropkin.analytics.range_totals import RangeTotals, calculate_range_totals
+from cropkin.analytics.range_totals import RangeTotals, fetch_range_totals
 from cropkin.analytics.reports import Scope
 from cropkin.analytics.sums import IS_HARVEST, QUANTITY_KG
-from cropkin.gamification.models import Challenge, ChallengeMembership, ChallengeMetric
+from cropkin.gamification.models import Challenge, ChallengeMetric
 from cropkin.gamification.schemas import ChallengeProgress
-from cropkin.notifications.kinds import ChallengeCompleted, NotificationKind
-from cropkin.notifications.service import send_notification
 
-# For this long after its end, a joined challenge is listed, and work synced late completes it.
-ENDED_CHALLENGE_RETENTION = timedelta(days=31)
 SAVING_METRICS = {ChallengeMetric.WATER_SAVED_L, ChallengeMetric.CO2_SAVED_KG}
 # One small watering on a large plot counts as a week's saving, which can exceed any target.
 MIN_WATERED_WEEKS = 3
@@ -65,9 +60,7 @@ async def calculate_progress(
         (item.start_date, item.end_date) for item in challenges if item.metric in SAVING_METRICS
     }
     totals_by_range = {
-        (start, end): await calculate_range_totals(
-            session, owner=user, from_date=start, to_date=end
-        )
+        (start, end): await fetch_range_totals(session, owner=user, from_date=start, to_date=end)
         for start, end in saving_ranges
     }
     progress_by_id = {}
@@ -84,56 +77,3 @@ async def calculate_progress(
             completed=value >= challenge.target,
         )
     return progress_by_id
-
-
-def is_awaiting_completion(now: datetime) -> ColumnElement[bool]:
-    return and_(
-        ~ChallengeMembership.is_completion_notified,
-        Challenge.end_date >= now.date() - ENDED_CHALLENGE_RETENTION,
-    )
-
-
-async def list_unchecked_user_ids(session: AsyncSession, *, now: datetime) -> Sequence[UUID]:
-    """Return the members who have written a record since their last completion check."""
-    user_ids = await session.scalars(
-        select(ChallengeMembership.user_id)
-        .distinct()
-        .join(Challenge)
-        .join(User)
-        .where(
-            is_awaiting_completion(now), ChallengeMembership.checked_revision != User.last_revision
-        )
-    )
-    return user_ids.all()
-
-
-async def notify_completions(session: AsyncSession, *, user: User, now: datetime) -> None:
-    """Notify user of each completed challenge once, even after leaving and rejoining it."""
-    # Read before the activities, so that a concurrent write is left for the next check.
-    revision = user.last_revision
-    is_member = ChallengeMembership.user_id == user.id
-    statement = (
-        select(Challenge)
-        .join(ChallengeMembership)
-        .where(is_member, is_awaiting_completion(now))
-        # Concurrent checks lock the memberships in the same order.
-        .order_by(Challenge.id)
-    )
-    challenges = (await session.scalars(statement)).all()
-    progress_by_id = await calculate_progress(session, user=user, challenges=challenges)
-    for challenge in challenges:
-        is_completed = progress_by_id[challenge.id].completed
-        await session.execute(
-            update(ChallengeMembership)
-            .where(is_member, ChallengeMembership.challenge_id == challenge.id)
-            .values(checked_revision=revision, is_completion_notified=is_completed)
-        )
-        if is_completed:
-            content = ChallengeCompleted(
-                kind=NotificationKind.CHALLENGE_COMPLETED,
-                challenge_id=challenge.id,
-                title=challenge.get_title(user.language),
-            )
-            await send_notification(
-                session, recipient_id=user.id, content=content, deduplication_key=str(challenge.id)
-            )

@@ -11,11 +11,8 @@ from cropkin.analytics.formulas import ZERO
 from cropkin.analytics.periods import build_calendar, get_month_start
 from cropkin.community.public_users import DELETED_USER_IDS
 from cropkin.core.errors import ConflictError, NotFoundError
-from cropkin.gamification.challenge_progress import (
-    ENDED_CHALLENGE_RETENTION,
-    calculate_progress,
-    notify_completions,
-)
+from cropkin.gamification.challenge_completions import ENDED_CHALLENGE_RETENTION, notify_completions
+from cropkin.gamification.challenge_progress import calculate_progress
 from cropkin.gamification.challenge_templates import create_month_challenges
 from cropkin.gamification.models import Challenge, ChallengeMembership
 from cropkin.gamification.schemas import ChallengeResponse

@@ -1,6 +1,6 @@
 from cropkin.accounts.models import User
 from cropkin.analytics.periods import get_month_start
-from cropkin.gamification.challenge_progress import list_unchecked_user_ids, notify_completions
+from cropkin.gamification.challenge_completions import list_unchecked_user_ids, notify_completions
 from cropkin.gamification.challenge_templates import create_month_challenges
 from cropkin.gamification.scores import list_open_months, recompute_month_scores
 from cropkin.jobs.context import JobContext

@@ -7,6 +7,7 @@ from fastapi import APIRouter, Query
 
 from cropkin.core.pagination import Page
 from cropkin.gamification import badges, challenges, leaderboards
+from cropkin.gamification.leaderboard_options import fetch_leaderboard_options
 from cropkin.gamification.schemas import (
     BadgeResponse,
     ChallengeResponse,
@@ -67,7 +68,7 @@ async def get_leaderboard(
 async def get_leaderboard_options(
     session: DatabaseSession, user: CurrentUser
 ) -> LeaderboardOptions:
-    return await leaderboards.get_options(session, user=user, now=datetime.now(UTC))
+    return await fetch_leaderboard_options(session, user=user, now=datetime.now(UTC))
 
 
 @router.get("/leaderboards/preferences", tags=["leaderboards"])

@@ -10,8 +10,9 @@ from cropkin.analytics.schemas.figures import (
     PlotWater,
     TypeLabor,
 )
-from cropkin.analytics.schemas.insights import Comparison, Prediction, SeasonYield, YieldChange
+from cropkin.analytics.schemas.peers import Comparison
 from cropkin.analytics.schemas.practices import PracticeComparison, Practices
+from cropkin.analytics.schemas.prediction import Prediction, SeasonYield, YieldChange
 from cropkin.analytics.schemas.recommendations import Recommendation
 from cropkin.core.schemas import JsonDecimal, Schema, Year
 
