@@ -1,3 +1,4 @@
+import logging
 from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
@@ -10,6 +11,8 @@ from cropkin.accounts.sessions import revoke_deleted_account_sessions
 from cropkin.community.models import Follow, Membership, Place, Post
 from cropkin.core.database import SessionFactory
 from cropkin.gamification.models import ChallengeMembership, LeaderboardEntry
+
+logger = logging.getLogger(__name__)
 
 # Leaves three weeks of retries before the 30 days that users are promised.
 PURGE_DELAY = timedelta(days=7)
@@ -32,6 +35,8 @@ async def request_account_deletion(session: AsyncSession, *, user: User) -> None
     )
     await session.execute(update(Post).where(Post.author_id == user.id).values(lat=None, lng=None))
     await session.execute(update(Place).where(Place.author_id == user.id).values(is_withdrawn=True))
+    # After a restore from a backup, only the log records this deletion.
+    logger.info("deletion requested by user %s", user.id)
 
 
 async def revoke_apple_tokens(
