@@ -125,7 +125,6 @@ async def export_account(
     )
     today = datetime.now(ZoneInfo(user.time_zone)).date()
     headers = {
-        "Cache-Control": "no-store",
         "Content-Disposition": f'attachment; filename="cropkin-{today}.zip"',
         "Content-Length": str(len(archive)),
     }
