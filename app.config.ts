@@ -13,6 +13,10 @@ const googleIosClientId = process.env.GOOGLE_IOS_CLIENT_ID;
 const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
 const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_API_KEY;
 
+// Expo sets NODE_ENV when it bundles a release, so this fails the Xcode or Gradle build.
+if (process.env.NODE_ENV === 'production' && !apiUrl?.startsWith('https://')) {
+  throw new Error(`API_URL must be an https:// address in a release build, got ${apiUrl}`);
+}
 if (!/^[1-9]\d*$/.test(buildNumber)) {
   throw new Error(`BUILD_NUMBER must be a positive integer, got "${buildNumber}"`);
 }
@@ -110,6 +114,8 @@ const appConfig: ExpoConfig = {
     ...googleSignInPlugins,
     '@react-native-community/datetimepicker',
     'expo-apple-authentication',
+    // An app built with the iOS 27 SDK crashes at launch without the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-localization', { supportedLocales: ['en', 'fr'], supportsRTL: false }],
     [
       'expo-notifications',

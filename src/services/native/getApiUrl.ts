@@ -9,6 +9,7 @@ export function getApiUrl(): string {
     const bundlerHost = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
     return apiUrl ?? `http://${bundlerHost}:${DEVELOPMENT_API_PORT}`;
   }
+  // app.config.ts checks this when bundling, but a separate build step embeds the value.
   if (!apiUrl?.startsWith('https://')) {
     throw new Error(`API_URL must be an https:// address in a release build, got ${apiUrl}`);
   }
