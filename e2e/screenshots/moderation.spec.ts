@@ -19,7 +19,7 @@ test('moderation queue', async ({ phone, capture }) => {
 
   await openModerationQueue(phone);
   for (const kind of ['place', 'comment', 'post'] as const)
-    await captureList(t(`moderation.kinds.${kind}`), kind);
+    await captureList(t(`moderation.kinds.${kind}`), `${kind}s`);
   for (const section of ['hidden', 'suspended'] as const)
     await captureList(t(`moderation.sections.${section}`), section);
 });

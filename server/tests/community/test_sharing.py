@@ -133,12 +133,19 @@ async def test_a_new_crop_replaces_only_the_crop_group(grower, plot):
     assert get_ids(post["groups"]) == [leek_group_id, BRITTANY_GROUP_ID]
 
 
-async def test_a_suspended_user_saves_privately_and_is_told(grower, moderator, plot):
+async def test_a_suspended_user_is_told_of_the_refusal(grower, moderator, plot):
     await moderator.suspend_user(grower)
 
     activity = await grower.create_activity(plot, shared=True)
 
     assert activity["shareRefusal"] == "posting_suspended"
+
+
+async def test_a_suspended_user_saves_privately(grower, moderator, plot):
+    await moderator.suspend_user(grower)
+
+    await grower.create_activity(plot, shared=True)
+
     assert [item["shared"] for item in await grower.list_items("/activities")] == [False]
     assert await grower.list_items("/posts") == []
 

@@ -28,7 +28,7 @@ export function SymbolMarker({ symbol, itemCount = 1, isSelected = false }: Prop
         <PathIcon name={glyph} size={20} color={colors.card} />
         {itemCount > 1 && (
           <AppText aria-hidden variant="label" color="card" allowFontScaling={false}>
-            {itemCount}
+            {`+${itemCount - 1}`}
           </AppText>
         )}
       </View>

@@ -16,7 +16,6 @@ export const achievements = {
     leaveAction: 'Leave this challenge',
     joined: 'You’re in. Good luck!',
     left: 'You left the challenge',
-    closed: 'This challenge is no longer open.',
     completed: 'Completed',
     congratulations: 'You did it!',
     lastDay: 'Last day',

@@ -21,7 +21,6 @@ export const moderation = {
     confirm: 'Suspend',
     tag: 'Author suspended',
     lift: 'Reinstate',
-    liftNamed: 'Reinstate {{name}}',
     listMessage:
       'Suspended growers can still read and keep their logbook, but cannot post, comment, share or add places.',
   },

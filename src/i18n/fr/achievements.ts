@@ -18,7 +18,6 @@ export const achievements: typeof english = {
     leaveAction: 'Quitter ce défi',
     joined: 'C’est parti. Bonne chance !',
     left: 'Vous avez quitté le défi',
-    closed: 'Ce défi n’est plus ouvert.',
     completed: 'Réussi',
     congratulations: 'Bravo, c’est réussi !',
     lastDay: 'Dernier jour',

@@ -27,7 +27,6 @@ export const moderation: typeof english = {
     confirm: 'Suspendre',
     tag: 'Auteur suspendu',
     lift: 'Réintégrer',
-    liftNamed: 'Réintégrer {{name}}',
     listMessage:
       'Les membres suspendus peuvent lire et tenir leur journal, mais plus publier, commenter, partager ni ajouter de lieu.',
   },

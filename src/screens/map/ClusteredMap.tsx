@@ -2,8 +2,8 @@ import { useMemo, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
-import { useItemTexts } from './useItemTexts';
 import type { MapCamera } from './useMapCamera';
+import { useMapItemTexts } from './useMapItemTexts';
 import type { Coordinate } from '../../api/generated';
 import { MapDot } from '../../components/map/MapDot';
 import { getClusterSymbol } from '../../components/map/mapSymbols';
@@ -43,7 +43,7 @@ export function ClusteredMap({
   const { t } = useTranslation();
   const { MapView } = useServices();
   const { width } = useWindowDimensions();
-  const { getTitle } = useItemTexts();
+  const { getTitle } = useMapItemTexts();
   const { origin, visibleRegion } = camera;
   const index = useMemo(() => buildClusterIndex(items), [items]);
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useItemTexts } from './useItemTexts';
+import { useMapItemTexts } from './useMapItemTexts';
 import { ListRow } from '../../components/ListRow';
 import { getItemSymbol } from '../../components/map/mapSymbols';
 import { SymbolTile } from '../../components/map/SymbolTile';
@@ -9,7 +9,7 @@ import type { MapItem } from '../../domain/mapItems';
 type Props = { item: MapItem; trailing?: ReactNode; onPress?: () => void };
 
 export function MapItemRow({ item, ...rowProps }: Props): ReactNode {
-  const { getTitle, getDetails, getDistance } = useItemTexts();
+  const { getTitle, getDetails, getDistance } = useMapItemTexts();
   return (
     <ListRow
       {...rowProps}

@@ -19,14 +19,12 @@ const { DENIED, GRANTED, UNDETERMINED } = PermissionStatus;
 const place = buildPlace();
 
 async function renderHome(status: PermissionStatus, profile?: AppOptions['profile']) {
-  jest
-    .mocked(getForegroundPermissionsAsync)
-    .mockResolvedValue({
-      status,
-      granted: status === GRANTED,
-      canAskAgain: true,
-      expires: 'never',
-    });
+  jest.mocked(getForegroundPermissionsAsync).mockResolvedValue({
+    status,
+    granted: status === GRANTED,
+    canAskAgain: true,
+    expires: 'never',
+  });
   const app = await renderApp({ plots: [buildPlot()], profile });
   app.api.setResponse('GET /places', buildPage([place]));
   app.api.setResponse('GET /nearby/activities', buildPage([]));
@@ -78,25 +76,30 @@ describe('location', () => {
     expect(await screen.findByText(/^Your position was not found/)).toBeOnTheScreen();
   });
 
-  it('stays on the region with own plots when offline', async () => {
-    const { api, pressButton, restartApp } = await renderHome(GRANTED);
-    api.isOffline = true;
-    await restartApp();
-
-    await pressButton('Map');
-
+  async function renderOfflineMap() {
+    const app = await renderHome(GRANTED);
+    app.api.isOffline = true;
+    await app.restartApp();
+    await app.pressButton('Map');
     await screen.findByText('Offline. The map is centered on Brittany and shows your plots.');
+    return app;
+  }
+
+  it('shows own plots when offline', async () => {
+    await renderOfflineMap();
+
     expect(screen.getByLabelText('Kitchen garden')).toBeOnTheScreen();
+  });
+
+  it('does not locate the device when offline', async () => {
+    await renderOfflineMap();
+
     expect(getCurrentPositionAsync).not.toHaveBeenCalled();
   });
 
   it('locates the device on reconnection', async () => {
     setDeviceLocation({ lat: 48.26, lng: -2.8 });
-    const { api, pressButton, restartApp } = await renderHome(GRANTED);
-    api.isOffline = true;
-    await restartApp();
-    await pressButton('Map');
-    await screen.findByText(/^Offline. The map is centered/);
+    const { api } = await renderOfflineMap();
 
     api.isOffline = false;
     await act(() => jest.runOnlyPendingTimersAsync());
@@ -139,7 +142,7 @@ it('lets a moderator hide a place', async () => {
   api.setHandler(`POST /moderation/places/${place.id}`, () => ({ status: 204 }));
   await pressButton('Map');
   await pressButton('List (2)');
-  await pressButton(/^Quay market.+Market/);
+  await pressButton(/· Market/);
 
   await pressButton('Options for this place');
   await pressButton('Hide place');

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { StaleListBanner } from './StaleListBanner';
 import SeedlingImage from '../../../assets/illustrations/seedling.svg';
-import { Chip } from '../../components/Chip';
 import { UserRow } from '../../components/community/UserRow';
 import { ListIntroduction } from '../../components/ListIntroduction';
 import { PagedList } from '../../components/PagedList';
@@ -33,13 +32,10 @@ export function SuspendedUserList(): ReactNode {
       renderItem={(user) => (
         <UserRow
           user={user}
-          trailing={
-            <Chip
-              label={t('moderation.suspension.lift')}
-              aria-label={t('moderation.suspension.liftNamed', { name: user.displayName })}
-              onPress={() => setSuspended(user, false)}
-            />
-          }
+          action={{
+            label: t('moderation.suspension.lift'),
+            onPress: () => setSuspended(user, false),
+          }}
         />
       )}
       emptyState={

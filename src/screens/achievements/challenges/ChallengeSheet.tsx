@@ -44,7 +44,7 @@ export function ChallengeSheet({ challenge, onClose }: Props): ReactNode {
 
   function submitMembership(): void {
     onClose();
-    void toggleMembership();
+    toggleMembership();
   }
 
   const footer = !hasEnded && (

@@ -29,7 +29,7 @@ export function NewPostsPill({ count, onPress }: Props): ReactNode {
 const useStyles = createThemedStyles(({ colors }) => ({
   touchTarget: {
     position: 'absolute',
-    top: spacing.xs - sizes.touchTarget / 2,
+    top: spacing.xs / 2 - sizes.touchTarget / 2,
     height: sizes.touchTarget,
     alignSelf: 'center',
     justifyContent: 'center',

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { GroupImage } from './GroupImage';
-import { useGroupDetails } from './useGroupDetails';
-import { useMembership } from './useMembership';
+import { useGroupMembership } from './useGroupMembership';
+import { useGroupSubtitle } from './useGroupSubtitle';
 import type { GroupResponse } from '../../../api/generated';
 import { Button } from '../../../components/Button';
 import { IconTile } from '../../../components/IconTile';
@@ -13,13 +13,13 @@ type Props = { group: GroupResponse };
 
 export function GroupHeader({ group }: Props): ReactNode {
   const { t } = useTranslation();
-  const details = useGroupDetails(group);
-  const { isChanging, toggleMembership } = useMembership(group);
+  const subtitle = useGroupSubtitle(group);
+  const { isChanging, toggleMembership } = useGroupMembership(group);
 
   return (
     <CoverCard
       title={group.name}
-      subtitle={details}
+      subtitle={subtitle}
       image={
         <IconTile tone="primary" size={COVER_IMAGE_SIZE} isRound>
           <GroupImage group={group} size={40} />

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { GroupImage } from './GroupImage';
-import { useGroupDetails } from './useGroupDetails';
-import { useMembership } from './useMembership';
+import { useGroupMembership } from './useGroupMembership';
+import { useGroupSubtitle } from './useGroupSubtitle';
 import type { GroupResponse } from '../../../api/generated';
 import { Chip } from '../../../components/Chip';
 import { Icon } from '../../../components/Icon';
@@ -18,8 +18,8 @@ type Props = { group: GroupResponse };
 export function GroupRow({ group }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const details = useGroupDetails(group);
-  const { toggleMembership } = useMembership(group);
+  const subtitle = useGroupSubtitle(group);
+  const { toggleMembership } = useGroupMembership(group);
   const { id, name, isMember } = group;
 
   return (
@@ -27,7 +27,7 @@ export function GroupRow({ group }: Props): ReactNode {
       <View style={styles.link}>
         <ListRow
           title={name}
-          subtitle={details}
+          subtitle={subtitle}
           aria-valuetext={isMember ? t('community.groups.member') : undefined}
           leading={
             <IconTile>

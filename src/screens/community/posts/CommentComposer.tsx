@@ -1,10 +1,8 @@
-import { randomUUID } from 'expo-crypto';
-import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { useRef, useState, type ReactNode, type Ref } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, TextInput, View } from 'react-native';
+import { TextInput, View } from 'react-native';
 
-import { api, type CommentCreate } from '../../../api/generated';
+import { useCommentDraft } from './useCommentDraft';
 import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
 import { SuspensionBanner } from '../../../components/community/SuspensionBanner';
@@ -42,27 +40,9 @@ export function CommentComposer({
   const theme = useTheme();
   const paddingBottom = useBottomInset() + spacing.sm;
   const isSuspended = useIsSuspended();
-  const [text, setText] = useState('');
-  const unconfirmedComment = useRef<CommentCreate>(undefined);
-  const [createComment, { isLoading, error }] = api.useCreateCommentMutation();
+  const { text, isSending, error, setText, sendComment } = useCommentDraft(postId, onSent);
   const characterCount = countCharacters(text);
   const { discardDialog } = useDiscardGuard(characterCount > 0);
-
-  async function sendComment(): Promise<void> {
-    // A retry of the same text keeps its id, so a lost response never causes a duplicate.
-    if (unconfirmedComment.current?.text !== text.trim()) {
-      unconfirmedComment.current = { id: randomUUID(), postId, text: text.trim() };
-    }
-    const commentCreate = unconfirmedComment.current;
-    const result = await createComment({ commentCreate });
-    if (result.error) return;
-
-    unconfirmedComment.current = undefined;
-    setText((currentText) => (currentText === text ? '' : currentText));
-    Keyboard.dismiss();
-    void notificationAsync(NotificationFeedbackType.Success);
-    onSent(commentCreate.id);
-  }
 
   if (isClosed && characterCount === 0) return null;
   if (isClosed) {
@@ -108,7 +88,7 @@ export function CommentComposer({
             color="onFill"
             label={t('community.comment.send')}
             disabled={
-              isLoading || characterCount === 0 || characterCount > limits.MAX_COMMENT_LENGTH
+              isSending || characterCount === 0 || characterCount > limits.MAX_COMMENT_LENGTH
             }
             onPress={() => void sendComment()}
             style={styles.sendButton}

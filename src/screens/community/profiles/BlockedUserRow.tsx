@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { useRelationCommands } from './useRelationCommands';
 import type { PublicUser } from '../../../api/generated';
-import { Chip } from '../../../components/Chip';
 import { UserRow } from '../../../components/community/UserRow';
 
 type Props = { user: PublicUser };
@@ -14,7 +13,7 @@ export function BlockedUserRow({ user }: Props): ReactNode {
   return (
     <UserRow
       user={user}
-      trailing={<Chip label={t('community.block.unblock')} onPress={() => setBlocked(false)} />}
+      action={{ label: t('community.block.unblock'), onPress: () => setBlocked(false) }}
     />
   );
 }

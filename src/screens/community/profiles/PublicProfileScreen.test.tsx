@@ -66,7 +66,7 @@ it('unblocks a user from the list of blocked users', async () => {
   await pressControl('Profile and settings');
   await pressControl(/^Blocked/);
 
-  await pressControl('Unblock');
+  await pressControl('Unblock Allotment 12');
 
   expect(await screen.findByText('Nobody is blocked')).toBeOnTheScreen();
 });

@@ -7,8 +7,9 @@ import { ProfileBadges } from './ProfileBadges';
 import { ProfileCard } from './ProfileCard';
 import { SuspensionButton } from './SuspensionButton';
 import MagnifierImage from '../../../../assets/illustrations/magnifier.svg';
+import SeedlingImage from '../../../../assets/illustrations/seedling.svg';
 import { api } from '../../../api/generated';
-import { AppText } from '../../../components/AppText';
+import { Banner } from '../../../components/Banner';
 import { PostSkeleton } from '../../../components/community/PostSkeleton';
 import { IconButton } from '../../../components/IconButton';
 import { LoadError } from '../../../components/LoadError';
@@ -68,9 +69,15 @@ export function PublicProfileScreen({ route }: Props): ReactNode {
             </>
           }
           emptyState={
-            <AppText color="secondary" align="center">
-              {t(profile.isBlocked ? 'community.block.profileNotice' : 'community.feed.noPosts')}
-            </AppText>
+            profile.isBlocked ? (
+              <Banner
+                tone="neutral"
+                icon="ban-outline"
+                message={t('community.block.profileNotice')}
+              />
+            ) : (
+              <StateMessage illustration={SeedlingImage} title={t('community.feed.noPosts')} />
+            )
           }
         />
       ) : (

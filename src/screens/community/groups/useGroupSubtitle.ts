@@ -5,7 +5,7 @@ import { joinDetails } from '../../../domain/text';
 import { useFormat } from '../../../hooks/useFormat';
 
 /** "France · 12 members" */
-export function useGroupDetails({ countryName, memberCount }: GroupResponse): string {
+export function useGroupSubtitle({ countryName, memberCount }: GroupResponse): string {
   const { t } = useTranslation();
   const number = useFormat().formatNumber(memberCount);
   return joinDetails([

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { api, type GroupResponse } from '../../../api/generated';
 import { useRequestFeedback } from '../../../hooks/useRequestFeedback';
 
-type Membership = { isChanging: boolean; toggleMembership(): void };
+type GroupMembership = { isChanging: boolean; toggleMembership(): void };
 
-export function useMembership({ id, name, isMember }: GroupResponse): Membership {
+export function useGroupMembership({ id, name, isMember }: GroupResponse): GroupMembership {
   const { t } = useTranslation();
   const trackRequest = useRequestFeedback();
   const [joinGroup, { isLoading: isJoining }] = api.useJoinGroupMutation();

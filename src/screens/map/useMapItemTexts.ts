@@ -7,12 +7,12 @@ import { joinDetails } from '../../domain/text';
 import { useCropCatalog } from '../../hooks/useCropCatalog';
 import { useFormat } from '../../hooks/useFormat';
 
-type ItemTexts = Record<'getTitle' | 'getDetails' | 'getDistance', (item: MapItem) => string>;
+type MapItemTexts = Record<'getTitle' | 'getDetails' | 'getDistance', (item: MapItem) => string>;
 
 /** The precision of an activity's public position. */
 const GRID_SIZE_KM = 1;
 
-export function useItemTexts(): ItemTexts {
+export function useMapItemTexts(): MapItemTexts {
   const { t } = useTranslation();
   const { getCropName } = useCropCatalog();
   const { formatArea, formatMeasure, formatQuantity, formatShortDay } = useFormat();
