@@ -36,6 +36,18 @@ def test_watering_is_skipped_from_5_mm_in_the_day(last_precip_mm, expected):
     assert [advice.precip_mm for advice in build_advice(hours)] == expected
 
 
+def test_rain_that_continues_past_midnight_counts_on_an_otherwise_dry_day():
+    hours = [
+        build_hour("2026-04-20T23:00+02:00", period_hours=6, precip_mm=12),
+        build_hour("2026-04-21T05:00+02:00"),
+        build_hour("2026-04-22T05:00+02:00"),
+    ]
+
+    [advice] = build_advice(hours)
+
+    assert (str(advice.date), advice.precip_mm) == ("2026-04-21", 10)
+
+
 def test_a_covered_plot_gets_frost_advice_but_no_rain_advice():
     advice = build_advice([RAINY_HOUR, FROSTY_HOUR], covered=True)
 

@@ -32,6 +32,10 @@ class CropReference(NamedTuple):
         return self.latest_price_per_kg_eur
 
     @property
+    def is_price_estimate(self) -> bool:
+        return self.latest_price_per_kg_eur is None and self.reference_price_per_kg_eur is not None
+
+    @property
     def cost_baseline_per_kg_eur(self) -> Decimal | None:
         if self.own_cost_baseline_per_kg_eur is None:
             return self.reference_price_per_kg_eur

@@ -6,7 +6,7 @@ from typing import NamedTuple
 
 from cropkin.analytics.formulas import ZERO, calculate_ratio, round_to_cents
 from cropkin.analytics.production import Production
-from cropkin.analytics.references import CropReferences
+from cropkin.analytics.references import CropReference, CropReferences
 from cropkin.analytics.schemas.figures import PriceSource, RevenueLine
 
 
@@ -41,21 +41,25 @@ def apply_rates(weights_and_rates: Iterable[tuple[Decimal, Decimal | None]]) -> 
     return Valuation(rated_kg, unrated_kg, total if rated_kg else None)
 
 
-def get_unsold_weights(production: Production) -> dict[str, Decimal]:
+def list_unsold_harvests(
+    production: Production, *, references: CropReferences
+) -> list[tuple[Decimal, CropReference]]:
     """Return the kg harvested without a sale price, for each crop that has some."""
-    return {
-        crop: sums.harvest_kg - sums.sold_kg
+    return [
+        (sums.harvest_kg - sums.sold_kg, references[crop])
         for crop, sums in production.sums_by_crop.items()
         if sums.harvest_kg > sums.sold_kg
-    }
+    ]
 
 
 def calculate_profit(production: Production, *, references: CropReferences) -> Profit:
     sums = production.sums
-    unsold_weights = get_unsold_weights(production)
+    unsold_harvests = list_unsold_harvests(production, references=references)
     unsold = apply_rates(
-        (weight_kg, references[crop].fallback_price_per_kg_eur)
-        for crop, weight_kg in unsold_weights.items()
+        [
+            (weight_kg, reference.fallback_price_per_kg_eur)
+            for weight_kg, reference in unsold_harvests
+        ]
     )
     revenue_eur = margin_eur = None
     if sums.sold_kg or unsold.rated_kg:
@@ -65,11 +69,7 @@ def calculate_profit(production: Production, *, references: CropReferences) -> P
         margin_eur = round_to_cents(-sums.cost_eur)
     return Profit(
         revenue_eur=revenue_eur,
-        is_revenue_estimate=any(
-            references[crop].latest_price_per_kg_eur is None
-            and references[crop].reference_price_per_kg_eur is not None
-            for crop in unsold_weights
-        ),
+        is_revenue_estimate=any(reference.is_price_estimate for _, reference in unsold_harvests),
         unpriced_kg=unsold.unrated_kg,
         margin_eur=margin_eur,
         margin_per_m2_eur=calculate_ratio(margin_eur, production.area_m2),
@@ -79,8 +79,7 @@ def calculate_profit(production: Production, *, references: CropReferences) -> P
 def build_revenue_lines(production: Production, *, references: CropReferences) -> list[RevenueLine]:
     at_latest_price: list[tuple[Decimal, Decimal | None]] = []
     at_reference_price = []
-    for crop, weight_kg in get_unsold_weights(production).items():
-        reference = references[crop]
+    for weight_kg, reference in list_unsold_harvests(production, references=references):
         if reference.latest_price_per_kg_eur is None:
             at_reference_price.append((weight_kg, reference.reference_price_per_kg_eur))
         else:

@@ -57,7 +57,21 @@ class Post(AuthoredContent):
         Index(None, "author_id", "created_at", "id"),
         Index(None, "group_ids", postgresql_using="gin"),
         Index(None, "status", "status_changed_at", "id"),
-        Index(None, "lat", "lng", postgresql_where="lat IS NOT NULL"),
+        # The shares of an area are spread over the whole table. This index lists them without it.
+        Index(
+            None,
+            "lat",
+            "lng",
+            postgresql_where="lat IS NOT NULL",
+            postgresql_include=[
+                "created_at",
+                "id",
+                "author_id",
+                "activity_id",
+                "status",
+                "is_withdrawn",
+            ],
+        ),
         Index(
             "uq_posts_shared_activity_id",
             "activity_id",

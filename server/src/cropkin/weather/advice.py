@@ -3,8 +3,8 @@ from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from cropkin.plots.models import Plot
-from cropkin.weather.schemas import FrostAdvice, SkipWateringAdvice, WeatherAdvice
-from cropkin.weather.series import ForecastSeries, split_by_day
+from cropkin.weather.schemas import ForecastHour, FrostAdvice, SkipWateringAdvice, WeatherAdvice
+from cropkin.weather.series import ForecastSeries, build_series, split_by_day
 
 MAX_FORECAST_AGE = timedelta(hours=48)
 SKIP_WATERING_PRECIP_MM = 5
@@ -12,6 +12,12 @@ SKIP_WATERING_PRECIP_MM = 5
 FROST_RISK_TEMP_C = 2
 # A night runs from noon to noon, so that one frost on both sides of midnight counts once.
 NIGHT_START_HOUR = 12
+
+
+def build_advice_series(hours: list[ForecastHour]) -> ForecastSeries:
+    """Keep the steps that can cause advice, and the last one, which ends the forecast."""
+    steps = [hour for hour in hours[:-1] if hour.precip_mm or hour.temp_c <= FROST_RISK_TEMP_C]
+    return build_series([*steps, hours[-1]])
 
 
 def build_watering_advice(

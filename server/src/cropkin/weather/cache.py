@@ -8,10 +8,11 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from cropkin.plots.models import CoordinateJson
+from cropkin.weather.advice import build_advice_series
 from cropkin.weather.client import ForecastUpdate, GridCell
 from cropkin.weather.models import CachedForecast
 from cropkin.weather.schemas import ForecastHour
-from cropkin.weather.series import ForecastSeries, build_series
+from cropkin.weather.series import ForecastSeries
 
 RETRY_DELAY = timedelta(minutes=1)
 # The longest local day, on which daylight saving time ends.
@@ -99,7 +100,7 @@ async def store_update(session: AsyncSession, *, cell: GridCell, update: Forecas
     if update.hours is not None:
         hours = merge_hours(cached_hours=parse_hours(forecast.hours_json), new_hours=update.hours)
         forecast.hours_json = serialize_hours(hours)
-        forecast.series = build_series(hours)
+        forecast.series = build_advice_series(hours)
     forecast.fetched_at = datetime.now(UTC)
     forecast.next_fetch_at = update.expires_at
     forecast.last_modified = update.last_modified

@@ -33,4 +33,5 @@ def summarize_days(hours: list[ForecastHour], *, time_zone: str, today: date) ->
     return [
         summarize_day(hours, steps=steps, time_zone=time_zone)
         for steps in split_by_day(build_series(hours), time_zone=time_zone, today=today)
+        if steps.indexes
     ]

@@ -16,7 +16,7 @@ class CachedForecast(Base):
     lng: Mapped[float] = mapped_column(primary_key=True)
     # Text, not JSONB: no query reads into it, and Pydantic parses it several times faster.
     hours_json: Mapped[str] = mapped_column(default="[]")
-    # Derived from hours_json. None until the first successful response.
+    # The steps of hours_json that advice needs. None until the first successful response.
     series: Mapped[ForecastSeries | None] = mapped_column(JSON(none_as_null=True))
     # The time of the last successful response. None until the first one.
     fetched_at: Mapped[datetime | None]

@@ -1,4 +1,4 @@
-"""The numbers that advice needs from a forecast. They load far faster than its hours."""
+"""Forecast steps as plain numbers, which load far faster than ForecastHour objects."""
 
 from bisect import bisect_left
 from collections.abc import Iterator, Sequence
@@ -63,15 +63,13 @@ def list_day_ranges(
 
 
 def split_by_day(series: ForecastSeries, *, time_zone: str, today: date) -> Iterator[DaySteps]:
-    """Yield today and each later day that series covers to its end, if a step starts on it."""
+    """Yield today and each later day that series covers to its end."""
     start_times, precips_mm = series["start_times"], series["precips_mm"]
     last_day = datetime.fromtimestamp(series["end_times"][-1], ZoneInfo(time_zone)).date()
     day_count = max((last_day - today).days, 1)
     day_ranges = list_day_ranges(today, day_count=day_count, time_zone=time_zone)
     for day, start_time, end_time in day_ranges:
         indexes = range(bisect_left(start_times, start_time), bisect_left(start_times, end_time))
-        if not indexes:
-            continue
         precip_mm_by_index = {
             index: calculate_precip_within(series, index, start_time=start_time, end_time=end_time)
             # The previous step can extend into day.

@@ -4,12 +4,11 @@ from datetime import datetime
 from zoneinfo import ZoneInfo
 
 from cropkin.plots.models import Plot
-from cropkin.weather.advice import build_plot_advice
+from cropkin.weather.advice import build_advice_series, build_plot_advice
 from cropkin.weather.cache import parse_hours
 from cropkin.weather.days import summarize_days
 from cropkin.weather.models import CachedForecast
 from cropkin.weather.schemas import WeatherResponse, WeatherStatus
-from cropkin.weather.series import build_series
 
 
 def build_empty_weather(plot: Plot, status: WeatherStatus) -> WeatherResponse:
@@ -36,7 +35,7 @@ def build_plot_weather(
         days=summarize_days(hours, time_zone=time_zone, today=today),
         advice=build_plot_advice(
             plot,
-            build_series(hours),
+            build_advice_series(hours),
             fetched_at=forecast.fetched_at,
             tender_crops=tender_crops,
             time_zone=time_zone,
