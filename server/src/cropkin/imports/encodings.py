@@ -25,7 +25,9 @@ def decode_text(content: bytes, chosen_encoding: CodePage | None) -> tuple[str, 
         chosen_encoding
         or chardet.detect(
             content,
-            include_encodings=[*UNICODE_ENCODINGS, *CodePage],
+            # ISO-8859-1 is reported as cp1252, which then wins more of the close scores.
+            include_encodings=[*UNICODE_ENCODINGS, *CodePage, "iso-8859-1"],
+            prefer_superset=True,
             # The first accent can be in the last row.
             max_bytes=limits.MAX_IMPORT_BYTES,
             compat_names=False,

@@ -13,7 +13,7 @@ from cropkin.activities.models import Activity
 from cropkin.catalog.models import CustomCrop
 from cropkin.catalog.service import resolve_crops
 from cropkin.core import limits
-from cropkin.core.errors import ConflictError, InvalidFieldError
+from cropkin.core.errors import InvalidFieldError
 from cropkin.core.pagination import PageQuery, RecordPage, fetch_page
 from cropkin.gamification.badges import award_badges
 from cropkin.imports.batch import insert_batch
@@ -85,16 +85,12 @@ def check_answers(questions: Sequence[ImportQuestion]) -> None:
 
 
 async def create_new_plot(session: AsyncSession, *, owner: User, plot: NewPlot) -> None:
-    if owner.default_position is None:
-        raise ConflictError("region_required", "a new plot requires regionCode or a home location")
     is_pro = owner.skill_level is SkillLevel.PRO
     fields = PlotCreate(
         id=plot.id,
         name=plot.name,
         kind=PlotKind.MARKET_GARDEN if is_pro else PlotKind.VEGETABLE_GARDEN,
         area_m2=plot.area_m2,
-        centroid=owner.default_position,
-        is_location_defaulted=True,
     )
     await create_plot(session, owner=owner, fields=fields)
 
