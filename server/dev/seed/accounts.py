@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from cropkin.accounts.models import SkillLevel, User
 from cropkin.accounts.passwords import hash_password
-from dev.seed.context import FINISHED_SEASON_COUNT, TIME_ZONE, SeedAccounts
+from dev.seed.context import FINISHED_SEASON_COUNT, REGION_CODE, TIME_ZONE, SeedAccounts
 
 TEST_PASSWORD = "cropkin-dev"
 TEST_LOGINS = {
@@ -15,6 +15,9 @@ TEST_LOGINS = {
     "empty@example.com": "profile without a plot",
     "moderator@example.com": "moderator",
 }
+AMATEUR_NAME = "Hillside Garden"
+PRO_NAME = "Vilaine Valley Market Garden"
+SUSPENDED_NAME = "Granite Barn Vegetables"
 # Display name, skill level and home position, all within 25 km of Rennes.
 PEER_PROFILES = [
     ("Allotment 12", SkillLevel.AMATEUR, (48.1262, -1.6721)),
@@ -29,7 +32,7 @@ PEER_PROFILES = [
     ("Les Paniers de la Lande", SkillLevel.PRO, (48.0042, -1.6613)),
     ("Long Meadow Farm", SkillLevel.PRO, (48.1423, -1.5181)),
     ("Maraîchage du Vieux Puits", SkillLevel.PRO, (48.1612, -1.8443)),
-    ("Granite Barn Vegetables", SkillLevel.PRO, (48.0663, -1.5254)),
+    (SUSPENDED_NAME, SkillLevel.PRO, (48.0663, -1.5254)),
 ]
 PEER_EMAILS = [f"peer{number}@example.com" for number in range(1, len(PEER_PROFILES) + 1)]
 
@@ -58,7 +61,7 @@ async def seed_accounts(session: AsyncSession, *, now: datetime) -> SeedAccounts
             password_hash=password_hash if email in TEST_LOGINS else None,
             display_name=display_name,
             skill_level=skill_level,
-            region_code="FR-BRE",
+            region_code=REGION_CODE,
             crop_types=["tomato", "carrot", "leek", "lettuce", "courgette"],
             time_zone=TIME_ZONE.key,
             created_at=datetime(now.year - FINISHED_SEASON_COUNT, 1, 1, tzinfo=TIME_ZONE),
@@ -70,8 +73,8 @@ async def seed_accounts(session: AsyncSession, *, now: datetime) -> SeedAccounts
 
     amateur_email, pro_email, empty_email, moderator_email = TEST_LOGINS
     accounts = SeedAccounts(
-        amateur=add_user(amateur_email, "Hillside Garden", SkillLevel.AMATEUR, (48.1618, -1.7064)),
-        pro=add_user(pro_email, "Vilaine Valley Market Garden", SkillLevel.PRO, (48.0716, -1.7655)),
+        amateur=add_user(amateur_email, AMATEUR_NAME, SkillLevel.AMATEUR, (48.1618, -1.7064)),
+        pro=add_user(pro_email, PRO_NAME, SkillLevel.PRO, (48.0716, -1.7655)),
         empty=add_user(empty_email, "New Garden", SkillLevel.AMATEUR, None),
         moderator=add_user(moderator_email, "Cropkin Team", SkillLevel.AMATEUR, None),
         peers=[

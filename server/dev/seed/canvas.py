@@ -1,4 +1,4 @@
-"""Shaded shapes for the seed's pictures. A point is a complex number: x + y * 1j."""
+"""Shaded shapes for the seed's images. A point is a complex number: x + y * 1j."""
 
 import math
 from collections.abc import Callable, Iterable
@@ -23,11 +23,11 @@ def interpolate_color(palette: Palette, fraction: float) -> tuple[int, ...]:
     )
 
 
-def get_pointed_width(position: float) -> float:
+def get_pointed_leaf_width(position: float) -> float:
     return math.pow(4 * position * (1 - position), 0.8)
 
 
-def get_spoon_width(position: float) -> float:
+def get_round_leaf_width(position: float) -> float:
     return 2 * position * math.sqrt(1 - position**2)
 
 
@@ -59,14 +59,14 @@ class Canvas:
             color = interpolate_color(palette, math.sqrt(fraction))
             self.draw.circle((point.real, point.imag), radius * (1 - fraction), color)
 
-    def draw_blade(
+    def draw_tapered_shape(
         self,
         start: complex,
         vector: complex,
         *,
         width: float,
         palette: Palette,
-        profile: WidthProfile = get_pointed_width,
+        profile: WidthProfile = get_pointed_leaf_width,
         vein_color: str | None = None,
     ) -> None:
         """Draw a slightly curved leaf, root or stem from start to start + vector."""

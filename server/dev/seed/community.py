@@ -17,13 +17,13 @@ from cropkin.community.relations import build_follower_notification
 from cropkin.community.sharing import copy_activity_to_post
 from cropkin.moderation.reports import REPORT_TARGETS
 from dev.random_ids import generate_id
-from dev.seed.context import SeedContext
+from dev.seed.accounts import SUSPENDED_NAME
+from dev.seed.context import REGION_CODE, SeedContext
 from dev.seed.notifications import add_notification
-from dev.seed.photos import add_photo, find_painter
+from dev.seed.photos import add_photo, find_draw_function
 from dev.seed.post_templates import (
     POST_TEMPLATES,
     SHARED_HARVEST_NOTES,
-    SUSPENDED_NAME,
     ContentTemplate,
     PostTemplate,
 )
@@ -35,7 +35,7 @@ async def seed_memberships(context: SeedContext) -> None:
     """The test logins join few of their crop groups, so that they have suggestions."""
     accounts = context.accounts
     for name, user in accounts.users_by_name.items():
-        keys = {"FR-BRE", user.skill_level.value}
+        keys = {REGION_CODE, user.skill_level.value}
         if user in accounts.peers:
             keys.update(context.random.sample(user.crop_types, 4))
         elif user in (accounts.amateur, accounts.pro):
@@ -89,7 +89,10 @@ async def add_post(context: SeedContext, template: PostTemplate) -> None:
     author, age = users_by_name[template.author_name], timedelta(hours=template.age_hours)
     post = Post(
         group_ids=[GROUP_IDS_BY_KEY[key] for key in template.group_keys],
-        photo_urls=[add_photo(context, painter, owner=author) for painter in template.painters],
+        photo_urls=[
+            add_photo(context, draw_function, owner=author)
+            for draw_function in template.draw_functions
+        ],
     )
     await add_content(context, post, template, at=context.now - age)
     if not template.report_reasons:
@@ -121,20 +124,24 @@ async def share_activity(context: SeedContext, activity: Activity, *, owner: Use
 
 
 async def seed_shared_activities(context: SeedContext) -> None:
-    """Each grower shares a recent harvest or sowing. Among the peers, no picture repeats."""
-    used_painters = set()
+    """Each grower shares a recent harvest or sowing. Among the peers, no image repeats."""
+    used_draw_functions = set()
     notes = iter(SHARED_HARVEST_NOTES)
     for index, (owner, activities) in enumerate(context.activities_by_owner.items()):
         if owner.display_name == SUSPENDED_NAME:
             continue
-        candidates = [(item, painter) for item in activities if (painter := find_painter(item))]
+        candidates = [
+            (item, draw_function)
+            for item in activities
+            if (draw_function := find_draw_function(item))
+        ]
         # Everyone's newest is today's harvest of one crop, which would fill the top of the feed.
-        activity, painter = candidates[-2 - index % 3]
+        activity, draw_function = candidates[-2 - index % 3]
         if owner in context.accounts.peers:
             if activity.type is ActivityType.HARVEST:
                 activity.note = next(notes, "")
-            if painter not in used_painters:
-                activity.photo_urls = [add_photo(context, painter, owner=owner)]
-                used_painters.add(painter)
+            if draw_function not in used_draw_functions:
+                activity.photo_urls = [add_photo(context, draw_function, owner=owner)]
+                used_draw_functions.add(draw_function)
 
         await share_activity(context, activity, owner=owner)

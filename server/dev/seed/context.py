@@ -11,6 +11,7 @@ from cropkin.activities.models import Activity
 from cropkin.plots.models import Plot
 
 TIME_ZONE = ZoneInfo("Europe/Paris")
+REGION_CODE = "FR-BRE"
 FINISHED_SEASON_COUNT = 3
 
 

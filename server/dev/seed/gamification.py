@@ -39,11 +39,13 @@ async def seed_leaderboards(context: SeedContext) -> None:
 
 async def join_harvest_challenge(context: SeedContext, *, user: User) -> None:
     """Set the target from the harvest of user, so that it is in progress on any date."""
-    offers = await list_challenges(context.session, user=user, now=context.now)
-    [offer] = [
-        item for item in offers if item.metric is ChallengeMetric.HARVEST_KG and not item.crop_types
+    offered_challenges = await list_challenges(context.session, user=user, now=context.now)
+    [challenge_id] = [
+        item.id
+        for item in offered_challenges
+        if item.metric is ChallengeMetric.HARVEST_KG and not item.crop_types
     ]
-    challenge = await context.session.get_one(Challenge, offer.id)
+    challenge = await context.session.get_one(Challenge, challenge_id)
     harvest_kg = await aggregate_activities(context.session, user=user, challenge=challenge)
     step_count = math.floor(float(harvest_kg) * HARVEST_TARGET_FACTOR / HARVEST_TARGET_STEP_KG) + 1
     challenge.target = step_count * HARVEST_TARGET_STEP_KG
@@ -54,8 +56,8 @@ async def seed_challenges(context: SeedContext) -> None:
     for user in (context.accounts.amateur, context.accounts.pro):
         await join_harvest_challenge(context, user=user)
     for user in context.accounts.peers:
-        offers = await list_challenges(context.session, user=user, now=context.now)
+        offered_challenges = await list_challenges(context.session, user=user, now=context.now)
         context.session.add_all(
-            ChallengeMembership(user_id=user.id, challenge_id=offer.id)
-            for offer in context.random.sample(offers, 4)
+            ChallengeMembership(user_id=user.id, challenge_id=challenge.id)
+            for challenge in context.random.sample(offered_challenges, 4)
         )

@@ -3,9 +3,9 @@ from datetime import timedelta
 from cropkin.catalog.service import load_regions
 from cropkin.community.models import ContentStatus, Place, PlaceKind, Report
 from dev.random_ids import generate_id
+from dev.seed.accounts import SUSPENDED_NAME
 from dev.seed.community import share_activity
-from dev.seed.context import SeedContext
-from dev.seed.post_templates import SUSPENDED_NAME
+from dev.seed.context import REGION_CODE, SeedContext
 
 FARM, MARKET, GARDEN = PlaceKind.FARM, PlaceKind.MARKET, PlaceKind.GARDEN
 
@@ -68,7 +68,7 @@ async def seed_places(context: SeedContext) -> None:
 
 async def seed_nearby_activities(context: SeedContext) -> None:
     """Each peer shares three activities, one of them near the centroid of the region."""
-    region = load_regions()["FR-BRE"]
+    region = load_regions()[REGION_CODE]
     for owner in context.accounts.peers:
         if owner.display_name == SUSPENDED_NAME:
             continue

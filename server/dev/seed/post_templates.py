@@ -3,17 +3,15 @@
 from dataclasses import dataclass, field
 
 from cropkin.community.models import ContentStatus
-from dev.seed.pictures import Painter, paint_carrots, paint_leeks, paint_seedlings, paint_tomatoes
-from dev.seed.post_pictures import (
-    paint_radishes,
-    paint_raised_bed,
-    paint_squashes,
-    paint_strawberries,
+from dev.seed.accounts import AMATEUR_NAME, PRO_NAME, SUSPENDED_NAME
+from dev.seed.context import REGION_CODE
+from dev.seed.images import DrawFunction, draw_carrots, draw_leeks, draw_seedlings, draw_tomatoes
+from dev.seed.post_images import (
+    draw_radishes,
+    draw_raised_bed,
+    draw_squashes,
+    draw_strawberries,
 )
-
-AMATEUR_NAME = "Hillside Garden"
-PRO_NAME = "Vilaine Valley Market Garden"
-SUSPENDED_NAME = "Granite Barn Vegetables"
 
 
 @dataclass(frozen=True)
@@ -28,7 +26,7 @@ class ContentTemplate:
 class PostTemplate(ContentTemplate):
     age_hours: float
     group_keys: list[str]
-    painters: list[Painter] = field(default_factory=list)
+    draw_functions: list[DrawFunction] = field(default_factory=list)
     comments: list[ContentTemplate] = field(default_factory=list)
 
 
@@ -38,8 +36,8 @@ POST_TEMPLATES = [
         "First bunches of radishes from the tunnel. Sowing a short row every ten days has put an "
         "end to our gluts.",
         age_hours=0.4,
-        group_keys=["FR-BRE", "radish"],
-        painters=[paint_radishes],
+        group_keys=[REGION_CODE, "radish"],
+        draw_functions=[draw_radishes],
         comments=[
             ContentTemplate("Canal Side Garden", "Not one flea beetle hole! Do you net them?"),
             ContentTemplate("Riverbank Growers", "From the day we sow, with the edges buried."),
@@ -50,7 +48,7 @@ POST_TEMPLATES = [
         "Allotment 12",
         "Slugs took a whole row of lettuces in one night. What really works for you?",
         age_hours=5,
-        group_keys=["FR-BRE", "amateur"],
+        group_keys=[REGION_CODE, "amateur"],
         comments=[
             ContentTemplate("Old Orchard Plot", "A plank between the rows, lifted each morning."),
             ContentTemplate(PRO_NAME, "Plant them out bigger, and water early rather than late."),
@@ -68,7 +66,7 @@ POST_TEMPLATES = [
         "Straw on the raised beds this time. Half the watering, and hardly a weed.",
         age_hours=9,
         group_keys=["lettuce", "amateur"],
-        painters=[paint_raised_bed, paint_seedlings],
+        draw_functions=[draw_raised_bed, draw_seedlings],
         comments=[
             ContentTemplate("Long Meadow Farm", "Keep it off the stems in wet weeks."),
             ContentTemplate("Schoolhouse Garden", "So tidy! How thick do you lay it?"),
@@ -79,8 +77,8 @@ POST_TEMPLATES = [
         "The three crops our box customers ask for most. After a full season of logging, leeks "
         "earn us more per bed than we thought.",
         age_hours=27,
-        group_keys=["pro", "FR-BRE"],
-        painters=[paint_squashes, paint_carrots, paint_leeks],
+        group_keys=["pro", REGION_CODE],
+        draw_functions=[draw_squashes, draw_carrots, draw_leeks],
         comments=[ContentTemplate("Riverbank Growers", "Even with the washing time counted?")],
     ),
     PostTemplate(
@@ -88,8 +86,8 @@ POST_TEMPLATES = [
         "Souvenir de nos dernières Mara des Bois. J’ai une trentaine de plants à donner, à "
         "prendre samedi matin au jardin.",
         age_hours=50,
-        group_keys=["FR-BRE", "strawberry"],
-        painters=[paint_strawberries],
+        group_keys=[REGION_CODE, "strawberry"],
+        draw_functions=[draw_strawberries],
         comments=[
             ContentTemplate("Les Quatre Carrés", "J’en prends dix, contre des graines de mâche."),
             ContentTemplate(
@@ -106,7 +104,7 @@ POST_TEMPLATES = [
         "ungrafted Marmande won every tasting.",
         age_hours=76,
         group_keys=["tomato", "pro"],
-        painters=[paint_tomatoes],
+        draw_functions=[draw_tomatoes],
         comments=[ContentTemplate(AMATEUR_NAME, "One stem or two on the grafted ones?")],
     ),
     PostTemplate(
@@ -115,8 +113,8 @@ POST_TEMPLATES = [
         ContentStatus.REPORTED,
         ["Advertising", "False claims about a product", "Posted in every group"],
         age_hours=100,
-        group_keys=["FR-BRE", "pro"],
-        painters=[paint_squashes],
+        group_keys=[REGION_CODE, "pro"],
+        draw_functions=[draw_squashes],
     ),
     PostTemplate(
         SUSPENDED_NAME,
@@ -124,7 +122,7 @@ POST_TEMPLATES = [
         ContentStatus.HIDDEN,
         ["Illegal product", "Dangerous", "Advertising"],
         age_hours=130,
-        group_keys=["FR-BRE"],
+        group_keys=[REGION_CODE],
     ),
     PostTemplate(
         "Schoolhouse Garden",
@@ -138,7 +136,7 @@ POST_TEMPLATES = [
         "Welcome! Share what worked and what didn’t. Your costs, plot names and exact location "
         "always stay private.",
         age_hours=300,
-        group_keys=["FR-BRE"],
+        group_keys=[REGION_CODE],
     ),
 ]
 

@@ -10,7 +10,7 @@ from cropkin.core.dates import get_day_start
 from dev.seed.activity_factory import ActivityFactory
 from dev.seed.context import TIME_ZONE
 from dev.seed.crop_profiles import get_yield_kg_m2
-from dev.seed.pictures import CROP_PAINTERS
+from dev.seed.images import DRAW_FUNCTIONS_BY_CROP
 
 HARVEST_DAYS_AGO = [0, 1, 3, 5, 6]
 # Of the yield of a whole season.
@@ -32,19 +32,19 @@ def schedule_recent_days(
         for area in factory.plot.crop_areas
         if area["season"] == now.year
     ]
-    ripe_plantings = {
+    in_season_plantings = {
         crop.id: (factory, crop, area_m2)
         for factory, crop, area_m2 in plantings
         if now.month in crop.harvest_months
     }
-    # The newest harvests are of crops that have a picture.
+    # The newest harvests are of crops that have an image.
     crop_ids = [
         crop_id
-        for crop_id in dict.fromkeys([*CROP_PAINTERS, *ripe_plantings])
-        if crop_id in ripe_plantings
+        for crop_id in dict.fromkeys([*DRAW_FUNCTIONS_BY_CROP, *in_season_plantings])
+        if crop_id in in_season_plantings
     ]
     for days_ago, crop_id in zip(HARVEST_DAYS_AGO, crop_ids, strict=False):
-        factory, crop, area_m2 = ripe_plantings[crop_id]
+        factory, crop, area_m2 = in_season_plantings[crop_id]
         yield factory.build_harvest(
             generate_recent_time(factory, now=now, days_ago=days_ago),
             crop,

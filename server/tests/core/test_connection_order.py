@@ -13,7 +13,7 @@ async def single_connection_factory(settings):
     await engine.dispose()
 
 
-async def test_clients_of_an_exhausted_pool_are_served_in_turn(single_connection_factory):
+async def test_clients_of_an_exhausted_pool_are_served_in_arrival_order(single_connection_factory):
     served_indexes = []
 
     async def run_transactions(client_index):

@@ -13,7 +13,7 @@ from cropkin.gamification.models import Challenge, LeaderboardMonth
 from dev.seed.accounts import TEST_LOGINS
 from dev.seed.activity_factory import ActivityFactory
 from dev.seed.context import TIME_ZONE
-from dev.seed.pictures import CROP_PAINTERS, render_picture
+from dev.seed.images import DRAW_FUNCTIONS_BY_CROP, render_image
 from dev.seed.plot_layouts import AMATEUR_LAYOUTS
 from dev.seed.plots import build_plot
 from dev.seed.recent_calendar import schedule_recent_days
@@ -184,7 +184,9 @@ def test_first_minute_of_any_month_has_past_harvests_today_and_yesterday(month):
     assert {now.date(), now.date() - timedelta(days=1)} <= days
 
 
-def test_each_crop_painter_renders_a_distinct_picture():
-    pictures = {render_picture(painter).tobytes() for painter in CROP_PAINTERS.values()}
+def test_each_crop_has_a_distinct_image():
+    images = {
+        render_image(draw_function).tobytes() for draw_function in DRAW_FUNCTIONS_BY_CROP.values()
+    }
 
-    assert len(pictures) == len(CROP_PAINTERS)
+    assert len(images) == len(DRAW_FUNCTIONS_BY_CROP)

@@ -19,21 +19,23 @@ def get_future_time(*, days):
     return datetime.now(UTC) + timedelta(days=days)
 
 
-async def test_an_old_orphaned_photo_is_deleted_with_its_files(grower, settings, run_job):
+@pytest.mark.parametrize(("age_days", "expected_status"), [(89, 200), (91, 404)])
+async def test_an_orphaned_photo_is_deleted_after_90_days(
+    grower, run_job, age_days, expected_status
+):
     url = await grower.upload_photo()
+
+    await run_job(delete_orphaned_photos, get_future_time(days=age_days))
+
+    assert (await grower.get(url)).status_code == expected_status
+
+
+async def test_a_deleted_photo_leaves_no_file(grower, settings, run_job):
+    await grower.upload_photo()
 
     await run_job(delete_orphaned_photos, get_future_time(days=91))
 
-    assert (await grower.get(url)).status_code == 404
     assert list((settings.media_directory / str(grower.user.id)).iterdir()) == []
-
-
-async def test_an_unattached_photo_outlasts_weeks_offline(grower, run_job):
-    url = await grower.upload_photo()
-
-    await run_job(delete_orphaned_photos, get_future_time(days=89))
-
-    assert (await grower.get(url)).status_code == 200
 
 
 async def test_only_the_attached_photo_of_two_is_kept(grower, plot, run_job):

@@ -7,7 +7,7 @@ from tests.notifications.factories import list_inbox_contents
 from tests.weather.factories import StubWeatherClient, build_hour
 
 AFTERNOON = datetime.fromisoformat("2026-04-20T14:17+02:00")
-FROSTY_HOURS = [
+FROST_HOURS = [
     build_hour("2026-04-20T23:00+02:00", temp_c=1),
     build_hour("2026-04-21T05:00+02:00", temp_c=-2),
     build_hour("2026-04-22T05:00+02:00", temp_c=-4),
@@ -19,7 +19,7 @@ def run_weather_job(run_job, services):
     """Returns the cells that the job requested."""
 
     async def run_job_with_frost(at=None):
-        services.weather_client = StubWeatherClient(FROSTY_HOURS)
+        services.weather_client = StubWeatherClient(FROST_HOURS)
         await run_job(refresh_weather, at)
         return services.weather_client.requested_cells
 

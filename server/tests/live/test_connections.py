@@ -19,6 +19,17 @@ async def device_sockets(grower, connect_grower, session_factory):
     return [await connect_grower(grower), await connect_grower(grower, other_token)]
 
 
+async def terminate_listen_connections(session_factory):
+    async with session_factory.begin() as session:
+        await session.execute(
+            text(
+                "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
+                " WHERE datname = current_database() AND application_name = :name"
+            ),
+            {"name": APPLICATION_NAME},
+        )
+
+
 @pytest.mark.parametrize(
     ("message", "expected_code"),
     [(json.dumps({"token": "unknown"}), 4401), ("{}", 4400), ("hello", 4400), (b"\x00", 4400)],
@@ -31,13 +42,19 @@ async def test_plain_http_is_told_to_upgrade(anonymous_client):
     assert get_error(await anonymous_client.get("/live")) == (426, "upgrade_required")
 
 
-async def test_sign_out_closes_only_the_socket_of_that_session(
-    grower, other_grower, device_sockets
-):
+async def test_sign_out_closes_the_socket_of_that_session(grower, connect_grower):
+    socket = await connect_grower(grower)
+
     await grower.post("/auth/logout")
+
+    assert await receive_close_code(socket) == 4401
+
+
+async def test_sign_out_keeps_the_socket_of_another_session(grower, other_grower, device_sockets):
+    await grower.post("/auth/logout")
+
     await other_grower.follow_user(grower)
 
-    assert await receive_close_code(device_sockets[0]) == 4401
     assert (await receive_event(device_sockets[1]))["kind"] == "notification"
 
 
@@ -65,21 +82,24 @@ async def test_sockets_can_outnumber_the_connection_pool(grower, connect_grower,
     assert {event["kind"] for event in events} == {"records_changed"}
 
 
-async def test_events_resume_after_the_listen_connection_is_lost(
+async def test_losing_the_listen_connection_closes_the_sockets(
     grower, connect_grower, session_factory
 ):
     socket = await connect_grower(grower)
-    async with session_factory.begin() as session:
-        await session.execute(
-            text(
-                "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
-                " WHERE datname = current_database() AND application_name = :name"
-            ),
-            {"name": APPLICATION_NAME},
-        )
+
+    await terminate_listen_connections(session_factory)
+
     assert await receive_close_code(socket) == 1013
 
+
+async def test_events_resume_after_the_listen_connection_is_lost(
+    grower, connect_grower, session_factory
+):
+    first_socket = await connect_grower(grower)
+    await terminate_listen_connections(session_factory)
+    await receive_close_code(first_socket)
     socket = await connect_grower(grower)
+
     await grower.create_plot()
 
     assert (await receive_event(socket))["kind"] == "records_changed"

@@ -22,12 +22,16 @@ async def test_plot_reopens_with_every_field_as_sent(grower):
     assert body.items() <= (await grower.get_json(f"/plots/{body['id']}")).items()
 
 
-async def test_crop_names_resolve_in_crops_and_crop_areas(grower):
-    crop_areas = [{"crop": "Poireaux", "season": 2026, "areaM2": 4}]
+async def test_two_names_of_a_crop_resolve_to_one_id(grower):
+    plot = await grower.create_plot(crops=["Leeks", "poireau"])
 
-    plot = await grower.create_plot(crops=["Leeks", "poireau"], cropAreas=crop_areas)
+    assert plot["crops"] == ["leek"]
 
-    assert (plot["crops"], plot["cropAreas"][0]["crop"]) == (["leek"], "leek")
+
+async def test_crop_name_of_a_crop_area_resolves_to_its_id(grower):
+    plot = await grower.create_plot(cropAreas=[{"crop": "Poireaux", "season": 2026, "areaM2": 4}])
+
+    assert plot["cropAreas"][0]["crop"] == "leek"
 
 
 @pytest.mark.parametrize(

@@ -11,7 +11,7 @@ class Language(StrEnum):
     FRENCH = "fr"
 
 
-def split_cell(separator: str) -> BeforeValidator:
+def build_list_validator(separator: str) -> BeforeValidator:
     """Build a validator that reads a CSV cell as a list, and an empty cell as []."""
     return BeforeValidator(
         lambda value: value.split(separator) if isinstance(value, str) else value or []
@@ -24,14 +24,14 @@ class Crop(Schema):
     name_fr: str
     plural_en: str
     plural_fr: str
-    synonyms_en: Annotated[list[str], split_cell("|")]
-    synonyms_fr: Annotated[list[str], split_cell("|")]
+    synonyms_en: Annotated[list[str], build_list_validator("|")]
+    synonyms_fr: Annotated[list[str], build_list_validator("|")]
     category: Literal["vegetable", "fruit", "herb"]
     family: str
     is_perennial: bool
     eppo_code: str | None
-    planting_months_outdoor: Annotated[list[int], split_cell(" ")]
-    harvest_months: Annotated[list[int], split_cell(" ")]
+    planting_months_outdoor: Annotated[list[int], build_list_validator(" ")]
+    harvest_months: Annotated[list[int], build_list_validator(" ")]
     days_to_first_harvest: int | None
     frost_tolerance: Literal["tender", "half-hardy", "hardy"] | None
     yield_kg_m2: JsonDecimal | None

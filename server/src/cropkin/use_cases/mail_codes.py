@@ -42,7 +42,7 @@ def convert_mail_error(error: OSError) -> ApiError:
         if smtp_status >= MIN_PERMANENT_SMTP_STATUS:
             return InvalidFieldError("invalid_email", "mail server refused email", field="email")
     else:
-        logger.error("mail submission failed: %r", error)
+        logger.error("mail submission failed: %s", error)
     return ServiceUnavailableError("mail_unavailable", "mail submission failed")
 
 
