@@ -140,3 +140,11 @@ async def test_the_plot_of_another_user_is_rejected(other_grower, plot):
     response = await other_grower.post("/tasks", json=build_task_body(plotId=plot["id"]))
 
     assert get_error(response) == (404, "plot_not_found")
+
+
+async def test_the_activity_of_another_user_is_rejected(grower, other_grower, plot):
+    activity = await grower.create_activity(plot)
+
+    response = await other_grower.post("/tasks", json=build_task_body(activityId=activity["id"]))
+
+    assert get_error(response) == (404, "activity_not_found")

@@ -37,5 +37,5 @@ class Task(SyncedRecord):
     crop: Mapped[str | None]
     note: Mapped[str]
     repeat_every_days: Mapped[int | None]
-    # Not a foreign key: the activity may still be in the phone's queue. The server never reads it.
+    # Not a foreign key: the activity may still be in the phone's queue.
     activity_id: Mapped[UUID | None]

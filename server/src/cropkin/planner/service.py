@@ -15,9 +15,10 @@ from cropkin.accounts.records import (
     is_record_deleted,
     update_record,
 )
+from cropkin.activities.models import Activity
 from cropkin.catalog.service import resolve_crop
 from cropkin.core.database import assign_columns
-from cropkin.core.errors import InvalidFieldError
+from cropkin.core.errors import InvalidFieldError, NotFoundError
 from cropkin.core.pagination import PageQuery, RecordPage, fetch_page
 from cropkin.core.schemas import dump_column_values
 from cropkin.planner.models import Task
@@ -40,7 +41,7 @@ def validate_due_date(due_date: date, *, time_zone: str) -> None:
 async def resolve_task_references(
     session: AsyncSession, *, owner: User, fields: OptionalTaskFields
 ) -> None:
-    """Replace the crop name in fields with its id, and check that owner has the plot.
+    """Replace the crop name in fields with its id, and refuse another user's plot or activity.
 
     A plot that another device has deleted is unlinked, as it is when the task arrives first.
     """
@@ -48,6 +49,10 @@ async def resolve_task_references(
         fields.crop = await resolve_crop(
             session, owner_id=owner.id, language=owner.language, name=fields.crop
         )
+    if fields.activity_id is not None:
+        activity = await session.get(Activity, fields.activity_id)
+        if activity is not None and activity.owner_id != owner.id:
+            raise NotFoundError(Activity.record_kind, fields.activity_id)
     if fields.plot_id is None:
         return
     if await is_record_deleted(session, Plot, owner_id=owner.id, record_id=fields.plot_id):
