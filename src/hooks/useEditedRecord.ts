@@ -26,6 +26,8 @@ export function useEditedRecord<Value extends RecordOf<RecordKind>>(
   const store = useAppStore();
 
   const [editedRecord] = useState((): EditedRecord<Value> => {
+    if (recordId === undefined && fixedMutationId === undefined) return {};
+
     const state = store.getState();
     const rejected = selectRejectedMutations(state).find(({ id }) => id === fixedMutationId);
     const original = selectRecordsById(state)[rejected?.record.id ?? recordId ?? ''];

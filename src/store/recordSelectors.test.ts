@@ -1,4 +1,4 @@
-import { selectActivities } from './recordSelectors';
+import { selectActivities, selectActivityById } from './recordSelectors';
 import { createSyncFixture, saveActivity } from '../../tests/createSyncFixture';
 import { buildActivity } from '../../tests/factories';
 import { deleteRecord } from '../sync/recordCommands';
@@ -40,6 +40,14 @@ it('omits an activity with a pending delete after a pending edit', async () => {
   await store.dispatch(deleteRecord({ kind: 'activity', record: may }));
 
   expect(listNotes()).toEqual(['June']);
+});
+
+it('finds no activity by the id of one with a pending delete', async () => {
+  const { store, may } = await createHistory();
+
+  await store.dispatch(deleteRecord({ kind: 'activity', record: may }));
+
+  expect(selectActivityById(store.getState(), may.id)).toBeUndefined();
 });
 
 it('changes the list only when a new activity is queued and when its row is stored', async () => {

@@ -9,8 +9,10 @@ import { selectPendingMutations } from './queueSlice';
 import { selectUser } from './sessionSlice';
 import type { RootState } from './types';
 import type { RecordKind } from '../api/generated';
+import { replaceActivities } from '../domain/activityOrder';
 import { applyMutation } from '../domain/mutations';
 import type { Activity, RecordOf } from '../domain/records';
+import type { TablesByKind } from '../domain/snapshot';
 import { compareStrings } from '../domain/text';
 
 type RecordsById<Kind extends RecordKind> = Record<string, RecordOf<Kind>>;
@@ -18,10 +20,12 @@ type RecordsById<Kind extends RecordKind> = Record<string, RecordOf<Kind>>;
 /** The records that differ from the snapshot, by id. A deleted one is undefined. */
 type PendingRecords<Kind extends RecordKind> = Map<string, RecordOf<Kind> | undefined>;
 
+const selectTables = (state: RootState): TablesByKind => state.snapshot.tables;
+
 function createPendingRecordsSelector<Kind extends RecordKind>(
   kind: Kind,
 ): (state: RootState) => PendingRecords<Kind> {
-  const selectTable = (state: RootState): RecordsById<Kind> => state.snapshot.tables[kind];
+  const selectTable = (state: RootState): RecordsById<Kind> => selectTables(state)[kind];
   // A mutation of another kind leaves the result's identity, and so its screens, untouched.
   const selectMutationsOfKind = createSelector(
     [selectPendingMutations],
@@ -44,7 +48,7 @@ function createPendingRecordsSelector<Kind extends RecordKind>(
 function createRecordsSelector<Kind extends RecordKind>(
   kind: Kind,
 ): (state: RootState) => RecordsById<Kind> {
-  const selectTable = (state: RootState): RecordsById<Kind> => state.snapshot.tables[kind];
+  const selectTable = (state: RootState): RecordsById<Kind> => selectTables(state)[kind];
   return createSelector(
     [selectTable, createPendingRecordsSelector(kind)],
     (table, pendingRecords) => {
@@ -77,28 +81,27 @@ export const selectDefaultPlot = createSelector(
   (plots) => maxBy(plots, (plot) => plot.madeDefaultAt) ?? plots[0],
 );
 
-/** Timestamps are in UTC, so they sort as text. */
-function compareActivities(first: Activity, second: Activity): number {
-  return compareStrings(second.at, first.at) || compareStrings(first.id, second.id);
+const selectPendingActivities = createPendingRecordsSelector('activity');
+
+/** Unlike selectActivitiesById, this does not copy the table while a mutation is pending. */
+export function selectActivityById(state: RootState, id: string): Activity | undefined {
+  const pendingActivities = selectPendingActivities(state);
+  return pendingActivities.has(id) ? pendingActivities.get(id) : state.snapshot.tables.activity[id];
 }
 
-const selectSnapshotActivities = createSelector(
-  [(state: RootState) => state.snapshot.tables.activity],
-  (table): Activity[] => Object.values(table).sort(compareActivities),
-);
-
-/** Newest first. Pending records are inserted in place, so a save does not sort the history. */
+/** Newest first. */
 export const selectActivities = createSelector(
-  [selectSnapshotActivities, createPendingRecordsSelector('activity')],
-  (snapshotActivities, pendingRecords) => {
-    if (pendingRecords.size === 0) return snapshotActivities;
-    const activities = snapshotActivities.filter(({ id }) => !pendingRecords.has(id));
-    for (const activity of compact([...pendingRecords.values()])) {
-      const index = activities.findIndex((other) => compareActivities(activity, other) < 0);
-      activities.splice(index < 0 ? activities.length : index, 0, activity);
-    }
-    return activities;
-  },
+  [
+    (state: RootState) => state.snapshot.tables.activity,
+    (state: RootState) => state.snapshot.tables.sortedActivities,
+    selectPendingActivities,
+  ],
+  (table, sortedActivities, pendingActivities) =>
+    replaceActivities<Activity>(
+      sortedActivities,
+      compact([...pendingActivities.keys()].map((id) => table[id])),
+      compact([...pendingActivities.values()]),
+    ),
 );
 
 /** The grower's crops: recently logged ones first, then those of the plots and the profile. */

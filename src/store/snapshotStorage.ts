@@ -4,7 +4,8 @@
  */
 import type { JsonStorage } from './jsonStorage';
 import type { RecordKind } from '../api/generated';
-import { RECORD_KINDS, type Row, type Tables } from '../domain/snapshot';
+import { compareActivities } from '../domain/activityOrder';
+import { diffTables, RECORD_KINDS, type Row, type Tables } from '../domain/snapshot';
 
 const CURSOR_KEY = 'cursor';
 const REVISIONS_PER_CHUNK: Record<RecordKind, number> = { plot: 20, activity: 100, task: 100 };
@@ -28,8 +29,9 @@ export async function readSnapshot(
     const unreadableKeys = keys.filter((_key, index) => !Array.isArray(chunks[index]));
     if (unreadableKeys.length > 0) await storage.removeValues([CURSOR_KEY, ...unreadableKeys]);
   }
+  const activities = Object.values(tables.activity) as Row<'activity'>[];
   return {
-    tables: tables as Tables,
+    tables: { ...tables, sortedActivities: activities.sort(compareActivities) } as Tables,
     cursor: (await storage.readValue<number>(CURSOR_KEY)) ?? null,
   };
 }
@@ -38,20 +40,16 @@ export function writeCursor(storage: JsonStorage, cursor: number | null): Promis
   return storage.writeValue(CURSOR_KEY, cursor);
 }
 
+/** Rewrites each chunk that holds or held one of `changedRows`, from `nextRows`. */
 async function writeChangedChunks(
   storage: JsonStorage,
   kind: RecordKind,
-  previous: Table,
-  next: Table,
+  changedRows: Row[],
+  nextRows: Row[],
 ): Promise<void> {
   const getChunkIndex = (row: Row): number => Math.floor(row.revision / REVISIONS_PER_CHUNK[kind]);
-  const nextRows = Object.values(next);
   // A row leaves its old chunk before it enters the new one, so it is never stored twice. If the
   // app stops in between, the cursor has not advanced and the row is pulled again.
-  const changedRows = [
-    ...Object.values(previous).filter((row) => next[row.id] !== row),
-    ...nextRows.filter((row) => previous[row.id] !== row),
-  ];
   const chunks = new Map<number, Row[]>(
     changedRows
       .map(getChunkIndex)
@@ -66,14 +64,18 @@ async function writeChangedChunks(
   }
 }
 
+/** Without `changedIds`, every row is compared. */
 export async function writeTableChanges(
   storage: JsonStorage,
   previous: Tables,
   next: Tables,
+  changedIds?: string[],
 ): Promise<void> {
   for (const kind of RECORD_KINDS) {
-    if (previous[kind] !== next[kind]) {
-      await writeChangedChunks(storage, kind, previous[kind], next[kind]);
-    }
+    if (previous[kind] === next[kind]) continue;
+    const ids = changedIds ?? [...Object.keys(previous[kind]), ...Object.keys(next[kind])];
+    const { removedRows, addedRows } = diffTables<Row>(previous[kind], next[kind], ids);
+    const nextRows = kind === 'activity' ? next.sortedActivities : Object.values<Row>(next[kind]);
+    await writeChangedChunks(storage, kind, [...removedRows, ...addedRows], nextRows);
   }
 }

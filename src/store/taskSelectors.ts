@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { selectActivitiesById, selectTasksById } from './recordSelectors';
+import { selectActivityById, selectTasksById } from './recordSelectors';
 import type { RootState } from './types';
 import type { Activity, Task } from '../domain/records';
 import { compareTasks, isOpenTask } from '../domain/tasks';
@@ -14,5 +14,5 @@ export const selectOpenTasks = createSelector([selectTasks], (tasks) => tasks.fi
 
 /** Returns undefined also when the linked activity has been deleted. */
 export function selectLinkedActivity(state: RootState, task: Task): Activity | undefined {
-  return task.activityId ? selectActivitiesById(state)[task.activityId] : undefined;
+  return task.activityId ? selectActivityById(state, task.activityId) : undefined;
 }

@@ -1,18 +1,22 @@
 import mapValues from 'lodash/mapValues';
 import { shallowEqual } from 'react-redux';
 
-import { mergeChanges, type ServerChanges, type Tables } from '../domain/snapshot';
+import { listChangedIds, mergeChanges, type ServerChanges, type Tables } from '../domain/snapshot';
 import { cursorStored, tablesStored } from '../store/snapshotSlice';
 import { writeCursor, writeTableChanges } from '../store/snapshotStorage';
 import type { AppThunk } from '../store/types';
 
-export function updateTables(updater: (tables: Tables) => Tables): AppThunk<Promise<void>> {
+/** `changedIds`, if given, includes every row that `updater` changes. */
+export function updateTables(
+  updater: (tables: Tables) => Tables,
+  changedIds?: string[],
+): AppThunk<Promise<void>> {
   return (dispatch, getState, { accountStorage, locks }) =>
     locks.snapshot.runExclusive(async () => {
       const previous = getState().snapshot.tables;
       const next = updater(previous);
       if (shallowEqual(previous, next)) return;
-      await writeTableChanges(accountStorage, previous, next);
+      await writeTableChanges(accountStorage, previous, next, changedIds);
       dispatch(tablesStored(next));
     });
 }
@@ -21,7 +25,10 @@ export function storeServerChanges({ rows, deleted }: ServerChanges): AppThunk<P
   return (dispatch, _getState, { deletedRecordIds }) => {
     for (const { id } of deleted) deletedRecordIds.add(id);
     const liveRows = mapValues(rows, (list) => list?.filter(({ id }) => !deletedRecordIds.has(id)));
-    return dispatch(updateTables((tables) => mergeChanges(tables, { rows: liveRows, deleted })));
+    const changes = { rows: liveRows, deleted };
+    return dispatch(
+      updateTables((tables) => mergeChanges(tables, changes), listChangedIds(changes)),
+    );
   };
 }
 

@@ -1,0 +1,37 @@
+import { replaceActivities } from './activityOrder';
+import { buildActivity, buildPlot } from '../../tests/factories';
+
+const plot = buildPlot();
+
+function buildJulyActivity(day: number, id = `day ${day}`) {
+  return buildActivity(plot, { id, at: `2026-07-0${day}T08:00:00Z` });
+}
+
+const history = [buildJulyActivity(5), buildJulyActivity(3), buildJulyActivity(1)];
+
+it('merges added activities by time', () => {
+  const activities = replaceActivities(history, [], [buildJulyActivity(2), buildJulyActivity(6)]);
+
+  expect(activities.map(({ id }) => id)).toEqual(['day 6', 'day 5', 'day 3', 'day 2', 'day 1']);
+});
+
+it('orders activities of the same time by id', () => {
+  const activities = replaceActivities(history, [], [buildJulyActivity(3, 'z')]);
+
+  expect(activities.map(({ id }) => id)).toEqual(['day 5', 'day 3', 'z', 'day 1']);
+});
+
+it('removes the old version of an activity whose time has moved forward', () => {
+  const activities = replaceActivities(history, history.slice(-1), [buildJulyActivity(6, 'day 1')]);
+
+  expect(activities.map(({ id }) => id)).toEqual(['day 1', 'day 5', 'day 3']);
+});
+
+it('does not read the older activities to add a new one', () => {
+  const readField = jest.fn();
+  const oldestActivity = new Proxy(buildJulyActivity(1), { get: readField });
+
+  replaceActivities([buildJulyActivity(5), oldestActivity], [], [buildJulyActivity(6)]);
+
+  expect(readField).toHaveBeenCalledTimes(0);
+});
