@@ -96,3 +96,16 @@ test('a saved activity is scrolled into the viewport', async ({ phone }) => {
 
   await expect(phone.getControl('button', /Watering · /)).toBeInViewport({ ratio: 1 });
 });
+
+test('scrolling reaches an activity beyond the first page', async ({ phone }) => {
+  await openLogbook(phone, 120);
+  await phone
+    .getControl('button', /Harvest · /)
+    .first()
+    .hover();
+
+  await expect(async () => {
+    await phone.page.mouse.wheel(0, 20_000);
+    await expect(phone.getControl('button', /\s120\skg/)).toBeInViewport({ timeout: 1_000 });
+  }).toPass();
+});

@@ -1,7 +1,8 @@
+import mapValues from 'lodash/mapValues';
 import type { ReactNode } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { useTheme } from '../theme/ThemeContext';
+import { createThemedStyles } from '../theme/ThemeContext';
 import type { ColorName, ToneName } from '../theme/themes';
 import { MAX_FONT_SCALE, textVariants } from '../theme/tokens';
 
@@ -21,16 +22,30 @@ export function AppText({
   style,
   ...textProps
 }: Props): ReactNode {
-  const { colors, tones } = useTheme();
+  const colorStyles = useColorStyles();
+  const toneStyles = useToneStyles();
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
       style={[
-        textVariants[variant],
-        { color: tone ? tones[tone].foreground : colors[color], textAlign: align },
+        variantStyles[variant],
+        tone ? toneStyles[tone] : colorStyles[color],
+        align && alignStyles[align],
         style,
       ]}
     />
   );
 }
+
+const variantStyles = StyleSheet.create(textVariants);
+const alignStyles = StyleSheet.create({
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
+const useColorStyles = createThemedStyles(({ colors }) =>
+  mapValues(colors, (color) => ({ color })),
+);
+const useToneStyles = createThemedStyles(({ tones }) =>
+  mapValues(tones, ({ foreground }) => ({ color: foreground })),
+);

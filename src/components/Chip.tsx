@@ -41,7 +41,7 @@ export function Chip({
     >
       {icon && <Icon name={icon} size={18} color={color} />}
       {image}
-      <AppText variant="label" color={color} numberOfLines={1} style={styles.label}>
+      <AppText variant="label" color={color} numberOfLines={2} style={styles.label}>
         {label}
       </AppText>
       {trailingIcon && <Icon name={trailingIcon} size={16} color={color} />}
@@ -57,6 +57,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     gap: spacing.sm - 2,
     paddingHorizontal: spacing.lg - 2,
+    paddingVertical: spacing.xs,
     borderRadius: radii.pill,
     borderWidth: 1,
     borderColor: colors.chipBorder,

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Icon, type Glyph } from './Icon';
-import { Touchable } from './Touchable';
+import { RowContainer, type RowContainerProps } from './RowContainer';
 import type { ColorName } from '../theme/themes';
-import { sizes, spacing, textVariants } from '../theme/tokens';
+import { textVariants } from '../theme/tokens';
 
-type Props = AccessibilityProps & {
+type Props = RowContainerProps & {
   title: string;
   titleColor?: ColorName;
   /** Muted text that continues the title's line. */
@@ -17,10 +17,7 @@ type Props = AccessibilityProps & {
   value?: string;
   icon?: Glyph;
   leading?: ReactNode;
-  /** Replaces the chevron of a pressable row. Pass null for neither. */
-  trailing?: ReactNode;
   numberOfLines?: number;
-  onPress?: () => void;
 };
 
 export function ListRow({
@@ -31,13 +28,11 @@ export function ListRow({
   value,
   icon,
   leading,
-  onPress,
-  trailing = onPress && <Icon name="chevron-forward" size={18} color="muted" />,
   numberOfLines,
-  ...accessibilityProps
+  ...containerProps
 }: Props): ReactNode {
-  const content = (
-    <>
+  return (
+    <RowContainer {...containerProps}>
       {icon && <Icon name={icon} size={22} color={titleColor ?? 'primary'} />}
       {leading}
       <View style={styles.texts}>
@@ -62,30 +57,11 @@ export function ListRow({
           {value}
         </AppText>
       ) : null}
-      {trailing}
-    </>
-  );
-
-  return onPress ? (
-    <Touchable {...accessibilityProps} onPress={() => onPress()} style={styles.row}>
-      {content}
-    </Touchable>
-  ) : (
-    <View {...accessibilityProps} style={styles.row}>
-      {content}
-    </View>
+    </RowContainer>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: sizes.control,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-  },
   texts: { flex: 1 },
   titleDetail: { fontWeight: '400', lineHeight: textVariants.bodyStrong.lineHeight },
   value: { maxWidth: '45%' },

@@ -30,11 +30,12 @@ export function LocaleProvider({ children }: Props): ReactNode {
   const i18n = useMemo(() => createI18n(language), [language]);
   const formats = useMemo(
     (): Formats => ({
+      language,
       locale,
       ...createNumberFormats(i18n.t, locale, unitSystem),
       ...createDateFormats(i18n.t, locale, getNow),
     }),
-    [i18n, locale, unitSystem, getNow],
+    [i18n, language, locale, unitSystem, getNow],
   );
 
   return (

@@ -12,8 +12,11 @@ type Props = {
 };
 
 export function PendingTag({ recordId, fallback = null }: Props): ReactNode {
-  const { t } = useTranslation();
   const isPending = useAppSelector((state) => selectPendingRecordIds(state).has(recordId));
-  if (!isPending) return fallback;
+  return isPending ? <PendingLabel /> : fallback;
+}
+
+function PendingLabel(): ReactNode {
+  const { t } = useTranslation();
   return <Tag tone="warning" icon="cloud-upload-outline" label={t('common.sync.pending')} />;
 }

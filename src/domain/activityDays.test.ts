@@ -4,7 +4,10 @@ import { buildActivity, buildPlot } from '../../tests/factories';
 const plot = buildPlot();
 
 function groupTimestamps(...timestamps: string[]) {
-  return groupActivitiesByDay(timestamps.map((at) => buildActivity(plot, { at })));
+  return groupActivitiesByDay(
+    timestamps.map((at) => buildActivity(plot, { at })),
+    Infinity,
+  );
 }
 
 it('splits days at local midnight', () => {
@@ -22,6 +25,16 @@ it.each(['22:00:00Z', '22:00:00.000Z', '22:00:00.000001Z'])(
 
 it('groups all 25 hours of the day on which daylight saving time ends', () => {
   expect(groupTimestamps('2025-10-26T22:59:00Z', '2025-10-25T22:00:00Z')).toHaveLength(1);
+});
+
+it('stops at the end of the day that reaches minActivityCount', () => {
+  const activities = ['02T10', '02T09', '01T09'].map((hour) =>
+    buildActivity(plot, { at: `2026-07-${hour}:00:00Z` }),
+  );
+
+  expect(groupActivitiesByDay(activities, 1)).toMatchObject([
+    { activities: activities.slice(0, 2) },
+  ]);
 });
 
 it('marks the first and last activity of each day', () => {

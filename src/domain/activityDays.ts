@@ -9,18 +9,29 @@ export type DayListItem =
   | { kind: 'day'; day: ActivityDay }
   | { kind: 'activity'; activity: Activity; isFirst: boolean; isLast: boolean };
 
-/** Without its fraction and zone, a timestamp sorts before every format of the same second. */
 const TIMESTAMP_SECONDS_LENGTH = 'YYYY-MM-DDTHH:mm:ss'.length;
 
-/** `activities` is ordered newest first, so only the first timestamp of each day is parsed. */
-export function groupActivitiesByDay(activities: Activity[]): ActivityDay[] {
+/** Returns a text that sorts before every format of the timestamp `date`, and after earlier ones. */
+export function formatTimestampBound(date: Date): string {
+  return date.toISOString().slice(0, TIMESTAMP_SECONDS_LENGTH);
+}
+
+/**
+ * Returns the first whole days that hold `minActivityCount` activities. `activities` is ordered
+ * newest first, so only the first timestamp of each day is parsed.
+ */
+export function groupActivitiesByDay(
+  activities: Activity[],
+  minActivityCount: number,
+): ActivityDay[] {
   const days: ActivityDay[] = [];
   let day: ActivityDay | undefined;
-  let dayStartTimestamp = '';
-  for (const activity of activities) {
-    if (!day || activity.at < dayStartTimestamp) {
+  let dayStartBound = '';
+  for (const [index, activity] of activities.entries()) {
+    if (!day || activity.at < dayStartBound) {
+      if (index >= minActivityCount) break;
       day = { date: startOfDay(activity.at), activities: [] };
-      dayStartTimestamp = day.date.toISOString().slice(0, TIMESTAMP_SECONDS_LENGTH);
+      dayStartBound = formatTimestampBound(day.date);
       days.push(day);
     }
     day.activities.push(activity);

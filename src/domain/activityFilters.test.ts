@@ -1,5 +1,9 @@
-import { groupActivitiesByDay } from './activityDays';
-import { EMPTY_FILTER, filterDays, isFilterActive, type ActivityFilter } from './activityFilters';
+import {
+  EMPTY_FILTER,
+  filterActivities,
+  isFilterActive,
+  type ActivityFilter,
+} from './activityFilters';
 import { createCropCatalog } from './cropCatalog';
 import type { Activity } from './records';
 import { buildActivity, buildPlot, CROPS } from '../../tests/factories';
@@ -9,8 +13,8 @@ const context = { catalog: createCropCatalog(CROPS, 'en'), plotsById: { [plot.id
 const JUNE = { startDate: new Date(2026, 5, 1), endDate: new Date(2026, 5, 30) };
 
 function matchActivity(fields: Partial<Activity>, filter: Partial<ActivityFilter>) {
-  const days = groupActivitiesByDay([buildActivity(plot, fields)]);
-  return filterDays(days, { ...EMPTY_FILTER, ...filter }, context).length === 1;
+  const activities = [buildActivity(plot, fields)];
+  return filterActivities(activities, { ...EMPTY_FILTER, ...filter }, context).length === 1;
 }
 
 it.each([

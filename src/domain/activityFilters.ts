@@ -1,6 +1,6 @@
-import memoize from 'lodash/memoize';
+import { addDays } from 'date-fns/addDays';
 
-import type { ActivityDay } from './activityDays';
+import { formatTimestampBound } from './activityDays';
 import type { CropCatalog } from './cropCatalog';
 import type { DateRange } from './dateRanges';
 import type { Activity, Plot } from './records';
@@ -42,15 +42,25 @@ function createWordPredicate(
   word: string,
   { catalog, plotsById }: SearchContext,
 ): ActivityPredicate {
-  const matchCrop = memoize((cropId: string) =>
-    catalog.getSearchTerms(cropId).some((term) => term.includes(word)),
+  const plotIds = new Set(
+    Object.values(plotsById)
+      .filter(({ name }) => normalizeName(name).includes(word))
+      .map(({ id }) => id),
   );
-  const matchPlot = memoize((plotId: string) =>
-    normalizeName(plotsById[plotId]?.name ?? '').includes(word),
-  );
+  const cropMatches = new Map<string, boolean>();
+
+  function matchCrop(cropId: string): boolean {
+    let isMatch = cropMatches.get(cropId);
+    if (isMatch === undefined) {
+      isMatch = catalog.getSearchTerms(cropId).some((term) => term.includes(word));
+      cropMatches.set(cropId, isMatch);
+    }
+    return isMatch;
+  }
+
   return (activity) =>
     (activity.crop !== null && matchCrop(activity.crop)) ||
-    matchPlot(activity.plotId) ||
+    plotIds.has(activity.plotId) ||
     getSearchText(activity).includes(word);
 }
 
@@ -68,26 +78,31 @@ function getSearchText(activity: Activity): string {
   return searchText;
 }
 
-/** Returns the days that have a matching activity, each with only those activities. */
-export function filterDays(
-  days: ActivityDay[],
-  { types, plotIds, cropIds, dateRange, query }: ActivityFilter,
-  context: SearchContext,
-): ActivityDay[] {
-  const startTime = dateRange.startDate?.getTime() ?? -Infinity;
-  const endTime = dateRange.endDate?.getTime() ?? Infinity;
-  const wordPredicates = normalizeName(query)
-    .split(' ')
-    .filter(Boolean)
-    .map((word) => createWordPredicate(word, context));
-  const matchActivity: ActivityPredicate = (activity) =>
-    (types.length === 0 || types.includes(activity.type)) &&
-    (plotIds.length === 0 || plotIds.includes(activity.plotId)) &&
-    (cropIds.length === 0 || (activity.crop !== null && cropIds.includes(activity.crop))) &&
-    wordPredicates.every((matchWord) => matchWord(activity));
+/** Normalizes the texts of `activities` ahead of the first query, which then costs no more than others. */
+export function cacheSearchTexts(activities: Activity[]): void {
+  activities.forEach(getSearchText);
+}
 
-  return days
-    .filter(({ date }) => date.getTime() >= startTime && date.getTime() <= endTime)
-    .map(({ date, activities }) => ({ date, activities: activities.filter(matchActivity) }))
-    .filter(({ activities }) => activities.length > 0);
+export function filterActivities(
+  activities: Activity[],
+  filter: ActivityFilter,
+  context: SearchContext,
+): Activity[] {
+  if (!isFilterActive(filter)) return activities;
+
+  const { types, plotIds, cropIds, dateRange, query } = filter;
+  const startBound = dateRange.startDate && formatTimestampBound(dateRange.startDate);
+  const endBound = dateRange.endDate && formatTimestampBound(addDays(dateRange.endDate, 1));
+  let matches = activities.filter(
+    ({ type, plotId, crop, at }) =>
+      (types.length === 0 || types.includes(type)) &&
+      (plotIds.length === 0 || plotIds.includes(plotId)) &&
+      (cropIds.length === 0 || (crop !== null && cropIds.includes(crop))) &&
+      (!startBound || at >= startBound) &&
+      (!endBound || at < endBound),
+  );
+  for (const word of normalizeName(query).split(' ').filter(Boolean)) {
+    matches = matches.filter(createWordPredicate(word, context));
+  }
+  return matches;
 }

@@ -1,10 +1,17 @@
+import compact from 'lodash/compact';
 import orderBy from 'lodash/orderBy';
 import pick from 'lodash/pick';
+import union from 'lodash/union';
+import uniq from 'lodash/uniq';
 
 import type { Activity, Plot } from './records';
 
 const HISTORY_LENGTH = 60;
 const MAX_SHORTCUT_COUNT = 6;
+
+export function getShortcutKey({ type, plotId, crop }: Activity): string {
+  return [type, plotId, crop].join();
+}
 
 /**
  * Returns the latest activity of each recent combination of type, plot and crop: the most frequent
@@ -15,7 +22,7 @@ export function listRepeatableActivities(activities: Activity[], activePlots: Pl
   const candidates = new Map<string, { activity: Activity; repeatCount: number }>();
   for (const activity of activities.slice(0, HISTORY_LENGTH)) {
     if (!activePlotIds.has(activity.plotId)) continue;
-    const key = [activity.type, activity.plotId, activity.crop].join();
+    const key = getShortcutKey(activity);
     const candidate = candidates.get(key);
     if (candidate) candidate.repeatCount += 1;
     else candidates.set(key, { activity, repeatCount: 1 });
@@ -23,6 +30,15 @@ export function listRepeatableActivities(activities: Activity[], activePlots: Pl
   return orderBy([...candidates.values()], 'repeatCount', 'desc')
     .slice(0, MAX_SHORTCUT_COUNT)
     .map(({ activity }) => activity);
+}
+
+/** Returns the crops that more than one of `activePlots` lists, or has in its recent `activities`. */
+export function listCropsOnSeveralPlots(activities: Activity[], activePlots: Plot[]): string[] {
+  const recentActivities = activities.slice(0, HISTORY_LENGTH);
+  const cropIds = activePlots.flatMap(({ id, crops }) =>
+    union(crops, compact(recentActivities.map(({ plotId, crop }) => plotId === id && crop))),
+  );
+  return uniq(cropIds.filter((cropId, index) => cropIds.indexOf(cropId) < index));
 }
 
 /** Omits the fields of one occurrence: date, amounts, note, photos and the consent to share. */

@@ -1,13 +1,10 @@
-import { groupActivitiesByDay } from './activityDays';
-import { calculateTotals } from './activityTotals';
+import { calculateActivityTotals, sumHarvestsByCrop } from './activityTotals';
 import type { Activity } from './records';
 import { buildActivity, buildPlot } from '../../tests/factories';
 
 function sumActivities(...activities: Partial<Activity>[]) {
   const plot = buildPlot();
-  return calculateTotals(
-    groupActivitiesByDay(activities.map((fields) => buildActivity(plot, fields))),
-  );
+  return calculateActivityTotals(activities.map((fields) => buildActivity(plot, fields)));
 }
 
 it('adds harvests in g and kg', () => {
@@ -34,4 +31,17 @@ it('adds costs without a floating-point error', () => {
   );
 
   expect(totals.costEur).toBe(0.3);
+});
+
+it('sums the harvests of each crop, heaviest first', () => {
+  const harvests = [
+    buildActivity(buildPlot(), { crop: 'leek', quantity: 2 }),
+    buildActivity(buildPlot(), { crop: 'radish', quantity: 2, itemCount: 8 }),
+    buildActivity(buildPlot(), { crop: 'radish', quantity: 500, unit: 'g', itemCount: 2 }),
+  ];
+
+  expect(sumHarvestsByCrop(harvests)).toEqual([
+    { cropId: 'radish', weightKg: 2.5, itemCount: 10, plotCount: 2 },
+    { cropId: 'leek', weightKg: 2, itemCount: 0, plotCount: 1 },
+  ]);
 });

@@ -1,8 +1,10 @@
-import type { ActivityDay } from './activityDays';
-import { sumCostsEur } from './money';
+import groupBy from 'lodash/groupBy';
+import orderBy from 'lodash/orderBy';
+import sumBy from 'lodash/sumBy';
+
+import { convertToCents } from './money';
 import type { Activity } from './records';
 import { getHarvestKg } from './units';
-import type { CostLine } from '../api/generated';
 
 export type ActivityTotals = {
   activityCount: number;
@@ -14,18 +16,32 @@ export type ActivityTotals = {
 
 export function calculateActivityTotals(activities: Activity[]): ActivityTotals {
   const totals = { activityCount: 0, harvestKg: 0, waterL: 0, laborMin: 0 };
-  const costs: CostLine[] = [];
+  let costCents = 0;
   for (const activity of activities) {
     const { type, quantity, unit } = activity;
     totals.activityCount += 1;
     totals.harvestKg += getHarvestKg(activity);
     totals.laborMin += activity.laborMin;
     if (type === 'watering' && unit === 'L') totals.waterL += quantity ?? 0;
-    costs.push(...activity.costs);
+    for (const { amountEur } of activity.costs) costCents += convertToCents(amountEur);
   }
-  return { ...totals, costEur: sumCostsEur(costs) };
+  return { ...totals, costEur: costCents / 100 };
 }
 
-export function calculateTotals(days: ActivityDay[]): ActivityTotals {
-  return calculateActivityTotals(days.flatMap(({ activities }) => activities));
+export type CropHarvest = {
+  cropId: string;
+  weightKg: number;
+  itemCount: number;
+  plotCount: number;
+};
+
+/** Heaviest first. */
+export function sumHarvestsByCrop(harvests: Activity[]): CropHarvest[] {
+  const cropHarvests = Object.entries(groupBy(harvests, 'crop')).map(([cropId, activities]) => ({
+    cropId,
+    weightKg: sumBy(activities, getHarvestKg),
+    itemCount: sumBy(activities, ({ itemCount }) => itemCount ?? 0),
+    plotCount: new Set(activities.map(({ plotId }) => plotId)).size,
+  }));
+  return orderBy(cropHarvests, 'weightKg', 'desc');
 }

@@ -8,6 +8,7 @@ import { subMonths } from 'date-fns/subMonths';
 import { subYears } from 'date-fns/subYears';
 
 export const DATE_PRESETS = [
+  'today',
   'last7Days',
   'last30Days',
   'thisMonth',
@@ -25,6 +26,7 @@ export type DateRange = { startDate?: Date; endDate?: Date; preset?: DatePreset 
 export function buildPresetRange(preset: DatePreset, now: Date): DateRange {
   const today = startOfDay(now);
   const [startDate, endDate] = {
+    today: [today, today],
     last7Days: [subDays(today, 6), today],
     last30Days: [subDays(today, 29), today],
     thisMonth: [startOfMonth(today), lastDayOfMonth(today)],

@@ -1,9 +1,10 @@
 import { createContext, useContext } from 'react';
 
+import type { Language } from '../api/generated';
 import type { DateFormats, LocaleTag } from '../i18n/dateFormats';
 import type { NumberFormats } from '../i18n/numberFormats';
 
-export type Formats = NumberFormats & DateFormats & { locale: LocaleTag };
+export type Formats = NumberFormats & DateFormats & { language: Language; locale: LocaleTag };
 
 export const FormatContext = createContext<Formats | null>(null);
 

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
+import { useFormat } from './useFormat';
 import type { Language } from '../api/generated';
 
 export function useLanguage(): Language {
-  return useTranslation().i18n.language as Language;
+  return useFormat().language;
 }

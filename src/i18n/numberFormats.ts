@@ -23,6 +23,8 @@ export type NumberFormats = {
   formatQuantity(quantity: number, unit: QuantityUnit): string;
   /** In g below 1 kg. */
   formatWeight(weightKg: number): string;
+  /** "24 × 350 g" */
+  formatCountedWeight(itemCount: number, totalWeightKg: number): string;
   /** In hectares or acres from one upward. */
   formatArea(areaM2: number): string;
   formatDuration(minutes: number): string;
@@ -45,6 +47,10 @@ export function createNumberFormats(
         maximumFractionDigits: digits,
       }),
   );
+
+  function getFractionDigits(value: number, unit: MetricUnit): number {
+    return convertForDisplay(value, unit, system) < 100 ? 2 : 0;
+  }
 
   const formats: NumberFormats = {
     formatNumber: (value, maxFractionDigits = 2) =>
@@ -69,11 +75,13 @@ export function createNumberFormats(
     formatWeight: (weightKg) =>
       weightKg > 0 && convertFromMetric(weightKg, 'kg', system) < 1
         ? formats.formatMeasure(weightKg * 1000, 'g', 1)
-        : formats.formatMeasure(weightKg, 'kg', weightKg < 100 ? 2 : 0),
+        : formats.formatMeasure(weightKg, 'kg', getFractionDigits(weightKg, 'kg')),
+    formatCountedWeight: (itemCount, totalWeightKg) =>
+      `${formats.formatNumber(itemCount)} × ${formats.formatWeight(totalWeightKg / itemCount)}`,
     formatArea: (areaM2) =>
       getAreaUnit(areaM2, system) === 'ha'
         ? formats.formatMeasure(areaM2 / M2_PER_HECTARE, 'ha')
-        : formats.formatMeasure(areaM2, 'm²', areaM2 < 100 ? 2 : 0),
+        : formats.formatMeasure(areaM2, 'm²', getFractionDigits(areaM2, 'm²')),
     formatDuration(totalMinutes) {
       const roundedMinutes = Math.round(totalMinutes);
       const hours = Math.floor(roundedMinutes / 60);

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 
@@ -12,35 +12,45 @@ import { selectPlotsById } from '../../store/recordSelectors';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
-import { IconTile } from '../IconTile';
 import { ListRow } from '../ListRow';
 import { PendingTag } from '../PendingTag';
-import { ActivityIcon } from './ActivityIcon';
+import { ActivityTile } from './ActivityTile';
+import { getHarvestKg } from '../../domain/units';
 
 type Props = AccessibilityProps & {
   activity: Activity;
   /** `time` suits a list that is grouped by day. */
   dateStyle: 'time' | 'day';
-  onPress?: () => void;
+  onPress?: (activity: Activity) => void;
 };
 
-export function ActivityRow({ activity, dateStyle, ...rowProps }: Props): ReactNode {
+export const ActivityRow = memo(function ActivityRow({
+  activity,
+  dateStyle,
+  onPress,
+  ...rowProps
+}: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { getCropName } = useCropCatalog();
   const plotName = useAppSelector((state) => selectPlotsById(state)[activity.plotId]?.name);
 
-  const { type, crop, variety, quantity, unit, laborMin, costs, note, photoUrls } = activity;
+  const { type, crop, variety, quantity, unit, itemCount, laborMin, costs, note, photoUrls } =
+    activity;
   const date = new Date(activity.at);
   const laborText = laborMin > 0 && format.formatDuration(laborMin);
   const amountText = quantity !== null && unit ? format.formatQuantity(quantity, unit) : laborText;
+  const detailText = joinDetails([
+    itemCount !== null && format.formatCountedWeight(itemCount, getHarvestKg(activity)),
+    costs.length > 0 && format.formatMoney(sumCostsEur(costs)),
+  ]);
   const indicators = (
     <View style={styles.indicators}>
       {note !== '' && <Icon name="document-text-outline" size={14} color="muted" />}
       {photoUrls.length > 0 && <Icon name="camera-outline" size={14} color="muted" />}
-      {costs.length > 0 && (
-        <AppText variant="caption" color="muted">
-          {format.formatMoney(sumCostsEur(costs))}
+      {detailText !== '' && (
+        <AppText variant="caption" color="muted" align="right" style={styles.detail}>
+          {detailText}
         </AppText>
       )}
     </View>
@@ -49,6 +59,7 @@ export function ActivityRow({ activity, dateStyle, ...rowProps }: Props): ReactN
   return (
     <ListRow
       {...rowProps}
+      onPress={onPress && (() => onPress(activity))}
       title={crop ? getCropName(crop) : t('common.wholePlot')}
       titleDetail={variety}
       subtitle={joinDetails([
@@ -57,11 +68,7 @@ export function ActivityRow({ activity, dateStyle, ...rowProps }: Props): ReactN
         dateStyle === 'time' ? format.formatTime(date) : format.formatShortDay(date),
       ])}
       numberOfLines={2}
-      leading={
-        <IconTile tone={type}>
-          <ActivityIcon type={type} />
-        </IconTile>
-      }
+      leading={<ActivityTile type={type} />}
       trailing={
         <View style={styles.amounts}>
           {amountText && <AppText variant="bodyStrong">{amountText}</AppText>}
@@ -70,9 +77,10 @@ export function ActivityRow({ activity, dateStyle, ...rowProps }: Props): ReactN
       }
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   amounts: { alignItems: 'flex-end', maxWidth: '40%' },
   indicators: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  detail: { flexShrink: 1 },
 });

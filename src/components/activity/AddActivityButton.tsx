@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FloatingButton } from '../FloatingButton';
 
-export function AddActivityButton(): ReactNode {
+export const AddActivityButton = memo(function AddActivityButton(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -14,4 +14,4 @@ export function AddActivityButton(): ReactNode {
       onPress={() => navigation.navigate('ActivityForm')}
     />
   );
-}
+});

@@ -2,9 +2,11 @@ import { createSelector } from '@reduxjs/toolkit';
 import compact from 'lodash/compact';
 import union from 'lodash/union';
 import uniq from 'lodash/uniq';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ActivityIcon } from './ActivityIcon';
+import { FilterChip, type FilterName } from './FilterChip';
 import type { ActivityFilter } from '../../domain/activityFilters';
 import type { DateRange } from '../../domain/dateRanges';
 import { ACTIVITY_TYPES } from '../../domain/records';
@@ -12,17 +14,14 @@ import { useCropCatalog } from '../../hooks/useCropCatalog';
 import { useFormat } from '../../hooks/useFormat';
 import { useAppSelector } from '../../store/hooks';
 import { selectActivities, selectPlots } from '../../store/recordSelectors';
-import { ActivityIcon } from '../activity/ActivityIcon';
-import { Chip } from '../Chip';
 import { ChipRow } from '../ChipRow';
 import { CropSheet } from '../pickers/CropSheet';
 import { DateRangeSheet } from '../pickers/DateRangeSheet';
 import { OptionSheet } from '../pickers/OptionSheet';
 import { PlotSheet } from '../pickers/PlotSheet';
 
-type FilterName = 'type' | 'plot' | 'crop' | 'dates';
 type Props = {
-  names: FilterName[];
+  names: readonly FilterName[];
   filter: ActivityFilter;
   onChange: (filter: ActivityFilter) => void;
 };
@@ -31,13 +30,19 @@ const selectLoggedCropIds = createSelector([selectActivities], (activities) =>
   compact(uniq(activities.map(({ crop }) => crop))),
 );
 
-export function FilterChips({ names, filter, onChange }: Props): ReactNode {
+export const FilterChips = memo(function FilterChips({
+  names,
+  filter,
+  onChange,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const { getCropName } = useCropCatalog();
   const plots = useAppSelector(selectPlots);
-  const loggedCropIds = useAppSelector(selectLoggedCropIds);
   const [openSheet, setOpenSheet] = useState<FilterName>();
+  const loggedCropIds = useAppSelector((state) =>
+    openSheet === 'crop' ? selectLoggedCropIds(state) : undefined,
+  );
   const closeSheet = (): void => setOpenSheet(undefined);
 
   function formatDateRange({ startDate, endDate, preset }: DateRange): string | undefined {
@@ -56,27 +61,18 @@ export function FilterChips({ names, filter, onChange }: Props): ReactNode {
     dates: compact([formatDateRange(filter.dateRange)]),
   };
 
-  function renderChip(name: FilterName): ReactElement {
-    const selectedLabels = labelsByName[name];
-    const title = t(`logbook.filters.${name}`);
-    const [label = title, ...otherLabels] = selectedLabels;
-    const isSelected = selectedLabels.length > 0;
-    const value = selectedLabels.join(', ');
-    return (
-      <Chip
-        key={name}
-        label={otherLabels.length > 0 ? `${label} +${otherLabels.length}` : label}
-        aria-label={isSelected ? t('logbook.labeledValue', { label: title, value }) : title}
-        isSelected={isSelected}
-        trailingIcon="chevron-down"
-        onPress={() => setOpenSheet(name)}
-      />
-    );
-  }
-
   return (
     <>
-      <ChipRow>{names.map(renderChip)}</ChipRow>
+      <ChipRow>
+        {names.map((name) => (
+          <FilterChip
+            key={name}
+            name={name}
+            selectedLabels={labelsByName[name].length > 0 ? labelsByName[name] : undefined}
+            onPress={setOpenSheet}
+          />
+        ))}
+      </ChipRow>
       {openSheet === 'type' && (
         <OptionSheet
           isMultiple
@@ -120,4 +116,4 @@ export function FilterChips({ names, filter, onChange }: Props): ReactNode {
       )}
     </>
   );
-}
+});

@@ -1,4 +1,5 @@
 import chunk from 'lodash/chunk';
+import maxBy from 'lodash/maxBy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -19,6 +20,7 @@ export function TypeGrid({ value, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { tones } = useTheme();
+  const getLabel = (type: ActivityType): string => t(`common.activityTypes.${type}`);
   const selectedStyle = value && {
     backgroundColor: tones[value].background,
     borderColor: tones[value].foreground,
@@ -35,7 +37,13 @@ export function TypeGrid({ value, onChange }: Props): ReactNode {
               role="radio"
               aria-checked={type === value}
               onPress={() => onChange(type)}
-              style={[styles.tile, type === value && selectedStyle]}
+              style={[
+                styles.tile,
+                type === maxBy(types, (item) => getLabel(item).length)
+                  ? styles.widestTile
+                  : styles.flexibleTile,
+                type === value && selectedStyle,
+              ]}
             >
               <ActivityIcon type={type} size={26} />
               <AppText
@@ -44,7 +52,7 @@ export function TypeGrid({ value, onChange }: Props): ReactNode {
                 numberOfLines={1}
                 adjustsFontSizeToFit
               >
-                {t(`common.activityTypes.${type}`)}
+                {getLabel(type)}
               </AppText>
             </Touchable>
           ))}
@@ -56,19 +64,20 @@ export function TypeGrid({ value, onChange }: Props): ReactNode {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   grid: { gap: spacing.sm },
-  row: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.xs },
+  row: { flexDirection: 'row', gap: spacing.sm },
   tile: {
-    // With large text, a long label widens its tile into the gaps.
-    minWidth: '31.6%',
-    flexShrink: 1,
     minHeight: 68,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
+    paddingHorizontal: spacing.xs,
     paddingVertical: spacing.sm,
     borderRadius: radii.field,
     borderWidth: 1,
     borderColor: colors.cardBorder,
     backgroundColor: colors.card,
   },
+  // With large text, the longest label of a row takes width from the other two tiles.
+  widestTile: { minWidth: '31.8%', paddingHorizontal: spacing.sm - 2 },
+  flexibleTile: { flex: 1 },
 }));

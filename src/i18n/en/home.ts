@@ -22,10 +22,10 @@ export const home = {
     treatment: 'Treat {{subject}}',
     maintenance: 'Tend {{subject}}',
   },
-  recent: {
-    title: 'Recent activity',
-    emptyTitle: 'Your plot is ready',
-    emptyMessage: 'Sown, watered or picked something? Logging it takes a few seconds.',
-    emptyAction: 'Log your first activity',
+  recentActivity: 'Recent activity',
+  firstActivity: {
+    title: 'Your plot is ready',
+    message: 'Sown, watered or picked something? Logging it takes a few seconds.',
+    action: 'Log your first activity',
   },
 };

@@ -7,6 +7,12 @@ export const logbook = {
   labeledValue: '{{label}}: {{value}}',
   activityCount_one: '{{number}} activity',
   activityCount_other: '{{number}} activities',
+  harvests: {
+    action: 'By crop',
+    title: 'Harvests',
+    itemCount_one: '{{number}} bunch or piece',
+    itemCount_other: '{{number}} bunches or pieces',
+  },
   empty: {
     title: 'Nothing logged yet',
     message: 'Every sowing, watering and harvest that you log appears here, day by day.',
@@ -21,6 +27,7 @@ export const logbook = {
   },
   dates: {
     presets: {
+      today: 'Today',
       last7Days: 'Last 7 days',
       last30Days: 'Last 30 days',
       thisMonth: 'This month',

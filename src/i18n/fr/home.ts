@@ -27,11 +27,10 @@ export const home: typeof english = {
     treatment: 'Traitement : {{subject}}',
     maintenance: 'Entretien : {{subject}}',
   },
-  recent: {
-    title: 'Activité récente',
-    emptyTitle: 'Votre parcelle est prête',
-    emptyMessage:
-      'Un semis, un arrosage, une récolte ? Quelques secondes suffisent pour les noter.',
-    emptyAction: 'Noter ma première activité',
+  recentActivity: 'Activité récente',
+  firstActivity: {
+    title: 'Votre parcelle est prête',
+    message: 'Un semis, un arrosage, une récolte ? Quelques secondes suffisent pour les noter.',
+    action: 'Noter ma première activité',
   },
 };

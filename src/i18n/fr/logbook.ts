@@ -9,6 +9,12 @@ export const logbook: typeof english = {
   labeledValue: '{{label}} : {{value}}',
   activityCount_one: '{{number}} activité',
   activityCount_other: '{{number}} activités',
+  harvests: {
+    action: 'Par culture',
+    title: 'Récoltes',
+    itemCount_one: '{{number}} botte ou pièce',
+    itemCount_other: '{{number}} bottes ou pièces',
+  },
   empty: {
     title: 'Rien de noté pour l’instant',
     message: 'Chaque semis, arrosage et récolte que vous notez apparaît ici, jour après jour.',
@@ -26,6 +32,7 @@ export const logbook: typeof english = {
   },
   dates: {
     presets: {
+      today: 'Aujourd’hui',
       last7Days: '7 derniers jours',
       last30Days: '30 derniers jours',
       thisMonth: 'Ce mois-ci',

@@ -1,4 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 
 import { openNewActivity, renderFormApp } from '../../../tests/activityForm';
 import { buildActivity, buildPlot } from '../../../tests/factories';
@@ -81,6 +82,31 @@ describe('Save and add another', () => {
     ]);
   });
 
+  it('suggests the variety of the previous entry', async () => {
+    const app = await openNewActivity();
+    await app.fillField('Quantity', '1');
+    await app.pressControl(/^Variety/);
+    await app.fillField('Variety', 'Marmande');
+    await app.pressControl('Save and add another');
+
+    await app.fillField('Variety', '');
+
+    expect(screen.getByRole('button', { name: 'Marmande' })).toBeOnTheScreen();
+  });
+
+  it('confirms the count and the plot of an entry', async () => {
+    const counted = buildActivity(tunnel, { crop: 'carrot', quantity: 3.5, itemCount: 10 });
+    const app = await openNewActivity({ plots: [tunnel, field], activities: [counted] });
+    await app.pressControl('Carrot', 'radio');
+    await app.fillField('Bunches or pieces', '4');
+
+    await app.pressControl('Save and add another');
+
+    expect(
+      await screen.findByText('Saved: Harvest · Carrot · 4 × 350 g · Tunnel'),
+    ).toBeOnTheScreen();
+  });
+
   it('does not save an untouched follow-up entry', async () => {
     const app = await openNewActivity();
     await app.pressControl('Maintenance', 'radio');
@@ -128,6 +154,24 @@ describe('errors', () => {
 });
 
 describe('fields', () => {
+  it('focuses the quantity after a plot with one crop is picked', async () => {
+    const app = await openNewActivity({ plots: [tunnel, field] });
+    const focusInput = jest.mocked(TextInput.prototype.focus).mockClear();
+
+    await app.pressControl('Lower field', 'radio');
+
+    await waitFor(() => expect(focusInput).toHaveBeenCalled());
+  });
+
+  it("still suggests the profile's crops after another is logged on a plot without crops", async () => {
+    const plot = buildPlot({ crops: [] });
+    const activities = [buildActivity(plot, { crop: 'carrot' })];
+
+    await openNewActivity({ plots: [plot], activities, profile: { cropTypes: ['potato'] } });
+
+    expect(screen.getByRole('radio', { name: 'Potato' })).toBeOnTheScreen();
+  });
+
   it('saves a picked time', async () => {
     const app = await openNewActivity();
     await app.fillField('Quantity', '1');

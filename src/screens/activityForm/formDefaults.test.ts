@@ -4,10 +4,13 @@ import { buildActivity, buildPlot } from '../../../tests/factories';
 const tomatoBed = buildPlot({ crops: ['tomato'] });
 const carrotBed = buildPlot({ crops: ['carrot'] });
 const mixedBed = buildPlot({ crops: ['tomato', 'carrot'] });
+const leekBed = buildPlot({ crops: ['leek'] });
 const environment: FormEnvironment = {
   language: 'en',
   unitSystem: 'metric',
-  plotsById: Object.fromEntries([tomatoBed, carrotBed, mixedBed].map((plot) => [plot.id, plot])),
+  plotsById: Object.fromEntries(
+    [tomatoBed, carrotBed, mixedBed, leekBed].map((plot) => [plot.id, plot]),
+  ),
   activities: [buildActivity(carrotBed, { crop: 'carrot', quantity: 600, unit: 'g' })],
 };
 const tomatoHarvest = buildInitialValues(environment, tomatoBed.id);
@@ -34,6 +37,18 @@ it('replaces a preselected crop and its unit when the plot changes', () => {
   const values = applySelection(tomatoHarvest, { plotIds: [carrotBed.id] }, environment);
 
   expect(values).toMatchObject({ crop: 'carrot', unit: 'g' });
+});
+
+it('replaces a crop chosen among those of the previous plot when the next plot lacks it', () => {
+  const previous = buildInitialValues(environment, mixedBed.id, { crop: 'carrot' });
+
+  expect(applySelection(previous, { plotIds: [leekBed.id] }, environment).crop).toBe('leek');
+});
+
+it('keeps a chosen crop that the previous plot did not list', () => {
+  const previous = buildInitialValues(environment, mixedBed.id, { crop: 'basil' });
+
+  expect(applySelection(previous, { plotIds: [leekBed.id] }, environment).crop).toBe('basil');
 });
 
 it('keeps the unit of a typed quantity when the crop changes', () => {

@@ -79,6 +79,23 @@ export function buildInitialValues(
   return constrainToType(values, environment);
 }
 
+/** True when the crop came from the previous type or plot, and does not fit those of `next`. */
+function isCropOutdated(
+  previous: Selection,
+  next: Selection,
+  environment: FormEnvironment,
+): boolean {
+  const isCropListed = (selection: Selection): boolean =>
+    listPlotCrops(selection, environment).some((crop) => crop === previous.crop);
+
+  if (previous.crop === getDefaultCrop(previous, environment)) {
+    return next.type !== previous.type || !isCropListed(next);
+  }
+  return (
+    isCropListed(previous) && !isCropListed(next) && listPlotCrops(next, environment).length > 0
+  );
+}
+
 /** Returns `previous` with `change`. In a new activity, the defaults follow the selection. */
 export function applySelection(
   previous: FormValues,
@@ -89,9 +106,7 @@ export function applySelection(
   if (environment.stored) return values;
 
   const isTypeChanged = values.type !== previous.type;
-  const wasCropDefault = previous.crop === getDefaultCrop(previous, environment);
-  const isCropOnPlot = listPlotCrops(values, environment).some((crop) => crop === values.crop);
-  if (!('crop' in change) && wasCropDefault && (isTypeChanged || !isCropOnPlot)) {
+  if (!('crop' in change) && isCropOutdated(previous, values, environment)) {
     values.crop = getDefaultCrop(values, environment);
   }
 

@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import { openNewActivity, renderFormApp } from '../../../tests/activityForm';
 import { buildActivity, buildPlot } from '../../../tests/factories';
@@ -149,6 +150,15 @@ describe('a harvest during a pre-harvest interval', () => {
     expect(await waitForActivities(1)).toMatchObject([
       { type: 'harvest', quantity: 3, treatment: null },
     ]);
+  });
+
+  it('gets the warning of a treatment that syncs while the form is open', async () => {
+    const { api } = await openNewActivity({ plots: [plot] });
+    api.putRecord('activity', earlierTreatment);
+
+    await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+
+    expect(await screen.findByText(/^No potato harvest before 25 July/)).toBeOnTheScreen();
   });
 
   it('needs no second confirmation when its quantity is edited', async () => {

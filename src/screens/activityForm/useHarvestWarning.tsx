@@ -8,10 +8,8 @@ import { findHarvestRestriction, type HarvestRestriction } from '../../domain/ha
 import type { Activity } from '../../domain/records';
 import { useNow } from '../../hooks/useClock';
 import { useTreatmentFormat } from '../../hooks/useTreatmentFormat';
-import { useAppSelector } from '../../store/hooks';
-import { selectActivities } from '../../store/recordSelectors';
 
-type HarvestWarning = {
+export type HarvestWarning = {
   /** The pre-harvest interval that contains the harvest in the form. */
   restriction?: HarvestRestriction;
   /** False for an edit that keeps the type, plot, crop and time of `stored`. */
@@ -21,19 +19,22 @@ type HarvestWarning = {
   dialog: ReactNode;
 };
 
-export function useHarvestWarning(control: FormControl, stored?: Activity): HarvestWarning {
+export function useHarvestWarning(
+  control: FormControl,
+  history: Activity[],
+  stored?: Activity,
+): HarvestWarning {
   const { t } = useTranslation();
   const { describeRestriction } = useTreatmentFormat();
   const now = useNow();
-  const activities = useAppSelector(selectActivities);
   const [type, [plotId], crop, at] = useWatch({ control, name: ['type', 'plotIds', 'crop', 'at'] });
   const [request, setRequest] = useState<{ onConfirm: () => void }>();
 
   const restriction = useMemo(() => {
     if (type !== 'harvest') return undefined;
-    const otherActivities = activities.filter(({ id }) => id !== stored?.id);
-    return findHarvestRestriction({ plotId, crop, at }, otherActivities, now);
-  }, [type, plotId, crop, at, activities, stored, now]);
+    const otherTreatments = history.filter(({ id, treatment }) => treatment && id !== stored?.id);
+    return findHarvestRestriction({ plotId, crop, at }, otherTreatments, now);
+  }, [type, plotId, crop, at, history, stored, now]);
   const isUnchanged =
     stored?.type === type && stored.plotId === plotId && stored.crop === crop && stored.at === at;
 

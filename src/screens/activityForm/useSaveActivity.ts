@@ -1,14 +1,16 @@
 import { randomUUID } from 'expo-crypto';
 import compact from 'lodash/compact';
+import { startTransition } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { FormOutput } from './formSchema';
 import { EMPTY_ACTIVITY } from './formValues';
 import { splitActivity } from '../../domain/activitySplit';
 import type { RecordChange } from '../../domain/mutations';
-import type { Activity } from '../../domain/records';
+import type { Activity, Plot } from '../../domain/records';
 import { joinDetails } from '../../domain/text';
 import { prorateTreatedArea } from '../../domain/treatments';
+import { getHarvestKg } from '../../domain/units';
 import { useCropCatalog } from '../../hooks/useCropCatalog';
 import { useFormat } from '../../hooks/useFormat';
 import { useHarvestOffer } from '../../hooks/useHarvestOffer';
@@ -26,15 +28,15 @@ export type SaveTarget = {
   taskId?: string;
 };
 
-/** The function resolves to the saved activities, or to none when the phone cannot store them. */
+/** The function resolves to false when the phone cannot store the activity. */
 export function useSaveActivity({
   initial,
   original,
   fixedMutationId,
   taskId = '',
-}: SaveTarget): (output: FormOutput) => Promise<Activity[]> {
+}: SaveTarget): (output: FormOutput) => Promise<boolean> {
   const { t } = useTranslation();
-  const { formatQuantity } = useFormat();
+  const { formatCountedWeight, formatQuantity } = useFormat();
   const { getCropName } = useCropCatalog();
   const { saveChanges } = useRecordCommands();
   const showToast = useShowToast();
@@ -45,12 +47,17 @@ export function useSaveActivity({
     return task && !selectLinkedActivity(state, task) ? task : undefined;
   });
 
-  function describeActivity({ type, crop, quantity, unit }: Activity, plotCount: number): string {
+  function describeActivity(activity: Activity, plots: Plot[]): string {
+    const { type, crop, quantity, unit, itemCount } = activity;
     return joinDetails([
       t(`common.activityTypes.${type}`),
       crop && getCropName(crop),
-      quantity !== null && unit && formatQuantity(quantity, unit),
-      plotCount > 1 && t('activityForm.plot.count', { count: plotCount }),
+      itemCount === null
+        ? quantity !== null && unit && formatQuantity(quantity, unit)
+        : formatCountedWeight(itemCount, getHarvestKg(activity)),
+      plots.length > 1
+        ? t('activityForm.plot.count', { count: plots.length })
+        : Object.keys(plotsById).length > 1 && plots[0]?.name,
     ]);
   }
 
@@ -68,11 +75,13 @@ export function useSaveActivity({
     }
 
     const isStored = await saveChanges(changes, fixedMutationId);
-    if (!isStored) return [];
+    if (!isStored) return false;
 
-    const summary = describeActivity(activity, plots.length);
+    const summary = describeActivity(activity, plots);
     const message = t('activityForm.saved', { summary });
-    showToast(original || !records[0] ? { message } : addHarvestOffer(records[0], message));
-    return records;
+    const toast = original || !records[0] ? { message } : addHarvestOffer(records[0], message);
+    // The toast renders after the form has closed or reset, so that it delays neither.
+    startTransition(() => showToast(toast));
+    return true;
   };
 }

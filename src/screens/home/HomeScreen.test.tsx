@@ -74,6 +74,14 @@ it('adds the plot name to shortcuts that share a type and crop', async () => {
   expect(await screen.findByRole('button', { name: 'Harvest tomato · Field' })).toBeOnTheScreen();
 });
 
+it('adds the plot name to a shortcut whose crop another plot lists', async () => {
+  const plots = [plot, buildPlot({ crops: ['tomato'] })];
+
+  await renderApp({ plots, activities: [buildActivity(plot)] });
+
+  expect(await screen.findByRole('button', { name: 'Harvest tomato · Tunnel' })).toBeOnTheScreen();
+});
+
 it('repeats a whole-plot activity without a crop', async () => {
   const activities = [
     buildActivity(plot, { type: 'watering', unit: 'L' }),

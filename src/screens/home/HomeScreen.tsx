@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { FirstActivityCard } from './FirstActivityCard';
 import { FirstPlotCard } from './FirstPlotCard';
 import { GettingStartedLinks } from './GettingStartedLinks';
 import { HomeHeader } from './HomeHeader';
@@ -18,13 +19,14 @@ import { WeatherCard } from '../../components/weather/WeatherCard';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useReminderNavigation } from '../../hooks/useReminderNavigation';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectDefaultPlot, selectPlots } from '../../store/recordSelectors';
+import { selectActivities, selectDefaultPlot, selectPlots } from '../../store/recordSelectors';
 import { selectTasks } from '../../store/taskSelectors';
 
 export function HomeScreen(): ReactNode {
   const dispatch = useAppDispatch();
   const defaultPlot = useAppSelector(selectDefaultPlot);
   const hasPlots = useAppSelector((state) => selectPlots(state).length > 0);
+  const hasActivities = useAppSelector((state) => selectActivities(state).length > 0);
   const hasTasks = useAppSelector((state) => selectTasks(state).length > 0);
   const refreshControl = useRefreshControl(() =>
     dispatch(api.util.invalidateTags(['weather', 'notifications', 'challenges'])),
@@ -39,6 +41,7 @@ export function HomeScreen(): ReactNode {
         <SyncBanners />
         {hasPlots ? (
           <>
+            {!hasActivities && <FirstActivityCard />}
             {defaultPlot && <WeatherCard plot={defaultPlot} />}
             <HomeLinks />
             <LogAgainSection />

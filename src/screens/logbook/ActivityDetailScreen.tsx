@@ -27,7 +27,7 @@ import type { Activity } from '../../domain/records';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecordCommands } from '../../hooks/useRecordCommands';
 import { useAppSelector } from '../../store/hooks';
-import { selectActivitiesById, selectPlotsById } from '../../store/recordSelectors';
+import { selectActivityById, selectPlotsById } from '../../store/recordSelectors';
 
 type Props = StaticScreenProps<{ activityId: string }>;
 
@@ -40,7 +40,7 @@ export function ActivityDetailScreen({ route }: Props): ReactNode {
   // Keeps the content during the back transition that follows a delete on this screen.
   const [deletedActivity, setDeletedActivity] = useState<Activity>();
   const activity =
-    useAppSelector((state) => selectActivitiesById(state)[route.params.activityId]) ??
+    useAppSelector((state) => selectActivityById(state, route.params.activityId)) ??
     deletedActivity;
 
   async function deleteActivity(record: Activity): Promise<void> {

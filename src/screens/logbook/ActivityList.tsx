@@ -1,4 +1,4 @@
-import { useIsFocused, useScrollToTop } from '@react-navigation/native';
+import { useFocusEffect, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import {
   useCallback,
@@ -9,27 +9,24 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
-import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import { formatTotals } from './formatTotals';
-import { SwipeableActivityRow } from './SwipeableActivityRow';
-import { RowGroupItem } from '../../components/RowGroupItem';
-import { Section } from '../../components/Section';
-import { flattenDays, type ActivityDay, type DayListItem } from '../../domain/activityDays';
+import { ActivityCell } from './ActivityCell';
+import { DayHeading } from './DayHeading';
+import { useRowCommands } from './useRowCommands';
+import { flattenDays, groupActivitiesByDay, type DayListItem } from '../../domain/activityDays';
 import type { ActivityFilter } from '../../domain/activityFilters';
-import { calculateTotals } from '../../domain/activityTotals';
-import { useNow } from '../../hooks/useClock';
+import type { Activity } from '../../domain/records';
 import { useContentPadding } from '../../hooks/useContentPadding';
 import { useFormat } from '../../hooks/useFormat';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
-import { spacing } from '../../theme/tokens';
+import { useToday } from '../../hooks/useToday';
 
 export type ScrollTarget = { activityId: string };
 
 type Props = {
-  days: ActivityDay[];
-  /** A change scrolls to the top. */
+  /** Newest first. */
+  activities: Activity[];
+  /** A change returns to the top of the first page. */
   filter: ActivityFilter;
   /** Each new object scrolls to its activity once, as soon as the screen has the focus. */
   scrollTarget?: ScrollTarget;
@@ -38,8 +35,13 @@ type Props = {
 
 // By default FlashList anchors the first visible row, which hides a row inserted above it.
 const VISIBLE_CONTENT_POSITION = { disabled: true };
-/** FlashList's default on iOS and Android. Each filter change renders every row within it. */
-const DRAW_DISTANCE = 250;
+/** Each filter change renders every mounted row, so few are mounted until its result is scrolled. */
+const DRAW_DISTANCES = { initial: 40, scrolled: 250 };
+const RECYCLE_POOL_SIZE = 4;
+/** Grouping and FlashList's layout are linear in the item count, so the list grows as it scrolls. */
+const FIRST_PAGE_SIZE = 100;
+/** In viewport heights. */
+const END_REACHED_THRESHOLD = 4;
 
 function getItemKey(item: DayListItem): string {
   return item.kind === 'day' ? String(item.day.date.getTime()) : item.activity.id;
@@ -49,50 +51,59 @@ function getItemType(item: DayListItem): string {
   return item.kind;
 }
 
-export function ActivityList({ days, filter, scrollTarget, header }: Props): ReactNode {
-  const format = useFormat();
-  const now = useNow();
-  const isFocused = useIsFocused();
+export function ActivityList({ activities, filter, scrollTarget, header }: Props): ReactNode {
+  const { formatDay } = useFormat();
+  const today = useToday();
   const padding = useContentPadding({ hasFloatingButton: true });
   const refreshControl = useRefreshControl();
+  const commands = useRowCommands();
   const listRef = useRef<FlashListRef<DayListItem>>(null);
-  const openRowRef = useRef<SwipeableMethods>(null);
   const reachedTargetRef = useRef<ScrollTarget>(undefined);
   const [isLoaded, setIsLoaded] = useState(false);
-  const items = useMemo(() => flattenDays(days), [days]);
+  const [page, setPage] = useState({ filter, size: FIRST_PAGE_SIZE });
+  const [scrolledFilter, setScrolledFilter] = useState<ActivityFilter>();
+
+  const targetIndex = scrollTarget
+    ? activities.findIndex(({ id }) => id === scrollTarget.activityId)
+    : 0;
+  const pageSize = Math.max(page.filter === filter ? page.size : 0, targetIndex + FIRST_PAGE_SIZE);
+  const items = useMemo(
+    () => flattenDays(groupActivitiesByDay(activities, pageSize)),
+    [activities, pageSize],
+  );
+
+  function extendPage(): void {
+    if (pageSize < activities.length) setPage({ filter, size: 2 * items.length });
+  }
 
   useScrollToTop(listRef);
 
   useEffect(() => listRef.current?.scrollToTop({ animated: false }), [filter]);
 
-  useEffect(() => {
-    if (!scrollTarget || scrollTarget === reachedTargetRef.current) return;
-    if (!isFocused || !isLoaded) return;
-    reachedTargetRef.current = scrollTarget;
-    const index = items.findIndex((item) => getItemKey(item) === scrollTarget.activityId);
-    if (index >= 0) void listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
-  }, [scrollTarget, isFocused, isLoaded, items]);
-
-  const closeOtherRow = useCallback((row: SwipeableMethods | null) => {
-    if (openRowRef.current !== row) openRowRef.current?.close();
-    openRowRef.current = row;
-  }, []);
+  useFocusEffect(
+    useCallback(() => {
+      if (!isLoaded || !scrollTarget || scrollTarget === reachedTargetRef.current) return;
+      reachedTargetRef.current = scrollTarget;
+      const index = items.findIndex((item) => getItemKey(item) === scrollTarget.activityId);
+      // scrollToIndex renders the list five times, and the row under the first heading needs none.
+      if (index === 1) listRef.current?.scrollToTop({ animated: false });
+      if (index > 1) void listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
+    }, [scrollTarget, isLoaded, items]),
+  );
 
   const renderItem = useCallback(
     ({ item }: { item: DayListItem }): ReactElement =>
       item.kind === 'day' ? (
-        <View style={styles.dayHeading}>
-          <Section
-            title={format.formatDay(item.day.date)}
-            summary={formatTotals(calculateTotals([item.day]), format)}
-          />
-        </View>
+        <DayHeading title={formatDay(item.day.date)} activities={item.day.activities} />
       ) : (
-        <RowGroupItem isFirst={item.isFirst} isLast={item.isLast}>
-          <SwipeableActivityRow activity={item.activity} onSwipeStart={closeOtherRow} />
-        </RowGroupItem>
+        <ActivityCell
+          activity={item.activity}
+          isFirst={item.isFirst}
+          isLast={item.isLast}
+          commands={commands}
+        />
       ),
-    [format, closeOtherRow],
+    [formatDay, commands],
   );
 
   return (
@@ -100,22 +111,24 @@ export function ActivityList({ days, filter, scrollTarget, header }: Props): Rea
       ref={listRef}
       data={items}
       // The day headings are relative to the current date.
-      extraData={now}
+      extraData={today}
       keyExtractor={getItemKey}
       getItemType={getItemType}
       renderItem={renderItem}
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={scrolledFilter === filter ? DRAW_DISTANCES.scrolled : DRAW_DISTANCES.initial}
+      maxItemsInRecyclePool={RECYCLE_POOL_SIZE}
       ListHeaderComponent={header}
       maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
       refreshControl={refreshControl}
       contentContainerStyle={padding}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
+      onScroll={({ nativeEvent }) => {
+        if (nativeEvent.contentOffset.y > 0) setScrolledFilter(filter);
+      }}
+      onEndReached={extendPage}
+      onEndReachedThreshold={END_REACHED_THRESHOLD}
       onLoad={() => setIsLoaded(true)}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  dayHeading: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
-});

@@ -3,15 +3,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Icon, type Glyph } from '../../components/Icon';
-import { Touchable } from '../../components/Touchable';
-import { sizes, spacing } from '../../theme/tokens';
+import { RowContainer } from '../../components/RowContainer';
+import { spacing } from '../../theme/tokens';
 
 type Props = { icon?: Glyph; label: string; value: string; onPress?: () => void };
 
 /** A read-only field. A long `value` moves below its label. */
 export function FieldRow({ icon, label, value, onPress }: Props): ReactNode {
-  const content = (
-    <>
+  return (
+    <RowContainer accessible onPress={onPress}>
       {icon && <Icon name={icon} color="primary" />}
       <View style={styles.texts}>
         <AppText color="secondary" style={styles.text}>
@@ -21,29 +21,11 @@ export function FieldRow({ icon, label, value, onPress }: Props): ReactNode {
           {value}
         </AppText>
       </View>
-    </>
-  );
-  return onPress ? (
-    <Touchable onPress={() => onPress()} style={styles.row}>
-      {content}
-      <Icon name="chevron-forward" size={18} color="muted" />
-    </Touchable>
-  ) : (
-    <View accessible style={styles.row}>
-      {content}
-    </View>
+    </RowContainer>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: sizes.control,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-  },
   texts: {
     flex: 1,
     flexDirection: 'row',

@@ -5,19 +5,19 @@ import { View } from 'react-native';
 import { formatTotals } from './formatTotals';
 import { AppText } from '../../components/AppText';
 import { TextButton } from '../../components/TextButton';
-import type { ActivityDay } from '../../domain/activityDays';
-import { calculateTotals } from '../../domain/activityTotals';
+import { calculateActivityTotals } from '../../domain/activityTotals';
+import type { Activity } from '../../domain/records';
 import { useFormat } from '../../hooks/useFormat';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { radii, spacing } from '../../theme/tokens';
 
-type Props = { days: ActivityDay[]; onClear: () => void };
+type Props = { activities: Activity[]; onClear: () => void };
 
-export function FilterSummary({ days, onClear }: Props): ReactNode {
+export function FilterSummary({ activities, onClear }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const format = useFormat();
-  const totals = useMemo(() => calculateTotals(days), [days]);
+  const totals = useMemo(() => calculateActivityTotals(activities), [activities]);
   const totalsText = formatTotals(totals, format);
   const count = totals.activityCount;
 

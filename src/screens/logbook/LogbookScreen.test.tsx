@@ -74,6 +74,22 @@ it('shows the totals of a day', async () => {
   expect(screen.getByText('4.2 kg · 35 min')).toBeOnTheScreen();
 });
 
+it('shows the count of a counted harvest', async () => {
+  await openLogbook({ activities: [buildActivity(tunnel, { quantity: 8.4, itemCount: 24 })] });
+
+  expect(screen.getByText('24 × 350 g')).toBeOnTheScreen();
+});
+
+it("sums a day's harvests by crop", async () => {
+  const { pressButton } = await openLogbook({
+    activities: [tunnel, tunnel, field, field].map((plot) => buildActivity(plot, { itemCount: 6 })),
+  });
+
+  await pressButton('By crop');
+
+  expect(screen.getByText('2 plots · 24 bunches or pieces')).toBeOnTheScreen();
+});
+
 it.each([
   ['Type', 'Watering', WATERING_ROW],
   ['Plot', 'Lower field', COURGETTE_ROW],

@@ -1,29 +1,35 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ActivityList, type ScrollTarget } from './ActivityList';
 import { EmptyLogbook } from './EmptyLogbook';
 import { FilterSummary } from './FilterSummary';
+import { LogbookHeader } from './LogbookHeader';
 import { useLogbookFilter, type LogbookParams } from './useLogbookFilter';
 import { useSavedActivityListener } from './useSavedActivityListener';
 import { AddActivityButton } from '../../components/activity/AddActivityButton';
 import { CsvExportSheet } from '../../components/activity/CsvExportSheet';
 import { FilterChips } from '../../components/activity/FilterChips';
 import { SearchBox } from '../../components/form/SearchBox';
-import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { SyncBanners } from '../../components/SyncBanners';
-import { TabHeader } from '../../components/TabHeader';
-import { groupActivitiesByDay } from '../../domain/activityDays';
-import { EMPTY_FILTER, filterDays, isFilterActive } from '../../domain/activityFilters';
+import { ToastSlot } from '../../components/ToastSlot';
+import {
+  cacheSearchTexts,
+  EMPTY_FILTER,
+  filterActivities,
+  isFilterActive,
+} from '../../domain/activityFilters';
 import { useCropCatalog } from '../../hooks/useCropCatalog';
 import { useAppSelector } from '../../store/hooks';
 import { selectActivities, selectPlots, selectPlotsById } from '../../store/recordSelectors';
 import { spacing } from '../../theme/tokens';
 
 type Props = StaticScreenProps<LogbookParams>;
+
+const FILTER_NAMES = ['type', 'plot', 'crop', 'dates'] as const;
 
 export function LogbookScreen({ route }: Props): ReactNode {
   const { t } = useTranslation();
@@ -37,50 +43,43 @@ export function LogbookScreen({ route }: Props): ReactNode {
   const [scrollTarget, setScrollTarget] = useState<ScrollTarget>();
 
   const hasActivities = activities.length > 0;
-  const isFiltered = isFilterActive(filter);
-  const allDays = useMemo(() => groupActivitiesByDay(activities), [activities]);
-  const days = useMemo(
-    () => (isFiltered ? filterDays(allDays, filter, { catalog, plotsById }) : allDays),
-    [allDays, isFiltered, filter, catalog, plotsById],
+  const matches = useMemo(
+    () => filterActivities(activities, filter, { catalog, plotsById }),
+    [activities, filter, catalog, plotsById],
   );
+  const hasMatches = matches.length > 0;
+
+  useEffect(() => {
+    if (!isSearchOpen) return undefined;
+    // The timer lets the search box mount first, so the cache fills while the keyboard opens.
+    const timer = setTimeout(() => cacheSearchTexts(activities));
+    return () => clearTimeout(timer);
+  }, [isSearchOpen, activities]);
 
   function clearFilter(): void {
     setFilter(EMPTY_FILTER);
     setIsSearchOpen(false);
   }
 
-  function toggleSearch(): void {
-    if (filter.query) setFilter({ ...filter, query: '' });
-    setIsSearchOpen(!isSearchOpen);
-  }
+  const openExport = useCallback(() => setIsExportOpen(true), []);
+  const toggleSearch = useCallback(() => {
+    setFilter((current) => (current.query ? { ...current, query: '' } : current));
+    setIsSearchOpen((isOpen) => !isOpen);
+  }, [setFilter]);
 
   useSavedActivityListener((activity) => {
-    const matches = filterDays(groupActivitiesByDay([activity]), filter, { catalog, plotsById });
-    if (matches.length === 0) clearFilter();
+    if (filterActivities([activity], filter, { catalog, plotsById }).length === 0) clearFilter();
     setScrollTarget({ activityId: activity.id });
   });
 
   return (
     <Screen>
-      <TabHeader
-        title={t('common.tabs.Logbook')}
-        actions={
-          hasActivities && (
-            <>
-              <IconButton
-                icon="share-outline"
-                label={t('imports.export.activities.title')}
-                disabled={days.length === 0}
-                onPress={() => setIsExportOpen(true)}
-              />
-              <IconButton
-                icon={isSearchOpen ? 'close' : 'search-outline'}
-                label={t(isSearchOpen ? 'logbook.closeSearch' : 'common.search')}
-                onPress={toggleSearch}
-              />
-            </>
-          )
-        }
+      <LogbookHeader
+        hasActivities={hasActivities}
+        hasMatches={hasMatches}
+        isSearchOpen={isSearchOpen}
+        onExport={openExport}
+        onToggleSearch={toggleSearch}
       />
       {hasActivities && (
         <View style={styles.controls}>
@@ -92,22 +91,20 @@ export function LogbookScreen({ route }: Props): ReactNode {
               onChange={(query) => setFilter({ ...filter, query })}
             />
           )}
-          <FilterChips
-            names={['type', 'plot', 'crop', 'dates']}
-            filter={filter}
-            onChange={setFilter}
-          />
+          <FilterChips names={FILTER_NAMES} filter={filter} onChange={setFilter} />
         </View>
       )}
       <ActivityList
-        days={days}
+        activities={matches}
         filter={filter}
         scrollTarget={scrollTarget}
         header={
           <View style={styles.header}>
             <SyncBanners />
-            {isFiltered && days.length > 0 && <FilterSummary days={days} onClear={clearFilter} />}
-            {days.length === 0 && (
+            {isFilterActive(filter) && hasMatches && (
+              <FilterSummary activities={matches} onClear={clearFilter} />
+            )}
+            {!hasMatches && (
               <EmptyLogbook
                 hasPlots={hasPlots}
                 hasActivities={hasActivities}
@@ -117,12 +114,13 @@ export function LogbookScreen({ route }: Props): ReactNode {
           </View>
         }
       />
+      <ToastSlot />
       {hasPlots && <AddActivityButton />}
       {isExportOpen && (
         <CsvExportSheet
           kind="activities"
           filter={filter}
-          activities={days.flatMap((day) => day.activities)}
+          activities={matches}
           onClose={() => setIsExportOpen(false)}
         />
       )}

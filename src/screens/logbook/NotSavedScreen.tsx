@@ -11,6 +11,7 @@ import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import { StateMessage } from '../../components/StateMessage';
+import { ToastSlot } from '../../components/ToastSlot';
 import { useContentPadding } from '../../hooks/useContentPadding';
 import { useShowToast } from '../../hooks/useShowToast';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -67,6 +68,7 @@ export function NotSavedScreen(): ReactNode {
         }
         contentContainerStyle={padding}
       />
+      <ToastSlot />
       {discardedId !== undefined && (
         <AlertDialog
           isDestructive

@@ -2,15 +2,16 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { RectButton } from 'react-native-gesture-handler';
 
+import type { RowAction } from './useRowCommands';
 import { AppText } from '../../components/AppText';
-import { Icon, type Glyph } from '../../components/Icon';
+import { Icon } from '../../components/Icon';
 import { useTheme } from '../../theme/ThemeContext';
 import { spacing } from '../../theme/tokens';
 
-type Props = { icon: Glyph; label: string; fill: 'primaryFill' | 'errorFill'; onPress: () => void };
+type Props = { action: RowAction; onPress: () => void };
 
 /** A RectButton, because a Pressable can lose its touch to the surrounding pan gesture. */
-export function SwipeAction({ icon, label, fill, onPress }: Props): ReactNode {
+export function SwipeAction({ action: { icon, label, fill }, onPress }: Props): ReactNode {
   const backgroundColor = useTheme().colors[fill];
   return (
     <RectButton

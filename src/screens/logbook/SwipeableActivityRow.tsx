@@ -1,83 +1,58 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo, useCallback, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { MemoizedSwipeable, SwipeableContentContext } from './MemoizedSwipeable';
 import { SwipeAction } from './SwipeAction';
+import type { RowAction, RowCommands } from './useRowCommands';
 import { ActivityRow } from '../../components/activity/ActivityRow';
 import type { Activity } from '../../domain/records';
-import { useRecordCommands } from '../../hooks/useRecordCommands';
 
-type Props = { activity: Activity; onSwipeStart: (row: SwipeableMethods | null) => void };
+type Props = { activity: Activity; commands: RowCommands };
 
 export const SwipeableActivityRow = memo(function SwipeableActivityRow({
   activity,
-  onSwipeStart,
+  commands,
 }: Props): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { deleteWithUndo } = useRecordCommands();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const [isSwiped, setIsSwiped] = useState(false);
-  const [renderedId, setRenderedId] = useState(activity.id);
 
   // FlashList recycles a row, open or not, for another activity.
-  if (renderedId !== activity.id) {
-    setRenderedId(activity.id);
-    setIsSwiped(false);
-  }
-  useLayoutEffect(() => (isSwiped ? swipeableRef.current?.reset : undefined), [isSwiped]);
+  useLayoutEffect(() => {
+    if (!isSwiped) return undefined;
+    const swipeable = swipeableRef.current;
+    return () => {
+      swipeable?.reset();
+      setIsSwiped(false);
+    };
+  }, [isSwiped, activity.id]);
 
   const handleClose = useCallback(() => setIsSwiped(false), []);
   const handleDragStart = useCallback(() => {
     setIsSwiped(true);
-    onSwipeStart(swipeableRef.current);
-  }, [onSwipeStart]);
+    commands.closeOtherRow(swipeableRef.current);
+  }, [commands]);
 
-  function openDetail(): void {
-    if (!isSwiped) navigation.navigate('ActivityDetail', { activityId: activity.id });
-  }
-
-  function editActivity(): void {
+  function selectAction(action: RowAction | undefined): void {
     swipeableRef.current?.close();
-    navigation.navigate('ActivityForm', { recordId: activity.id });
+    action?.onSelect(activity);
   }
 
-  function deleteActivity(): void {
-    swipeableRef.current?.close();
-    void deleteWithUndo({ kind: 'activity', record: activity }, t('logbook.deleted'));
-  }
-
-  const actions = isSwiped && (
-    <>
-      <SwipeAction
-        icon="create-outline"
-        label={t('common.edit')}
-        fill="primaryFill"
-        onPress={editActivity}
-      />
-      <SwipeAction
-        icon="trash-outline"
-        label={t('common.delete')}
-        fill="errorFill"
-        onPress={deleteActivity}
-      />
-    </>
-  );
+  const actions =
+    isSwiped &&
+    commands.actions.map((action) => (
+      <SwipeAction key={action.name} action={action} onPress={() => selectAction(action)} />
+    ));
   const row = (
     <ActivityRow
       activity={activity}
       dateStyle="time"
-      onPress={openDetail}
-      accessibilityActions={[
-        { name: 'edit', label: t('common.edit') },
-        { name: 'delete', label: t('common.delete') },
-      ]}
-      onAccessibilityAction={({ nativeEvent: { actionName } }) => {
-        if (actionName === 'edit') editActivity();
-        if (actionName === 'delete') deleteActivity();
+      onPress={() => {
+        if (!isSwiped) commands.openActivity(activity);
       }}
+      accessibilityActions={commands.actions.map(({ name, label }) => ({ name, label }))}
+      onAccessibilityAction={({ nativeEvent }) =>
+        selectAction(commands.actions.find(({ name }) => name === nativeEvent.actionName))
+      }
     />
   );
 

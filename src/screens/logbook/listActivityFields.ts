@@ -19,7 +19,7 @@ export function listActivityFields(
     itemCount && {
       icon: 'apps-outline',
       label: t('logbook.fields.count'),
-      value: `${format.formatNumber(itemCount)} × ${format.formatWeight(getHarvestKg(activity) / itemCount)}`,
+      value: format.formatCountedWeight(itemCount, getHarvestKg(activity)),
     },
     product && { icon: 'flask-outline', label: t('logbook.fields.product'), value: product },
     isCompost && {

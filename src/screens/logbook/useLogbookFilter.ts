@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useState, type Dispatch, type SetStateAction } from 'react';
 
 import { EMPTY_FILTER, type ActivityFilter } from '../../domain/activityFilters';
 
@@ -8,7 +8,7 @@ export type LogbookParams = { plotId?: string; crop?: string } | undefined;
 /** Holds the filter. Route `params` that name a plot or a crop replace it once. */
 export function useLogbookFilter(
   params: LogbookParams,
-): [ActivityFilter, (filter: ActivityFilter) => void] {
+): [ActivityFilter, Dispatch<SetStateAction<ActivityFilter>>] {
   const navigation = useNavigation();
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const [appliedParams, setAppliedParams] = useState<LogbookParams>();

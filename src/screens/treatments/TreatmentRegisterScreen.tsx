@@ -20,8 +20,7 @@ import { ScreenFooter } from '../../components/ScreenFooter';
 import { StackHeader } from '../../components/StackHeader';
 import { StateMessage } from '../../components/StateMessage';
 import { SyncBanners } from '../../components/SyncBanners';
-import { groupActivitiesByDay } from '../../domain/activityDays';
-import { EMPTY_FILTER, filterDays } from '../../domain/activityFilters';
+import { EMPTY_FILTER, filterActivities } from '../../domain/activityFilters';
 import { listMissingFields } from '../../domain/treatments';
 import { useContentPadding } from '../../hooks/useContentPadding';
 import { useCropCatalog } from '../../hooks/useCropCatalog';
@@ -30,8 +29,8 @@ import { useAppSelector } from '../../store/hooks';
 import { selectActivities, selectPlotsById } from '../../store/recordSelectors';
 import { spacing } from '../../theme/tokens';
 
-const selectTreatmentDays = createSelector([selectActivities], (activities) =>
-  groupActivitiesByDay(activities.filter(({ type }) => type === 'treatment')),
+const selectTreatments = createSelector([selectActivities], (activities) =>
+  activities.filter(({ type }) => type === 'treatment'),
 );
 
 export function TreatmentRegisterScreen(): ReactNode {
@@ -40,15 +39,15 @@ export function TreatmentRegisterScreen(): ReactNode {
   const catalog = useCropCatalog();
   const padding = useContentPadding();
   const refreshControl = useRefreshControl();
-  const days = useAppSelector(selectTreatmentDays);
+  const allTreatments = useAppSelector(selectTreatments);
   const plotsById = useAppSelector(selectPlotsById);
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const [isIncompleteOnly, setIsIncompleteOnly] = useState(false);
   const [isExportOpen, setIsExportOpen] = useState(false);
 
   const treatments = useMemo(
-    () => filterDays(days, filter, { catalog, plotsById }).flatMap((day) => day.activities),
-    [days, filter, catalog, plotsById],
+    () => filterActivities(allTreatments, filter, { catalog, plotsById }),
+    [allTreatments, filter, catalog, plotsById],
   );
   const incompleteTreatments = treatments.filter(
     (activity) => listMissingFields(activity, plotsById[activity.plotId]).length > 0,
@@ -64,7 +63,7 @@ export function TreatmentRegisterScreen(): ReactNode {
       }),
   };
   const emptyState =
-    days.length === 0 ? (
+    allTreatments.length === 0 ? (
       <StateMessage
         illustration={NotebookImage}
         title={t('treatments.register.emptyTitle')}
@@ -84,9 +83,9 @@ export function TreatmentRegisterScreen(): ReactNode {
     <Screen>
       <StackHeader
         title={t('treatments.register.title')}
-        actions={days.length > 0 && <IconButton icon="add" {...addAction} />}
+        actions={allTreatments.length > 0 && <IconButton icon="add" {...addAction} />}
       />
-      {days.length > 0 && (
+      {allTreatments.length > 0 && (
         <View style={styles.filters}>
           <FilterChips names={['dates', 'plot']} filter={filter} onChange={setFilter} />
         </View>

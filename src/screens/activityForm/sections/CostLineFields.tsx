@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { useController, useFormState } from 'react-hook-form';
+import { useMemo, type ReactNode } from 'react';
+import { useController, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,15 +7,19 @@ import { ControlledTextBox } from '../../../components/form/ControlledTextBox';
 import { InlineError } from '../../../components/form/InlineError';
 import { SuggestionChips } from '../../../components/form/SuggestionChips';
 import { IconButton } from '../../../components/IconButton';
+import { listCostLabels } from '../../../domain/activityHistory';
+import type { Activity } from '../../../domain/records';
 import { spacing } from '../../../theme/tokens';
 import type { FormControl } from '../useActivityForm';
 
-type Props = { control: FormControl; index: number; suggestions: string[]; onRemove: () => void };
+type Props = { control: FormControl; index: number; history: Activity[]; onRemove: () => void };
 
-export function CostLineFields({ control, index, suggestions, onRemove }: Props): ReactNode {
+export function CostLineFields({ control, index, history, onRemove }: Props): ReactNode {
   const { t } = useTranslation();
   const { field: labelField } = useController({ control, name: `costs.${index}.label` });
   const errors = useFormState({ control, name: 'costs' }).errors.costs?.[index];
+  const type = useWatch({ control, name: 'type' });
+  const suggestions = useMemo(() => listCostLabels(history, type), [history, type]);
   const number = index + 1;
 
   return (

@@ -1,5 +1,5 @@
 import compact from 'lodash/compact';
-import { useMemo, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -8,31 +8,32 @@ import { Chip } from '../../../components/Chip';
 import { ChipRow } from '../../../components/ChipRow';
 import { ExpandableRow } from '../../../components/form/ExpandableRow';
 import { TextField } from '../../../components/form/TextField';
-import { listCostLabels } from '../../../domain/activityHistory';
 import { limits } from '../../../domain/limits.generated';
 import { sumCostsEur } from '../../../domain/money';
 import { parseNumber } from '../../../domain/numbers';
+import type { Activity } from '../../../domain/records';
 import { convertToMetric, getUnitSymbol } from '../../../domain/units';
 import { useFormat } from '../../../hooks/useFormat';
 import { useLanguage } from '../../../hooks/useLanguage';
 import { useAppSelector } from '../../../store/hooks';
-import { selectActivities } from '../../../store/recordSelectors';
 import { selectUnitSystem } from '../../../store/sessionSlice';
 import { EMPTY_COST_LINE } from '../formValues';
 import type { FormControl } from '../useActivityForm';
 
-type Props = { control: FormControl; hasSalePrice: boolean };
+type Props = { control: FormControl; history: Activity[]; hasSalePrice: boolean };
 
-export function CostsRow({ control, hasSalePrice }: Props): ReactNode {
+export const CostsRow = memo(function CostsRow({
+  control,
+  history,
+  hasSalePrice,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const { formatMoney, formatUnitPrice } = useFormat();
   const language = useLanguage();
   const unitSystem = useAppSelector(selectUnitSystem);
-  const activities = useAppSelector(selectActivities);
   const { fields, append, remove } = useFieldArray({ control, name: 'costs' });
-  const [type, costs, priceText] = useWatch({ control, name: ['type', 'costs', 'salePrice'] });
+  const [costs, priceText] = useWatch({ control, name: ['costs', 'salePrice'] });
   const { errors } = useFormState({ control, name: ['costs', 'salePrice'] });
-  const labels = useMemo(() => listCostLabels(activities, type), [activities, type]);
 
   const costLines = costs.flatMap(({ label, amount }) => {
     const amountEur = parseNumber(amount, language);
@@ -56,7 +57,7 @@ export function CostsRow({ control, hasSalePrice }: Props): ReactNode {
           key={id}
           control={control}
           index={index}
-          suggestions={labels}
+          history={history}
           onRemove={() => remove(index)}
         />
       ))}
@@ -81,4 +82,4 @@ export function CostsRow({ control, hasSalePrice }: Props): ReactNode {
       )}
     </ExpandableRow>
   );
-}
+});

@@ -49,11 +49,11 @@ export function CropField({ control, history, allowsWholePlot, onChange }: Props
     setPinnedCropIds(compact([crop]));
   }
 
-  const plotCropIds = useMemo(
-    () => listPlotCropIds(compact(plotIds.map((plotId) => plotsById[plotId])), history),
-    [plotIds, plotsById, history],
-  );
-  const suggestedCropIds = plotCropIds.length > 0 ? plotCropIds : profileCropIds;
+  const suggestedCropIds = useMemo(() => {
+    const plots = compact(plotIds.map((plotId) => plotsById[plotId]));
+    const hasListedCrops = plots.some(({ crops }) => crops.length > 0);
+    return union(listPlotCropIds(plots, history), hasListedCrops ? [] : profileCropIds);
+  }, [plotIds, plotsById, history, profileCropIds]);
   const chipCropIds = union(
     pinnedCropIds,
     suggestedCropIds.slice(0, RECENT_CHIP_COUNT),

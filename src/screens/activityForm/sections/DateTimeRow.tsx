@@ -1,5 +1,5 @@
 import { min } from 'date-fns/min';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -13,7 +13,7 @@ import type { FormControl } from '../useActivityForm';
 
 type Props = { control: FormControl };
 
-export function DateTimeRow({ control }: Props): ReactNode {
+export const DateTimeRow = memo(function DateTimeRow({ control }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatDateTime } = useFormat();
   const { DateTimeDialog } = useServices();
@@ -48,4 +48,4 @@ export function DateTimeRow({ control }: Props): ReactNode {
       )}
     </>
   );
-}
+});

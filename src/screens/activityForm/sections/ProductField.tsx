@@ -6,26 +6,24 @@ import { Field } from '../../../components/form/Field';
 import { SuggestionChips } from '../../../components/form/SuggestionChips';
 import { TextBox } from '../../../components/form/TextBox';
 import { listProducts } from '../../../domain/activityHistory';
-import { useAppSelector } from '../../../store/hooks';
-import { selectActivities } from '../../../store/recordSelectors';
+import type { Activity } from '../../../domain/records';
 import type { FormControl } from '../useActivityForm';
 
-type Props = { control: FormControl; onChange: (product: string) => void };
+type Props = { control: FormControl; history: Activity[]; onChange: (product: string) => void };
 
-export function ProductField({ control, onChange }: Props): ReactNode {
+export function ProductField({ control, history, onChange }: Props): ReactNode {
   const { t } = useTranslation();
-  const activities = useAppSelector(selectActivities);
   const type = useWatch({ control, name: 'type' });
   const {
     field: { ref, value, onBlur },
     fieldState,
   } = useController({ control, name: 'product' });
   const { field: compostField } = useController({ control, name: 'isCompost' });
-  const products = useMemo(() => listProducts(activities, type), [activities, type]);
+  const products = useMemo(() => listProducts(history, type), [history, type]);
   const label = t('activityForm.product.label');
 
   function selectProduct(product: string): void {
-    const latestActivity = activities.find(
+    const latestActivity = history.find(
       (activity) => activity.type === type && activity.product === product,
     );
     onChange(product);

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -11,7 +11,7 @@ import type { FormControl } from '../useActivityForm';
 
 type Props = { control: FormControl };
 
-export function ShareRow({ control }: Props): ReactNode {
+export const ShareRow = memo(function ShareRow({ control }: Props): ReactNode {
   const { t } = useTranslation();
   const { field } = useController({ control, name: 'shared' });
   const plotIds = useWatch({ control, name: 'plotIds' });
@@ -46,4 +46,4 @@ export function ShareRow({ control }: Props): ReactNode {
       )}
     </>
   );
-}
+});

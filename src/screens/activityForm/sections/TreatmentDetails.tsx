@@ -5,11 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { TreatmentFields } from './TreatmentFields';
 import { Card } from '../../../components/Card';
 import { ExpandableRow } from '../../../components/form/ExpandableRow';
+import type { Activity } from '../../../domain/records';
 import type { FormControl } from '../useActivityForm';
 
-type Props = { control: FormControl; isInitiallyExpanded: boolean };
+type Props = { control: FormControl; history: Activity[]; isInitiallyExpanded: boolean };
 
-export function TreatmentDetails({ control, isInitiallyExpanded }: Props): ReactNode {
+export function TreatmentDetails({ control, history, isInitiallyExpanded }: Props): ReactNode {
   const { t } = useTranslation();
   const { areaUnit, ...texts } = useWatch({ control, name: 'treatment' });
   const { errors } = useFormState({ control, name: 'treatment' });
@@ -25,7 +26,7 @@ export function TreatmentDetails({ control, isInitiallyExpanded }: Props): React
         isInitiallyExpanded={isInitiallyExpanded}
         hasError={errors.treatment !== undefined}
       >
-        <TreatmentFields control={control} />
+        <TreatmentFields control={control} history={history} />
       </ExpandableRow>
     </Card>
   );

@@ -9,23 +9,23 @@ import { AreaField } from '../../../components/form/AreaField';
 import { SuggestionChips } from '../../../components/form/SuggestionChips';
 import { TextField } from '../../../components/form/TextField';
 import { formatAreaInput } from '../../../domain/plotForm';
+import type { Activity } from '../../../domain/records';
 import { listProductUses } from '../../../domain/treatments';
 import { useLanguage } from '../../../hooks/useLanguage';
 import { useAppSelector } from '../../../store/hooks';
-import { selectActivities, selectPlotsById } from '../../../store/recordSelectors';
+import { selectPlotsById } from '../../../store/recordSelectors';
 import { selectUnitSystem } from '../../../store/sessionSlice';
 import type { FormControl } from '../useActivityForm';
 
-type Props = { control: FormControl };
+type Props = { control: FormControl; history: Activity[] };
 
-export function TreatmentFields({ control }: Props): ReactNode {
+export function TreatmentFields({ control, history }: Props): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const unitSystem = useAppSelector(selectUnitSystem);
-  const activities = useAppSelector(selectActivities);
   const plotsById = useAppSelector(selectPlotsById);
   const [product, plotIds] = useWatch({ control, name: ['product', 'plotIds'] });
-  const productUses = useMemo(() => listProductUses(activities, product), [activities, product]);
+  const productUses = useMemo(() => listProductUses(history, product), [history, product]);
   const fields = {
     authorizationNumber: useController({ control, name: 'treatment.authorizationNumber' }).field,
     target: useController({ control, name: 'treatment.target' }).field,

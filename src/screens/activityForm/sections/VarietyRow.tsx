@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -7,18 +7,16 @@ import { ExpandableRow } from '../../../components/form/ExpandableRow';
 import { InlineError } from '../../../components/form/InlineError';
 import { SuggestionChips } from '../../../components/form/SuggestionChips';
 import { listVarieties } from '../../../domain/activityHistory';
-import { useAppSelector } from '../../../store/hooks';
-import { selectActivities } from '../../../store/recordSelectors';
+import type { Activity } from '../../../domain/records';
 import type { FormControl } from '../useActivityForm';
 
-type Props = { control: FormControl };
+type Props = { control: FormControl; history: Activity[] };
 
-export function VarietyRow({ control }: Props): ReactNode {
+export const VarietyRow = memo(function VarietyRow({ control, history }: Props): ReactNode {
   const { t } = useTranslation();
-  const activities = useAppSelector(selectActivities);
   const crop = useWatch({ control, name: 'crop' });
   const { field, fieldState } = useController({ control, name: 'variety' });
-  const varieties = useMemo(() => listVarieties(activities, crop), [activities, crop]);
+  const varieties = useMemo(() => listVarieties(history, crop), [history, crop]);
   const title = t('activityForm.variety.title');
 
   return (
@@ -41,4 +39,4 @@ export function VarietyRow({ control }: Props): ReactNode {
       <SuggestionChips suggestions={varieties} text={field.value} onSelect={field.onChange} />
     </ExpandableRow>
   );
-}
+});
