@@ -15,6 +15,7 @@ from benchmarks.api_process import run_api_process
 from dev.settings import SERVER_DIRECTORY
 from tests.factories import TOMATO_GROUP_ID
 from tests.planner.factories import create_task
+from tests.polling import TIMEOUT_SECONDS
 
 SEED = int(os.environ.get("FUZZ_SEED", 1))
 EXAMPLE_COUNT = int(os.environ.get("FUZZ_EXAMPLES", 4))
@@ -96,7 +97,9 @@ def test_no_generated_request_gives_a_server_error(
             if mode.is_positive or operation.body or operation.query:
                 substitute_record_ids(case, record_ids)
             headers = {"Authorization": f"Bearer {moderator.token}"}
-            response = case.call(base_url=api_url, session=http_session, headers=headers)
+            response = case.call(
+                base_url=api_url, session=http_session, headers=headers, timeout=TIMEOUT_SECONDS
+            )
             statuses.add(response.status_code)
             assert response.status_code < 500, response.text
 
