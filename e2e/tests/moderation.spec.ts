@@ -90,6 +90,6 @@ test('Keep on a stale queue does not undo the hide of another moderator', async 
 
   await getCard(secondPhone, post.text).getByRole('button', { name: 'Keep' }).click();
 
-  await secondPhone.getText('Another moderator has just decided on this.').waitFor();
+  await secondPhone.getText('A moderator has already decided on this.').waitFor();
   expect(await author.getJson(`/posts/${post.id}`)).toMatchObject({ status: 'hidden' });
 });

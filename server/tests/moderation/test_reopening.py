@@ -1,6 +1,7 @@
 import pytest
 
 from tests.notifications.factories import list_inbox_contents
+from tests.responses import get_ids
 
 
 @pytest.mark.parametrize("action", ["hide", "restore"])
@@ -36,3 +37,18 @@ async def test_a_post_that_is_hidden_again_keeps_its_reasons(moderator, reported
     [item] = await moderator.list_items("/moderation", status="hidden")
 
     assert len(item["reports"]) == 3
+
+
+async def test_a_post_returns_to_its_position_in_the_queue(
+    grower, moderator, reporters, reported_post
+):
+    later_post = await grower.create_post()
+    for reporter in reporters:
+        await reporter.report_post(later_post)
+    await moderator.moderate_post(reported_post, "hide")
+
+    await moderator.moderate_post(reported_post, "reopen")
+
+    assert get_ids(await moderator.list_items("/moderation")) == get_ids(
+        [later_post, reported_post]
+    )

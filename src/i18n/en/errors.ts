@@ -36,7 +36,7 @@ export const errors = {
   own_account: 'You cannot do this to your own account.',
   user_blocked: 'Unblock this grower first.',
   not_moderator: 'Only moderators can do this.',
-  already_moderated: 'Another moderator has just decided on this.',
+  already_moderated: 'A moderator has already decided on this.',
   post_not_found: 'This post is no longer available.',
   comment_not_found: 'This comment is no longer available.',
   group_not_found: 'This group is no longer available.',

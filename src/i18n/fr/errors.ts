@@ -38,7 +38,7 @@ export const errors: typeof english = {
   own_account: 'Ce n’est pas possible sur votre propre compte.',
   user_blocked: 'Débloquez d’abord cette personne.',
   not_moderator: 'Cette action est réservée à la modération.',
-  already_moderated: 'Quelqu’un d’autre vient de modérer ce contenu.',
+  already_moderated: 'Ce contenu a déjà été modéré.',
   post_not_found: 'Cette publication n’est plus disponible.',
   comment_not_found: 'Ce commentaire n’est plus disponible.',
   group_not_found: 'Ce groupe n’est plus disponible.',

@@ -14,6 +14,7 @@ import type { ContentKind } from '../../hooks/useReportedCounts';
 type Props = {
   kind: ContentKind;
   status: 'reported' | 'hidden';
+  header: ReactNode;
   /** Follows the server, unlike the list, which must not move while a moderator reads it. */
   reportedCount: number;
   emptyAction?: LabeledAction;
@@ -29,6 +30,7 @@ const ENDPOINT_NAMES = {
 export function ContentQueue({
   kind,
   status,
+  header,
   reportedCount,
   emptyAction,
   onRefresh,
@@ -48,7 +50,12 @@ export function ContentQueue({
       layout="cards"
       // The key closes a card's dialog when the list recycles the card for other content.
       renderItem={(content) => <ModerationCard key={content.id} content={content} />}
-      header={<StaleListBanner query={query} />}
+      header={
+        <>
+          {header}
+          <StaleListBanner query={query} />
+        </>
+      }
       skeleton={<PostSkeleton />}
       emptyState={
         <StateMessage

@@ -189,7 +189,7 @@ it('says that another moderator has decided first', async () => {
 
   await pressControl('Keep');
 
-  expect(await screen.findByText('Another moderator has just decided on this.')).toBeOnTheScreen();
+  expect(await screen.findByText('A moderator has already decided on this.')).toBeOnTheScreen();
 });
 
 it('disables Keep while a hide is pending', async () => {

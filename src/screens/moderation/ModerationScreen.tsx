@@ -4,14 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ContentQueue } from './ContentQueue';
+import { KindFilter } from './KindFilter';
 import { SuspendedUserList } from './SuspendedUserList';
-import { Chip } from '../../components/Chip';
-import { ChipRow } from '../../components/ChipRow';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { StackHeader } from '../../components/StackHeader';
-import { joinDetails } from '../../domain/text';
-import { useFormat } from '../../hooks/useFormat';
 import { CONTENT_KINDS, useReportedCounts, type ContentKind } from '../../hooks/useReportedCounts';
 import { spacing } from '../../theme/tokens';
 
@@ -22,7 +19,6 @@ const SECTIONS = ['reported', 'hidden', 'suspended'] as const;
 
 export function ModerationScreen({ route }: Props): ReactNode {
   const { t } = useTranslation();
-  const { formatNumber } = useFormat();
   const { counts, refetch } = useReportedCounts();
   const reportedKinds = CONTENT_KINDS.filter((kind) => counts[kind] > 0);
   const [section, setSection] = useState<(typeof SECTIONS)[number]>('reported');
@@ -35,29 +31,13 @@ export function ModerationScreen({ route }: Props): ReactNode {
   return (
     <Screen>
       <StackHeader title={t('moderation.title')} />
-      <View style={styles.filters}>
+      <View style={styles.sections}>
         <SegmentedControl
           label={t('moderation.title')}
           options={SECTIONS.map((value) => ({ value, label: t(`moderation.sections.${value}`) }))}
           value={section}
           onChange={setSection}
         />
-        {section !== 'suspended' && (
-          <ChipRow wrap>
-            {CONTENT_KINDS.map((kind) => (
-              <Chip
-                key={kind}
-                role="radio"
-                label={joinDetails([
-                  t(`moderation.kinds.${kind}`),
-                  getCount(kind) > 0 && formatNumber(getCount(kind)),
-                ])}
-                isSelected={kind === selectedKind}
-                onPress={() => setSelectedKind(kind)}
-              />
-            ))}
-          </ChipRow>
-        )}
       </View>
       {section === 'suspended' ? (
         <SuspendedUserList />
@@ -66,6 +46,9 @@ export function ModerationScreen({ route }: Props): ReactNode {
           key={`${section} ${selectedKind}`}
           kind={selectedKind}
           status={section}
+          header={
+            <KindFilter value={selectedKind} getCount={getCount} onChange={setSelectedKind} />
+          }
           reportedCount={getCount(selectedKind)}
           emptyAction={
             nextKind && {
@@ -81,5 +64,5 @@ export function ModerationScreen({ route }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  filters: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  sections: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });

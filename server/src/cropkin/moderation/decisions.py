@@ -1,3 +1,4 @@
+from datetime import UTC, datetime
 from uuid import UUID
 
 from sqlalchemy import update
@@ -12,12 +13,7 @@ from cropkin.moderation.notifications import (
     update_author_notification,
     update_moderator_notifications,
 )
-from cropkin.moderation.reports import (
-    REPORT_TARGETS,
-    has_reached_threshold,
-    lock_content,
-    set_status,
-)
+from cropkin.moderation.reports import REPORT_TARGETS, apply_report_threshold, lock_content
 from cropkin.moderation.schemas import ModerationAction, ModerationRequest
 
 
@@ -31,6 +27,10 @@ def check_expected_status(content: AuthoredContent, expected_status: ContentStat
             "already_moderated",
             f"{content.content_kind} {content.id} is {content.status}, not {expected_status}",
         )
+
+
+def set_status(content: AuthoredContent, status: ContentStatus) -> None:
+    content.status, content.status_changed_at = status, datetime.now(UTC)
 
 
 async def set_reports_dismissed(
@@ -55,8 +55,8 @@ async def apply_action(
             # Only a restore dismisses reports, so undoing a hide leaves them as they are.
             if content.status is ContentStatus.VISIBLE:
                 await set_reports_dismissed(session, content, is_dismissed=False)
-            is_reported = await has_reached_threshold(session, content)
-            set_status(content, ContentStatus.REPORTED if is_reported else ContentStatus.VISIBLE)
+            set_status(content, ContentStatus.VISIBLE)
+            await apply_report_threshold(session, content)
 
 
 async def publish_visibility_change(session: AsyncSession, content: AuthoredContent) -> None:

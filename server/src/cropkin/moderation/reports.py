@@ -1,8 +1,8 @@
 from dataclasses import dataclass
-from datetime import UTC, datetime, timedelta
+from datetime import timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
@@ -41,16 +41,18 @@ async def lock_content(
     return content
 
 
-def set_status(content: AuthoredContent, status: ContentStatus) -> None:
-    content.status, content.status_changed_at = status, datetime.now(UTC)
-
-
-async def has_reached_threshold(session: AsyncSession, content: AuthoredContent) -> bool:
+async def apply_report_threshold(session: AsyncSession, content: AuthoredContent) -> None:
+    """Queue visible content as of the report that reached the threshold, if one has."""
     target = REPORT_TARGETS[type(content)]
-    result = await session.execute(
-        select(func.count()).where(target.id_column == content.id, ~Report.is_dismissed)
+    reported_at = await session.scalar(
+        select(Report.created_at)
+        .where(target.id_column == content.id, ~Report.is_dismissed)
+        .order_by(Report.created_at)
+        .offset(target.threshold - 1)
+        .limit(1)
     )
-    return result.scalar_one() >= target.threshold
+    if reported_at is not None:
+        content.status, content.status_changed_at = ContentStatus.REPORTED, reported_at
 
 
 async def report_content(
@@ -79,6 +81,7 @@ async def report_content(
         session, key=f"report:{reporter.id}", limit=MAX_REPORTS_PER_DAY, window=timedelta(days=1)
     )
 
-    if content.status is ContentStatus.VISIBLE and await has_reached_threshold(session, content):
-        set_status(content, ContentStatus.REPORTED)
+    if content.status is ContentStatus.VISIBLE:
+        await apply_report_threshold(session, content)
+    if content.status is ContentStatus.REPORTED:
         await update_moderator_notifications(session, content)
