@@ -2041,6 +2041,7 @@ export type RowErrorCode =
   | "missing_value"
   | "invalid_value"
   | "invalid_date"
+  | "missing_year"
   | "future_date"
   | "invalid_number"
   | "out_of_range"

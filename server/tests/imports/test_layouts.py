@@ -164,3 +164,11 @@ async def test_a_merged_date_applies_in_an_adjacent_table(grower, plot):
     )
 
     assert result["totals"]["harvestKg"] == 6
+
+
+async def test_the_default_year_does_not_apply_to_an_adjacent_table(grower, plot):
+    content = "2024,,,,2025,,\ndate,crop,kg,,date,crop,kg\n25-Jun,leek,2,,26-Jun,leek,3"
+
+    result = await import_file(grower, plot, content, defaultYear=2024)
+
+    assert select_values(result["errors"], "code", "value") == [("missing_year", "26-Jun")]

@@ -3,7 +3,6 @@ export const imports = {
   rowCount_other: '{{number}} rows',
   harvestCount_one: '{{number}} harvest',
   harvestCount_other: '{{number}} harvests',
-  showMore: 'Show more ({{number}})',
   chooseAnotherFile: 'Choose another file',
   pickFailed: 'This file could not be opened. Try again, or choose another.',
   start: {
@@ -186,6 +185,7 @@ export const imports = {
       missing_value: 'This value is missing.',
       invalid_value: 'This value could not be understood.',
       invalid_date: 'This is not a valid date.',
+      missing_year: 'This date is in a side table, and needs its year.',
       future_date: 'This date is in the future.',
       invalid_number: 'This is not a number.',
       out_of_range: 'This number is zero, negative or too large.',

@@ -5,7 +5,6 @@ export const imports: typeof english = {
   rowCount_other: '{{number}} lignes',
   harvestCount_one: '{{number}} récolte',
   harvestCount_other: '{{number}} récoltes',
-  showMore: 'Voir plus ({{number}})',
   chooseAnotherFile: 'Choisir un autre fichier',
   pickFailed: 'Ce fichier n’a pas pu être ouvert. Réessayez ou choisissez-en un autre.',
   start: {
@@ -190,6 +189,7 @@ export const imports: typeof english = {
       missing_value: 'Cette valeur manque.',
       invalid_value: 'Cette valeur n’a pas été comprise.',
       invalid_date: 'Cette date n’est pas valide.',
+      missing_year: 'Cette date est dans un tableau voisin, et doit préciser son année.',
       future_date: 'Cette date est dans le futur.',
       invalid_number: 'Ce n’est pas un nombre.',
       out_of_range: 'Ce nombre est nul, négatif ou trop grand.',

@@ -12,12 +12,15 @@ import { Icon } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { PendingTag } from '../../components/PendingTag';
+import { Tag } from '../../components/Tag';
 import { Touchable } from '../../components/Touchable';
+import { listHarvestRestrictions } from '../../domain/harvestRestrictions';
 import type { Activity } from '../../domain/records';
 import { joinDetails } from '../../domain/text';
 import { EMPTY_TREATMENT, listMissingFields } from '../../domain/treatments';
 import { useCropCatalog } from '../../hooks/useCropCatalog';
 import { useFormat } from '../../hooks/useFormat';
+import { useToday } from '../../hooks/useToday';
 import { useTreatmentFormat } from '../../hooks/useTreatmentFormat';
 import { useAppSelector } from '../../store/hooks';
 import { selectPlotsById } from '../../store/recordSelectors';
@@ -32,12 +35,13 @@ export function RegisterCard({ activity }: Props): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   const { formatArea, formatShortDay } = useFormat();
-  const { formatDose } = useTreatmentFormat();
+  const { formatDose, formatRestriction } = useTreatmentFormat();
   const { getCropName } = useCropCatalog();
   const { id, plotId, crop, product, at } = activity;
   const { authorizationNumber, treatedAreaM2, target } = activity.treatment ?? EMPTY_TREATMENT;
   const plot = useAppSelector((state) => selectPlotsById(state)[plotId]);
   const missingFields = listMissingFields(activity, plot);
+  const [restriction] = listHarvestRestrictions([activity], useToday());
 
   function openRecord(): void {
     if (missingFields.length === 0) navigation.navigate('ActivityDetail', { activityId: id });
@@ -68,6 +72,11 @@ export function RegisterCard({ activity }: Props): ReactNode {
             />
           }
         />
+        {restriction && (
+          <View style={styles.restriction}>
+            <Tag tone="warning" icon="hourglass-outline" label={formatRestriction(restriction)} />
+          </View>
+        )}
         {missingFields.length > 0 ? (
           <View style={[styles.footer, styles.warning]}>
             <AppText variant="caption" tone="warning" style={styles.details}>
@@ -103,6 +112,11 @@ export function RegisterCard({ activity }: Props): ReactNode {
 
 const useStyles = createThemedStyles(({ tones }) => ({
   item: { marginBottom: spacing.md },
+  restriction: {
+    alignItems: 'flex-start',
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.md,
+  },
   footer: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -6,9 +6,9 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { RatioBar } from '../../components/charts/RatioBar';
-import { RowGroup } from '../../components/RowGroup';
 import { SwitchRow } from '../../components/SwitchRow';
 import { Tag } from '../../components/Tag';
+import { TintedCard } from '../../components/TintedCard';
 import { useFormat } from '../../hooks/useFormat';
 import { useAppSelector } from '../../store/hooks';
 import { selectUser } from '../../store/sessionSlice';
@@ -35,10 +35,10 @@ export function RegisterSummary({
 
   return (
     <>
-      <RowGroup>
+      <TintedCard tone="treatment">
         <View style={styles.progress}>
           <View style={styles.counts}>
-            <AppText variant="figure">
+            <AppText variant="figure" tone="treatment">
               {t('treatments.count', {
                 count: treatmentCount,
                 number: formatNumber(treatmentCount),
@@ -55,7 +55,7 @@ export function RegisterSummary({
               <Tag tone="success" icon="checkmark" label={t('treatments.register.complete')} />
             )}
           </View>
-          <RatioBar tone="primary" ratio={1 - incompleteCount / treatmentCount} />
+          <RatioBar tone="treatment" ratio={1 - incompleteCount / treatmentCount} />
         </View>
         {incompleteCount > 0 && incompleteCount < treatmentCount && (
           <SwitchRow
@@ -64,7 +64,7 @@ export function RegisterSummary({
             onChange={onIncompleteOnlyChange}
           />
         )}
-      </RowGroup>
+      </TintedCard>
       {isSiretMissing && (
         <Banner
           tone="warning"

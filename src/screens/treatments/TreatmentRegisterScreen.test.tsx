@@ -37,6 +37,23 @@ it('shows the dose per acre in imperial units', async () => {
   );
 });
 
+it('shows a pre-harvest interval that has not ended', async () => {
+  await openRegister();
+
+  expect(await screen.findByRole('button', { name: /Bordeaux mixture/ })).toHaveTextContent(
+    /No potato harvest before/,
+  );
+});
+
+it('can list only the treatments to complete', async () => {
+  const { pressControl } = await openRegister();
+
+  await pressControl('Only those to complete', 'switch');
+
+  expect(screen.getByRole('button', { name: /Sulfur/ })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Bordeaux mixture/ })).toBeNull();
+});
+
 it('opens the plot editor for a location that was only defaulted', async () => {
   const { pressControl } = await openRegister();
 

@@ -15,6 +15,7 @@ class RowErrorCode(StrEnum):
     MISSING_VALUE = auto()
     INVALID_VALUE = auto()
     INVALID_DATE = auto()
+    MISSING_YEAR = auto()
     FUTURE_DATE = auto()
     INVALID_NUMBER = auto()
     OUT_OF_RANGE = auto()

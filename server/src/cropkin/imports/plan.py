@@ -131,7 +131,7 @@ class ImportPlan:
                 self.questions.require_answer(
                     row, QuestionKind.SHEET_NAME, options.sheet_name, placeholder=""
                 )
-            activity_id = table.get_cell(row, ImportField.ACTIVITY_ID)
+            activity_id = cells.read_text(row, ImportField.ACTIVITY_ID)
             if row.key in self.imported_row_keys or activity_id in self.account.activity_ids:
                 if not self.questions.is_pending(row):
                     self.skipped_count += 1

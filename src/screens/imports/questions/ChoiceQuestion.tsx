@@ -8,7 +8,6 @@ import type { QuestionProps } from './types';
 import type { ImportUnit } from '../../../api/generated';
 import type { ImportAnswers } from '../../../domain/importAnswers';
 import { limits } from '../../../domain/limits.generated';
-import { ACTIVITY_TYPES } from '../../../domain/records';
 import { useNow } from '../../../hooks/useClock';
 import { imports } from '../../../i18n/en/imports';
 
@@ -17,7 +16,6 @@ const ANSWER_NAMES = {
   decimal_separator: 'decimalSeparator',
   split_number: 'splitNumber',
   labor_unit: 'laborUnit',
-  default_type: 'type',
   default_year: 'defaultYear',
   default_unit: 'defaultUnit',
 } as const;
@@ -51,10 +49,6 @@ export function ChoiceQuestion({ kind, question, answers, onAnswer }: Props): Re
       label: t(`imports.answers.${value}`),
     })),
     labor_unit: LABOR_UNITS.map((value) => ({ value, label: t(`imports.answers.${value}`) })),
-    default_type: ACTIVITY_TYPES.map((value) => ({
-      value,
-      label: t(`common.activityTypes.${value}`),
-    })),
     default_year: years.map((value) => ({ value, label: String(value) })),
     default_unit: UNITS.map((value) => ({ value, label: t(`imports.units.${value}`) })),
   };

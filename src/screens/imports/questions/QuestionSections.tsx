@@ -7,6 +7,7 @@ import { CropQuestion } from './CropQuestion';
 import { DefaultCropQuestion } from './DefaultCropQuestion';
 import { DefaultDateQuestion } from './DefaultDateQuestion';
 import { DefaultPlotQuestion } from './DefaultPlotQuestion';
+import { DefaultTypeQuestion } from './DefaultTypeQuestion';
 import { EncodingQuestion } from './EncodingQuestion';
 import { ItemWeightQuestion } from './ItemWeightQuestion';
 import { PlotQuestion } from './PlotQuestion';
@@ -46,6 +47,8 @@ export function QuestionSections({ result, answers, onAnswer }: Props): ReactNod
       case 'sheet_name':
       case 'columns':
         return null;
+      case 'default_type':
+        return <DefaultTypeQuestion key={key} {...props} />;
       case 'default_plot':
         return <DefaultPlotQuestion key={key} {...props} />;
       case 'default_date':

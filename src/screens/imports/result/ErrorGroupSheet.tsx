@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,6 +18,8 @@ type Props = {
   onClose: () => void;
 };
 
+const MAX_FITTED_ROW_COUNT = 10;
+
 export function ErrorGroupSheet({
   group: { firstError, rows },
   errors,
@@ -30,11 +32,23 @@ export function ErrorGroupSheet({
       .filter(({ code, field }) => code === firstError.code && field === firstError.field)
       .map(({ row, value }) => [row, value]),
   );
+  const isVirtualized = rows.length > MAX_FITTED_ROW_COUNT;
+
+  function renderRow(row: number): ReactElement {
+    const value = valuesByRow.get(row);
+    return (
+      <ListRow
+        accessible
+        title={t('imports.rowErrors.row', { row })}
+        titleDetail={value && t('imports.rowErrors.value', { value })}
+      />
+    );
+  }
 
   return (
     <Sheet
       title={t('imports.rowErrors.title', buildPluralValues(rows.length))}
-      layout="full"
+      layout={isVirtualized ? 'full' : 'rows'}
       onClose={onClose}
     >
       <View style={styles.cause}>
@@ -44,17 +58,20 @@ export function ErrorGroupSheet({
           message={t(`imports.rowErrors.causes.${firstError.code}`)}
         />
       </View>
-      <FlashList
-        data={rows}
-        ItemSeparatorComponent={Divider}
-        renderItem={({ item: row }) => (
-          <ListRow
-            accessible
-            title={t('imports.rowErrors.row', { row })}
-            value={valuesByRow.get(row) ?? undefined}
-          />
-        )}
-      />
+      {isVirtualized ? (
+        <FlashList
+          data={rows}
+          ItemSeparatorComponent={Divider}
+          renderItem={({ item }) => renderRow(item)}
+        />
+      ) : (
+        rows.map((row, index) => (
+          <Fragment key={index}>
+            {index > 0 && <Divider />}
+            {renderRow(row)}
+          </Fragment>
+        ))
+      )}
     </Sheet>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ColumnSection } from './ColumnSection';
 import { PreviewRow } from './PreviewRow';
+import { TotalsSection } from './TotalsSection';
 import type { ImportResult } from '../../../api/generated';
 import { Banner } from '../../../components/Banner';
 import { Section } from '../../../components/Section';
@@ -11,7 +12,6 @@ import { QuestionSections } from '../questions/QuestionSections';
 import type { AnswerProps } from '../questions/types';
 import { ResultHero } from '../result/ResultHero';
 import { RowErrorSection } from '../result/RowErrorSection';
-import { TotalsSection } from '../result/TotalsSection';
 
 type Props = AnswerProps & { fileName: string; result: ImportResult };
 

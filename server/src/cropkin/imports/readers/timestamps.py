@@ -85,6 +85,9 @@ class TimestampReader:
         if timestamp.year != dates.UNKNOWN_YEAR:
             return timestamp
         year = self.read_date_part(row, self.year_index, dates.parse_year)
+        # Adjacent tables are often successive seasons, so one default year cannot serve both.
+        if year is None and row.column_offset:
+            raise RowError(RowErrorCode.MISSING_YEAR, ImportField.DATE)
         year = year or self.cells.questions.require_answer(
             row,
             QuestionKind.DEFAULT_YEAR,

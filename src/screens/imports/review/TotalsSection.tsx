@@ -1,18 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CropTotalRow } from './CropTotalRow';
 import type { ImportResult } from '../../../api/generated';
-import { AppText } from '../../../components/AppText';
-import { CropImage } from '../../../components/art/CropImage';
 import { ChipRow } from '../../../components/ChipRow';
-import { ListRow } from '../../../components/ListRow';
 import { Section } from '../../../components/Section';
 import { Tag } from '../../../components/Tag';
 import { joinDetails } from '../../../domain/text';
-import { useCropCatalog } from '../../../hooks/useCropCatalog';
 import { useFormat } from '../../../hooks/useFormat';
 import { ExpandableGroup } from '../ExpandableGroup';
-import { useImportFormat } from '../useImportFormat';
 
 type Props = { result: ImportResult };
 
@@ -20,9 +16,8 @@ export function TotalsSection({
   result: { importedCount, pendingCount, newPlotNames, totals },
 }: Props): ReactNode {
   const { t } = useTranslation();
-  const { formatDuration, formatMoney, formatNumber, formatWeight } = useFormat();
-  const { buildPluralValues } = useImportFormat();
-  const { getCropName } = useCropCatalog();
+  const { formatDuration, formatMoney, formatNumber } = useFormat();
+  const [largestCrop] = totals.crops;
   if (importedCount === 0 || pendingCount > 0) return null;
 
   return (
@@ -54,18 +49,10 @@ export function TotalsSection({
           />
         )}
       </ChipRow>
-      {totals.crops.length > 0 && (
+      {largestCrop && (
         <ExpandableGroup minCount={4}>
-          {totals.crops.map(({ crop, activityCount, harvestKg }) => (
-            <ListRow
-              key={crop}
-              leading={<CropImage cropId={crop} size={32} />}
-              title={getCropName(crop)}
-              subtitle={t('logbook.activityCount', buildPluralValues(activityCount))}
-              trailing={
-                harvestKg > 0 && <AppText variant="bodyStrong">{formatWeight(harvestKg)}</AppText>
-              }
-            />
+          {totals.crops.map((total) => (
+            <CropTotalRow key={total.crop} total={total} maxHarvestKg={largestCrop.harvestKg} />
           ))}
         </ExpandableGroup>
       )}
