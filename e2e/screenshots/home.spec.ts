@@ -1,6 +1,5 @@
 import { Account } from '../support/Account';
 import { test } from '../support/fixtures';
-import { scrollToTop } from '../support/scrollToTop';
 
 test('home with a history', async ({ phone, capture }) => {
   await phone.launch(await Account.signInSeeded('amateur'));
@@ -28,6 +27,6 @@ test('home and logbook of a new account', async ({ phone, capture }) => {
 
   await account.createPlot();
   await phone.setAirplaneMode(false);
-  await scrollToTop(phone.getText(t('home.recent.emptyTitle')));
+  await phone.getText(t('home.firstActivity.title')).waitFor();
   await capture('home-no-activity');
 });

@@ -5,7 +5,7 @@ import { Account } from '../support/Account';
 import { test } from '../support/fixtures';
 import { swipeLeft } from '../support/swipeLeft';
 
-const ROW_NAME = / · \d\d:\d\d/;
+const ROW_NAME = / · \d\d?:\d\d/;
 
 async function copySeededPhotos(account: Account, photoCount: number) {
   const seededAccount = await Account.signInSeeded('amateur');
@@ -50,6 +50,20 @@ test('logbook list and filters', async ({ phone, capture }) => {
   await phone.press(t('common.search'));
   await phone.fill(t('logbook.searchLabel'), 'banana', 'searchbox');
   await capture('logbook-no-results');
+});
+
+test('harvests of one day', async ({ phone, capture }) => {
+  const account = await Account.signUp();
+  for (const [index, crop] of ['radish', 'radish', 'leek', 'lettuce'].entries()) {
+    const plot = await account.createPlot({ name: `Bed ${index + 1}` });
+    await account.createActivity(plot, { crop, quantity: 8.4, itemCount: 24 });
+  }
+  await phone.launch(account);
+  await phone.openTab('Logbook');
+  await capture('logbook-harvests');
+
+  await phone.press(phone.t('logbook.harvests.action'));
+  await capture('logbook-harvests-by-crop');
 });
 
 test('activity photos', async ({ phone, capture }) => {

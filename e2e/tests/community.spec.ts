@@ -81,7 +81,7 @@ test('an activity logged on another device arrives without refreshing', async ({
   const account = await signUpGrower();
   const plot = await account.createPlot();
   await phone.launch(account);
-  await phone.getText(phone.t('home.recent.emptyTitle')).waitFor();
+  await phone.getText(phone.t('home.firstActivity.title')).waitFor();
 
   await account.createActivity(plot, { quantity: 7.25 });
 

@@ -19,3 +19,13 @@ test('a repeat harvest takes 2 taps from Home', async ({ phone }) => {
       expect.objectContaining({ plotId: tunnel.id, crop: 'cucumber', quantity: 750, unit: 'g' }),
     );
 });
+
+test('a small phone shows the first activity button without scrolling', async ({ phone }) => {
+  const account = await Account.signUp();
+  await account.createPlot();
+  await phone.page.setViewportSize({ width: 360, height: 640 });
+
+  await phone.launch(account);
+
+  await expect(phone.getControl('button', 'Log your first activity')).toBeInViewport({ ratio: 1 });
+});

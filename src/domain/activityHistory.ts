@@ -1,7 +1,6 @@
 /** Suggestions from a grower's history. Every `activities` parameter is sorted newest first. */
 import compact from 'lodash/compact';
 import union from 'lodash/union';
-import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
 
 import type { Activity, Plot } from './records';
@@ -11,13 +10,14 @@ import type { ActivityType } from '../api/generated';
 /** Keeps the first spelling of each name. */
 function listDistinctNames(names: (string | null)[]): string[] {
   // normalizeName is too slow to run on every row of a long history.
-  return uniqBy(uniq(compact(names)), normalizeName);
+  return uniqBy(compact([...new Set(names)]), normalizeName);
 }
 
 /** Plots without an activity come last, in their given order. */
 export function sortPlotsByRecency(plots: Plot[], activities: Activity[]): Plot[] {
   const plotsById = new Map(plots.map((plot) => [plot.id, plot]));
-  return union(compact(activities.map(({ plotId }) => plotsById.get(plotId))), plots);
+  const loggedPlotIds = new Set(activities.map(({ plotId }) => plotId));
+  return union(compact([...loggedPlotIds].map((plotId) => plotsById.get(plotId))), plots);
 }
 
 /** The crops of `plots`, recently logged ones first, then the other crops logged on them. */

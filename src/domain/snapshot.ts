@@ -27,12 +27,15 @@ export function listChangedIds({ rows, deleted }: ServerChanges): string[] {
   return [...Object.values(rows).flat(), ...deleted].map(({ id }) => id);
 }
 
-/** Compares only the rows of `ids`. An edited row is in both lists, as its old and new version. */
+/** An edited row is in both lists, as its old and its new version. */
+export type TableDiff<Value> = { removedRows: Value[]; addedRows: Value[] };
+
+/** Compares only the rows of `ids`. */
 export function diffTables<Value>(
   previous: Record<string, Value>,
   next: Record<string, Value>,
   ids: string[],
-): { removedRows: Value[]; addedRows: Value[] } {
+): TableDiff<Value> {
   const changedIds = [...new Set(ids)].filter((id) => previous[id] !== next[id]);
   return {
     removedRows: compact(changedIds.map((id) => previous[id])),

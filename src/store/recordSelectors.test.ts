@@ -60,3 +60,14 @@ it('changes the list only when a new activity is queued and when its row is stor
 
   expect(lists.size).toBe(2);
 });
+
+it('changes the list only when an edit is queued and when its row is stored', async () => {
+  const { store, may } = await createHistory();
+  const lists = new Set();
+  store.subscribe(() => lists.add(selectActivities(store.getState())));
+
+  await store.dispatch(saveActivity({ ...may, note: 'edited' }, may));
+  await store.dispatch(synchronizeRecords());
+
+  expect(lists.size).toBe(2);
+});

@@ -1,6 +1,7 @@
 /** Screens read the server snapshot with the pending mutations applied on top. */
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import compact from 'lodash/compact';
+import isEqual from 'lodash/isEqual';
 import maxBy from 'lodash/maxBy';
 import uniq from 'lodash/uniq';
 import { shallowEqual } from 'react-redux';
@@ -38,7 +39,7 @@ function createPendingRecordsSelector<Kind extends RecordKind>(
     for (const mutation of mutations) {
       const { id } = mutation.record;
       const record = applyMutation(records.has(id) ? records.get(id) : table[id], mutation);
-      if (record === table[id]) records.delete(id);
+      if (isEqual(record, table[id])) records.delete(id);
       else records.set(id, record);
     }
     return records;

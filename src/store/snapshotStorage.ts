@@ -5,7 +5,13 @@
 import type { JsonStorage } from './jsonStorage';
 import type { RecordKind } from '../api/generated';
 import { compareActivities } from '../domain/activityOrder';
-import { diffTables, RECORD_KINDS, type Row, type Tables } from '../domain/snapshot';
+import {
+  diffTables,
+  RECORD_KINDS,
+  type Row,
+  type TableDiff,
+  type Tables,
+} from '../domain/snapshot';
 
 const CURSOR_KEY = 'cursor';
 const REVISIONS_PER_CHUNK: Record<RecordKind, number> = { plot: 20, activity: 100, task: 100 };
@@ -40,28 +46,32 @@ export function writeCursor(storage: JsonStorage, cursor: number | null): Promis
   return storage.writeValue(CURSOR_KEY, cursor);
 }
 
-/** Rewrites each chunk that holds or held one of `changedRows`, from `nextRows`. */
 async function writeChangedChunks(
   storage: JsonStorage,
   kind: RecordKind,
-  changedRows: Row[],
+  { removedRows, addedRows }: TableDiff<Row>,
   nextRows: Row[],
 ): Promise<void> {
-  const getChunkIndex = (row: Row): number => Math.floor(row.revision / REVISIONS_PER_CHUNK[kind]);
-  // A row leaves its old chunk before it enters the new one, so it is never stored twice. If the
-  // app stops in between, the cursor has not advanced and the row is pulled again.
+  const chunkSize = REVISIONS_PER_CHUNK[kind];
+  const getChunkIndex = (row: Row): number => Math.floor(row.revision / chunkSize);
   const chunks = new Map<number, Row[]>(
-    changedRows
+    [...removedRows, ...addedRows]
       .map(getChunkIndex)
       .sort((first, second) => first - second)
       .map((index) => [index, []]),
   );
   for (const row of nextRows) chunks.get(getChunkIndex(row))?.push(row);
 
+  // A row leaves its old chunk before it enters the new one, so it is never stored twice. If the
+  // app stops in between, the cursor has not advanced and the row is pulled again.
+  const indexesWithRemovals = new Set(removedRows.map(getChunkIndex));
+  const extendedChunks: [key: string, rows: Row[]][] = [];
   for (const [index, rows] of chunks) {
     const key = getChunkKeyPrefix(kind) + index;
-    await (rows.length > 0 ? storage.writeValue(key, rows) : storage.removeValues([key]));
+    if (!indexesWithRemovals.has(index)) extendedChunks.push([key, rows]);
+    else await (rows.length > 0 ? storage.writeValue(key, rows) : storage.removeValues([key]));
   }
+  await storage.writeValues(extendedChunks);
 }
 
 /** Without `changedIds`, every row is compared. */
@@ -74,8 +84,8 @@ export async function writeTableChanges(
   for (const kind of RECORD_KINDS) {
     if (previous[kind] === next[kind]) continue;
     const ids = changedIds ?? [...Object.keys(previous[kind]), ...Object.keys(next[kind])];
-    const { removedRows, addedRows } = diffTables<Row>(previous[kind], next[kind], ids);
+    const diff = diffTables<Row>(previous[kind], next[kind], ids);
     const nextRows = kind === 'activity' ? next.sortedActivities : Object.values<Row>(next[kind]);
-    await writeChangedChunks(storage, kind, [...removedRows, ...addedRows], nextRows);
+    await writeChangedChunks(storage, kind, diff, nextRows);
   }
 }

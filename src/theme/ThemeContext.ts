@@ -1,4 +1,3 @@
-import memoize from 'lodash/memoize';
 import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -14,8 +13,9 @@ export function useTheme(): Theme {
 export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   buildStyles: (theme: Theme) => Styles,
 ): () => Styles {
-  const getStyleSheet = memoize((theme: Theme) => StyleSheet.create(buildStyles(theme)));
+  const styleSheets: Partial<Record<Theme['name'], Styles>> = {};
   return function useStyles(): Styles {
-    return getStyleSheet(useTheme());
+    const theme = useTheme();
+    return (styleSheets[theme.name] ??= StyleSheet.create(buildStyles(theme)));
   };
 }

@@ -1,4 +1,3 @@
-import { createSelector } from '@reduxjs/toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,30 +9,27 @@ import {
   listCropsOnSeveralPlots,
   listRepeatableActivities,
 } from '../../domain/activityShortcuts';
+import { useScreenActivities } from '../../hooks/useScreenActivities';
 import { useAppSelector } from '../../store/hooks';
-import { selectActivePlots, selectActivities } from '../../store/recordSelectors';
-
-const selectShortcuts = createSelector(
-  [selectActivities, selectActivePlots],
-  (activities, plots) => {
-    const ambiguousCropIds = listCropsOnSeveralPlots(activities, plots);
-    return listRepeatableActivities(activities, plots).map((activity) => ({
-      activity,
-      isCropAmbiguous: ambiguousCropIds.some((cropId) => cropId === activity.crop),
-    }));
-  },
-);
+import { selectActivePlots } from '../../store/recordSelectors';
 
 export function LogAgainSection(): ReactNode {
   const { t } = useTranslation();
-  const shortcuts = useAppSelector(selectShortcuts);
-  if (shortcuts.length === 0) return null;
+  const activities = useScreenActivities();
+  const plots = useAppSelector(selectActivePlots);
+  const repeatableActivities = listRepeatableActivities(activities, plots);
+  if (repeatableActivities.length === 0) return null;
 
+  const ambiguousCropIds = listCropsOnSeveralPlots(activities, plots);
   return (
     <Section title={t('home.logAgain')}>
       <ChipRow>
-        {shortcuts.map((shortcut) => (
-          <ShortcutChip key={getShortcutKey(shortcut.activity)} {...shortcut} />
+        {repeatableActivities.map((activity) => (
+          <ShortcutChip
+            key={getShortcutKey(activity)}
+            activity={activity}
+            isCropAmbiguous={ambiguousCropIds.some((cropId) => cropId === activity.crop)}
+          />
         ))}
       </ChipRow>
     </Section>

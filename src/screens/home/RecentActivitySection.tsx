@@ -1,15 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { shallowEqual } from 'react-redux';
 
 import { ActivityRow } from '../../components/activity/ActivityRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import type { Activity } from '../../domain/records';
+import { useScreenActivities } from '../../hooks/useScreenActivities';
 import { useToday } from '../../hooks/useToday';
-import { useAppSelector } from '../../store/hooks';
-import { selectActivities } from '../../store/recordSelectors';
 
 const ACTIVITY_COUNT = 5;
 
@@ -17,10 +15,7 @@ export function RecentActivitySection(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
-  const activities = useAppSelector(
-    (state) => selectActivities(state).slice(0, ACTIVITY_COUNT),
-    shallowEqual,
-  );
+  const activities = useScreenActivities().slice(0, ACTIVITY_COUNT);
   const openActivity = useCallback(
     ({ id }: Activity) => navigation.navigate('ActivityDetail', { activityId: id }),
     [navigation],

@@ -219,6 +219,20 @@ it.each([
   await waitFor(() => expect(listRows()).toHaveLength(rowCount));
 });
 
+it('scrolls to an activity saved with a date beyond the first page', async () => {
+  const { pressButton, user } = await openLogbook({
+    activities: Array.from({ length: 150 }, () => buildActivity(tunnel)),
+  });
+  await pressButton('Add activity');
+  await user.paste(screen.getByLabelText('Quantity'), '3');
+  await user.press(screen.getByRole('button', { name: /^When/ }));
+  pickDateTime(new Date('2026-06-30T18:00'));
+
+  await pressButton('Save');
+
+  expect(await screen.findByRole('heading', { name: 'Tuesday 30 June' })).toBeOnTheScreen();
+});
+
 describe('opened from a plot', () => {
   async function openPlotHistory() {
     const app = await openLogbook();

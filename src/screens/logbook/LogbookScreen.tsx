@@ -23,8 +23,9 @@ import {
   isFilterActive,
 } from '../../domain/activityFilters';
 import { useCropCatalog } from '../../hooks/useCropCatalog';
+import { useScreenActivities } from '../../hooks/useScreenActivities';
 import { useAppSelector } from '../../store/hooks';
-import { selectActivities, selectPlots, selectPlotsById } from '../../store/recordSelectors';
+import { selectPlots, selectPlotsById } from '../../store/recordSelectors';
 import { spacing } from '../../theme/tokens';
 
 type Props = StaticScreenProps<LogbookParams>;
@@ -34,7 +35,7 @@ const FILTER_NAMES = ['type', 'plot', 'crop', 'dates'] as const;
 export function LogbookScreen({ route }: Props): ReactNode {
   const { t } = useTranslation();
   const catalog = useCropCatalog();
-  const activities = useAppSelector(selectActivities);
+  const activities = useScreenActivities();
   const plotsById = useAppSelector(selectPlotsById);
   const hasPlots = useAppSelector((state) => selectPlots(state).length > 0);
   const [filter, setFilter] = useLogbookFilter(route.params);

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { startTransition, useEffect, useEffectEvent } from 'react';
 
 import type { Activity } from '../../domain/records';
 import { useAppStore } from '../../store/hooks';
@@ -20,7 +20,9 @@ export function useSavedActivityListener(listener: (activity: Activity) => void)
       handledMutationId = mutation.id;
       const hasNewPosition =
         mutation.operation === 'create' || mutation.changedFields.includes('at');
-      if (mutation.kind === 'activity' && hasNewPosition) handleActivity(mutation.record);
+      if (mutation.kind !== 'activity' || !hasNewPosition) return;
+      // The form still covers the logbook, so these updates are not urgent.
+      startTransition(() => handleActivity(mutation.record));
     }
     checkQueue();
     return store.subscribe(checkQueue);
