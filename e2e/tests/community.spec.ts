@@ -1,3 +1,4 @@
+import { Account } from '../support/Account';
 import { attachPhoto, createPost, getCard, openFeed, signUpGrower } from '../support/community';
 import { expect, test } from '../support/fixtures';
 
