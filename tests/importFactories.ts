@@ -1,4 +1,9 @@
-import type { ImportQuestion, ImportResult, QuestionKind } from '../src/api/generated';
+import type {
+  ImportQuestion,
+  ImportResult,
+  ImportRowError,
+  QuestionKind,
+} from '../src/api/generated';
 
 export function buildQuestion(
   kind: QuestionKind,
@@ -15,6 +20,17 @@ export function buildQuestion(
     suggestedVariety: null,
     firstRow: 2,
     rowCount: 2,
+    ...fields,
+  };
+}
+
+export function buildRowError(fields: Partial<ImportRowError> = {}): ImportRowError {
+  return {
+    row: 2,
+    code: 'invalid_date',
+    field: 'date',
+    column: 'When',
+    value: 'someday',
     ...fields,
   };
 }

@@ -59,3 +59,11 @@ test('treatment screens', async ({ phone, capture }) => {
   await phone.press(t('imports.export.activities.title'));
   await capture('treatments-logbook-export');
 });
+
+test('empty treatment register', async ({ phone, capture }) => {
+  const { t } = phone;
+  await phone.launch(await Account.signUp({ skillLevel: 'pro' }));
+  await phone.press(t('common.profileButton'));
+  await phone.press(new RegExp(`^${t('treatments.register.title')}`));
+  await capture('treatments-register-empty');
+});

@@ -44,6 +44,8 @@ async def test_reports_a_split_cost_with_its_currency(grower, plot):
         pytest.param(build_file("kg,note", "1,5", '"2,5",thin'), id="quoted decimal comma"),
         pytest.param(build_file("kg,note", "1,5", "2,"), id="empty note written"),
         pytest.param(build_file("kg,note", "1,5 crates"), id="note with a count"),
+        pytest.param(build_file("kg,cost,note", "1,5,thin", "2"), id="cost before a note"),
+        pytest.param(build_file("hours,minutes,weight,note", "2,30,1 kg"), id="minor unit"),
         pytest.param(build_file("kg,week", "1,26"), id="ignored numbers"),
     ],
 )

@@ -172,6 +172,7 @@ export const imports = {
     title_one: '{{number}} row left out',
     title_other: '{{number}} rows left out',
     row: 'Row {{row}}',
+    range: 'Rows {{firstRow}} to {{lastRow}}',
     example: 'such as “{{value}}”',
     value: '“{{value}}”',
     hint: 'You can correct the file and import it again: only the missing rows are added.',

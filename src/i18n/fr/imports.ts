@@ -175,6 +175,7 @@ export const imports: typeof english = {
     title_one: '{{number}} ligne écartée',
     title_other: '{{number}} lignes écartées',
     row: 'Ligne {{row}}',
+    range: 'Lignes {{firstRow}} à {{lastRow}}',
     example: 'comme « {{value}} »',
     value: '« {{value}} »',
     hint: 'Vous pouvez corriger le fichier et le réimporter : seules les lignes manquantes sont ajoutées.',

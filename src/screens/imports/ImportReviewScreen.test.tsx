@@ -2,19 +2,12 @@ import { screen, waitFor } from '@testing-library/react-native';
 import range from 'lodash/range';
 
 import { buildErrorResponse } from '../../../tests/FakeApi';
-import { buildImportResult, buildQuestion } from '../../../tests/importFactories';
+import { buildImportResult, buildQuestion, buildRowError } from '../../../tests/importFactories';
 import { openImportReview, openImportScreen } from '../../../tests/openImport';
-import type { ImportRowError } from '../../api/generated';
 import { limits } from '../../domain/limits.generated';
 
 function buildDateErrors(errorCount: number) {
-  const firstError: ImportRowError = {
-    row: 2,
-    code: 'invalid_date',
-    field: 'date',
-    column: 'When',
-    value: 'someday',
-  };
+  const firstError = buildRowError();
   return {
     errorCount,
     errors: [firstError],
@@ -80,12 +73,12 @@ it('summarizes the rows that share a cause', async () => {
   );
 });
 
-it('lists a row whose error has no details', async () => {
-  const { pressControl } = await openImportReview({ result: buildDateErrors(2) });
+it('lists the rows without details as a range', async () => {
+  const { pressControl } = await openImportReview({ result: buildDateErrors(50_000) });
 
-  await pressControl(/^2 rows · When/);
+  await pressControl(/^50,000 rows · When/);
 
-  expect(await screen.findByText('Row 3')).toBeOnTheScreen();
+  expect(await screen.findByText('Rows 3 to 50001')).toBeOnTheScreen();
 });
 
 it('sends an ignored column without a field', async () => {

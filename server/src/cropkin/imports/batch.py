@@ -51,7 +51,9 @@ class ActivityBatch:
         return len(self.json_rows)
 
     def add_activity(self, activity: ImportedActivity) -> None:
-        self.json_rows.append(activity.model_dump_json(by_alias=True).encode())
+        # An absent column is inserted as NULL, whereas a treatment must keep all its keys.
+        json_row = activity.model_dump_json(by_alias=True, exclude_none=not activity.treatment)
+        self.json_rows.append(json_row.encode())
         self.plot_ids.add(activity.plot_id)
         self.dates.add(activity.at.astimezone(self.zone).date())
         self.type_counts[activity.type] += 1

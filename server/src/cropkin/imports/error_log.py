@@ -52,4 +52,6 @@ class ErrorLog:
 
     def list_groups(self) -> list[ImportErrorGroup]:
         """The most frequent cause is first."""
+        for group in self.groups.values():
+            group.rows.sort()
         return sorted(self.groups.values(), key=lambda group: (-len(group.rows), group.rows[0]))

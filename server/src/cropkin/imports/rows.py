@@ -5,12 +5,14 @@ import unicodedata
 from collections.abc import Iterable, Iterator, Mapping, Sequence
 from datetime import time, timedelta
 from decimal import Decimal
+from functools import lru_cache
 from typing import NamedTuple
 
 from cropkin.core import limits
 from cropkin.imports.errors import FileError, FileTooLargeError, TooManyRowsError
 from cropkin.imports.schemas import EncodingSample
 
+CELL_CACHE_SIZE = 16_384
 MAX_SPREADSHEET_ROW_NUMBER = 1_048_576
 # A workbook stores a repeated string once, so its cells can hold more text than its XML.
 MAX_CHARACTER_COUNT = 2 * limits.MAX_IMPORT_BYTES
@@ -80,6 +82,8 @@ def convert_cell(value: object) -> Cell:
 def iterate_rows(records: Iterable[Sequence[object]]) -> Iterator[Row]:
     """Skip records of only blanks and dashes. Raise FileError as soon as a limit is exceeded."""
     character_count = 0
+    # Repeated cells then share one object. typed keeps True apart from 1.
+    convert_cached = lru_cache(CELL_CACHE_SIZE, typed=True)(convert_cell)
     for number, record in enumerate(records, start=1):
         if number > MAX_SPREADSHEET_ROW_NUMBER:
             raise TooManyRowsError
@@ -90,7 +94,7 @@ def iterate_rows(records: Iterable[Sequence[object]]) -> Iterator[Row]:
                 "too_many_columns",
                 f"row {number} has more than {limits.MAX_IMPORT_COLUMNS} columns",
             )
-        row = Row(number, [convert_cell(value) for value in record[: limits.MAX_IMPORT_COLUMNS]])
+        row = Row(number, list(map(convert_cached, record[: limits.MAX_IMPORT_COLUMNS])))
         text = "".join(map(str, row.cells))
         character_count += len(record) + len(text)
         if character_count > MAX_CHARACTER_COUNT:

@@ -19,7 +19,7 @@ from cropkin.gamification.badges import award_badges
 from cropkin.imports.batch import insert_batch
 from cropkin.imports.files import read_sheet
 from cropkin.imports.models import Import
-from cropkin.imports.options import ImportField, ImportRequest
+from cropkin.imports.options import ImportRequest
 from cropkin.imports.plan import AccountSnapshot, ImportPlan, build_plan
 from cropkin.imports.plots import NewPlot
 from cropkin.imports.rows import clean_text
@@ -60,7 +60,7 @@ async def plan_import(session: AsyncSession, *, owner: User, request: ImportRequ
         await get_owned_record(session, Plot, owner_id=owner.id, record_id=plot_id)
     sheet = await run_in_threadpool(read_sheet, request.content, request.options)
     tables = await run_in_threadpool(build_tables, sheet, request.options.columns)
-    has_activity_ids = any(ImportField.ACTIVITY_ID in table.column_indexes for table in tables)
+    has_activity_ids = any(table.is_logbook_export for table in tables)
     account = await fetch_account_snapshot(session, owner=owner, with_activity_ids=has_activity_ids)
     return await run_in_threadpool(build_plan, tables, request, account)
 

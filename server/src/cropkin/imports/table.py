@@ -53,6 +53,10 @@ class Table:
     def primary_indexes(self) -> dict[ImportField, int]:
         return {field: indexes[0] for field, indexes in self.column_indexes.items()}
 
+    @property
+    def is_logbook_export(self) -> bool:
+        return ImportField.ACTIVITY_ID in self.column_indexes
+
     def get_headers(self, field: ImportField) -> dict[int, str]:
         return {index: self.section.headers[index] for index in self.column_indexes.get(field, [])}
 

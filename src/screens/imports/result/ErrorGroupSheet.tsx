@@ -8,6 +8,7 @@ import { Banner } from '../../../components/Banner';
 import { Divider } from '../../../components/Divider';
 import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/Sheet';
+import { listErrorRanges, type ErrorRange } from '../../../domain/importErrors';
 import { spacing } from '../../../theme/tokens';
 import { useImportFormat } from '../useImportFormat';
 
@@ -20,26 +21,22 @@ type Props = {
 
 const MAX_FITTED_ROW_COUNT = 10;
 
-export function ErrorGroupSheet({
-  group: { firstError, rows },
-  errors,
-  onClose,
-}: Props): ReactNode {
+export function ErrorGroupSheet({ group, errors, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const { buildPluralValues } = useImportFormat();
-  const valuesByRow = new Map(
-    errors
-      .filter(({ code, field }) => code === firstError.code && field === firstError.field)
-      .map(({ row, value }) => [row, value]),
-  );
-  const isVirtualized = rows.length > MAX_FITTED_ROW_COUNT;
+  const { firstError, rows } = group;
+  const ranges = listErrorRanges(group, errors);
+  const isVirtualized = ranges.length > MAX_FITTED_ROW_COUNT;
 
-  function renderRow(row: number): ReactElement {
-    const value = valuesByRow.get(row);
+  function renderRange({ firstRow, lastRow, value }: ErrorRange): ReactElement {
     return (
       <ListRow
         accessible
-        title={t('imports.rowErrors.row', { row })}
+        title={
+          firstRow === lastRow
+            ? t('imports.rowErrors.row', { row: firstRow })
+            : t('imports.rowErrors.range', { firstRow, lastRow })
+        }
         titleDetail={value && t('imports.rowErrors.value', { value })}
       />
     );
@@ -60,15 +57,15 @@ export function ErrorGroupSheet({
       </View>
       {isVirtualized ? (
         <FlashList
-          data={rows}
+          data={ranges}
           ItemSeparatorComponent={Divider}
-          renderItem={({ item }) => renderRow(item)}
+          renderItem={({ item }) => renderRange(item)}
         />
       ) : (
-        rows.map((row, index) => (
+        ranges.map((range, index) => (
           <Fragment key={index}>
             {index > 0 && <Divider />}
-            {renderRow(row)}
+            {renderRange(range)}
           </Fragment>
         ))
       )}

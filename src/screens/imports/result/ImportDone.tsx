@@ -59,6 +59,7 @@ export function ImportDone({ fileName, result, isPulled }: Props): ReactNode {
               leading={<BadgeMedal code={earnedBadges[0].code} isEarned size={44} />}
               title={t('imports.done.badgeCount', { count: earnedBadges.length })}
               subtitle={joinDetails(earnedBadges.map(({ title }) => title))}
+              numberOfLines={2}
               onPress={() => navigation.navigate('Achievements')}
             />
           )}

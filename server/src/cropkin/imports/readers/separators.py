@@ -68,8 +68,11 @@ class SeparatorResolver:
         separator = DecimalSeparator.COMMA if "," in number_text else DecimalSeparator.POINT
         if self.proven_separators == {separator}:
             return separator
-        is_logbook_export = ImportField.ACTIVITY_ID in self.table.column_indexes
-        if separator is DecimalSeparator.COMMA and has_small_unit and not is_logbook_export:
+        if (
+            separator is DecimalSeparator.COMMA
+            and has_small_unit
+            and not self.table.is_logbook_export
+        ):
             is_grouped = self.proven_separators == {usual_separator}
             return DecimalSeparator.POINT if is_grouped else None
         return separator if usual_separator is separator and not self.proven_separators else None

@@ -70,7 +70,9 @@ class SplitNumberReader:
 
     def is_ambiguous_column(self, index: int) -> bool:
         """Whether a number can be split at index in a row that is no longer than the header."""
-        if ImportField.ACTIVITY_ID in self.cells.table.column_indexes:
+        # Ounces follow pounds, and minutes follow hours.
+        has_minor_unit = self.fields.get(index + 1) in (ImportField.OUNCES, self.fields[index])
+        if has_minor_unit or self.cells.table.is_logbook_export:
             return False
         if self.has_uneven_rows:
             return self.is_text_column(index + 1) or not self.has_intact_decimals
@@ -82,6 +84,9 @@ class SplitNumberReader:
     def is_split_at(self, row: Row, index: int) -> bool:
         fraction = FRACTION_PART.fullmatch(str(row.get_cell(index + 1)))
         if not (fraction and INTEGER_PART.fullmatch(str(row.get_cell(index)))):
+            return False
+        # Joining would move a text into a column of numbers.
+        if index + 1 in self.number_indexes and str(row.get_cell(index + 2))[:1].isalpha():
             return False
         unit = vocabulary.normalize_keyword(fraction["unit"] or "")
         return not unit or unit in UNIT_KEYWORDS_BY_FIELD[self.fields[index]]
