@@ -4,7 +4,7 @@ from uuid import uuid4
 import pytest
 from sqlalchemy import event
 
-from cropkin.planner.weather_advice import list_weather_advice
+from cropkin.planner.weather_advice import list_next_advice
 from cropkin.plots.models import Plot
 from cropkin.weather.cache import serialize_hours
 from cropkin.weather.models import CachedForecast
@@ -88,7 +88,7 @@ async def test_the_advice_list_covers_the_unarchived_plots_of_the_owner(
     await other_grower.create_plot()
 
     async with session_factory() as session:
-        advice = await list_weather_advice(session, owner=grower.user, now=NOW)
+        advice = await list_next_advice(session, owner=grower.user, now=NOW)
 
     assert [str(item.plot_id) for item in advice] == [plot["id"]]
 
@@ -101,6 +101,6 @@ async def test_the_advice_list_takes_three_queries(grower, services, session_fac
 
     async with session_factory() as session:
         event.listen(session.sync_session, "do_orm_execute", lambda query: queries.append(query))
-        advice = await list_weather_advice(session, owner=grower.user, now=NOW)
+        advice = await list_next_advice(session, owner=grower.user, now=NOW)
 
     assert (len(advice), len(queries)) == (5, 3)

@@ -8,10 +8,7 @@ from cropkin.analytics.baselines import build_baseline_response
 from cropkin.analytics.charts import fetch_charts
 from cropkin.analytics.costs import build_label_costs, fetch_costs
 from cropkin.analytics.crop_areas import build_crop_plot_areas, list_area_seasons
-from cropkin.analytics.history import (
-    build_crop_history,
-    fetch_season_plantings,
-)
+from cropkin.analytics.history import build_crop_history, fetch_season_plantings
 from cropkin.analytics.logbook_summary import fetch_logbook_summary
 from cropkin.analytics.peers import build_comparison, fetch_peer_medians
 from cropkin.analytics.periods import build_calendar, build_period

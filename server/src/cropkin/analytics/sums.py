@@ -3,12 +3,14 @@
 import operator
 from collections.abc import Iterable, Sequence
 from decimal import Decimal
+from enum import StrEnum
 from typing import NamedTuple
 
-from sqlalchemy import ColumnElement, case, func
+from sqlalchemy import ColumnElement, case, func, literal_column
 
 from cropkin.activities.models import Activity, ActivityType, QuantityUnit
 from cropkin.analytics.formulas import ZERO
+from cropkin.analytics.models import HAS_COSTS
 
 SumColumns = Sequence[ColumnElement[Decimal | None] | ColumnElement[Decimal] | ColumnElement[int]]
 
@@ -49,19 +51,24 @@ def parse_sums(values: Iterable[Decimal | int | None]) -> Sums:
     return Sums(*[Decimal(value) if value else ZERO for value in values])
 
 
-IS_HARVEST = Activity.type == ActivityType.HARVEST
-IS_FERTILIZING = Activity.type == ActivityType.FERTILIZING
+def inline_constant(value: StrEnum) -> ColumnElement[str]:
+    """Unlike a bound parameter, a constant is not looked up again for every row."""
+    return literal_column(f"'{value}'")
+
+
+IS_HARVEST = Activity.type == inline_constant(ActivityType.HARVEST)
+IS_FERTILIZING = Activity.type == inline_constant(ActivityType.FERTILIZING)
 IS_FERTILIZER_INPUT = IS_FERTILIZING & ~Activity.is_compost
-IS_TREATMENT = Activity.type == ActivityType.TREATMENT
-IS_MEASURED = Activity.quantity.is_not(None) & (Activity.unit != QuantityUnit.UNIT)
+IS_TREATMENT = Activity.type == inline_constant(ActivityType.TREATMENT)
+IS_MEASURED = Activity.quantity.is_not(None) & (Activity.unit != inline_constant(QuantityUnit.UNIT))
 IS_WATERING_IN_LITERS = (
-    (Activity.type == ActivityType.WATERING)
-    & (Activity.unit == QuantityUnit.LITER)
+    (Activity.type == inline_constant(ActivityType.WATERING))
+    & (Activity.unit == inline_constant(QuantityUnit.LITER))
     & Activity.quantity.is_not(None)
 )
 # 1 L of a product counts as 1 kg.
 QUANTITY_KG = case(
-    (Activity.unit == QuantityUnit.GRAM, Activity.quantity * Decimal("0.001")),
+    (Activity.unit == inline_constant(QuantityUnit.GRAM), Activity.quantity * Decimal("0.001")),
     else_=Activity.quantity,
 )
 
@@ -70,7 +77,7 @@ HARVEST_AND_COST_COLUMNS: SumColumns = (
     func.sum(QUANTITY_KG).filter(IS_HARVEST),
     func.sum(QUANTITY_KG).filter(IS_HARVEST, Activity.sale_price_per_kg_eur.is_not(None)),
     func.sum(QUANTITY_KG * Activity.sale_price_per_kg_eur).filter(IS_HARVEST),
-    func.sum(Activity.cost_eur),
+    func.sum(Activity.cost_eur).filter(HAS_COSTS),
 )
 SUM_COLUMNS: SumColumns = (
     *HARVEST_AND_COST_COLUMNS,

@@ -3,25 +3,20 @@
 from collections.abc import Iterable
 from datetime import date, datetime
 from typing import TypeVar
-from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from cropkin.analytics.reports import Report
 from cropkin.analytics.schemas.recommendations import FrostForecast, RainForecast
-from cropkin.planner.weather_advice import list_weather_advice
+from cropkin.planner.weather_advice import list_next_advice
 from cropkin.weather.schemas import FrostAdvice, SkipWateringAdvice, WeatherAdvice
 
 AdviceT = TypeVar("AdviceT", bound=WeatherAdvice)
 
 
-def group_first_advice_by_date(advice: Iterable[AdviceT]) -> list[list[AdviceT]]:
-    """Keep the first item of each plot. advice must be in ascending order of date."""
-    first_by_plot: dict[UUID, AdviceT] = {}
-    for item in advice:
-        first_by_plot.setdefault(item.plot_id, item)
+def group_advice_by_date(advice: Iterable[AdviceT]) -> list[list[AdviceT]]:
     groups: dict[date, list[AdviceT]] = {}
-    for item in first_by_plot.values():
+    for item in advice:
         groups.setdefault(item.date, []).append(item)
     return list(groups.values())
 
@@ -60,17 +55,17 @@ async def fetch_weather_recommendations(
     if not period.starts_at <= now < period.ends_before:
         return []
     plot_ids = report.activity_filter["plot_ids"]
-    advice = await list_weather_advice(session, owner=owner, now=now, plot_ids=plot_ids)
-    frost = [item for item in advice if isinstance(item, FrostAdvice)]
-    rain = [item for item in advice if isinstance(item, SkipWateringAdvice)]
+    advice = await list_next_advice(session, owner=owner, now=now, plot_ids=plot_ids)
+    frost_advice = [item for item in advice if isinstance(item, FrostAdvice)]
+    rain_advice = [item for item in advice if isinstance(item, SkipWateringAdvice)]
     if crop:
         crop_plot_ids = {planting.plot.id for planting in report.plantings_by_crop.get(crop, [])}
-        frost = [item for item in frost if crop in item.crops]
-        rain = [item for item in rain if item.plot_id in crop_plot_ids]
+        frost_advice = [item for item in frost_advice if crop in item.crops]
+        rain_advice = [item for item in rain_advice if item.plot_id in crop_plot_ids]
     return [
         *(
             build_frost_forecast(group, report=report, crop=crop)
-            for group in group_first_advice_by_date(frost)
+            for group in group_advice_by_date(frost_advice)
         ),
-        *(build_rain_forecast(group, report=report) for group in group_first_advice_by_date(rain)),
+        *(build_rain_forecast(group, report=report) for group in group_advice_by_date(rain_advice)),
     ]

@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from cropkin.accounts.models import User
 from cropkin.notifications.kinds import FrostWarning, NotificationKind
 from cropkin.notifications.service import send_notification
-from cropkin.planner.weather_advice import list_weather_advice
+from cropkin.planner.weather_advice import list_next_advice
 from cropkin.weather.advice import NIGHT_START_HOUR
 from cropkin.weather.schemas import FrostAdvice
 
@@ -22,7 +22,7 @@ async def send_frost_warning(session: AsyncSession, *, owner: User, now: datetim
     today = local_time.date()
     frost_advice = [
         advice
-        for advice in await list_weather_advice(session, owner=owner, now=now)
+        for advice in await list_next_advice(session, owner=owner, now=now)
         if isinstance(advice, FrostAdvice) and advice.date == today
     ]
     if not frost_advice:

@@ -36,7 +36,12 @@ async def list_unfetched_cells(session: AsyncSession, *, owner: User) -> set[Gri
 
 
 async def list_plot_advice(
-    session: AsyncSession, *, owner: User, now: datetime, plot_ids: Collection[UUID] | None = None
+    session: AsyncSession,
+    *,
+    owner: User,
+    now: datetime,
+    plot_ids: Collection[UUID] | None = None,
+    max_count_per_code: int | None = None,
 ) -> list[PlotAdvice]:
     """Return an item for each unarchived plot of owner that has advice, in three queries."""
     plots = await list_unarchived_plots(session, owner=owner)
@@ -57,15 +62,18 @@ async def list_plot_advice(
             tender_crops=tender_crops[plot.id],
             time_zone=owner.time_zone,
             now=now,
+            max_count_per_code=max_count_per_code,
         )
         if advice:
             items.append(PlotAdvice(fetched_at=fetched_at, advice=advice))
     return items
 
 
-async def list_weather_advice(
+async def list_next_advice(
     session: AsyncSession, *, owner: User, now: datetime, plot_ids: Collection[UUID] | None = None
 ) -> list[WeatherAdvice]:
-    """Return by date the advice for the unarchived plots of owner, or for those in plot_ids."""
-    items = await list_plot_advice(session, owner=owner, now=now, plot_ids=plot_ids)
+    """Return by date the first advice of each code on each plot. plot_ids narrows the plots."""
+    items = await list_plot_advice(
+        session, owner=owner, now=now, plot_ids=plot_ids, max_count_per_code=1
+    )
     return sorted((advice for item in items for advice in item.advice), key=lambda item: item.date)

@@ -1,4 +1,6 @@
+from collections.abc import Iterator
 from datetime import date, datetime, timedelta
+from itertools import islice
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -20,22 +22,20 @@ def build_advice_series(hours: list[ForecastHour]) -> ForecastSeries:
     return build_series([*steps, hours[-1]])
 
 
-def build_watering_advice(
+def find_watering_advice(
     series: ForecastSeries, *, plot_id: UUID, time_zone: str, now: datetime
-) -> list[SkipWateringAdvice]:
+) -> Iterator[SkipWateringAdvice]:
     today = now.astimezone(ZoneInfo(time_zone)).date()
-    return [
-        SkipWateringAdvice(
-            code="skip_watering", plot_id=plot_id, date=steps.day, precip_mm=precip_mm
-        )
-        for steps in split_by_day(series, time_zone=time_zone, today=today)
-        if (precip_mm := steps.precip_mm) >= SKIP_WATERING_PRECIP_MM
-    ]
+    for steps in split_by_day(series, time_zone=time_zone, today=today):
+        if (precip_mm := steps.precip_mm) >= SKIP_WATERING_PRECIP_MM:
+            yield SkipWateringAdvice(
+                code="skip_watering", plot_id=plot_id, date=steps.day, precip_mm=precip_mm
+            )
 
 
-def build_frost_advice(
+def find_frost_advice(
     series: ForecastSeries, *, plot_id: UUID, crops: list[str], time_zone: str, now: datetime
-) -> list[FrostAdvice]:
+) -> Iterator[FrostAdvice]:
     zone = ZoneInfo(time_zone)
     today = now.astimezone(zone).date()
     min_time = (now - timedelta(hours=1)).timestamp()
@@ -44,12 +44,10 @@ def build_frost_advice(
         if temp_c <= FROST_RISK_TEMP_C and time > min_time:
             night_time = datetime.fromtimestamp(time, zone) - timedelta(hours=NIGHT_START_HOUR)
             temperatures_by_day.setdefault(max(night_time.date(), today), []).append(temp_c)
-    return [
-        FrostAdvice(
+    for day, temperatures in temperatures_by_day.items():
+        yield FrostAdvice(
             code="frost", plot_id=plot_id, date=day, min_temp_c=min(temperatures), crops=crops
         )
-        for day, temperatures in temperatures_by_day.items()
-    ]
 
 
 def build_plot_advice(
@@ -60,15 +58,20 @@ def build_plot_advice(
     tender_crops: list[str],
     time_zone: str,
     now: datetime,
+    max_count_per_code: int | None = None,
 ) -> list[WeatherAdvice]:
     """Return the advice by date. A covered plot gets frost advice: an unheated tunnel freezes."""
     if now - fetched_at > MAX_FORECAST_AGE:
         return []
     advice: list[WeatherAdvice] = []
     if tender_crops:
-        advice += build_frost_advice(
+        frost_advice = find_frost_advice(
             series, plot_id=plot.id, crops=tender_crops, time_zone=time_zone, now=now
         )
+        advice += islice(frost_advice, max_count_per_code)
     if not plot.covered:
-        advice += build_watering_advice(series, plot_id=plot.id, time_zone=time_zone, now=now)
+        watering_advice = find_watering_advice(
+            series, plot_id=plot.id, time_zone=time_zone, now=now
+        )
+        advice += islice(watering_advice, max_count_per_code)
     return sorted(advice, key=lambda item: item.date)
