@@ -25,13 +25,12 @@ export type LocationAction =
 /** An incomplete draft has neither a `location` nor an `errorKey`, which is an i18n key. */
 export type LocationResult = { location?: PlotLocation; errorKey?: string };
 
-export function createLocationDraft({
-  centroid,
-  polygon,
-  isLocationDefaulted,
-}: PlotLocation): LocationDraft {
+export function createLocationDraft(
+  { centroid, polygon, isLocationDefaulted }: PlotLocation,
+  mode: LocationMode = polygon ? 'outline' : 'point',
+): LocationDraft {
   return {
-    mode: polygon ? 'outline' : 'point',
+    mode,
     undoStacks: { point: [isLocationDefaulted ? [] : [centroid]], outline: [polygon ?? []] },
   };
 }

@@ -61,6 +61,7 @@ export const plots = {
     name: 'Name',
     namePlaceholder: 'Kitchen garden, Tunnel 2…',
     area: 'Area',
+    measureArea: 'Measure on a map',
     areaUnit: 'Area unit',
     kind: 'Kind',
     coveredHint: 'A tunnel or greenhouse gets no rain advice.',

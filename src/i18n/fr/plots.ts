@@ -64,6 +64,7 @@ export const plots: typeof english = {
     name: 'Nom',
     namePlaceholder: 'Potager, Tunnel 2…',
     area: 'Surface',
+    measureArea: 'Mesurer sur la carte',
     areaUnit: 'Unité de surface',
     kind: 'Type',
     coveredHint: 'Pas de conseil lié à la pluie sous tunnel ou sous serre.',

@@ -1,8 +1,6 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import type { PlotFormControl } from './usePlotForm';
 import type { PlotKind } from '../../api/generated';
@@ -18,12 +16,10 @@ import { useAppSelector } from '../../store/hooks';
 import { selectUser } from '../../store/sessionSlice';
 import { sizes } from '../../theme/tokens';
 
-type Props = { control: PlotFormControl; plotId: string; kind: PlotKind };
+type Props = { control: PlotFormControl; kind: PlotKind; onPress: () => void };
 
-export function LocationField({ control, plotId, kind }: Props): ReactNode {
+export function LocationField({ control, kind, onPress }: Props): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const editorRouteKey = useRoute().key;
   const { formatArea } = useFormat();
   const user = useAppSelector(selectUser);
   const { value: location, onChange } = useController({ control, name: 'location' }).field;
@@ -40,11 +36,6 @@ export function LocationField({ control, plotId, kind }: Props): ReactNode {
     return isLocationDefaulted
       ? { title: t('plots.editor.setLocation'), subtitle: t('plots.editor.setLocationHint') }
       : { title: t('plots.location.pointSet'), subtitle: t('plots.editor.pointHint') };
-  }
-
-  function openMap(): void {
-    Keyboard.dismiss();
-    navigation.navigate('PlotLocation', { plotId, location, editorRouteKey });
   }
 
   const removeAction = {
@@ -70,7 +61,7 @@ export function LocationField({ control, plotId, kind }: Props): ReactNode {
               />
             )
           }
-          onPress={openMap}
+          onPress={onPress}
         />
       </RowGroup>
     </Field>

@@ -168,3 +168,11 @@ it('offers no series for an existing plot', async () => {
 
   expect(screen.queryByText('Identical plots')).toBeNull();
 });
+
+it('opens the map in outline mode to measure the area', async () => {
+  const { pressControl } = await renderNewPlot();
+
+  await pressControl('Measure on a map');
+
+  expect(await screen.findByRole('radio', { name: 'Outline' })).toBeChecked();
+});

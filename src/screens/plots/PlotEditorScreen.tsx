@@ -1,8 +1,9 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { useNavigation, useRoute, type StaticScreenProps } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
 import { useController, useWatch, type FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { CropAreasField } from './CropAreasField';
 import { CropsField } from './CropsField';
@@ -22,6 +23,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { StackHeader } from '../../components/StackHeader';
 import { SwitchRow } from '../../components/SwitchRow';
 import { limits } from '../../domain/limits.generated';
+import type { LocationMode } from '../../domain/locationDraft';
 import type { RecordChange } from '../../domain/mutations';
 import { createBlankPlot, type PlotFormOutput, type PlotFormValues } from '../../domain/plotForm';
 import type { PlotLocation } from '../../domain/plots';
@@ -40,6 +42,8 @@ type Props = StaticScreenProps<(EditorParams & { pickedLocation?: PlotLocation }
 export function PlotEditorScreen({ route }: Props): ReactNode {
   const { fixedMutationId, pickedLocation } = route.params ?? {};
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const editorRouteKey = useRoute().key;
   const showToast = useShowToast();
   const getNow = useClock();
   const { saveChanges } = useRecordCommands();
@@ -67,6 +71,12 @@ export function PlotEditorScreen({ route }: Props): ReactNode {
     showToast({ message: t('plots.toasts.saved', { count: plotCount }) });
     return true;
   });
+
+  function openMap(mode?: LocationMode): void {
+    Keyboard.dismiss();
+    const location = getValues('location');
+    navigation.navigate('PlotLocation', { plotId: initialPlot.id, location, mode, editorRouteKey });
+  }
 
   function showInvalidSeason(errors: FieldErrors<PlotFormValues>): void {
     const edit = getValues('cropAreaEdits').find((_, index) => errors.cropAreaEdits?.[index]);
@@ -108,6 +118,7 @@ export function PlotEditorScreen({ route }: Props): ReactNode {
         name="area"
         unitName="areaUnit"
         label={t('plots.editor.area')}
+        action={{ label: t('plots.editor.measureArea'), onPress: () => openMap('outline') }}
         placeholder="0"
         isLarge
       />
@@ -120,7 +131,7 @@ export function PlotEditorScreen({ route }: Props): ReactNode {
         onSeasonChange={setCropAreaSeason}
       />
       <KindField control={control} />
-      <LocationField control={control} plotId={initialPlot.id} kind={kind} />
+      <LocationField control={control} kind={kind} onPress={openMap} />
       <RowGroup>
         <SwitchRow
           icon="umbrella-outline"

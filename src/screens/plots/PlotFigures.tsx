@@ -51,7 +51,7 @@ export function PlotFigures({
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   // A figure that is wider than half a row takes a row of its own.
-  card: { flexGrow: 1, minWidth: '48.5%' },
+  card: { flexGrow: 1, minWidth: '48.75%' },
   content: { flexGrow: 1, gap: spacing.xs, padding: spacing.md },
   labelRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

@@ -24,6 +24,7 @@ import {
   LOCATION_MODES,
   reduceLocationDraft,
   resolveLocationDraft,
+  type LocationMode,
 } from '../../domain/locationDraft';
 import { getStartRegion } from '../../domain/plotRegions';
 import type { PlotLocation } from '../../domain/plots';
@@ -38,17 +39,25 @@ import { spacing } from '../../theme/tokens';
  * The result goes to the `pickedLocation` parameter of the route with `editorRouteKey`. Without that
  * key, a plot editor replaces this screen.
  */
-type Props = StaticScreenProps<{ plotId: string; location: PlotLocation; editorRouteKey?: string }>;
+type Props = StaticScreenProps<{
+  plotId: string;
+  location: PlotLocation;
+  mode?: LocationMode;
+  editorRouteKey?: string;
+}>;
 
 export function PlotLocationScreen({ route }: Props): ReactNode {
-  const { plotId, location: initialLocation, editorRouteKey } = route.params;
+  const { plotId, location: initialLocation, mode: initialMode, editorRouteKey } = route.params;
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const bottomInset = useBottomInset();
   const user = useAppSelector(selectUser);
   const otherPlots = useAppSelector(selectActivePlots).filter(({ id }) => id !== plotId);
-  const [draft, dispatch] = useReducer(reduceLocationDraft, initialLocation, createLocationDraft);
+  const [draft, dispatch] = useReducer(
+    reduceLocationDraft,
+    createLocationDraft(initialLocation, initialMode),
+  );
   const { location, errorKey } = useMemo(() => resolveLocationDraft(draft), [draft]);
   const { discardDialog, closeForm, closeFormWith } = useDiscardGuard(
     LOCATION_MODES.some((mode) => canUndo(draft, mode)),
