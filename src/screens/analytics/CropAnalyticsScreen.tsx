@@ -25,7 +25,9 @@ export function CropAnalyticsScreen({ route: { params } }: Props): ReactNode {
     <Screen>
       <StackHeader title={getCropName(params.crop)} />
       <FilterBar filter={filter} seasons={seasons} onChange={setFilter} />
-      <ReportContent query={query}>{(report) => <CropReport report={report} />}</ReportContent>
+      <ReportContent query={query}>
+        {(report) => <CropReport report={report} plotId={filter.plotId} />}
+      </ReportContent>
     </Screen>
   );
 }

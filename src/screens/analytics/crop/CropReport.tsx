@@ -15,9 +15,9 @@ import { MetricGrid } from '../figures/MetricGrid';
 import { CropInsights } from '../insights/CropInsights';
 import { PracticeCard } from '../insights/PracticeCard';
 
-type Props = { report: CropAnalyticsResponse };
+type Props = { report: CropAnalyticsResponse; plotId?: string };
 
-export function CropReport({ report }: Props): ReactNode {
+export function CropReport({ report, plotId }: Props): ReactNode {
   const { t } = useTranslation();
   const [explainedFigure, setExplainedFigure] = useState<FigureName>();
   const { figures, plotComparison, seasonComparison } = report;
@@ -52,6 +52,7 @@ export function CropReport({ report }: Props): ReactNode {
       {explainedFigure && (
         <FigureSheet
           name={explainedFigure}
+          plotId={plotId}
           report={report}
           onClose={() => setExplainedFigure(undefined)}
         />

@@ -64,7 +64,7 @@ export function CalculationSheet({
               trailing={
                 <View style={styles.operand}>
                   {index > 0 && operator ? (
-                    <AppText variant="heading" color="primary">
+                    <AppText variant="title" color="primary" style={styles.operator}>
                       {operator}
                     </AppText>
                   ) : null}
@@ -90,6 +90,8 @@ export function CalculationSheet({
 const styles = StyleSheet.create({
   result: { padding: spacing.lg, gap: spacing.xs },
   operand: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  // In bold, ÷ is hard to tell from +.
+  operator: { fontWeight: '400' },
   note: { flexDirection: 'row', gap: spacing.sm },
   noteText: { flex: 1 },
 });

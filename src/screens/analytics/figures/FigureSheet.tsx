@@ -10,15 +10,21 @@ import { useFigureAction } from './useFigureAction';
 import { useFigureFormats } from './useFigureFormats';
 import { getFigures, type Report } from '../report';
 
-type Props = { name: FigureName; report: Report; onClose: () => void };
+type Props = {
+  name: FigureName;
+  report: Report;
+  /** The plot to which `report` is filtered. */
+  plotId?: string;
+  onClose: () => void;
+};
 
-export function FigureSheet({ name, report, onClose }: Props): ReactNode {
+export function FigureSheet({ name, report, plotId, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const formats = useFigureFormats();
   const figures = getFigures(report);
   const context = { t, formats, report, figures };
   const reason = findMissingReason(name, figures);
-  const action = useFigureAction(name, report);
+  const action = useFigureAction(name, report, plotId);
 
   return (
     <CalculationSheet

@@ -51,6 +51,7 @@ export function listCalculationNotes(
     waterSavedL: [
       water.isBaselineEstimate && t('analytics.notes.waterBaseline', { weeklyRate }),
       shareNote,
+      'totals' in report && roundingNote,
     ],
     co2eKg: inputNotes,
     co2SavedKg: [describeExclusion(co2.excludedHarvestKg, 'noFootprint'), ...inputNotes],

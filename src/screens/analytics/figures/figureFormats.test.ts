@@ -30,3 +30,11 @@ it('shows a harvest to the gram', () => {
 it('shows a large imperial harvest in whole pounds', () => {
   expect(createFormats('imperial').formatHarvest(816.8)).toBe('1,801\u00a0lb');
 });
+
+it.each([
+  [0.4, '<1%'],
+  [-99.8, '>99%'],
+  [100, '100%'],
+])('formats %d percent as %s', (percent, expected) => {
+  expect(createFormats('metric').formatPercent(percent)).toBe(expected);
+});

@@ -88,9 +88,10 @@ export function createFigureFormats(
     },
     formatPercent(percent) {
       const size = Math.abs(percent);
-      return t('analytics.percent', {
-        number: size > 0 && size < 1 ? '<1' : base.formatNumber(size, 0),
-      });
+      // Rounding would turn a small difference into none, and a near total one into all.
+      if (size > 0 && size < 1) return t('analytics.percent', { number: '<1' });
+      if (size > 99 && size < 100) return t('analytics.percent', { number: '>99' });
+      return t('analytics.percent', { number: base.formatNumber(size, 0) });
     },
     formatFigure(name, value) {
       if (value === null) return MISSING_VALUE;

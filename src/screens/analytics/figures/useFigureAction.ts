@@ -7,7 +7,11 @@ import type { LabeledAction } from '../../../components/TextButton';
 import { getFigures, type Report } from '../report';
 
 /** Returns the action that supplies a missing figure, or else corrects its area or baseline. */
-export function useFigureAction(name: FigureName, report: Report): LabeledAction | undefined {
+export function useFigureAction(
+  name: FigureName,
+  report: Report,
+  plotId?: string,
+): LabeledAction | undefined {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const reason = findMissingReason(name, getFigures(report));
@@ -16,7 +20,7 @@ export function useFigureAction(name: FigureName, report: Report): LabeledAction
   function buildLogAction(type: 'harvest' | 'watering'): LabeledAction {
     return {
       label: t(`analytics.actions.${type}`),
-      onPress: () => navigation.navigate('ActivityForm', { prefill: { type, crop } }),
+      onPress: () => navigation.navigate('ActivityForm', { prefill: { type, crop, plotId } }),
     };
   }
 
@@ -32,7 +36,11 @@ export function useFigureAction(name: FigureName, report: Report): LabeledAction
       return {
         label: t('analytics.actions.openLogbook'),
         onPress: () =>
-          navigation.navigate('Tabs', { screen: 'Logbook', params: { crop } }, { pop: true }),
+          navigation.navigate(
+            'Tabs',
+            { screen: 'Logbook', params: { crop, plotId } },
+            { pop: true },
+          ),
       };
   }
 

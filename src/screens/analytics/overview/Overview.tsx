@@ -72,6 +72,7 @@ export function Overview({ report, filter, selectedCrop, onSelectCrop }: Props):
       {explainedFigure && (
         <FigureSheet
           name={explainedFigure}
+          plotId={filter.plotId}
           report={report}
           onClose={() => setExplainedFigure(undefined)}
         />
