@@ -133,12 +133,15 @@ const styles = StyleSheet.create({
     flex: 1,
     minHeight: sizes.touchTarget + 2 * spacing.md,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
-    gap: spacing.sm,
+    gap: spacing.xs,
     paddingRight: spacing.md,
     paddingVertical: spacing.md,
   },
-  texts: { flex: 1 },
+  // A tag that would leave the texts less than this wraps below them.
+  texts: { flexGrow: 1, flexBasis: '58%' },
   finishedTitle: { textDecorationLine: 'line-through' },
-  tags: { alignItems: 'flex-end', gap: spacing.xs, maxWidth: '45%' },
+  tags: { alignItems: 'flex-end', gap: spacing.xs },
 });

@@ -16,11 +16,11 @@ import { useFormat } from '../../hooks/useFormat';
 import { useAppSelector } from '../../store/hooks';
 import { selectTasks } from '../../store/taskSelectors';
 
-type Props = { today: string; onAddTask: () => void };
+type Props = { today: string };
 
 const FILTERS = ['open', 'finished'] as const;
 
-export function ListView({ today, onAddTask }: Props): ReactNode {
+export function ListView({ today }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatDay, formatDuration } = useFormat();
   const allTasks = useAppSelector(selectTasks);
@@ -68,7 +68,6 @@ export function ListView({ today, onAddTask }: Props): ReactNode {
           illustration={showsOpenTasks ? NotebookImage : BasketImage}
           title={t(`planner.empty.${filter}.title`)}
           message={t(`planner.empty.${filter}.message`)}
-          action={showsOpenTasks ? { label: t('planner.planTask'), onPress: onAddTask } : undefined}
         />
       }
     />

@@ -59,7 +59,7 @@ export function PlannerScreen({ route: { params } }: Props): ReactNode {
           onAddTask={openTaskForm}
         />
       ) : (
-        <ListView today={today} onAddTask={openTaskForm} />
+        <ListView today={today} />
       )}
       <FloatingButton
         label={t('planner.addButton')}
