@@ -3,6 +3,7 @@ import escapeRegExp from 'lodash/escapeRegExp';
 import type { AnalyticsResponse } from '../../src/api/generated';
 import { Account } from '../support/Account';
 import { expect, test } from '../support/fixtures';
+import { getToday } from '../support/getToday';
 import type { Phone } from '../support/Phone';
 import { scrollToTop } from '../support/scrollToTop';
 
@@ -65,7 +66,7 @@ test('water, rain and frost recommendations', async ({ phone, capture }) => {
     const response = await route.fetch();
     const json: AnalyticsResponse = await response.json();
     const forecast = {
-      date: new Date().toLocaleDateString('en-CA', { timeZone: 'Europe/Paris' }),
+      date: getToday(),
       plotId: json.areaByPlot[0]!.plotId,
       plotNames: ['Kitchen garden', 'Raised beds'],
     };

@@ -7,6 +7,7 @@ import {
 } from '../../tests/weatherFactories';
 import { Account } from '../support/Account';
 import { expect, test } from '../support/fixtures';
+import { getToday } from '../support/getToday';
 
 async function createPlannedAccount(today: string) {
   const account = await Account.signUp();
@@ -32,7 +33,7 @@ async function createPlannedAccount(today: string) {
 
 test('planner', async ({ phone, capture }) => {
   const { t } = phone;
-  const today = new Date().toLocaleDateString('en-CA', { timeZone: 'Europe/Paris' });
+  const today = getToday();
   const { account, garden, tunnel } = await createPlannedAccount(today);
   const advice = [buildRainAdvice(today, garden.id), buildFrostAdvice(today, tunnel.id)];
   const json = buildAdviceResponse(advice, new Date().toISOString());

@@ -1,14 +1,11 @@
 import type { Task } from '../../src/domain/records';
 import { Account } from '../support/Account';
 import { expect, test } from '../support/fixtures';
+import { getToday } from '../support/getToday';
 import type { Phone } from '../support/Phone';
 
 async function listTasks(account: Account) {
   return (await account.getJson<{ items: Task[] }>('/tasks')).items;
-}
-
-function getToday(timeZone = 'Europe/Paris') {
-  return new Date().toLocaleDateString('en-CA', { timeZone });
 }
 
 async function openPlanner(phone: Phone, account: Account) {

@@ -1,15 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildErrorResponse } from '../../../tests/FakeApi';
+import { fillField } from '../../../tests/fillField';
 import { pressControl } from '../../../tests/pressControl';
 import { renderApp } from '../../../tests/renderApp';
 
 const CODE_BUTTON = 'E-mail me a code instead';
-
-async function fillField(label: string, text: string) {
-  const field = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(field, text));
-}
 
 async function openSignIn({ hasPassword = true, email = ' grower@example.com ' } = {}) {
   const app = await renderApp({ isSignedIn: false, profile: { hasPassword } });

@@ -2,14 +2,11 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildPlot, buildTask } from '../../../tests/factories';
 import { buildErrorResponse } from '../../../tests/FakeApi';
+import { fillField } from '../../../tests/fillField';
 import { openPlanner } from '../../../tests/openPlanner';
 import { pickDateTime } from '../../../tests/pickDateTime';
 import { pressControl } from '../../../tests/pressControl';
 import type { AppOptions } from '../../../tests/renderApp';
-
-async function fillField(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
 
 async function startTask(options?: AppOptions) {
   const app = await openPlanner(options);
