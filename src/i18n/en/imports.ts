@@ -3,6 +3,7 @@ export const imports = {
   rowCount_other: '{{number}} rows',
   harvestCount_one: '{{number}} harvest',
   harvestCount_other: '{{number}} harvests',
+  showMore: 'Show {{number}} more',
   chooseAnotherFile: 'Choose another file',
   pickFailed: 'This file could not be opened. Try again, or choose another.',
   start: {

@@ -5,6 +5,7 @@ export const imports: typeof english = {
   rowCount_other: '{{number}} lignes',
   harvestCount_one: '{{number}} récolte',
   harvestCount_other: '{{number}} récoltes',
+  showMore: 'En voir {{number}} de plus',
   chooseAnotherFile: 'Choisir un autre fichier',
   pickFailed: 'Ce fichier n’a pas pu être ouvert. Réessayez ou choisissez-en un autre.',
   start: {

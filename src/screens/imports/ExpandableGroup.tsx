@@ -23,7 +23,7 @@ export function ExpandableGroup({ minCount, children }: Props): ReactNode {
       {isTruncated && (
         <Button
           variant="plain"
-          label={t('common.showMore', { number: Math.min(hiddenCount, PAGE_SIZE) })}
+          label={t('imports.showMore', { number: Math.min(hiddenCount, PAGE_SIZE) })}
           onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
         />
       )}

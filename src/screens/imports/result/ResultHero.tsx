@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,7 +8,6 @@ import type { ImportResult } from '../../../api/generated';
 import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
 import { PrimaryGradient } from '../../../components/PrimaryGradient';
-import { joinDetails } from '../../../domain/text';
 import { useFormat } from '../../../hooks/useFormat';
 import { radii, spacing } from '../../../theme/tokens';
 import { useImportFormat } from '../useImportFormat';
@@ -20,7 +20,7 @@ export function ResultHero({ fileName, result }: Props): ReactNode {
   const { buildPluralValues, formatImportedCount, formatPeriod } = useImportFormat();
   const { importedCount, pendingCount, skippedCount, errorCount, totals } = result;
 
-  function getTexts(): [headline: string, details: string] {
+  function describeResult(): [headline: string, details: string] {
     if (pendingCount > 0) {
       const rowCount = importedCount + pendingCount + skippedCount + errorCount;
       return [t('imports.rowCount', buildPluralValues(rowCount)), t('imports.review.pendingHint')];
@@ -29,14 +29,14 @@ export function ResultHero({ fileName, result }: Props): ReactNode {
       return [t('imports.review.nothingNew'), t('imports.review.nothingNewHint')];
     return [
       formatImportedCount(result),
-      joinDetails([
+      compact([
         totals.harvestKg > 0 && formatQuantity(totals.harvestKg, 'kg'),
         formatPeriod(totals),
-      ]),
+      ]).join('\n'),
     ];
   }
 
-  const [headline, details] = getTexts();
+  const [headline, details] = describeResult();
   return (
     <>
       <PrimaryGradient style={styles.hero}>

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import type { ImportSummary } from '../../../api/generated';
 import { Button } from '../../../components/Button';
-import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
 import { joinDetails } from '../../../domain/text';
 import { useFormat } from '../../../hooks/useFormat';
@@ -28,7 +27,7 @@ export function ImportHistoryRow({ summary }: Props): ReactNode {
   return (
     <>
       <ListRow
-        leading={<IconTile icon="document-text-outline" tone="primary" />}
+        icon="document-text-outline"
         title={summary.fileName}
         subtitle={`${totals}\n${importDate}`}
         trailing={
