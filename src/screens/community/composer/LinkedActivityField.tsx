@@ -9,7 +9,7 @@ import { Field } from '../../../components/form/Field';
 import { buildActivityPreview } from '../../../domain/feed';
 import type { PostFormValues } from '../../../domain/postForm';
 import { useAppSelector } from '../../../store/hooks';
-import { selectActivities, selectActivitiesById } from '../../../store/recordSelectors';
+import { selectActivities, selectActivityById } from '../../../store/recordSelectors';
 
 type Props = { control: Control<PostFormValues> };
 
@@ -17,7 +17,7 @@ export function LinkedActivityField({ control }: Props): ReactNode {
   const { t } = useTranslation();
   const { field } = useController({ control, name: 'activityId' });
   const hasActivities = useAppSelector((state) => selectActivities(state).length > 0);
-  const activity = useAppSelector((state) => selectActivitiesById(state)[field.value ?? '']);
+  const activity = useAppSelector((state) => selectActivityById(state, field.value ?? ''));
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   if (!hasActivities) return null;
 

@@ -26,9 +26,9 @@ import { useClock } from '../../../hooks/useClock';
 import { useIsSuspended } from '../../../hooks/useIsSuspended';
 import { useRecordCommands } from '../../../hooks/useRecordCommands';
 import { describeError } from '../../../i18n/describeError';
-import { useAppSelector } from '../../../store/hooks';
+import { useAppSelector, useAppStore } from '../../../store/hooks';
 import { selectRejectedMutations } from '../../../store/queueSlice';
-import { selectActivitiesById } from '../../../store/recordSelectors';
+import { selectActivityById } from '../../../store/recordSelectors';
 import { selectUser } from '../../../store/sessionSlice';
 import { spacing } from '../../../theme/tokens';
 
@@ -53,7 +53,7 @@ export function PostForm({
   const { saveChanges } = useRecordCommands();
   const isSuspended = useIsSuspended();
   const { regionCode } = useAppSelector(selectUser);
-  const activitiesById = useAppSelector(selectActivitiesById);
+  const store = useAppStore();
   const rejected = useAppSelector(selectRejectedMutations).find(({ id }) => id === fixedMutationId);
   const rejectedPost = rejected?.kind === 'post' ? rejected.record : undefined;
   const defaultGroupId = groupId ?? joinedGroups.find(({ key }) => key === regionCode)?.id;
@@ -78,7 +78,7 @@ export function PostForm({
         ...content,
         id: rejectedPost?.id ?? randomUUID(),
         createdAt: getNow().toISOString(),
-        activityId: activitiesById[activityId ?? '']?.id ?? null,
+        activityId: selectActivityById(store.getState(), activityId ?? '')?.id ?? null,
         groups: joinedGroups.filter(({ id }) => groupIds.includes(id)),
       };
       if (!(await saveChanges([{ kind: 'post', record }], fixedMutationId))) return false;

@@ -10,7 +10,7 @@ import { buildActivityPreview } from '../../../domain/feed';
 import type { QueuedPost } from '../../../domain/records';
 import { useShowToast } from '../../../hooks/useShowToast';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { selectActivitiesById } from '../../../store/recordSelectors';
+import { selectActivityById } from '../../../store/recordSelectors';
 import { selectUser } from '../../../store/sessionSlice';
 import { discardQueuedPost } from '../../../sync/postCommands';
 
@@ -21,7 +21,7 @@ export function QueuedPostCard({ post }: Props): ReactNode {
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
   const user = useAppSelector(selectUser);
-  const activity = useAppSelector((state) => selectActivitiesById(state)[post.activityId ?? '']);
+  const activity = useAppSelector((state) => selectActivityById(state, post.activityId ?? ''));
   const [isConfirming, setIsConfirming] = useState(false);
 
   function discardPost(): void {
