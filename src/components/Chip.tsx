@@ -17,7 +17,8 @@ type Props = Pick<AccessibilityProps, 'aria-label'> & {
   trailingIcon?: Glyph;
 };
 
-const MAX_WIDTH = 260;
+/** Holds the longest region name in large text, and fits a small phone. */
+const MAX_WIDTH = 320;
 
 export function Chip({
   label,
@@ -41,7 +42,7 @@ export function Chip({
     >
       {icon && <Icon name={icon} size={18} color={color} />}
       {image}
-      <AppText variant="label" color={color} numberOfLines={2} style={styles.label}>
+      <AppText variant="label" color={color} numberOfLines={1} style={styles.label}>
         {label}
       </AppText>
       {trailingIcon && <Icon name={trailingIcon} size={16} color={color} />}
@@ -53,11 +54,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
   chip: {
     minHeight: sizes.touchTarget,
     maxWidth: MAX_WIDTH,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm - 2,
     paddingHorizontal: spacing.lg - 2,
-    paddingVertical: spacing.xs,
     borderRadius: radii.pill,
     borderWidth: 1,
     borderColor: colors.chipBorder,

@@ -28,7 +28,7 @@ export function calculateActivityTotals(activities: Activity[]): ActivityTotals 
   return { ...totals, costEur: costCents / 100 };
 }
 
-export type CropHarvest = {
+type CropHarvest = {
   cropId: string;
   weightKg: number;
   itemCount: number;

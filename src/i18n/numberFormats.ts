@@ -77,7 +77,9 @@ export function createNumberFormats(
         ? formats.formatMeasure(weightKg * 1000, 'g', 1)
         : formats.formatMeasure(weightKg, 'kg', getFractionDigits(weightKg, 'kg')),
     formatCountedWeight: (itemCount, totalWeightKg) =>
-      `${formats.formatNumber(itemCount)} × ${formats.formatWeight(totalWeightKg / itemCount)}`,
+      [formats.formatNumber(itemCount), '×', formats.formatWeight(totalWeightKg / itemCount)].join(
+        NO_BREAK_SPACE,
+      ),
     formatArea: (areaM2) =>
       getAreaUnit(areaM2, system) === 'ha'
         ? formats.formatMeasure(areaM2 / M2_PER_HECTARE, 'ha')

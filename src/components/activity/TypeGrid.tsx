@@ -1,5 +1,4 @@
 import chunk from 'lodash/chunk';
-import maxBy from 'lodash/maxBy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -20,7 +19,6 @@ export function TypeGrid({ value, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { tones } = useTheme();
-  const getLabel = (type: ActivityType): string => t(`common.activityTypes.${type}`);
   const selectedStyle = value && {
     backgroundColor: tones[value].background,
     borderColor: tones[value].foreground,
@@ -37,13 +35,7 @@ export function TypeGrid({ value, onChange }: Props): ReactNode {
               role="radio"
               aria-checked={type === value}
               onPress={() => onChange(type)}
-              style={[
-                styles.tile,
-                type === maxBy(types, (item) => getLabel(item).length)
-                  ? styles.widestTile
-                  : styles.flexibleTile,
-                type === value && selectedStyle,
-              ]}
+              style={[styles.tile, type === value && selectedStyle]}
             >
               <ActivityIcon type={type} size={26} />
               <AppText
@@ -51,8 +43,10 @@ export function TypeGrid({ value, onChange }: Props): ReactNode {
                 tone={type === value ? type : undefined}
                 numberOfLines={1}
                 adjustsFontSizeToFit
+                align="center"
+                style={styles.label}
               >
-                {getLabel(type)}
+                {t(`common.activityTypes.${type}`)}
               </AppText>
             </Touchable>
           ))}
@@ -66,6 +60,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   grid: { gap: spacing.sm },
   row: { flexDirection: 'row', gap: spacing.sm },
   tile: {
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: 68,
     alignItems: 'center',
     justifyContent: 'center',
@@ -77,7 +73,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.cardBorder,
     backgroundColor: colors.card,
   },
-  // With large text, the longest label of a row takes width from the other two tiles.
-  widestTile: { minWidth: '31.8%', paddingHorizontal: spacing.sm - 2 },
-  flexibleTile: { flex: 1 },
+  // Wider than every label, so tiles are equal until large text makes one label need more.
+  label: { minWidth: 84 },
 }));

@@ -9,13 +9,21 @@ const tunnel = buildPlot({ name: 'Tunnel', crops: ['tomato', 'carrot'], createdA
 const field = buildPlot({ name: 'Lower field', areaM2: 300, createdAt: '2026-01-02' });
 
 describe('saving', () => {
-  it('opens the Logbook after a new activity', async () => {
+  it('sends a new activity to the server', async () => {
     const app = await openNewActivity();
     await app.fillField('Quantity', '4.2');
 
     const activity = await app.saveActivity();
 
     expect(activity).toMatchObject({ type: 'harvest', crop: 'tomato', quantity: 4.2, unit: 'kg' });
+  });
+
+  it('opens the Logbook after a new activity', async () => {
+    const app = await openNewActivity();
+    await app.fillField('Quantity', '4.2');
+
+    await app.saveActivity();
+
     expect(screen.getByRole('tab', { name: 'Logbook' })).toBeSelected();
   });
 

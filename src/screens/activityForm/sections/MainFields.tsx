@@ -55,6 +55,7 @@ export const MainFields = memo(function MainFields({
         allowsWholePlot={!rules.requiresCrop}
         onChange={(cropId) => changeSelection({ crop: cropId })}
       />
+      {type === 'sowing' && <RotationHint control={control} history={history} />}
       {restriction && <HarvestRestrictionBanner restriction={restriction} />}
       {rules.hasProduct && (
         <ProductField control={control} history={history} onChange={changeProduct} />
@@ -72,7 +73,6 @@ export const MainFields = memo(function MainFields({
         )
       )}
       {type === 'watering' && !stored && <RainHint control={control} />}
-      {type === 'sowing' && <RotationHint control={control} history={history} />}
       {hasTreatmentDetails(type, stored) && (
         <TreatmentDetails
           control={control}
