@@ -95,9 +95,8 @@ export function useActivityForm(
       history,
       async validateValues() {
         const values = getValues();
-        const { data } = await createFormSchema(values, environment, getNow()).safeParseAsync(
-          values,
-        );
+        const schema = createFormSchema(values, environment, getNow());
+        const { data } = await schema.safeParseAsync(values);
         // handleSubmit renders every field twice, which would delay a valid entry for no change.
         if (!data) await form.handleSubmit(noop)();
         return data;

@@ -87,8 +87,11 @@ export function ActivityList({ activities, filter, scrollTarget, header }: Props
       const index = items.findIndex((item) => getItemKey(item) === scrollTarget.activityId);
       // scrollToIndex renders the list five times, and the row under the first heading needs none.
       if (index === 1) listRef.current?.scrollToTop({ animated: false });
-      if (index > 1) void listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
-    }, [scrollTarget, isLoaded, items]),
+      if (index <= 1) return;
+      void listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
+      // The page keeps its size, and the list its position, if the target is then deleted.
+      setPage({ filter, size: pageSize });
+    }, [scrollTarget, isLoaded, items, filter, pageSize]),
   );
 
   const renderItem = useCallback(

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useRecordSummary } from './useRecordSummary';
-import { ActivityIcon } from '../../components/activity/ActivityIcon';
+import { ActivityTile } from '../../components/activity/ActivityTile';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -41,9 +41,7 @@ export function NotSavedCard({ mutation, onDiscard }: Props): ReactNode {
     <Card style={styles.card}>
       <View style={styles.heading}>
         {kind === 'activity' ? (
-          <IconTile tone={record.type}>
-            <ActivityIcon type={record.type} />
-          </IconTile>
+          <ActivityTile type={record.type} />
         ) : (
           <IconTile tone="primary" icon={KIND_ICONS[kind]} />
         )}
