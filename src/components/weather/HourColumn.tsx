@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,7 +18,12 @@ type Props = {
   showsPrecipitation?: boolean;
 };
 
-export function HourColumn({ hour, color, isMuted, showsPrecipitation }: Props): ReactNode {
+export const HourColumn = memo(function HourColumn({
+  hour,
+  color,
+  isMuted,
+  showsPrecipitation,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const { formatPattern, formatTime, locale } = useFormat();
   const { formatDegrees, formatPrecipitation } = useWeatherFormat();
@@ -54,7 +59,7 @@ export function HourColumn({ hour, color, isMuted, showsPrecipitation }: Props):
       ) : null}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   column: { alignItems: 'center', gap: spacing.xs / 2 },

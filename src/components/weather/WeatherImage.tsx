@@ -1,4 +1,4 @@
-import { createElement, type FC, type ReactNode } from 'react';
+import { createElement, memo, type FC, type ReactNode } from 'react';
 import type { SvgProps } from 'react-native-svg';
 
 import CloudImage from '../../../assets/illustrations/cloud.svg';
@@ -42,7 +42,11 @@ const IMAGES: Record<WeatherCondition, { day: FC<SvgProps>; night?: FC<SvgProps>
 
 const MUTED_OPACITY = 0.5;
 
-export function WeatherImage({ period, size, isMuted = false }: Props): ReactNode {
+export const WeatherImage = memo(function WeatherImage({
+  period,
+  size,
+  isMuted = false,
+}: Props): ReactNode {
   const { day, night = day } = IMAGES[period.condition];
   return createElement(period.symbol?.endsWith('_night') ? night : day, {
     width: size,
@@ -50,4 +54,4 @@ export function WeatherImage({ period, size, isMuted = false }: Props): ReactNod
     opacity: isMuted ? MUTED_OPACITY : 1,
     'aria-hidden': true,
   });
-}
+});

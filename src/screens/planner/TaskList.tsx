@@ -19,6 +19,9 @@ import { spacing } from '../../theme/tokens';
 
 type Props = { items: ListItem[]; today: string; header: ReactNode; emptyState: ReactNode };
 
+/** FlashList's default on iOS and Android. A change of view renders every row within it. */
+const DRAW_DISTANCE = 250;
+
 export function TaskList({ items, today, header, emptyState }: Props): ReactNode {
   const navigation = useNavigation();
   const padding = useContentPadding({ hasFloatingButton: true });
@@ -57,6 +60,7 @@ export function TaskList({ items, today, header, emptyState }: Props): ReactNode
         data={items}
         renderItem={renderItem}
         keyExtractor={(item) => (item.kind === 'heading' ? item.title : item.task.id)}
+        drawDistance={DRAW_DISTANCE}
         getItemType={(item) => item.kind}
         // The default would scroll to follow a row whose task has just been finished or postponed.
         maintainVisibleContentPosition={{ disabled: true }}

@@ -52,6 +52,7 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     flex: 1,
     alignItems: 'center',
     gap: 2,
+    paddingHorizontal: spacing.xs,
     paddingVertical: spacing.md,
     borderRadius: radii.field,
     borderWidth: 1,
