@@ -9,9 +9,8 @@ import { useCropCatalog } from '../../hooks/useCropCatalog';
 import { useFormat } from '../../hooks/useFormat';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { radii, spacing } from '../../theme/tokens';
-import { ActivityIcon } from '../activity/ActivityIcon';
+import { ActivityTile } from '../activity/ActivityTile';
 import { AppText } from '../AppText';
-import { IconTile } from '../IconTile';
 import { PhotoGallery } from '../photos/PhotoGallery';
 
 type Props = { activity: PublicActivity; distanceKm?: number | null; showsNoteAndPhotos?: boolean };
@@ -32,9 +31,7 @@ export function ActivitySummary({
   return (
     <View style={styles.summary}>
       <View style={styles.row}>
-        <IconTile tone={type}>
-          <ActivityIcon type={type} />
-        </IconTile>
+        <ActivityTile type={type} />
         <View style={styles.texts}>
           <View style={styles.titleRow}>
             <AppText variant="bodyStrong" style={styles.title}>

@@ -64,5 +64,5 @@ export function ModerationScreen({ route }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  sections: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  sections: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });

@@ -1,8 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActivityIcon } from '../../../components/activity/ActivityIcon';
-import { IconTile } from '../../../components/IconTile';
+import { ActivityTile } from '../../../components/activity/ActivityTile';
 import { OptionSheet } from '../../../components/pickers/OptionSheet';
 import { joinDetails } from '../../../domain/text';
 import { useCropCatalog } from '../../../hooks/useCropCatalog';
@@ -32,11 +31,7 @@ export function ActivitySheet({ onSelect, onClose }: Props): ReactNode {
             variety,
             quantity !== null && unit && format.formatQuantity(quantity, unit),
           ]),
-          image: (
-            <IconTile tone={type}>
-              <ActivityIcon type={type} />
-            </IconTile>
-          ),
+          image: <ActivityTile type={type} />,
         })),
     [activities, format, getCropName, t],
   );
