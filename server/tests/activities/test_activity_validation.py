@@ -38,6 +38,7 @@ parametrize_invalid_fields = pytest.mark.parametrize(
         ({"at": "2026-07-14T09:40:00"}, {"at": "timezone_aware"}),
         ({"at": "0001-01-01T00:00:00+14:00"}, {"at": "greater_than_equal"}),
         ({"at": "20260714"}, {"at": "value_error"}),
+        ({"at": "-1.0e-3"}, {"at": "value_error"}),
         ({"at": 2026}, {"at": "value_error"}),
         ({"lat": 48.1}, {"lat": "incomplete_coordinate"}),
     ],

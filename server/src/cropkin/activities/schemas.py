@@ -10,6 +10,7 @@ from cropkin.core import limits
 from cropkin.core.dates import CalendarDate
 from cropkin.core.pagination import PageQuery
 from cropkin.core.schemas import (
+    NUMBER_ONLY,
     JsonDecimal,
     Label,
     Latitude,
@@ -33,6 +34,8 @@ def validate_not_future(at: datetime) -> datetime:
 
 PastTimestamp = Annotated[Timestamp, AfterValidator(validate_not_future)]
 OptionalLabel = Annotated[Label | None, AfterValidator(lambda label: label or None)]
+ItemCount = Annotated[int, Field(ge=1, le=limits.MAX_NUMBER), NUMBER_ONLY]
+PreHarvestDays = Annotated[int, Field(ge=0, le=limits.MAX_PRE_HARVEST_INTERVAL_DAYS), NUMBER_ONLY]
 
 
 class CostLine(Schema):
@@ -45,9 +48,7 @@ class TreatmentFields(Schema):
     target: OptionalLabel = None
     treated_area_m2: Quantity | None = None
     growth_stage: OptionalLabel = None
-    pre_harvest_interval_days: int | None = Field(
-        default=None, ge=0, le=limits.MAX_PRE_HARVEST_INTERVAL_DAYS
-    )
+    pre_harvest_interval_days: PreHarvestDays | None = None
 
 
 class Treatment(Schema):
@@ -67,7 +68,7 @@ class OptionalActivityFields(Schema):
     variety: OptionalLabel = None
     quantity: Quantity | None = None
     unit: QuantityUnit | None = None
-    item_count: int | None = Field(default=None, ge=1, le=limits.MAX_NUMBER)
+    item_count: ItemCount | None = None
     labor_min: Minutes = 0
     costs: list[CostLine] = Field(default=[], max_length=limits.MAX_COST_LINES)
     product: OptionalLabel = None

@@ -7,7 +7,16 @@ from cropkin.community.models import PlaceKind
 from cropkin.community.schemas import PublicActivity, PublicUser
 from cropkin.core import limits
 from cropkin.core.pagination import PageQuery
-from cropkin.core.schemas import Coordinate, Latitude, Longitude, Name, Schema, constrain_text
+from cropkin.core.schemas import (
+    Coordinate,
+    Latitude,
+    Longitude,
+    Name,
+    QueryLatitude,
+    QueryLongitude,
+    Schema,
+    constrain_text,
+)
 
 OpeningNote = Annotated[
     Annotated[str, constrain_text(max_length=limits.MAX_OPENING_NOTE_LENGTH)] | None,
@@ -16,7 +25,8 @@ OpeningNote = Annotated[
 
 
 class NearbyQuery(PageQuery, Coordinate):
-    pass
+    lat: QueryLatitude
+    lng: QueryLongitude
 
 
 class NearbyActivity(PublicActivity):

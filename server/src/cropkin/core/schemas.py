@@ -1,5 +1,6 @@
 """The base class and field types shared by all request and response bodies."""
 
+import re
 from datetime import UTC, date, datetime
 from decimal import Decimal
 from typing import Annotated
@@ -15,7 +16,7 @@ from pydantic import (
     StringConstraints,
     WithJsonSchema,
 )
-from pydantic_core import to_jsonable_python
+from pydantic_core import PydanticCustomError, to_jsonable_python
 
 from cropkin.core import limits
 
@@ -53,9 +54,16 @@ def constrain_text(*, min_length: int = 0, max_length: int) -> StringConstraints
 
 def reject_unix_time(value: object) -> object:
     """Pydantic reads a number, or text such as "20260714", as seconds since 1970."""
-    if isinstance(value, date) or (isinstance(value, str) and value.count("-") >= 2):
+    if isinstance(value, date) or (isinstance(value, str) and re.match(r"\d{4}-", value)):
         return value
     raise ValueError("expected RFC 3339 text that starts with YYYY-MM-DD")
+
+
+def reject_text_and_booleans(value: object) -> object:
+    """Pydantic reads true as the number 1, and "1_5" as 15."""
+    if isinstance(value, str | bool):
+        raise PydanticCustomError("number_type", "expected a JSON number, not text or a boolean")
+    return value
 
 
 Name = Annotated[str, constrain_text(min_length=1, max_length=limits.MAX_NAME_LENGTH)]
@@ -68,6 +76,8 @@ SMALLEST_DEGREES = 1e-50
 # Pydantic writes a Decimal as a JSON string by default; the API uses JSON numbers.
 _AS_FLOAT = PlainSerializer(float, return_type=float, when_used="json")
 _AS_NUMBER = WithJsonSchema({"type": "number"})
+# The last annotation of every number in a request body. A query parameter is text, and omits it.
+NUMBER_ONLY = BeforeValidator(reject_text_and_booleans)
 
 JsonDecimal = Annotated[Decimal, _AS_FLOAT, _AS_NUMBER]
 Money = Annotated[
@@ -77,6 +87,7 @@ Money = Annotated[
     AfterValidator(lambda value: round(value, 2)),
     _AS_FLOAT,
     _AS_NUMBER,
+    NUMBER_ONLY,
 ]
 Quantity = Annotated[
     Decimal,
@@ -84,9 +95,11 @@ Quantity = Annotated[
     AfterValidator(lambda value: value.quantize(SMALLEST_QUANTITY)),
     _AS_FLOAT,
     _AS_NUMBER,
+    NUMBER_ONLY,
 ]
-Minutes = Annotated[int, Field(ge=0, le=limits.MAX_NUMBER)]
-Year = Annotated[int, Field(ge=limits.MIN_YEAR, le=limits.MAX_YEAR)]
+Minutes = Annotated[int, Field(ge=0, le=limits.MAX_NUMBER), NUMBER_ONLY]
+QueryYear = Annotated[int, Field(ge=limits.MIN_YEAR, le=limits.MAX_YEAR)]
+Year = Annotated[QueryYear, NUMBER_ONLY]
 Timestamp = Annotated[
     AwareDatetime,
     Field(
@@ -98,8 +111,10 @@ Timestamp = Annotated[
 ]
 # The square of a much smaller angle underflows, which PostgreSQL treats as an error.
 _FLUSH_TO_ZERO = AfterValidator(lambda value: value if abs(value) >= SMALLEST_DEGREES else 0.0)
-Latitude = Annotated[float, Field(ge=-90, le=90), _FLUSH_TO_ZERO]
-Longitude = Annotated[float, Field(ge=-180, le=180), _FLUSH_TO_ZERO]
+QueryLatitude = Annotated[float, Field(ge=-90, le=90), _FLUSH_TO_ZERO]
+QueryLongitude = Annotated[float, Field(ge=-180, le=180), _FLUSH_TO_ZERO]
+Latitude = Annotated[QueryLatitude, NUMBER_ONLY]
+Longitude = Annotated[QueryLongitude, NUMBER_ONLY]
 
 
 class Coordinate(Schema):

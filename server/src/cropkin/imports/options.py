@@ -3,7 +3,7 @@
 from collections.abc import Mapping
 from dataclasses import dataclass
 from enum import StrEnum, auto
-from typing import Self
+from typing import Annotated, Self
 from uuid import UUID
 
 from pydantic import Field, field_validator, model_validator
@@ -13,7 +13,7 @@ from cropkin.activities.models import ActivityType
 from cropkin.activities.schemas import OptionalLabel
 from cropkin.core import limits
 from cropkin.core.dates import CalendarDate
-from cropkin.core.schemas import Name, Quantity, Schema, Year
+from cropkin.core.schemas import NUMBER_ONLY, Name, Quantity, Schema, Year
 
 
 class ImportField(StrEnum):
@@ -101,7 +101,7 @@ class LaborUnit(StrEnum):
 
 
 class ColumnChoice(Schema):
-    index: int = Field(ge=0, lt=limits.MAX_IMPORT_COLUMNS)
+    index: Annotated[int, Field(ge=0, lt=limits.MAX_IMPORT_COLUMNS), NUMBER_ONLY]
     field: ImportField | None = Field(description="null ignores the column.")
 
 

@@ -7,10 +7,11 @@ from pydantic import MISSING, Field
 from cropkin.activities.models import ActivityType
 from cropkin.core import limits
 from cropkin.core.dates import CalendarDate
-from cropkin.core.schemas import Minutes, Name, Note, Schema, constrain_text
+from cropkin.core.schemas import NUMBER_ONLY, Minutes, Name, Note, Schema, constrain_text
 from cropkin.planner.models import TaskStatus
 
 TaskTitle = Annotated[str, constrain_text(min_length=1, max_length=limits.MAX_LABEL_LENGTH)]
+RepeatDays = Annotated[int, Field(ge=1, le=limits.MAX_REPEAT_DAYS), NUMBER_ONLY]
 
 
 class OptionalTaskFields(Schema):
@@ -20,7 +21,7 @@ class OptionalTaskFields(Schema):
     activity_type: ActivityType | None = None
     crop: Name | None = None
     note: Note = ""
-    repeat_every_days: int | None = Field(default=None, ge=1, le=limits.MAX_REPEAT_DAYS)
+    repeat_every_days: RepeatDays | None = None
     activity_id: UUID | None = None
 
 

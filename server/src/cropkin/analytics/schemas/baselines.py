@@ -1,18 +1,19 @@
+from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field
 
 from cropkin.core import limits
-from cropkin.core.schemas import JsonDecimal, Money, Schema
+from cropkin.core.schemas import NUMBER_ONLY, JsonDecimal, Money, Schema
+
+WaterBaseline = Annotated[JsonDecimal, Field(ge=0, le=limits.MAX_NUMBER), NUMBER_ONLY]
 
 
 class BaselineUpdate(Schema):
     """Replaces both baselines. A null or absent field restores its default."""
 
     conventional_cost_per_kg_eur: Money | None = None
-    conventional_water_l_per_m2: JsonDecimal | None = Field(
-        default=None, ge=0, le=limits.MAX_NUMBER
-    )
+    conventional_water_l_per_m2: WaterBaseline | None = None
 
 
 class BaselineResponse(Schema):

@@ -14,11 +14,11 @@ from cropkin.analytics.schemas.peers import Comparison
 from cropkin.analytics.schemas.practices import PracticeComparison, Practices
 from cropkin.analytics.schemas.prediction import Prediction, SeasonYield, YieldChange
 from cropkin.analytics.schemas.recommendations import Recommendation
-from cropkin.core.schemas import JsonDecimal, Schema, Year
+from cropkin.core.schemas import JsonDecimal, QueryYear, Schema
 
 
 class AnalyticsQuery(Schema):
-    season: Year | None = None
+    season: QueryYear | None = None
     plot_id: UUID | None = None
 
 
