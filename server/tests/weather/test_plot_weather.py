@@ -1,8 +1,10 @@
 import asyncio
+from datetime import timedelta
 
 import pytest
 from httpx import ASGITransport
 
+from cropkin.weather import locationforecast_client
 from cropkin.weather.cache import claim_fetch, get_grid_cell
 from dev.fake_weather_client import FakeWeatherClient
 from tests.factories import Grower
@@ -216,3 +218,22 @@ async def test_the_advice_list_fetches_its_missing_forecasts_concurrently(grower
     services.weather_client = BarrierWeatherClient()
 
     assert len(await grower.list_items("/weather/advice")) == 2
+
+
+async def test_the_advice_list_of_many_cells_stays_within_the_throttle(
+    grower, services, weather_client, monkeypatch
+):
+    services.weather_client = None
+    plots = [await grower.create_plot(centroid={"lat": lat, "lng": -2}) for lat in range(30, 42)]
+    monkeypatch.setattr(locationforecast_client, "MAX_THROTTLE_DELAY", timedelta(seconds=1.2))
+
+    class ThrottledWeatherClient(FakeWeatherClient):
+        async def fetch_forecast(self, cell, *, last_modified):
+            await weather_client.throttle_request()
+            return await super().fetch_forecast(cell, last_modified=last_modified)
+
+    services.weather_client = ThrottledWeatherClient()
+
+    await grower.list_items("/weather/advice")
+
+    assert {(await get_weather(grower, plot))["status"] for plot in plots} == {"ok"}

@@ -1,4 +1,3 @@
-import asyncio
 from collections.abc import Awaitable, Callable, Iterable
 from datetime import UTC, datetime
 from typing import Annotated
@@ -34,9 +33,7 @@ async def create_cell_refresher(
     async def refresh_cells(cells: Iterable[GridCell]) -> None:
         """End the request's transaction, so that it holds no connection during the fetches."""
         await session.commit()
-        await asyncio.gather(
-            *(refresher.refresh_cell(cell, client=services.weather_client) for cell in cells)
-        )
+        await refresher.refresh_cells(cells, client=services.weather_client)
 
     return refresh_cells
 

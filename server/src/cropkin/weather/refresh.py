@@ -1,5 +1,6 @@
 import asyncio
 import logging
+from collections.abc import Iterable
 from weakref import WeakValueDictionary
 
 from cropkin.core.database import SessionFactory
@@ -7,6 +8,9 @@ from cropkin.weather.cache import claim_fetch, store_failure, store_update
 from cropkin.weather.client import GridCell, WeatherClient, WeatherSourceError
 
 logger = logging.getLogger(__name__)
+
+# The client refuses a fetch that its throttle would delay for long, so only a few are queued.
+MAX_CONCURRENT_FETCHES = 5
 
 
 class ForecastRefresher:
@@ -35,3 +39,14 @@ class ForecastRefresher:
             else:
                 async with self.session_factory.begin() as session:
                     await store_update(session, cell=cell, update=update)
+
+    async def refresh_cells(
+        self, cells: Iterable[GridCell], *, client: WeatherClient | None
+    ) -> None:
+        semaphore = asyncio.Semaphore(MAX_CONCURRENT_FETCHES)
+
+        async def refresh_with_semaphore(cell: GridCell) -> None:
+            async with semaphore:
+                await self.refresh_cell(cell, client=client)
+
+        await asyncio.gather(*map(refresh_with_semaphore, cells))
