@@ -18,3 +18,11 @@ def test_a_lost_connection_ends_the_job(settings):
 
     with pytest.raises(OperationalError), isolate_failure("step"), engine.connect() as connection:
         connection.execute(text("SELECT pg_terminate_backend(pg_backend_pid())"))
+
+
+def test_a_refused_connection_ends_the_job(tmp_path):
+    # As a host, the empty tmp_path is a socket directory without a server.
+    engine = create_engine(parse_database_url(f"postgresql:///cropkin?host={tmp_path}"))
+
+    with pytest.raises(OperationalError), isolate_failure("step"):
+        engine.connect()
