@@ -10,11 +10,12 @@ from dev.settings import SERVER_DIRECTORY
 
 # As a host, the empty tmp_path is a socket directory without a server.
 @pytest.mark.parametrize("url_template", ["postgresql:///cropkin?host={}", "malformed"])
-def test_unusable_database_url_gives_one_line_and_exit_code_1(tmp_path, url_template):
+@pytest.mark.parametrize("command", ["dev.serve --prepare-only", "benchmarks", "benchmarks.load"])
+def test_unusable_database_url_gives_one_line_and_exit_code_1(tmp_path, command, url_template):
     environment = os.environ | {"DATABASE_URL": url_template.format(tmp_path)}
 
     process = subprocess.run(
-        [sys.executable, "-m", "dev.serve", "--prepare-only"],
+        [sys.executable, "-m", *command.split()],
         cwd=SERVER_DIRECTORY,
         env=environment,
         capture_output=True,
