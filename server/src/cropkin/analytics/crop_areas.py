@@ -1,10 +1,7 @@
 """The areas of one crop: those in use, and those that the grower can set."""
 
 from cropkin.analytics.plantings import Planting, filter_counted_in_area
-from cropkin.analytics.schemas.responses import (
-    CropPlotArea,
-    PlotSeason,
-)
+from cropkin.analytics.schemas.responses import CropPlotArea, PlotSeason
 
 
 def build_crop_plot_areas(plantings: list[Planting]) -> list[CropPlotArea]:

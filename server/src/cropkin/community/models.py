@@ -57,7 +57,7 @@ class Post(AuthoredContent):
         Index(None, "author_id", "created_at", "id"),
         Index(None, "group_ids", postgresql_using="gin"),
         Index(None, "status", "status_changed_at", "id"),
-        # The shares of an area are spread over the whole table. This index lists them without it.
+        # Covering, because the posts of one area are spread over the whole table.
         Index(
             None,
             "lat",

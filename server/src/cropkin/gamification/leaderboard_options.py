@@ -2,9 +2,7 @@
 
 from datetime import datetime
 
-from sqlalchemy import (
-    select,
-)
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from cropkin.accounts.models import User
@@ -13,10 +11,7 @@ from cropkin.catalog.schemas import Language
 from cropkin.catalog.service import load_crops, load_regions
 from cropkin.gamification.leaderboards import get_current_month_start
 from cropkin.gamification.models import LeaderboardEntry, LeaderboardMonth
-from cropkin.gamification.schemas import (
-    Board,
-    LeaderboardOptions,
-)
+from cropkin.gamification.schemas import Board, LeaderboardOptions
 
 LISTED_MONTH_COUNT = 12
 

@@ -13,7 +13,9 @@ from cropkin.notifications.kinds import NotificationKind, SuspensionChanged
 from cropkin.notifications.service import send_notification
 
 
-async def notify_user(session: AsyncSession, *, user_id: UUID, is_suspended: bool) -> None:
+async def notify_suspension_change(
+    session: AsyncSession, *, user_id: UUID, is_suspended: bool
+) -> None:
     content = SuspensionChanged(kind=NotificationKind.SUSPENSION_CHANGED, is_suspended=is_suspended)
     await send_notification(session, recipient_id=user_id, content=content)
 
@@ -24,13 +26,13 @@ async def suspend_user(session: AsyncSession, *, moderator_id: UUID, user_id: UU
     await get_active_user(session, user_id=user_id)
     statement = insert(Suspension).values(user_id=user_id).on_conflict_do_nothing()
     if await session.scalar(statement.returning(Suspension.user_id)):
-        await notify_user(session, user_id=user_id, is_suspended=True)
+        await notify_suspension_change(session, user_id=user_id, is_suspended=True)
 
 
 async def lift_suspension(session: AsyncSession, *, user_id: UUID) -> None:
     statement = delete(Suspension).where(Suspension.user_id == user_id)
     if await session.scalar(statement.returning(Suspension.user_id)):
-        await notify_user(session, user_id=user_id, is_suspended=False)
+        await notify_suspension_change(session, user_id=user_id, is_suspended=False)
 
 
 async def list_suspended_users(session: AsyncSession, *, query: PageQuery) -> Page[PublicUser]:
