@@ -24,3 +24,15 @@ it('repeats a notice that was interrupted at once', () => {
 it('repeats an interrupted error', () => {
   expect(interruptToast('error', 2_000)).toBe('First');
 });
+
+it('keeps a toast that has not rendered yet when the previous one expires', () => {
+  const { result } = renderHook(useToastQueue);
+  act(() => result.current.showToast({ message: 'First' }));
+
+  act(() => {
+    result.current.showToast({ message: 'Second' });
+    jest.runOnlyPendingTimers();
+  });
+
+  expect(result.current.toast?.message).toBe('Second');
+});

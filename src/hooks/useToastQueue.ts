@@ -35,7 +35,11 @@ export function useToastQueue(): ToastQueue {
     const endedNotice = isConfirmation(content) ? seenNotice.current : undefined;
     setQueue((current) => enqueueToast(current, content).filter((item) => item !== endedNotice));
   }, []);
-  const dismissToast = useCallback(() => setQueue((current) => current.slice(1)), []);
+  // The queue's first toast can already be a newer one, which has not rendered yet.
+  const dismissToast = useCallback(
+    () => setQueue((current) => current.filter((item) => item !== toast)),
+    [toast],
+  );
 
   useEffect(() => {
     if (!toast) return undefined;
