@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import sum from 'lodash/sum';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -17,7 +16,7 @@ export function ProfileButton(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { displayName } = useAppSelector(selectUser);
-  const count = sum(Object.values(useReportedCounts().counts));
+  const count = useReportedCounts().totalCount;
 
   return (
     <Touchable

@@ -13,7 +13,7 @@ import {
 } from '../api/generated';
 import { useAppDispatch } from '../store/hooks';
 
-export type Decision = Exclude<ModerationAction, 'reopen'>;
+type Decision = Exclude<ModerationAction, 'reopen'>;
 
 type Content = PostResponse | CommentResponse | ModeratedPlace | NearbyPlace;
 

@@ -1,3 +1,5 @@
+import sum from 'lodash/sum';
+
 import { api } from '../api/generated';
 import { useActionListener, useAppSelector } from '../store/hooks';
 import { selectUser } from '../store/sessionSlice';
@@ -7,7 +9,11 @@ export const CONTENT_KINDS = ['post', 'comment', 'place'] as const;
 
 export type ContentKind = (typeof CONTENT_KINDS)[number];
 
-type ReportedCounts = { counts: Record<ContentKind, number>; refetch(): unknown };
+type ReportedCounts = {
+  counts: Record<ContentKind, number>;
+  totalCount: number;
+  refetch(): unknown;
+};
 
 /** No live event tells of another moderator's decision to keep content. */
 const POLLING_INTERVAL_MS = 60_000;
@@ -15,15 +21,18 @@ const POLLING_INTERVAL_MS = 60_000;
 /** The length of each moderation queue: 0 while unknown, and for a user who is not a moderator. */
 export function useReportedCounts(): ReportedCounts {
   const { isModerator } = useAppSelector(selectUser);
-  const { currentData, refetch } = api.useCountReportedContentQuery(undefined, {
+  const { currentData, refetch: refetchQuery } = api.useCountReportedContentQuery(undefined, {
     skip: !isModerator,
     refetchOnMountOrArgChange: true,
     pollingInterval: POLLING_INTERVAL_MS,
     skipPollingIfUnfocused: true,
   });
 
+  // RTK Query throws when a skipped query is refetched.
+  const refetch = (): unknown => isModerator && refetchQuery();
+
   useActionListener(liveEventReceived, ({ kind }) => {
-    if (isModerator && kind === 'notification') void refetch();
+    if (kind === 'notification') void refetch();
   });
 
   const counts = {
@@ -31,5 +40,5 @@ export function useReportedCounts(): ReportedCounts {
     comment: currentData?.reportedCommentCount ?? 0,
     place: currentData?.reportedPlaceCount ?? 0,
   };
-  return { counts, refetch };
+  return { counts, totalCount: sum(Object.values(counts)), refetch };
 }

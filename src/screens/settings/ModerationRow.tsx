@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import sum from 'lodash/sum';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,7 +11,7 @@ import { useReportedCounts } from '../../hooks/useReportedCounts';
 export function ModerationRow(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const count = sum(Object.values(useReportedCounts().counts));
+  const count = useReportedCounts().totalCount;
 
   return (
     <ListRow
