@@ -1,6 +1,7 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 
 import { buildPlot } from './factories';
+import { fillField } from './fillField';
 import { pressControl } from './pressControl';
 import { renderApp, type AppOptions } from './renderApp';
 
@@ -19,8 +20,7 @@ export async function renderFormApp(options: AppOptions = {}) {
     pressControl,
     /** Resolves to the bodies of the create requests. */
     waitForActivities,
-    fillField: (label: string, text: string) =>
-      act(async () => fireEvent.changeText(screen.getByLabelText(label), text)),
+    fillField,
     async saveActivity() {
       await pressControl('Save');
       return (await waitForActivities(1))[0];
