@@ -1,4 +1,6 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { addDays } from 'date-fns/addDays';
+import memoize from 'lodash/memoize';
 
 import { formatTimestampBound } from './activityDays';
 import type { CropCatalog } from './cropCatalog';
@@ -27,8 +29,6 @@ export const EMPTY_FILTER: ActivityFilter = {
 /** What a query is matched against, besides the activity's own text fields. */
 export type SearchContext = { catalog: CropCatalog; plotsById: Record<string, Plot> };
 
-type ActivityPredicate = (activity: Activity) => boolean;
-
 export function isFilterActive(filter: ActivityFilter): boolean {
   const { types, plotIds, cropIds, dateRange, query } = filter;
   return (
@@ -37,72 +37,52 @@ export function isFilterActive(filter: ActivityFilter): boolean {
   );
 }
 
-/** Crops and plots repeat across activities, so each distinct one is matched once. */
-function createWordPredicate(
-  word: string,
-  { catalog, plotsById }: SearchContext,
-): ActivityPredicate {
-  const plotIds = new Set(
-    Object.values(plotsById)
-      .filter(({ name }) => normalizeName(name).includes(word))
-      .map(({ id }) => id),
-  );
-  const cropMatches = new Map<string, boolean>();
-
-  function matchCrop(cropId: string): boolean {
-    let isMatch = cropMatches.get(cropId);
-    if (isMatch === undefined) {
-      isMatch = catalog.getSearchTerms(cropId).some((term) => term.includes(word));
-      cropMatches.set(cropId, isMatch);
-    }
-    return isMatch;
-  }
-
-  return (activity) =>
-    (activity.crop !== null && matchCrop(activity.crop)) ||
-    plotIds.has(activity.plotId) ||
-    getSearchText(activity).includes(word);
-}
-
 /** Records are immutable, so an entry stays valid for the lifetime of its key. */
-const searchTextCache = new WeakMap<Activity, string>();
+const typedTextCache = new WeakMap<Activity, string>();
 
-function getSearchText(activity: Activity): string {
+function getTypedText(activity: Activity): string {
   const { variety, product, note } = activity;
   if (!variety && !product && !note) return '';
-  let searchText = searchTextCache.get(activity);
-  if (searchText === undefined) {
-    searchText = normalizeName([variety, product, note].join(' '));
-    searchTextCache.set(activity, searchText);
+  let text = typedTextCache.get(activity);
+  if (text === undefined) {
+    text = normalizeName([variety, product, note].join(' '));
+    typedTextCache.set(activity, text);
   }
-  return searchText;
+  return text;
 }
 
-/** Normalizes the texts of `activities` ahead of the first query, which then costs no more than others. */
-export function cacheSearchTexts(activities: Activity[]): void {
-  activities.forEach(getSearchText);
-}
+/** Returns the normalized text of each activity. It is memoized, so a keystroke only compares. */
+export const buildSearchIndex = weakMapMemoize(
+  (activities: Activity[], catalog: CropCatalog, plotsById: Record<string, Plot>): string[] => {
+    const getCropText = memoize((cropId: string) => catalog.getSearchTerms(cropId).join(' '));
+    const getPlotText = memoize((plotId: string) => normalizeName(plotsById[plotId]?.name ?? ''));
+    return activities.map((activity) => {
+      const { crop, plotId } = activity;
+      return [crop && getCropText(crop), getPlotText(plotId), getTypedText(activity)].join(' ');
+    });
+  },
+);
 
 export function filterActivities(
   activities: Activity[],
   filter: ActivityFilter,
-  context: SearchContext,
+  { catalog, plotsById }: SearchContext,
 ): Activity[] {
   if (!isFilterActive(filter)) return activities;
 
   const { types, plotIds, cropIds, dateRange, query } = filter;
   const startBound = dateRange.startDate && formatTimestampBound(dateRange.startDate);
   const endBound = dateRange.endDate && formatTimestampBound(addDays(dateRange.endDate, 1));
-  let matches = activities.filter(
-    ({ type, plotId, crop, at }) =>
+  const words = normalizeName(query).split(' ').filter(Boolean);
+  const searchIndex = words.length > 0 && buildSearchIndex(activities, catalog, plotsById);
+
+  return activities.filter(
+    ({ type, plotId, crop, at }, index) =>
       (types.length === 0 || types.includes(type)) &&
       (plotIds.length === 0 || plotIds.includes(plotId)) &&
       (cropIds.length === 0 || (crop !== null && cropIds.includes(crop))) &&
       (!startBound || at >= startBound) &&
-      (!endBound || at < endBound),
+      (!endBound || at < endBound) &&
+      (!searchIndex || words.every((word) => searchIndex[index]?.includes(word))),
   );
-  for (const word of normalizeName(query).split(' ').filter(Boolean)) {
-    matches = matches.filter(createWordPredicate(word, context));
-  }
-  return matches;
 }

@@ -17,7 +17,7 @@ import { Screen } from '../../components/Screen';
 import { SyncBanners } from '../../components/SyncBanners';
 import { ToastSlot } from '../../components/ToastSlot';
 import {
-  cacheSearchTexts,
+  buildSearchIndex,
   EMPTY_FILTER,
   filterActivities,
   isFilterActive,
@@ -52,10 +52,10 @@ export function LogbookScreen({ route }: Props): ReactNode {
 
   useEffect(() => {
     if (!isSearchOpen) return undefined;
-    // The timer lets the search box mount first, so the cache fills while the keyboard opens.
-    const timer = setTimeout(() => cacheSearchTexts(activities));
+    // The timer lets the search box mount first, so the index is built while the keyboard opens.
+    const timer = setTimeout(() => buildSearchIndex(activities, catalog, plotsById));
     return () => clearTimeout(timer);
-  }, [isSearchOpen, activities]);
+  }, [isSearchOpen, activities, catalog, plotsById]);
 
   function clearFilter(): void {
     setFilter(EMPTY_FILTER);
