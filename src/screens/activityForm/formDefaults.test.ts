@@ -79,7 +79,7 @@ it('clears the variety and price of the previous crop', () => {
   expect(values).toMatchObject({ variety: '', salePrice: '' });
 });
 
-it('defaults a watering to the whole plot, in litres', () => {
+it('defaults a watering to the whole plot, in liters', () => {
   const values = applySelection(tomatoHarvest, { type: 'watering' }, environment);
 
   expect(values).toMatchObject({ crop: null, unit: 'L' });

@@ -161,6 +161,17 @@ describe('a harvest during a pre-harvest interval', () => {
     expect(await screen.findByText(/^No potato harvest before 25 July/)).toBeOnTheScreen();
   });
 
+  it('gets the warning of a treatment whose delete is undone while the form is open', async () => {
+    const { pressControl } = await renderFormApp({ plots: [plot], activities: [earlierTreatment] });
+    await pressControl(/Treatment · Kitchen garden/);
+    await pressControl('Delete');
+    await pressControl('Add activity');
+
+    await pressControl('Undo');
+
+    expect(await screen.findByText(/^No potato harvest before 25 July/)).toBeOnTheScreen();
+  });
+
   it('needs no second confirmation when its quantity is edited', async () => {
     const harvest = buildActivity(plot, { crop: 'potato' });
     const { api, fillField, pressControl } = await renderFormApp({

@@ -1,10 +1,10 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 
 import type { Activity } from '../../domain/records';
-import { useActionListener, useAppStore } from '../../store/hooks';
+import { useAppStore } from '../../store/hooks';
+import { selectPendingMutations } from '../../store/queueSlice';
 import { selectActivities } from '../../store/recordSelectors';
-import { tablesStored } from '../../store/snapshotSlice';
 
 function listTreatments(activities: Activity[]): Activity[] {
   return activities.filter(({ treatment }) => treatment);
@@ -16,11 +16,22 @@ export function useActivityHistory(): { history: Activity[]; refreshHistory(): v
   const [history, setHistory] = useState(() => selectActivities(store.getState()));
   const refreshHistory = useCallback(() => setHistory(selectActivities(store.getState())), [store]);
 
-  // A treatment that arrives from another device must raise the harvest warning at once.
-  useActionListener(tablesStored, () => {
+  const refreshTreatments = useEffectEvent(() => {
     const treatments = listTreatments(selectActivities(store.getState()));
     if (!shallowEqual(treatments, listTreatments(history))) refreshHistory();
   });
+
+  // A treatment that a sync brings, or an undo restores, must raise the harvest warning at once.
+  useEffect(
+    () =>
+      store.startListening({
+        predicate: (_action, state, previous) =>
+          state.snapshot.tables !== previous.snapshot.tables ||
+          selectPendingMutations(state).length < selectPendingMutations(previous).length,
+        effect: () => refreshTreatments(),
+      }),
+    [store],
+  );
 
   return { history, refreshHistory };
 }

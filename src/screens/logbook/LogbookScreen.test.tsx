@@ -110,6 +110,16 @@ it('filters by a date preset', async () => {
   expect(listRows()).toEqual([TOMATO_ROW, WATERING_ROW]);
 });
 
+it('moves a date preset to the next day', async () => {
+  const { applyFilter } = await openLogbook();
+  await applyFilter('Dates', 'Today', 'radio');
+
+  jest.setSystemTime(new Date('2026-07-15T07:00'));
+  await act(() => jest.advanceTimersByTimeAsync(60_000));
+
+  expect(screen.getByText('No matching activity')).toBeOnTheScreen();
+});
+
 it('includes the whole day of a picked end date', async () => {
   const { pressButton } = await openLogbook();
   await pressButton('Dates');
@@ -219,18 +229,36 @@ it.each([
   await waitFor(() => expect(listRows()).toHaveLength(rowCount));
 });
 
-it('scrolls to an activity saved with a date beyond the first page', async () => {
-  const { pressButton, user } = await openLogbook({
-    activities: Array.from({ length: 150 }, () => buildActivity(tunnel)),
+describe('an activity saved with a date beyond the first page', () => {
+  const BACKDATED_ROW = 'Harvest · Tunnel · 18:00';
+
+  async function saveBackdatedActivity() {
+    const { pressButton, user } = await openLogbook({
+      activities: [
+        ...Array.from({ length: 150 }, () => buildActivity(tunnel)),
+        buildActivity(tunnel, { at: '2026-06-30T10:00:00Z' }),
+      ],
+    });
+    await pressButton('Add activity');
+    await user.paste(screen.getByLabelText('Quantity'), '3');
+    await user.press(screen.getByRole('button', { name: /^When/ }));
+    pickDateTime(new Date('2026-06-30T18:00'));
+    await pressButton('Save');
+  }
+
+  it('is scrolled to', async () => {
+    await saveBackdatedActivity();
+
+    expect(await screen.findByText(BACKDATED_ROW)).toBeOnTheScreen();
   });
-  await pressButton('Add activity');
-  await user.paste(screen.getByLabelText('Quantity'), '3');
-  await user.press(screen.getByRole('button', { name: /^When/ }));
-  pickDateTime(new Date('2026-06-30T18:00'));
 
-  await pressButton('Save');
+  it('leaves its day on screen when it is deleted', async () => {
+    await saveBackdatedActivity();
 
-  expect(await screen.findByRole('heading', { name: 'Tuesday 30 June' })).toBeOnTheScreen();
+    await deleteRow(BACKDATED_ROW);
+
+    expect(screen.getByRole('heading', { name: 'Tuesday 30 June' })).toBeOnTheScreen();
+  });
 });
 
 describe('opened from a plot', () => {

@@ -1,11 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
+import { parseISO } from 'date-fns/parseISO';
 import { useEffect, useState, type Dispatch, type SetStateAction } from 'react';
 
 import { EMPTY_FILTER, type ActivityFilter } from '../../domain/activityFilters';
+import { buildPresetRange } from '../../domain/dateRanges';
+import { useToday } from '../../hooks/useToday';
 
 export type LogbookParams = { plotId?: string; crop?: string } | undefined;
 
-/** Holds the filter. Route `params` that name a plot or a crop replace it once. */
+/**
+ * Holds the filter. Route `params` that name a plot or a crop replace it once, and a date preset
+ * follows the current date.
+ */
 export function useLogbookFilter(
   params: LogbookParams,
 ): [ActivityFilter, Dispatch<SetStateAction<ActivityFilter>>] {
@@ -17,6 +23,14 @@ export function useLogbookFilter(
   if ((plotId || crop) && params !== appliedParams) {
     setAppliedParams(params);
     setFilter({ ...EMPTY_FILTER, plotIds: plotId ? [plotId] : [], cropIds: crop ? [crop] : [] });
+  }
+
+  const today = useToday();
+  const [presetDate, setPresetDate] = useState(today);
+  if (today !== presetDate) {
+    const { preset } = filter.dateRange;
+    setPresetDate(today);
+    if (preset) setFilter({ ...filter, dateRange: buildPresetRange(preset, parseISO(today)) });
   }
 
   useEffect(() => {
