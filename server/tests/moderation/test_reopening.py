@@ -22,6 +22,19 @@ async def test_undoing_a_hide_keeps_earlier_reports_dismissed(moderator, reporte
     assert (await moderator.get_post(reported_post))["status"] == "visible"
 
 
+async def test_undoing_a_restore_keeps_earlier_reports_dismissed(
+    create_grower, moderator, reported_post
+):
+    await moderator.moderate_post(reported_post, "restore")
+    for _ in range(3):
+        await (await create_grower()).report_post(reported_post)
+    await moderator.moderate_post(reported_post, "restore")
+
+    await moderator.moderate_post(reported_post, "reopen")
+
+    assert [len(item["reports"]) for item in await moderator.list_items("/moderation")] == [3]
+
+
 async def test_undoing_a_hide_deletes_its_notification(grower, moderator, reported_post):
     await moderator.moderate_post(reported_post, "hide")
 

@@ -178,7 +178,7 @@ class Report(Base):
     place_id: Mapped[UUID | None] = mapped_column(ForeignKey(Place.id, ondelete="CASCADE"))
     reason: Mapped[str]
     created_at: Mapped[datetime] = mapped_column(server_default=func.now())
-    is_dismissed: Mapped[bool] = mapped_column(default=False)
+    dismissed_at: Mapped[datetime | None]
 
 
 class Suspension(Base):

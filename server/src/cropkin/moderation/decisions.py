@@ -33,12 +33,19 @@ def set_status(content: AuthoredContent, status: ContentStatus) -> None:
     content.status, content.status_changed_at = status, datetime.now(UTC)
 
 
-async def set_reports_dismissed(
-    session: AsyncSession, content: AuthoredContent, *, is_dismissed: bool
+async def replace_dismissal_time(
+    session: AsyncSession,
+    content: AuthoredContent,
+    *,
+    old_time: datetime | None,
+    new_time: datetime | None,
 ) -> None:
+    """Update the reports of content whose dismissed_at is old_time. None means undismissed."""
     id_column = REPORT_TARGETS[type(content)].id_column
     await session.execute(
-        update(Report).where(id_column == content.id).values(is_dismissed=is_dismissed)
+        update(Report)
+        .where(id_column == content.id, Report.dismissed_at == old_time)
+        .values(dismissed_at=new_time)
     )
 
 
@@ -49,12 +56,15 @@ async def apply_action(
         case ModerationAction.HIDE:
             set_status(content, ContentStatus.HIDDEN)
         case ModerationAction.RESTORE:
-            await set_reports_dismissed(session, content, is_dismissed=True)
             set_status(content, ContentStatus.VISIBLE)
+            await replace_dismissal_time(
+                session, content, old_time=None, new_time=content.status_changed_at
+            )
         case ModerationAction.REOPEN:
-            # Only a restore dismisses reports, so undoing a hide leaves them as they are.
-            if content.status is ContentStatus.VISIBLE:
-                await set_reports_dismissed(session, content, is_dismissed=False)
+            # This matches only the reports that the last decision dismissed.
+            await replace_dismissal_time(
+                session, content, old_time=content.status_changed_at, new_time=None
+            )
             set_status(content, ContentStatus.VISIBLE)
             await apply_report_threshold(session, content)
 

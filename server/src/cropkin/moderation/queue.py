@@ -65,7 +65,7 @@ async def fetch_moderation_details(
         .join(Report, REPORT_TARGETS[model].id_column == model.id)
         .where(
             model.id.in_(list(details)),
-            ~Report.is_dismissed | (model.status == ContentStatus.HIDDEN),
+            Report.dismissed_at.is_(None) | (model.status == ContentStatus.HIDDEN),
         )
         .order_by(Report.created_at)
     )

@@ -46,7 +46,7 @@ async def apply_report_threshold(session: AsyncSession, content: AuthoredContent
     target = REPORT_TARGETS[type(content)]
     reported_at = await session.scalar(
         select(Report.created_at)
-        .where(target.id_column == content.id, ~Report.is_dismissed)
+        .where(target.id_column == content.id, Report.dismissed_at.is_(None))
         .order_by(Report.created_at)
         .offset(target.threshold - 1)
         .limit(1)
