@@ -8,14 +8,16 @@ from cropkin.catalog.schemas import Language
 from cropkin.catalog.service import build_crop_index, normalize_name
 from cropkin.core import limits
 from cropkin.imports import dates, headers, vocabulary
-from cropkin.imports.numbers import MAX_AMOUNT_LENGTH, list_readings
+from cropkin.imports.numbers import list_values
 from cropkin.imports.options import ImportField, ImportUnit
 from cropkin.imports.rows import Row
+from cropkin.imports.total_columns import find_redundant_indexes
 
 SAMPLE_SEARCH_COUNT = 200
 # An earlier value, such as 1h30 or 0:45, is more likely a duration.
 EARLIEST_WORK_TIME = time(4)
 AREA_RATE = re.compile(r"/ ?(?:ha|m[2²]|acre)$", re.IGNORECASE)
+FULL_DATE = re.compile(r"\d{1,4}([-/.])\d{1,2}\1\d")
 
 # The first column of a field is its primary one. Only DATE, QUANTITY and LABOR can have more.
 ColumnIndexes = dict[ImportField, list[int]]
@@ -46,8 +48,8 @@ def is_same_weight(rows: Sequence[Row], *, pound_index: int, ounce_index: int) -
     comparisons = [
         abs(pounds * vocabulary.OUNCES_PER_POUND - ounces) < 1
         for row in rows[:SAMPLE_SEARCH_COUNT]
-        for pounds in list_readings(str(row.get_cell(pound_index))[:MAX_AMOUNT_LENGTH]).values()
-        for ounces in list_readings(str(row.get_cell(ounce_index))[:MAX_AMOUNT_LENGTH]).values()
+        for pounds in list_values(str(row.get_cell(pound_index)))
+        for ounces in list_values(str(row.get_cell(ounce_index)))
     ]
     return comparisons.count(True) > comparisons.count(False)
 
@@ -119,11 +121,23 @@ def build_column_key(field: ImportField, header: str) -> tuple[object, ...]:
     return (field,)
 
 
+def match_column(header: str, samples: Sequence[str]) -> headers.HeaderMatch | None:
+    """A "Harvested" column holds either quantities or dates."""
+    words = set(headers.split_header(header)) - vocabulary.HEADER_STOP_WORDS
+    is_harvest_header = words and words <= vocabulary.HARVEST_WORDS
+    if is_harvest_header and samples and is_majority(samples, FULL_DATE.match):
+        return headers.match_header("harvested on")
+    return headers.match_header(header)
+
+
 def guess_column_indexes(header_texts: Sequence[str], rows: Sequence[Row]) -> ColumnIndexes:
+    redundant_indexes = find_redundant_indexes(header_texts, rows[:SAMPLE_SEARCH_COUNT])
     matches = [
         (match.rank, index, match.field)
         for index, header in enumerate(header_texts)
-        if (match := headers.match_header(header)) and not is_unspecified_dose(header, rows)
+        if index not in redundant_indexes
+        and (match := match_column(header, list_samples(rows, index)))
+        and not is_unspecified_dose(header, rows)
     ]
     indexes: ColumnIndexes = {}
     column_keys = set()

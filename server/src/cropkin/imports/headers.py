@@ -44,7 +44,7 @@ class HeaderMatch(NamedTuple):
 
 def split_header(header: str) -> list[str]:
     keyword = normalize_keyword(header[: limits.MAX_LABEL_LENGTH])
-    return HEADER_WORD.findall(ELIDED_ARTICLE.sub("", keyword))
+    return HEADER_WORD.findall(ELIDED_ARTICLE.sub("", keyword).replace("m-2", "m2"))
 
 
 def find_header_unit(header: str, units_by_keyword: Mapping[str, ValueT]) -> ValueT | None:
@@ -53,7 +53,9 @@ def find_header_unit(header: str, units_by_keyword: Mapping[str, ValueT]) -> Val
 
 
 def is_rate_header(header: str) -> bool:
-    return not vocabulary.RATE_WORDS.isdisjoint(split_header(header))
+    """An area unit also marks a rate: "t ha-1"."""
+    words = set(split_header(header))
+    return bool(words & vocabulary.RATE_WORDS or words & vocabulary.M2_BY_AREA_KEYWORD.keys())
 
 
 def find_quantity_unit(header: str) -> ImportUnit | None:
@@ -113,7 +115,8 @@ def match_header(header: str) -> HeaderMatch | None:
     is_amount = field in (ImportField.QUANTITY, ImportField.COST, ImportField.LABOR)
     if is_amount and is_rate_header(header):
         return None
-    if field is ImportField.QUANTITY and CURRENCY_WORDS.intersection(split_header(header)):
+    has_currency = not CURRENCY_WORDS.isdisjoint(split_header(header))
+    if has_currency and field in (ImportField.QUANTITY, ImportField.LABOR):
         return None
     if field is ImportField.QUANTITY and unit in vocabulary.METRIC_CONVERSIONS:
         # A measured quantity is preferred to a count, and pounds to their remainder in ounces.

@@ -47,6 +47,11 @@ def list_readings(number_text: str) -> Mapping[DecimalSeparator, Decimal]:
     return readings
 
 
+def list_values(text: str) -> list[Decimal]:
+    """Return [] when text is not a bare number."""
+    return list(list_readings(text[:MAX_AMOUNT_LENGTH]).values())
+
+
 def split_amount(keyword: str) -> list[tuple[str, str]]:
     """Return the one or two (number, unit) pairs of keyword, or [] when it is not an amount."""
     match = AMOUNT.fullmatch(keyword) if len(keyword) <= MAX_AMOUNT_LENGTH else None

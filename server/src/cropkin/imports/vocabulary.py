@@ -31,12 +31,14 @@ def build_keyword_index(keywords_by_value: dict[ValueT, str]) -> dict[str, Value
 # Where two columns match one field, the earlier name wins.
 FIELDS_BY_HEADER = build_keyword_index(
     {
-        ImportField.DATE: "date, datetime, timestamp, horodateur, day, jour, when, harvested on",
+        ImportField.DATE: "date, datetime, timestamp, horodateur, day, jour, when, harvested on, "
+        "first harvest, first harvest date, premiere recolte, debut recolte, date debut recolte",
         ImportField.TIME: "time, start time, heure, heure debut",
         ImportField.TYPE: "activity type, type activite, type intervention, activity, activite, "
         "type, operation, intervention, action, task, tache",
         ImportField.PLOT: "plot, parcelle, field, champ, bed, planche, garden, jardin, potager, "
-        "location, emplacement, lieu",
+        "location, emplacement, lieu, ilot, plot number, bed number, n parcelle, no parcelle, "
+        "numero parcelle, n planche, no planche, numero planche",
         ImportField.PLOT_AREA: "plot area, field area, surface parcelle",
         ImportField.CROP: "crop, culture, vegetable, legume, crop type, type culture, type legume, "
         "veg, veggie, plant, plante, species, espece, produce, fruit, item",
@@ -51,7 +53,8 @@ FIELDS_BY_HEADER = build_keyword_index(
         ImportField.COST: "cost, cout, expense, depense, frais",
         ImportField.COST_LABEL: "cost label, libelle cout",
         ImportField.SALE_PRICE: "sale price, selling price, prix vente, price, prix",
-        ImportField.PRODUCT: "product, produit, fertilizer, fertiliser, engrais, intrant",
+        ImportField.PRODUCT: "product, produit, produit commercial, nom commercial, fertilizer, "
+        "fertiliser, engrais, intrant",
         ImportField.COMPOST: "compost or manure, compost ou fumier",
         ImportField.AUTHORIZATION_NUMBER: "authorization number, authorisation number, amm, "
         "n amm, no amm, numero amm, numero autorisation",
@@ -59,7 +62,8 @@ FIELDS_BY_HEADER = build_keyword_index(
         ImportField.TREATED_AREA: "treated area, surface traitee",
         ImportField.GROWTH_STAGE: "growth stage, stade, stade bbch, stade culture, bbch",
         ImportField.PRE_HARVEST_INTERVAL: "pre harvest interval, delai avant recolte, phi, dar",
-        ImportField.NOTE: "note, comment, commentaire, remark, remarque, observation, description",
+        ImportField.NOTE: "note, comment, commentaire, remark, remarque, observation, obs, "
+        "description",
         ImportField.ACTIVITY_ID: "cropkin id, identifiant cropkin",
     }
 )
@@ -70,8 +74,9 @@ WEIGHT_WORDS = {"weight", "weights", "poids", "wt", "pesee"}
 DOSE_WORDS = {"dose", "doses", "dosage"}
 NUMBER_WORDS = {"number", "no", "nombre", "nb", "nbre"}
 HEADER_STOP_WORDS = {"d", "de", "du", "des", "l", "la", "le", "en", "of", "the", "in"}
-HEADER_QUALIFIERS = {"name", "nom", "total", "totale", "net", "picked"}
-HEADER_QUALIFIERS |= {"harvest", "harvested", "recolte", "recoltee", "recoltes", "recoltees"}
+TOTAL_WORDS = {"total", "totale"}
+HARVEST_WORDS = {"harvest", "harvested", "picked", "recolte", "recoltee", "recoltes", "recoltees"}
+HEADER_QUALIFIERS = {"name", "nom", "net", "ht", "ttc"} | TOTAL_WORDS | HARVEST_WORDS
 RATE_WORDS = {"/", "per", "par", "au"}
 
 TYPES_BY_KEYWORD = build_keyword_index(
@@ -127,6 +132,7 @@ COUNT_UNITS_BY_KEYWORD = {
     keyword: unit for keyword, unit in UNITS_BY_KEYWORD.items() if unit in COUNT_UNITS
 }
 SCALED_UNITS = {"cl": (ImportUnit.MILLILITER, 10), "dl": (ImportUnit.MILLILITER, 100)}
+SCALED_UNITS |= dict.fromkeys(["quintal", "quintaux", "qx"], (ImportUnit.KILOGRAM, 100))
 LABOR_UNITS_BY_KEYWORD = build_keyword_index(
     {
         LaborUnit.MINUTES: "min, mins, mn, m, minute, minutes",
