@@ -80,26 +80,37 @@ test('a second import of the same file adds nothing', async ({ phone }) => {
 });
 
 const FRENCH_CSV = 'date;culture;quantité\r\n25/06/2026;Mâche;1,5\r\n';
+const FRENCH_HARVEST = {
+  at: '2026-06-25T10:00:00Z',
+  crop: 'lambs_lettuce',
+  quantity: 1.5,
+  unit: 'kg',
+};
 
-for (const [encoding, content] of Object.entries({
-  'Windows-1252': Buffer.from(FRENCH_CSV, 'latin1'),
-  'UTF-8 with a BOM': Buffer.from(`\ufeff${FRENCH_CSV}`),
-})) {
-  test(`a French file in ${encoding} is imported`, async ({ phone }) => {
-    const account = await openImportScreen(phone);
-    await pickFile(phone, content);
-    await answerTypeAndPlot(phone);
-    await phone.press('Kilograms', 'radio');
-
-    await phone.press('Import 1 harvest');
-
-    await expect
-      .poll(() => account.listActivities())
-      .toMatchObject([
-        { at: '2026-06-25T10:00:00Z', crop: 'lambs_lettuce', quantity: 1.5, unit: 'kg' },
-      ]);
-  });
+async function importOneHarvestInKilograms(phone: Phone) {
+  await answerTypeAndPlot(phone);
+  await phone.press('Kilograms', 'radio');
+  await phone.press('Import 1 harvest');
 }
+
+test('a French file in Windows-1252 is imported', async ({ phone }) => {
+  const account = await openImportScreen(phone);
+  await pickFile(phone, Buffer.from(FRENCH_CSV, 'latin1'));
+  await phone.press('quantité', 'radio');
+
+  await importOneHarvestInKilograms(phone);
+
+  await expect.poll(() => account.listActivities()).toMatchObject([FRENCH_HARVEST]);
+});
+
+test('a French file in UTF-8 with a BOM is imported', async ({ phone }) => {
+  const account = await openImportScreen(phone);
+  await pickFile(phone, Buffer.from(`\ufeff${FRENCH_CSV}`));
+
+  await importOneHarvestInKilograms(phone);
+
+  await expect.poll(() => account.listActivities()).toMatchObject([FRENCH_HARVEST]);
+});
 
 test('the logbook CSV holds the activities of the current filters', async ({ phone }) => {
   const account = await Account.signUp();

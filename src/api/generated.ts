@@ -2092,6 +2092,7 @@ export type ImportErrorGroup = {
 };
 export type QuestionKind =
   | "sheet_name"
+  | "encoding"
   | "columns"
   | "date_order"
   | "decimal_separator"
@@ -2206,7 +2207,7 @@ export type ImportResult = {
   /** Empty for a text file. */
   sheetNames: string[];
   sheetName: string | null;
-  /** One word in each possible encoding. Empty when the encoding is certain. */
+  /** The answers to the `encoding` question. Empty for ASCII and Unicode. */
   encodingSamples: EncodingSample[];
   columns: ImportColumn[];
   /** Of the rows in importedCount. */

@@ -1,5 +1,6 @@
 import json
 from io import BytesIO
+from zipfile import ZIP_DEFLATED, ZipFile
 
 from openpyxl import Workbook
 
@@ -18,6 +19,16 @@ def build_workbook(**rows_by_sheet_name):
     return buffer.getvalue()
 
 
+def replace_sheet_xml(workbook, old_bytes, new_bytes):
+    buffer = BytesIO()
+    with ZipFile(BytesIO(workbook)) as source, ZipFile(buffer, "w", ZIP_DEFLATED) as target:
+        for name in source.namelist():
+            content = source.read(name)
+            is_sheet = name.endswith("sheet1.xml")
+            target.writestr(name, content.replace(old_bytes, new_bytes) if is_sheet else content)
+    return buffer.getvalue()
+
+
 async def send_file(grower, plot, content, *, type="harvest", dry_run=False, **options):
     """plot and type are the defaults, and None omits them. Like the app, always send options."""
     parts = {
@@ -31,6 +42,11 @@ async def send_file(grower, plot, content, *, type="harvest", dry_run=False, **o
         data={name: value for name, value in parts.items() if value},
         files={"file": ("harvests.csv", content.encode() if isinstance(content, str) else content)},
     )
+
+
+async def post_import_without_options(grower, plot, content, activity_type):
+    parts = {"plotId": plot["id"], "type": activity_type}
+    return await grower.post("/imports", data=parts, files={"file": ("log.csv", content)})
 
 
 async def import_file(grower, plot, content, **options):

@@ -1,17 +1,22 @@
 import pytest
 
-from tests.imports.factories import import_file, preview_file, select_values, send_file
+from tests.imports.factories import (
+    import_file,
+    post_import_without_options,
+    preview_file,
+    select_values,
+    send_file,
+)
 from tests.responses import get_error
 
+CODE_PAGES = ["cp1252", "mac-roman", "cp850"]
 FRENCH_FILE = "date;culture;quantité\r\n25/06/2026;Mâche;1,5\r\n"
 NOTE_FILE = "date;crop;kg;note\n2026-06-25;leek;2;Sold to the café"
 
 
-@pytest.mark.parametrize(
-    "encoding", ["cp1252", "mac-roman", "cp850", "utf-8-sig", "utf-8", "utf-16", "utf-16-le"]
-)
+@pytest.mark.parametrize("encoding", [*CODE_PAGES, "utf-8-sig", "utf-8", "utf-16", "utf-16-le"])
 async def test_reads_a_french_file_in_each_excel_encoding(grower, plot, encoding):
-    await import_file(grower, plot, FRENCH_FILE.encode(encoding), defaultUnit="kg")
+    await post_import_without_options(grower, plot, FRENCH_FILE.encode(encoding), "harvest")
 
     assert select_values(await grower.list_items("/activities"), "at", "crop", "quantity") == [
         ("2026-06-25T10:00:00Z", "lambs_lettuce", 1.5)
@@ -23,9 +28,48 @@ async def test_reads_a_first_accent_at_the_end_of_a_long_file(grower, plot, enco
     ascii_rows = f"2026-06-25;leek;1;{'thin ' * 900}\n" * 50
     content = f"date;crop;kg;note\n{ascii_rows}2026-06-25;Mâche;1;".encode(encoding)
 
-    result = await preview_file(grower, plot, content)
+    result = (await post_import_without_options(grower, plot, content, "harvest")).json()
 
     assert select_values(result["totals"]["crops"], "crop") == [("leek",), ("lambs_lettuce",)]
+
+
+@pytest.mark.parametrize("encoding", CODE_PAGES)
+async def test_a_code_page_requires_an_answer(grower, plot, encoding):
+    response = await send_file(grower, plot, NOTE_FILE.encode(encoding))
+
+    assert get_error(response) == (422, "import_encoding_required")
+
+
+@pytest.mark.parametrize(
+    ("text", "encoding"),
+    [
+        ("date;crop;kg\n25/06/2026;Mâche;1", "mac-roman"),
+        ("DATE;CROP;KG;VARIÉTÉ\n25/06/2026;AIL;1;ROSE", "cp850"),
+        ("date;culture;kg;note\r\n25/06/2026;Pourpier;1,5;marché", "cp1252"),
+    ],
+)
+async def test_a_request_without_options_is_refused_after_a_wrong_guess(
+    grower, plot, text, encoding
+):
+    response = await post_import_without_options(grower, plot, text.encode(encoding), "harvest")
+
+    assert get_error(response) == (422, "import_encoding_required")
+
+
+@pytest.mark.parametrize("note", ["Sold to the café", "20 m²", "5 €"])
+async def test_a_request_without_options_reads_a_windows_note(grower, plot, note):
+    content = f"date;crop;kg;note\n2026-06-25;leek;2;{note}".encode("cp1252")
+
+    await post_import_without_options(grower, plot, content, "harvest")
+
+    assert select_values(await grower.list_items("/activities"), "note") == [(note,)]
+
+
+async def test_an_imported_file_does_not_ask_its_encoding_again(grower, plot):
+    content = NOTE_FILE.encode("cp1252")
+    await import_file(grower, plot, content, encoding="cp1252")
+
+    assert (await preview_file(grower, plot, content))["questions"] == []
 
 
 async def test_lists_a_word_in_each_code_page(grower, plot):

@@ -1,6 +1,4 @@
 from datetime import date, timedelta
-from io import BytesIO
-from zipfile import ZIP_DEFLATED, ZipFile
 
 import pytest
 
@@ -10,6 +8,7 @@ from tests.imports.factories import (
     build_workbook,
     import_file,
     preview_file,
+    replace_sheet_xml,
     select_values,
     send_file,
 )
@@ -30,16 +29,6 @@ LAYOUTS = {
     "dash row": "date,crop,kg\n,,-\n2026-06-25,leek,1.5\n---\n2026-06-26,tomato,2",
     "unit row": "date,crop,weight\n,,(kg)\n2026-06-25,leek,1.5\n2026-06-26,tomato,2",
 }
-
-
-def replace_sheet_xml(workbook, old_bytes, new_bytes):
-    buffer = BytesIO()
-    with ZipFile(BytesIO(workbook)) as source, ZipFile(buffer, "w", ZIP_DEFLATED) as target:
-        for name in source.namelist():
-            content = source.read(name)
-            is_sheet = name.endswith("sheet1.xml")
-            target.writestr(name, content.replace(old_bytes, new_bytes) if is_sheet else content)
-    return buffer.getvalue()
 
 
 @pytest.mark.parametrize("layout", LAYOUTS)

@@ -1,3 +1,4 @@
+from cropkin.accounts.sessions import issue_token
 from cropkin.core.errors import ConflictError
 from cropkin.imports import batch, service
 from cropkin.routers import imports as imports_router
@@ -87,6 +88,18 @@ async def test_decodes_a_percent_encoded_file_name(grower):
 async def test_a_refused_file_counts_toward_the_rate_limit(grower, plot, monkeypatch):
     monkeypatch.setattr(imports_router, "IMPORT_REQUESTS_PER_HOUR", 1)
     await send_file(grower, plot, b"")
+
+    assert get_error(await send_file(grower, plot, HARVESTS)) == (429, "rate_limited")
+
+
+async def test_a_new_session_does_not_reset_the_rate_limit(
+    grower, plot, session_factory, monkeypatch
+):
+    monkeypatch.setattr(imports_router, "IMPORT_REQUESTS_PER_HOUR", 1)
+    await preview_file(grower, plot, HARVESTS)
+
+    async with session_factory.begin() as session:
+        grower.headers["Authorization"] = f"Bearer {issue_token(session, user_id=grower.user.id)}"
 
     assert get_error(await send_file(grower, plot, HARVESTS)) == (429, "rate_limited")
 

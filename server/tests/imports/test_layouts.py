@@ -87,6 +87,27 @@ async def test_reads_the_unit_of_a_number_format(grower, plot):
     assert select_values(result["previewRows"], "quantity", "unit") == [(1.125, "kg"), (300, "g")]
 
 
+@pytest.mark.parametrize(
+    ("coordinate", "number_format", "expected"),
+    [
+        ("C2", '0" bu"', [("unknown_unit",)]),
+        ("D2", '"$"#,##0.00', [("unsupported_currency",)]),
+        ("D2", "[$£-809]#,##0.00", [("unsupported_currency",)]),
+        ("D2", r"#,##0.00\ [$€-40C]", []),
+        ("D2", r'#,##0.00\ "€"', []),
+    ],
+)
+async def test_reports_an_unsupported_unit_in_a_number_format(
+    grower, plot, coordinate, number_format, expected
+):
+    rows = [["date", "crop", "kg", "cost"], ["2026-06-25", "leek", 2, 15]]
+    content = build_formatted_workbook(rows, number_formats=[(coordinate, number_format)])
+
+    result = await preview_file(grower, plot, content)
+
+    assert select_values(result["errors"], "code") == expected
+
+
 async def test_a_remark_beyond_the_last_header_keeps_its_row(grower, plot):
     result = await import_file(grower, plot, "date,crop,kg\n2026-06-25,leek,2,very thin")
 

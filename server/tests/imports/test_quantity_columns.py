@@ -1,12 +1,13 @@
 import pytest
 
-from tests.imports.factories import find_questions, import_file, preview_file, select_values
+from tests.imports.factories import (
+    find_questions,
+    import_file,
+    post_import_without_options,
+    preview_file,
+    select_values,
+)
 from tests.responses import get_error
-
-
-async def post_import_without_options(grower, plot, content, activity_type):
-    parts = {"plotId": plot["id"], "type": activity_type}
-    return await grower.post("/imports", data=parts, files={"file": ("log.csv", content)})
 
 
 @pytest.mark.parametrize("encoding", ["cp1252", "utf-8-sig"])
@@ -33,6 +34,20 @@ async def test_the_unit_of_the_type_is_not_assumed_beside_written_units(grower, 
     response = await post_import_without_options(grower, plot, content, "harvest")
 
     assert get_error(response) == (422, "import_default_unit_required")
+
+
+async def test_the_unit_of_the_type_does_not_replace_an_unknown_header_unit(grower, plot):
+    content = b"date,crop,yield (bushels)\n2026-06-25,apple,65"
+
+    response = await post_import_without_options(grower, plot, content, "harvest")
+
+    assert get_error(response) == (422, "import_default_unit_required")
+
+
+async def test_reads_quintals(grower, plot):
+    result = await preview_file(grower, plot, "Date;Culture;Récolte (quintaux)\n25/07/2026;Blé;65")
+
+    assert result["totals"]["harvestKg"] == 6500
 
 
 async def test_a_count_unit_does_not_apply_to_the_weight_column(grower, plot):

@@ -1,7 +1,6 @@
-"""Decodes a text file, and lists the other readings of its accents."""
+"""Guesses the encoding of a text file, and lists the readings that the user chooses from."""
 
 import re
-from contextlib import suppress
 from itertools import islice
 
 import chardet
@@ -19,26 +18,19 @@ SAMPLE_RADIUS = 12
 SAMPLE_SEARCH_COUNT = 1_000
 
 
-def decode_text(content: bytes, chosen_encoding: CodePage | None) -> tuple[str, str]:
-    """Return the text and the name of its encoding."""
-    encoding = (
-        chosen_encoding
-        or chardet.detect(
-            content,
-            # ISO-8859-1 is reported as cp1252, which then wins more of the close scores.
-            include_encodings=[*UNICODE_ENCODINGS, *CodePage, "iso-8859-1"],
-            prefer_superset=True,
-            # The first accent can be in the last row.
-            max_bytes=limits.MAX_IMPORT_BYTES,
-            compat_names=False,
-        )["encoding"]
-    )
+def guess_encoding(content: bytes) -> str:
+    encoding = chardet.detect(
+        content,
+        # ISO-8859-1 is reported as cp1252, which then wins more of the close scores.
+        include_encodings=[*UNICODE_ENCODINGS, *CodePage, "iso-8859-1"],
+        prefer_superset=True,
+        # The first accent can be in the last row.
+        max_bytes=limits.MAX_IMPORT_BYTES,
+        compat_names=False,
+    )["encoding"]
     if encoding is None:
         raise UnsupportedFileError
-    try:
-        return content.decode(encoding), encoding
-    except UnicodeDecodeError as error:
-        raise UnsupportedFileError from error
+    return encoding
 
 
 def extract_word(content: bytes, index: int) -> bytes:
@@ -46,28 +38,18 @@ def extract_word(content: bytes, index: int) -> bytes:
     return bytes(start + WORD_END.findall(content, index, index + SAMPLE_RADIUS)[0])
 
 
-def list_valid_code_pages(content: bytes) -> list[CodePage]:
-    code_pages = []
-    for code_page in CodePage:
-        with suppress(UnicodeDecodeError):
-            content.decode(code_page)
-            code_pages.append(code_page)
-    return code_pages
-
-
 def list_encoding_samples(content: bytes, encoding: str) -> list[EncodingSample]:
     """Return one word in each of its readings, or [] for ASCII and Unicode, which have one."""
     if encoding in UNICODE_ENCODINGS or content.isascii():
         return []
-    code_pages = list_valid_code_pages(content)
     matches = islice(NON_ASCII_BYTE.finditer(content), SAMPLE_SEARCH_COUNT)
     sample_word = max(
         (extract_word(content, match.start()) for match in matches),
-        key=lambda word: len(set(map(word.decode, code_pages))),
+        key=lambda word: len({word.decode(code_page, "replace") for code_page in CodePage}),
     )
     samples: dict[str, EncodingSample] = {}
-    for code_page in code_pages:
-        text, is_used = sample_word.decode(code_page), code_page == encoding
+    for code_page in CodePage:
+        text, is_used = sample_word.decode(code_page, "replace"), code_page == encoding
         if is_used or text not in samples:
             samples[text] = EncodingSample(encoding=code_page, text=text, is_used=is_used)
     return list(samples.values())

@@ -72,3 +72,9 @@ class FileTooLargeError(FileError):
 class TooManyRowsError(FileError):
     def __init__(self) -> None:
         super().__init__("too_many_rows", f"file has more than {limits.MAX_IMPORT_ROWS} rows")
+
+
+class TooManyColumnsError(FileError):
+    def __init__(self, *, row_number: int) -> None:
+        message = f"row {row_number} has more than {limits.MAX_IMPORT_COLUMNS} columns"
+        super().__init__("too_many_columns", message)

@@ -1,6 +1,5 @@
 """What the user can correct or answer about a file."""
 
-from collections.abc import Mapping
 from dataclasses import dataclass
 from enum import StrEnum, auto
 from typing import Annotated, Self
@@ -163,5 +162,5 @@ class ImportRequest:
     default_plot_id: UUID | None
     default_type: ActivityType | None
     options: ImportOptions
-    # Replaces the `default_unit` question in a table that has no unit in any cell.
-    units_by_type: Mapping[ActivityType, ImportUnit]
+    # False for a client that sends no options part, and so cannot answer a question.
+    has_options: bool

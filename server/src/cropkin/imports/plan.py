@@ -19,7 +19,7 @@ from cropkin.imports.fingerprints import (
 from cropkin.imports.models import Import
 from cropkin.imports.options import ImportField, ImportRequest
 from cropkin.imports.plots import NewPlot, PlotResolver
-from cropkin.imports.questions import QuestionLog
+from cropkin.imports.questions import QuestionLog, is_encoding_answer_required
 from cropkin.imports.readers.cells import CellReader
 from cropkin.imports.readers.layout import LayoutReader
 from cropkin.imports.readers.records import RecordReader, SourceRecord
@@ -68,6 +68,9 @@ class ImportPlan:
         self.request = request
         self.account = account
         self.questions = QuestionLog()
+        self.requires_encoding = is_encoding_answer_required(
+            self.sheet.encoding_samples, has_options=request.has_options
+        )
         cells = CellReader(first_table, request.options, self.questions)
         self.plots = PlotResolver(cells, account.plots)
         self.crops = CropResolver(
@@ -142,16 +145,21 @@ class ImportPlan:
             if row.key in self.imported_row_keys or activity_id in self.account.activity_ids:
                 if not self.questions.is_pending(row):
                     self.skipped_count += 1
-            elif not is_recognized:
+                continue
+            if self.requires_encoding:
+                self.questions.require_answer(
+                    row, QuestionKind.ENCODING, options.encoding, placeholder=""
+                )
+            if not is_recognized:
                 self.questions.record_question(row, QuestionKind.COLUMNS, QuestionStatus.REQUIRED)
+                continue
+            try:
+                record = reader.read_record(layout.align_row(row))
+            except RowError as error:
+                self.add_error(table, row, error)
             else:
-                try:
-                    record = reader.read_record(layout.align_row(row))
-                except RowError as error:
-                    self.add_error(table, row, error)
-                else:
-                    fingerprints = calculate_record_fingerprints(record)
-                    yield ParsedRow(table, converter, row, record, fingerprints)
+                fingerprints = calculate_record_fingerprints(record)
+                yield ParsedRow(table, converter, row, record, fingerprints)
 
     def list_source_fingerprints(self) -> list[int]:
         """Return [] for a file that is imported whole: under other defaults, its rows are new."""

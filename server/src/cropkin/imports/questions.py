@@ -1,11 +1,30 @@
+from collections.abc import Sequence
 from typing import TypeVar
 
-from cropkin.imports.options import DateOrder, DecimalSeparator, ImportUnit
+from cropkin.imports.columns import is_catalog_name
+from cropkin.imports.options import CodePage, DateOrder, DecimalSeparator, ImportUnit
 from cropkin.imports.rows import Row
-from cropkin.imports.schemas import ImportQuestion, QuestionKind, QuestionStatus
+from cropkin.imports.schemas import EncodingSample, ImportQuestion, QuestionKind, QuestionStatus
+from cropkin.imports.vocabulary import FIELDS_BY_HEADER, normalize_keyword
 
 AnswerT = TypeVar("AnswerT")
 FormatT = TypeVar("FormatT", DateOrder, DecimalSeparator)
+
+
+def is_known_name(word: str) -> bool:
+    """The lookups ignore accents, so only its case excludes a garbled "LÈgume"."""
+    has_regular_case = word.islower() or word.istitle() or word.isupper()
+    return has_regular_case and (
+        is_catalog_name(word) or normalize_keyword(word) in FIELDS_BY_HEADER
+    )
+
+
+def is_encoding_answer_required(samples: Sequence[EncodingSample], *, has_options: bool) -> bool:
+    """Without options, the guess must spell a known name or, if no reading does, be cp1252."""
+    known_samples = [sample for sample in samples if is_known_name(sample.text)]
+    windows_samples = [sample for sample in samples if sample.encoding is CodePage.WINDOWS]
+    is_guess_plausible = any(sample.is_used for sample in known_samples or windows_samples)
+    return bool(samples) and (has_options or not is_guess_plausible)
 
 
 class QuestionLog:

@@ -9,11 +9,12 @@ from functools import lru_cache
 from typing import NamedTuple
 
 from cropkin.core import limits
-from cropkin.imports.errors import FileError, FileTooLargeError, TooManyRowsError
+from cropkin.imports.errors import FileTooLargeError, TooManyColumnsError, TooManyRowsError
 from cropkin.imports.schemas import EncodingSample
 
 CELL_CACHE_SIZE = 16_384
 MAX_SPREADSHEET_ROW_NUMBER = 1_048_576
+MAX_SPREADSHEET_COLUMN_COUNT = 16_384
 # A workbook stores a repeated string once, so its cells can hold more text than its XML.
 MAX_CHARACTER_COUNT = 2 * limits.MAX_IMPORT_BYTES
 INVISIBLE_CHARACTERS = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\x7f\u200b\ufeff]")
@@ -90,10 +91,7 @@ def iterate_rows(records: Iterable[Sequence[object]]) -> Iterator[Row]:
         if not record:
             continue
         if any(record[limits.MAX_IMPORT_COLUMNS :]):
-            raise FileError(
-                "too_many_columns",
-                f"row {number} has more than {limits.MAX_IMPORT_COLUMNS} columns",
-            )
+            raise TooManyColumnsError(row_number=number)
         row = Row(number, list(map(convert_cached, record[: limits.MAX_IMPORT_COLUMNS])))
         text = "".join(map(str, row.cells))
         character_count += len(record) + len(text)

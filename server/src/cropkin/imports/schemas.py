@@ -17,6 +17,7 @@ class QuestionKind(StrEnum):
     """`default_plot` and `default_type` are answered by plotId and type, the others in options."""
 
     SHEET_NAME = auto()
+    ENCODING = auto()
     COLUMNS = auto()
     DATE_ORDER = auto()
     DECIMAL_SEPARATOR = auto()
@@ -136,7 +137,7 @@ class ImportResult(Schema):
     sheet_names: list[str] = Field(description="Empty for a text file.")
     sheet_name: str | None
     encoding_samples: list[EncodingSample] = Field(
-        description="One word in each possible encoding. Empty when the encoding is certain."
+        description="The answers to the `encoding` question. Empty for ASCII and Unicode."
     )
     columns: list[ImportColumn]
     totals: ImportTotals = Field(description="Of the rows in importedCount.")

@@ -12,66 +12,42 @@ from openpyxl.utils import column_index_from_string
 from cropkin.core import limits
 from cropkin.core.errors import InvalidFieldError
 from cropkin.imports import vocabulary
-from cropkin.imports.errors import (
-    EmptyFileError,
-    FileError,
-    FileTooLargeError,
-    TooManyRowsError,
-    UnsupportedFileError,
+from cropkin.imports.errors import EmptyFileError, UnsupportedFileError
+from cropkin.imports.headers import (
+    HEADER_SEARCH_ROW_COUNT,
+    MAX_READ_ROW_COUNT,
+    find_header_fields,
+    split_header,
 )
-from cropkin.imports.headers import HEADER_SEARCH_ROW_COUNT, MAX_READ_ROW_COUNT, find_header_fields
 from cropkin.imports.numbers import is_ambiguous_number
 from cropkin.imports.options import ImportField
 from cropkin.imports.rows import (
-    MAX_SPREADSHEET_ROW_NUMBER,
     MergedRanges,
     Row,
     Sheet,
     convert_cell,
     iterate_rows,
 )
+from cropkin.imports.workbook_limits import check_expanded_size
 
-ROW_END_TAG = re.compile(rb"</(?:\w{1,20}:)?row>")
-# openpyxl streams rows, but holds one row, and each other XML part, in memory as a whole.
-MAX_TAGS_PER_SEGMENT = 1_000_000
 MERGED_RANGE = re.compile(rb"""mergeCell\s+ref=["']([A-Z]{1,2})(\d{1,7}):[A-Z]{1,3}(\d{1,7})""")
 # 0.0" kg" or 0\ \k\g. A comma after the digits would scale the displayed number.
 SUFFIXED_NUMBER_FORMAT = re.compile(r'(?:General|[#0,.]*[#0])((?:"[^"]*"|\\.| )+)(?:;|$)')
-SUFFIX_KEYWORDS = {
-    *vocabulary.UNITS_BY_KEYWORD,
-    *vocabulary.SCALED_UNITS,
-    *vocabulary.LABOR_UNITS_BY_KEYWORD,
-    *vocabulary.M2_BY_AREA_KEYWORD,
-}
-
-
-def check_expanded_size(archive: ZipFile) -> None:
-    """Scan the raw XML, which takes a fraction of the time that parsing it does."""
-    # zipfile never returns more than the declared size of a member.
-    if sum(member.file_size for member in archive.infolist()) > limits.MAX_IMPORT_EXPANDED_BYTES:
-        raise FileTooLargeError(max_bytes=limits.MAX_IMPORT_EXPANDED_BYTES)
-    for member in archive.infolist():
-        with archive.open(member) as file:
-            segments = ROW_END_TAG.split(file.read(member.file_size), MAX_SPREADSHEET_ROW_NUMBER)
-        # A cell's value is in a <v> or an <is> element.
-        if sum(b"v>" in segment or b"is>" in segment for segment in segments) > MAX_READ_ROW_COUNT:
-            raise TooManyRowsError
-        if max(segment.count(b"<") for segment in segments) > MAX_TAGS_PER_SEGMENT:
-            raise FileError(
-                "file_too_large", f"a part of file has more than {MAX_TAGS_PER_SEGMENT} XML tags"
-            )
 
 
 @lru_cache
 def find_format_unit(number_format: str) -> str | None:
+    # "[$" opens a locale tag: [$£-809].
+    words = split_header(number_format.replace("[$", "["))
+    if currencies := vocabulary.OTHER_CURRENCY_KEYWORDS.intersection(words):
+        return min(currencies)
     match = SUFFIXED_NUMBER_FORMAT.match(number_format)
-    keyword = vocabulary.normalize_keyword(re.sub(r'["\\]', "", match[1])) if match else ""
-    return keyword if keyword.partition("/")[0] in SUFFIX_KEYWORDS else None
+    return vocabulary.normalize_keyword(re.sub(r'["\\]', "", match[1])) if match else None
 
 
 def append_format_unit(value: float, number_format: str) -> float | str:
     unit = find_format_unit(number_format[: limits.MAX_LABEL_LENGTH])
-    if unit is None:
+    if not unit:
         return value
     number_text = str(convert_cell(value))
     # A fourth decimal keeps 1.125 from being read as thousands.

@@ -12,7 +12,7 @@ from cropkin.core.pagination import Page, PageQuery, RecordPage
 from cropkin.core.schemas import Schema
 from cropkin.imports import service, undo
 from cropkin.imports.models import Import
-from cropkin.imports.options import STANDARD_UNITS_BY_TYPE, ImportOptions, ImportRequest
+from cropkin.imports.options import ImportOptions, ImportRequest
 from cropkin.imports.schemas import ImportResult, ImportSummary
 from cropkin.routers.auth_limits import count_attempt
 from cropkin.routers.dependencies import (
@@ -20,6 +20,7 @@ from cropkin.routers.dependencies import (
     BearerToken,
     CurrentUser,
     DatabaseSession,
+    authenticate_request,
 )
 
 # The app sends a dry run after each answer.
@@ -42,9 +43,11 @@ class ImportForm(Schema):
 
 
 async def limit_import_requests(token: BearerToken, session_factory: AppSessionFactory) -> None:
-    """Keyed on token, so that it runs before the request takes its own database connection."""
+    """Not CurrentUser, whose transaction would hold one connection while this awaits another."""
+    async with session_factory() as session:
+        user_id = (await authenticate_request(session, token)).id
     await count_attempt(
-        session_factory, key=f"import:{token}", hourly_limit=IMPORT_REQUESTS_PER_HOUR
+        session_factory, key=f"import:{user_id}", hourly_limit=IMPORT_REQUESTS_PER_HOUR
     )
 
 
@@ -65,7 +68,7 @@ async def import_spreadsheet(
         default_plot_id=form.plot_id,
         default_type=form.type,
         options=form.options or ImportOptions(),
-        units_by_type=STANDARD_UNITS_BY_TYPE if form.options is None else {},
+        has_options=form.options is not None,
     )
     if form.dry_run:
         return await service.preview_import(session, owner=user, request=request)

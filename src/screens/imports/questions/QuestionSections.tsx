@@ -47,6 +47,8 @@ export function QuestionSections({ result, answers, onAnswer }: Props): ReactNod
       case 'sheet_name':
       case 'columns':
         return null;
+      case 'encoding':
+        return <EncodingQuestion key={key} {...props} samples={encodingSamples} />;
       case 'default_type':
         return <DefaultTypeQuestion key={key} {...props} />;
       case 'default_plot':
@@ -68,9 +70,6 @@ export function QuestionSections({ result, answers, onAnswer }: Props): ReactNod
 
   const generalRows = compact([
     sheetNames.length > 1 && <SheetQuestion key="sheet" result={result} {...answerProps} />,
-    encodingSamples.length > 1 && (
-      <EncodingQuestion key="encoding" samples={encodingSamples} {...answerProps} />
-    ),
     ...questions
       .filter(({ kind }) => !LIST_KINDS.some((listKind) => listKind === kind))
       .map(renderQuestion),

@@ -47,7 +47,9 @@ export function PreviewFooter({
         <Button
           variant="secondary"
           icon="help-circle-outline"
-          disabled={result.questions.every(({ kind }) => kind === 'columns')}
+          disabled={result.questions.every(
+            ({ kind, status }) => kind === 'columns' || status !== 'required',
+          )}
           label={t('imports.review.questionsLeft', { count: questionCount })}
           onPress={onShowQuestion}
         />

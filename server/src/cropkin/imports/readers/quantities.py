@@ -1,4 +1,3 @@
-from collections.abc import Mapping
 from decimal import Decimal
 from functools import cached_property
 from typing import NamedTuple
@@ -7,7 +6,7 @@ from cropkin.activities.models import ActivityType
 from cropkin.imports import headers, vocabulary
 from cropkin.imports.errors import RowError, RowErrorCode
 from cropkin.imports.numbers import combine_column_values, split_amount
-from cropkin.imports.options import ImportField, ImportUnit
+from cropkin.imports.options import STANDARD_UNITS_BY_TYPE, ImportField, ImportUnit
 from cropkin.imports.readers.cells import Amount
 from cropkin.imports.readers.measures import MeasureReader
 from cropkin.imports.rows import Row
@@ -98,18 +97,19 @@ def merge_quantities(first: SourceQuantity, second: SourceQuantity) -> SourceQua
 
 
 class QuantityReader:
-    def __init__(
-        self, measures: MeasureReader, units_by_type: Mapping[ActivityType, ImportUnit]
-    ) -> None:
+    def __init__(self, measures: MeasureReader, *, has_options: bool) -> None:
         self.measures = measures
         self.cells = measures.cells
-        self.units_by_type = units_by_type
+        self.units_by_type = {} if has_options else STANDARD_UNITS_BY_TYPE
         header_texts = self.cells.table.get_headers(ImportField.QUANTITY)
         self.columns = [build_column(index, header) for index, header in header_texts.items()]
 
     @cached_property
     def has_written_units(self) -> bool:
         table = self.cells.table
+        # An unknown unit: "Yield (bushels)".
+        if headers.BRACKETED_TEXT.search(table.get_header(ImportField.QUANTITY)):
+            return True
         return bool(table.collect_cells(ImportField.UNIT)) or any(
             unit_keyword
             for cell in table.collect_cells(ImportField.QUANTITY)

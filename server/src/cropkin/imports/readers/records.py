@@ -56,7 +56,7 @@ class RecordReader:
         self.request = request
         self.timestamps = TimestampReader(cells)
         self.measures = MeasureReader(cells)
-        self.quantities = QuantityReader(self.measures, request.units_by_type)
+        self.quantities = QuantityReader(self.measures, has_options=request.has_options)
         count_header = cells.table.get_header(ImportField.ITEM_COUNT)
         self.count_unit = find_header_unit(count_header, vocabulary.COUNT_UNITS_BY_KEYWORD)
         self.has_treatment_columns = not TREATMENT_FIELDS.isdisjoint(cells.table.column_indexes)
