@@ -13,6 +13,9 @@ type AgendaEntry = { task: Task; isProjected: boolean };
 /** Keyed by calendar date. */
 export type Agenda = Record<string, AgendaEntry[]>;
 
+/** `activityTypes` holds the distinct types of the open tasks. */
+export type DaySummary = { openTaskCount: number; activityTypes: Task['activityType'][] };
+
 /** `date` is null for the group of overdue tasks. */
 type TaskGroup = { date: string | null; tasks: Task[] };
 
@@ -49,6 +52,14 @@ export function buildAgenda(
 
   for (const task of finishedTasks) agenda[task.dueDate]?.push({ task, isProjected: false });
   return agenda;
+}
+
+export function summarizeDay(entries: AgendaEntry[]): DaySummary {
+  const openTasks = entries.map(({ task }) => task).filter(isOpenTask);
+  return {
+    openTaskCount: openTasks.length,
+    activityTypes: uniq(openTasks.map((task) => task.activityType)),
+  };
 }
 
 /** Counts an overdue task once, although it appears on two days. */

@@ -1,5 +1,5 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -26,7 +26,10 @@ export function PlannerScreen({ route: { params } }: Props): ReactNode {
   // Null follows today across midnight.
   const [pickedDate, setPickedDate] = useState<string | null>(null);
   const selectedDate = pickedDate ?? today;
-  const selectDate = (date: string): void => setPickedDate(date === today ? null : date);
+  const selectDate = useCallback(
+    (date: string) => setPickedDate(date === today ? null : date),
+    [today],
+  );
 
   const [appliedParams, setAppliedParams] = useState<typeof params>();
   if (params?.date && params !== appliedParams) {

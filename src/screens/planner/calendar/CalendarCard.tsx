@@ -6,7 +6,7 @@ import { CalendarDay } from './CalendarDay';
 import { CalendarHeader, type CalendarPeriod } from './CalendarHeader';
 import { Card } from '../../../components/Card';
 import { DAYS_PER_WEEK } from '../../../domain/calendarDates';
-import type { Agenda } from '../../../domain/taskAgenda';
+import { summarizeDay, type Agenda } from '../../../domain/taskAgenda';
 import { getMaxDueDate } from '../../../domain/tasks';
 import { spacing } from '../../../theme/tokens';
 
@@ -49,7 +49,7 @@ export function CalendarCard({ agenda, today, selectedDate, onSelectDate }: Prop
               <CalendarDay
                 key={dayIndex}
                 date={date}
-                entries={agenda[date]}
+                {...summarizeDay(agenda[date] ?? [])}
                 isToday={date === today}
                 isSelected={date === selectedDate}
                 disabled={date > maxDueDate}

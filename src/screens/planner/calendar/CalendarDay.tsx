@@ -1,20 +1,18 @@
 import { parseISO } from 'date-fns/parseISO';
-import uniq from 'lodash/uniq';
+import isEqual from 'lodash/isEqual';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/Touchable';
-import type { Agenda } from '../../../domain/taskAgenda';
-import { isOpenTask } from '../../../domain/tasks';
+import type { DaySummary } from '../../../domain/taskAgenda';
 import { useFormat } from '../../../hooks/useFormat';
 import { createThemedStyles, useTheme } from '../../../theme/ThemeContext';
 import { radii, sizes } from '../../../theme/tokens';
 
-type Props = {
+type Props = DaySummary & {
   date: string;
-  entries?: Agenda[string];
   isToday: boolean;
   isSelected: boolean;
   disabled: boolean;
@@ -25,9 +23,11 @@ const DISC_SIZE = 32;
 const DOT_SIZE = 5;
 const MAX_DOT_COUNT = 4;
 
+/** Compares its props by value, because every task change rebuilds the agenda. */
 export const CalendarDay = memo(function CalendarDay({
   date,
-  entries = [],
+  openTaskCount,
+  activityTypes,
   isToday,
   isSelected,
   disabled,
@@ -38,15 +38,14 @@ export const CalendarDay = memo(function CalendarDay({
   const { formatWeekdayDate } = useFormat();
   const styles = useStyles();
   const day = parseISO(date);
-  const openTasks = entries.map(({ task }) => task).filter(isOpenTask);
-  const toneNames = uniq(openTasks.map((task) => task.activityType ?? ('neutral' as const)));
+  const toneNames = activityTypes.slice(0, MAX_DOT_COUNT).map((type) => type ?? 'neutral');
   const dateLabel = formatWeekdayDate(day);
 
   return (
     <Touchable
       aria-label={
-        openTasks.length > 0
-          ? `${dateLabel}, ${t('planner.calendar.taskCount', { count: openTasks.length })}`
+        openTaskCount > 0
+          ? `${dateLabel}, ${t('planner.calendar.taskCount', { count: openTaskCount })}`
           : dateLabel
       }
       aria-selected={isSelected}
@@ -64,13 +63,13 @@ export const CalendarDay = memo(function CalendarDay({
         </AppText>
       </View>
       <View style={styles.dots}>
-        {toneNames.slice(0, MAX_DOT_COUNT).map((name) => (
+        {toneNames.map((name) => (
           <View key={name} style={[styles.dot, { backgroundColor: tones[name].foreground }]} />
         ))}
       </View>
     </Touchable>
   );
-});
+}, isEqual);
 
 const useStyles = createThemedStyles(({ colors, tones }) => ({
   day: { flex: 1, height: sizes.touchTarget, alignItems: 'center', gap: 2 },
