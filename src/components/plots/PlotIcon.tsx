@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 import { PlotThumbnail } from './PlotThumbnail';
 import type { Plot } from '../../domain/records';
 import { sizes } from '../../theme/tokens';
-import { CropImage } from '../art/CropImage';
-import { IconTile } from '../IconTile';
+import { CropTile } from '../art/CropTile';
 
 type Props = { plot: Plot };
 
@@ -12,9 +11,7 @@ type Props = { plot: Plot };
 export function PlotIcon({ plot: { crops, polygon, kind } }: Props): ReactNode {
   const [cropId] = crops;
   return cropId && crops.length === 1 ? (
-    <IconTile>
-      <CropImage cropId={cropId} size={28} />
-    </IconTile>
+    <CropTile cropId={cropId} />
   ) : (
     <PlotThumbnail polygon={polygon} kind={kind} size={sizes.touchTarget} />
   );

@@ -14,9 +14,8 @@ import { useToday } from '../../hooks/useToday';
 import { useAppSelector } from '../../store/hooks';
 import { selectPlotsById } from '../../store/recordSelectors';
 import { spacing } from '../../theme/tokens';
-import { ActivityIcon } from '../activity/ActivityIcon';
+import { ActivityTile } from '../activity/ActivityTile';
 import { AppText } from '../AppText';
-import { IconTile } from '../IconTile';
 import { Tag } from '../Tag';
 import { AdviceBanner } from '../weather/AdviceBanner';
 
@@ -40,11 +39,7 @@ export function TaskDetails({ task }: Props): ReactNode {
   return (
     <>
       <View style={styles.summary}>
-        {activityType && (
-          <IconTile tone={activityType}>
-            <ActivityIcon type={activityType} />
-          </IconTile>
-        )}
+        {activityType && <ActivityTile type={activityType} />}
         <View style={styles.texts}>
           {subject ? <AppText variant="label">{subject}</AppText> : null}
           <View style={styles.tags}>

@@ -13,10 +13,9 @@ import { selectPendingRecordIds } from '../../store/queueSlice';
 import { selectPlotsById } from '../../store/recordSelectors';
 import { selectLinkedActivity } from '../../store/taskSelectors';
 import { sizes, spacing } from '../../theme/tokens';
-import { ActivityIcon } from '../activity/ActivityIcon';
+import { ActivityTile } from '../activity/ActivityTile';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
-import { IconTile } from '../IconTile';
 import { PendingTag } from '../PendingTag';
 import { Tag } from '../Tag';
 import { Touchable } from '../Touchable';
@@ -63,9 +62,7 @@ export function TaskRow({ task, today, projectedDate, onToggle, onPress }: Props
 
   const subtitle = joinDetails([plotName, describeProgress()]);
   const typeTile = activityType && isOpen && !isOverdue && !isPending && (
-    <IconTile tone={activityType}>
-      <ActivityIcon type={activityType} />
-    </IconTile>
+    <ActivityTile type={activityType} />
   );
 
   const typeIndicator =

@@ -71,8 +71,6 @@ export const analyticsCalculations = {
     baselineCost: 'Harvest at the baseline price',
     water: 'Water you used',
     baselineWater: 'Baseline for {{plot}}',
-    plotCount_one: '{{count}} plot',
-    plotCount_other: '{{count}} plots',
     wateredWeeks_one: '{{count}} week watered',
     wateredWeeks_other: '{{count}} weeks watered',
     fertilizer: 'Your fertilizer',

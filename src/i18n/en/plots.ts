@@ -1,3 +1,5 @@
+import { MAX_SERIES_LENGTH } from '../../domain/plotSeries';
+
 export const plots = {
   plot: 'Plot',
   crops: 'Crops',
@@ -115,7 +117,7 @@ export const plots = {
   errors: {
     nameRequired: 'Give this plot a name.',
     areaRequired: 'Enter the area. An estimate is fine.',
-    tooManyPlots: 'Create up to 100 plots at a time.',
+    tooManyPlots: `Create up to ${MAX_SERIES_LENGTH} plots at a time.`,
     tooManyCrops: 'There are too many crops for one plot.',
     cropAreaTooLarge: 'This is more than the whole plot.',
     areaBelowCropArea: 'One of its crops has a larger area. Reduce that too, further down.',

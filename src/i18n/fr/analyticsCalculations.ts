@@ -73,8 +73,6 @@ export const analyticsCalculations: typeof english = {
     baselineCost: 'Récolte au prix de référence',
     water: 'Eau utilisée',
     baselineWater: 'Référence · {{plot}}',
-    plotCount_one: '{{count}} parcelle',
-    plotCount_other: '{{count}} parcelles',
     wateredWeeks_one: '{{count}} semaine arrosée',
     wateredWeeks_other: '{{count}} semaines arrosées',
     fertilizer: 'Vos engrais',

@@ -1,3 +1,4 @@
+import { MAX_SERIES_LENGTH } from '../../domain/plotSeries';
 import type { plots as english } from '../en/plots';
 
 export const plots: typeof english = {
@@ -118,7 +119,7 @@ export const plots: typeof english = {
   errors: {
     nameRequired: 'Donnez un nom à cette parcelle.',
     areaRequired: 'Indiquez la surface. Une estimation suffit.',
-    tooManyPlots: 'Créez au plus 100 parcelles à la fois.',
+    tooManyPlots: `Créez au plus ${MAX_SERIES_LENGTH} parcelles à la fois.`,
     tooManyCrops: 'Il y a trop de cultures pour une seule parcelle.',
     cropAreaTooLarge: 'C’est plus que la parcelle entière.',
     areaBelowCropArea:

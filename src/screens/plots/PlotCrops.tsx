@@ -3,8 +3,7 @@ import union from 'lodash/union';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CropImage } from '../../components/art/CropImage';
-import { IconTile } from '../../components/IconTile';
+import { CropTile } from '../../components/art/CropTile';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
@@ -55,11 +54,7 @@ export function PlotCrops({ plot, season, harvestKgByCrop, onEdit }: Props): Rea
             key={crop}
             title={getCropName(crop)}
             subtitle={describeCrop(crop)}
-            leading={
-              <IconTile>
-                <CropImage cropId={crop} size={28} />
-              </IconTile>
-            }
+            leading={<CropTile cropId={crop} />}
             onPress={() => navigation.navigate('CropAnalytics', { crop, plotId: plot.id, season })}
           />
         ))}

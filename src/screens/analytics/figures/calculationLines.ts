@@ -52,7 +52,7 @@ function buildAreaLine(
     label: t('analytics.lines.area'),
     detail:
       plots.length > MAX_LISTED_PLOT_COUNT
-        ? t('analytics.lines.plotCount', { count: plots.length })
+        ? t('activityForm.plot.count', { count: plots.length })
         : joinDetails(plots.map((plot) => `${plot.plotName} (${formatAmount(plot.areaM2, 'm²')})`)),
     value: formatAmount(areaM2, 'm²'),
   };
@@ -110,7 +110,7 @@ function listBaselineWater({
     baselineWaterL !== null &&
     baselineWaterLPerM2 !== null
   ) {
-    const plot = t('analytics.lines.plotCount', { count: plotCount });
+    const plot = t('activityForm.plot.count', { count: plotCount });
     return [
       {
         label: t('analytics.lines.baselineWater', { plot }),

@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PracticeComparison, PracticeFigures } from '../../../api/generated';
-import { CropImage } from '../../../components/art/CropImage';
-import { IconTile } from '../../../components/IconTile';
+import { CropTile } from '../../../components/art/CropTile';
 import { useCropCatalog } from '../../../hooks/useCropCatalog';
 import { FigureRow } from '../figures/FigureRow';
 import { useFigureFormats } from '../figures/useFigureFormats';
@@ -25,11 +24,7 @@ export function PracticeRow({ comparison, onPress }: Props): ReactNode {
 
   return (
     <FigureRow
-      leading={
-        <IconTile>
-          <CropImage cropId={crop} size={28} />
-        </IconTile>
-      }
+      leading={<CropTile cropId={crop} />}
       title={getCropName(crop)}
       subtitle={t('analytics.practices.summary', {
         name: bestPlotName,

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { RankingEntry } from '../../../api/generated';
-import { CropImage } from '../../../components/art/CropImage';
+import { CropTile } from '../../../components/art/CropTile';
 import { IconTile } from '../../../components/IconTile';
 import { joinDetails } from '../../../domain/text';
 import { useCropCatalog } from '../../../hooks/useCropCatalog';
@@ -28,15 +28,7 @@ export function RankingRow({ entry, isPerArea, filter }: Props): ReactNode {
 
   return (
     <FigureRow
-      leading={
-        crop ? (
-          <IconTile>
-            <CropImage cropId={crop} size={28} />
-          </IconTile>
-        ) : (
-          <IconTile icon="map-outline" tone="primary" />
-        )
-      }
+      leading={crop ? <CropTile cropId={crop} /> : <IconTile icon="map-outline" tone="primary" />}
       title={variety ?? cropName ?? entry.plotName ?? ''}
       subtitle={joinDetails([
         variety && cropName,
