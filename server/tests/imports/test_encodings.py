@@ -34,6 +34,13 @@ async def test_reads_a_first_accent_at_the_end_of_a_long_file(grower, plot, enco
 
 
 @pytest.mark.parametrize("encoding", CODE_PAGES)
+async def test_an_accented_header_confirms_the_guess(grower, plot, encoding):
+    result = await import_file(grower, plot, FRENCH_FILE.encode(encoding), defaultUnit="kg")
+
+    assert select_values(result["totals"]["crops"], "crop") == [("lambs_lettuce",)]
+
+
+@pytest.mark.parametrize("encoding", CODE_PAGES)
 async def test_a_code_page_requires_an_answer(grower, plot, encoding):
     response = await send_file(grower, plot, NOTE_FILE.encode(encoding))
 

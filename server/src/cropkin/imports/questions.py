@@ -20,11 +20,15 @@ def is_known_name(word: str) -> bool:
 
 
 def is_encoding_answer_required(samples: Sequence[EncodingSample], *, has_options: bool) -> bool:
-    """Without options, the guess must spell a known name or, if no reading does, be cp1252."""
-    known_samples = [sample for sample in samples if is_known_name(sample.text)]
-    windows_samples = [sample for sample in samples if sample.encoding is CodePage.WINDOWS]
-    is_guess_plausible = any(sample.is_used for sample in known_samples or windows_samples)
-    return bool(samples) and (has_options or not is_guess_plausible)
+    """The guess stands when it alone spells a known name.
+
+    When no reading does, a request without options also accepts a guess of cp1252.
+    """
+    accepted_samples = [sample for sample in samples if is_known_name(sample.text)]
+    if not accepted_samples and not has_options:
+        accepted_samples = [sample for sample in samples if sample.encoding is CodePage.WINDOWS]
+    is_guess_accepted = len(accepted_samples) == 1 and accepted_samples[0].is_used
+    return bool(samples) and not is_guess_accepted
 
 
 class QuestionLog:
