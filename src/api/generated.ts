@@ -505,6 +505,7 @@ const injectedRtkApi = api
             key: queryArg.key,
             search: queryArg.search,
             isMember: queryArg.isMember,
+            locale: queryArg.locale,
           },
         }),
         providesTags: ["groups"],
@@ -1228,6 +1229,8 @@ export type ListGroupsApiArg = {
   key?: string | null;
   search?: string;
   isMember?: boolean | null;
+  /** en-US sorts crop groups by their US names */
+  locale?: string;
 };
 export type ListSuggestedGroupsApiResponse =
   /** status 200 Successful Response */ PageGroupResponse;
@@ -1592,6 +1595,8 @@ export type Crop = {
   nameFr: string;
   pluralEn: string;
   pluralFr: string;
+  nameEnUs?: string | null;
+  pluralEnUs?: string | null;
   synonymsEn: string[];
   synonymsFr: string[];
   category: "vegetable" | "fruit" | "herb";
@@ -1615,6 +1620,7 @@ export type PageRegion = {
   nextCursor: string | null;
 };
 export type PlotKind = "field" | "market_garden" | "vegetable_garden";
+export type AreaUnit = "m\u00B2" | "ha";
 export type Coordinate = {
   lat: number;
   lng: number;
@@ -1632,6 +1638,7 @@ export type PlotResponse = {
   name: string;
   kind: PlotKind;
   areaM2: number;
+  areaUnit?: AreaUnit | null;
   centroid: Coordinate;
   polygon: Coordinate[] | null;
   isLocationDefaulted: boolean;
@@ -1646,6 +1653,7 @@ export type PagePlotResponse = {
   nextCursor: string | null;
 };
 export type PlotCreate = {
+  areaUnit?: AreaUnit | null;
   polygon?: Coordinate[] | null;
   isLocationDefaulted?: boolean;
   crops?: string[];
@@ -1662,6 +1670,7 @@ export type PlotCreate = {
   createdAt?: string;
 };
 export type PlotUpdate = {
+  areaUnit?: AreaUnit | null;
   polygon?: Coordinate[] | null;
   isLocationDefaulted?: boolean;
   crops?: string[];
@@ -1690,6 +1699,7 @@ export type Treatment = {
   authorizationNumber: string | null;
   target: string | null;
   treatedAreaM2: number | null;
+  treatedAreaUnit?: AreaUnit | null;
   growthStage: string | null;
   preHarvestIntervalDays: number | null;
 };
@@ -1757,6 +1767,7 @@ export type TreatmentFields = {
   authorizationNumber?: string | null;
   target?: string | null;
   treatedAreaM2?: number | null;
+  treatedAreaUnit?: AreaUnit | null;
   growthStage?: string | null;
   preHarvestIntervalDays?: number | null;
 };

@@ -7,6 +7,7 @@ TREATMENT = {
     "authorizationNumber": "2090123",
     "target": "Mildew",
     "treatedAreaM2": 12.5,
+    "treatedAreaUnit": "ha",
     "growthStage": None,
     "preHarvestIntervalDays": 21,
 }

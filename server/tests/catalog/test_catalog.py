@@ -45,3 +45,15 @@ def test_no_two_crops_share_a_name_within_a_language(language):
     ]
 
     assert shared_names == []
+
+
+def test_every_us_name_resolves_to_its_crop():
+    crop_ids_by_name = {
+        normalize_name(name): crop.id
+        for crop in load_crops().values()
+        if crop.name_en_us
+        for name in [crop.name_en_us, crop.plural_en_us]
+    }
+
+    assert crop_ids_by_name["eggplant"] == "aubergine"
+    assert crop_ids_by_name.items() <= build_crop_index(Language.ENGLISH).items()

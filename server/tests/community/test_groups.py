@@ -62,6 +62,16 @@ async def test_search_matches_other_spellings(grower, search, expected_key):
     assert (await list_keys(grower, search=search))[0] == expected_key
 
 
+@pytest.mark.parametrize(
+    ("locale", "expected_keys"),
+    [("en-GB", ["aubergine", "carrot", "rocket"]), ("en-US", ["rocket", "carrot", "aubergine"])],
+)
+async def test_crops_are_sorted_by_their_name_in_the_locale(grower, locale, expected_keys):
+    keys = await list_keys(grower, kind="crop", locale=locale, limit=200)
+
+    assert [key for key in keys if key in expected_keys] == expected_keys
+
+
 async def test_regions_are_sorted_by_distance_from_the_viewer(grower):
     keys = await list_keys(grower, kind="region", limit=200)
 

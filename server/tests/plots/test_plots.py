@@ -5,6 +5,7 @@ from tests.responses import get_error, get_ids
 
 TRIANGLE = [{"lat": 48, "lng": -2}, {"lat": 48, "lng": -1.9999}, {"lat": 48.0001, "lng": -2}]
 OPTIONAL_FIELDS = {
+    "areaUnit": "ha",
     "polygon": TRIANGLE,
     "isLocationDefaulted": True,
     "cropAreas": [{"crop": "tomato", "season": 2026, "areaM2": 12.5}],
@@ -20,6 +21,13 @@ async def test_plot_reopens_with_every_field_as_sent(grower):
     await grower.post_json("/plots", body)
 
     assert body.items() <= (await grower.get_json(f"/plots/{body['id']}")).items()
+
+
+@pytest.mark.parametrize(("fields", "expected_unit"), [({"areaUnit": "m²"}, "m²"), ({}, None)])
+async def test_optional_area_unit_syncs(grower, fields, expected_unit):
+    await grower.create_plot(**fields)
+
+    assert (await grower.get_json("/sync"))["plots"][0]["areaUnit"] == expected_unit
 
 
 async def test_two_names_of_a_crop_resolve_to_one_id(grower):
@@ -39,6 +47,7 @@ async def test_crop_name_of_a_crop_area_resolves_to_its_id(grower):
     [
         {"name": "Tunnel"},
         {"areaM2": 82.75},
+        {"areaUnit": "m²"},
         {"centroid": {"lat": 47.2, "lng": -1.5}},
         {"polygon": None},
         {"crops": []},

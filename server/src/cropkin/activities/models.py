@@ -41,6 +41,7 @@ class TreatmentJson(TypedDict):
     authorizationNumber: str | None
     target: str | None
     treatedAreaM2: float | None
+    treatedAreaUnit: str | None
     growthStage: str | None
     preHarvestIntervalDays: int | None
 

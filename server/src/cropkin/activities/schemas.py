@@ -24,6 +24,7 @@ from cropkin.core.schemas import (
     Timestamp,
 )
 from cropkin.media.schemas import PhotoUrls
+from cropkin.plots.models import AreaUnit
 
 
 def validate_not_future(at: datetime) -> datetime:
@@ -47,6 +48,7 @@ class TreatmentFields(Schema):
     authorization_number: OptionalLabel = None
     target: OptionalLabel = None
     treated_area_m2: Quantity | None = None
+    treated_area_unit: AreaUnit | None = None
     growth_stage: OptionalLabel = None
     pre_harvest_interval_days: PreHarvestDays | None = None
 
@@ -55,6 +57,7 @@ class Treatment(Schema):
     authorization_number: str | None
     target: str | None
     treated_area_m2: JsonDecimal | None
+    treated_area_unit: AreaUnit | None = None
     growth_stage: str | None
     pre_harvest_interval_days: int | None
 

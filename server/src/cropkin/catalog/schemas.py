@@ -24,6 +24,9 @@ class Crop(Schema):
     name_fr: str
     plural_en: str
     plural_fr: str
+    # Set where US usage differs from name_en. synonyms_en lists both, so that they resolve.
+    name_en_us: str | None = None
+    plural_en_us: str | None = None
     synonyms_en: Annotated[list[str], build_list_validator("|")]
     synonyms_fr: Annotated[list[str], build_list_validator("|")]
     category: Literal["vegetable", "fruit", "herb"]

@@ -82,7 +82,7 @@ def find_group(kind: GroupKind, key: str | None) -> Group | None:
 
 
 @lru_cache(maxsize=64)
-def sort_groups(*, language: Language, region_code: str | None) -> list[Group]:
+def sort_groups(*, language: Language, region_code: str | None, is_us_english: bool) -> list[Group]:
     """Return skill groups, then crops by name, then regions by distance from region_code."""
     origin = load_regions()[region_code].position if region_code else None
     kinds = [GroupKind.SKILL, GroupKind.CROP, GroupKind.REGION]
@@ -91,6 +91,9 @@ def sort_groups(*, language: Language, region_code: str | None) -> list[Group]:
         distance_km = (
             calculate_distance_km(origin, group.region.position) if origin and group.region else 0
         )
-        return kinds.index(group.kind), distance_km, normalize_name(group.get_name(language))
+        is_us_crop_group = is_us_english and group.kind is GroupKind.CROP
+        us_name = load_crops()[group.key].name_en_us if is_us_crop_group else None
+        name = us_name or group.get_name(language)
+        return kinds.index(group.kind), distance_km, normalize_name(name)
 
     return sorted(load_groups().values(), key=get_sort_key)

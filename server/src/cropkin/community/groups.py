@@ -55,7 +55,11 @@ def skip_to_cursor(groups: list[Group], cursor: str) -> list[Group]:
 async def list_groups(
     session: AsyncSession, *, viewer: User, query: GroupQuery
 ) -> Page[GroupResponse]:
-    groups = sort_groups(language=viewer.language, region_code=viewer.region_code)
+    groups = sort_groups(
+        language=viewer.language,
+        region_code=viewer.region_code,
+        is_us_english=query.locale == "en-US",
+    )
     if query.cursor:
         groups = skip_to_cursor(groups, query.cursor)
     if query.kind:

@@ -33,6 +33,7 @@ class GroupQuery(PageQuery):
     key: Label | None = None
     search: Label = ""
     is_member: bool | None = None
+    locale: Label = Field(default="", description="en-US sorts crop groups by their US names")
 
 
 class GroupSummary(Schema):

@@ -17,6 +17,13 @@ class PlotKind(StrEnum):
     VEGETABLE_GARDEN = "vegetable_garden"
 
 
+class AreaUnit(StrEnum):
+    """The unit in which an area was entered. Under imperial units, it stands for ft² or acres."""
+
+    SQUARE_METER = "m²"
+    HECTARE = "ha"
+
+
 class CoordinateJson(TypedDict):
     lat: float
     lng: float
@@ -40,6 +47,7 @@ class Plot(SyncedRecord):
     name: Mapped[str]
     kind: Mapped[PlotKind]
     area_m2: Mapped[Decimal]
+    area_unit: Mapped[AreaUnit | None]
     centroid: Mapped[CoordinateJson] = mapped_column(JSONB)
     polygon: Mapped[list[CoordinateJson] | None] = mapped_column(JSONB(none_as_null=True))
     # True when centroid is only the home location or the region's position.

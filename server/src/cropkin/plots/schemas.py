@@ -9,7 +9,7 @@ from shapely import Polygon
 from cropkin.accounts.schemas import CropNames
 from cropkin.core import limits
 from cropkin.core.schemas import Coordinate, JsonDecimal, Name, Quantity, Schema, Timestamp, Year
-from cropkin.plots.models import PlotKind
+from cropkin.plots.models import AreaUnit, PlotKind
 
 
 def build_shape(points: list[Coordinate]) -> Polygon:
@@ -36,6 +36,7 @@ class CropArea(Schema):
 
 
 class OptionalPlotFields(Schema):
+    area_unit: AreaUnit | None = None
     polygon: PolygonPoints | None = None
     is_location_defaulted: bool = False
     crops: CropNames = Field(default=[])
@@ -73,6 +74,7 @@ class PlotResponse(Schema):
     name: str
     kind: PlotKind
     area_m2: JsonDecimal
+    area_unit: AreaUnit | None = None
     centroid: Coordinate
     polygon: list[Coordinate] | None
     is_location_defaulted: bool
