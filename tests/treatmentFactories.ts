@@ -18,6 +18,7 @@ export function buildTreatment(
       authorizationNumber: '1234567',
       target: 'Late blight',
       treatedAreaM2: 48,
+      treatedAreaUnit: 'm²',
       growthStage: '65',
       preHarvestIntervalDays: 14,
       ...details,

@@ -47,6 +47,23 @@ test('a plot created offline reaches the server', async ({ phone }) => {
     .toMatchObject([{ name: 'Lower field', areaM2: 15_000, isLocationDefaulted: true }]);
 });
 
+test('an area entered in hectares reopens in hectares after it has synced', async ({ phone }) => {
+  const account = await Account.signUp();
+  await phone.launch(account);
+  await phone.press('Add your first plot');
+  await phone.fill('Name', 'Lower field');
+  await phone.fill('Area', '0.5');
+  await phone.press('ha', 'radio');
+  await phone.press('Save');
+  await expect.poll(() => listPlots(account)).toMatchObject([{ areaM2: 5000, areaUnit: 'ha' }]);
+
+  await openPlotList(phone);
+  await phone.press(/Lower field/);
+  await phone.press('Edit plot');
+
+  await expect(phone.getControl('textbox', 'Area')).toHaveValue('0.5');
+});
+
 test('an outline is saved with its area once a drag has uncrossed its edges', async ({ phone }) => {
   const account = await openMap(phone);
   await phone.press('Outline', 'radio');

@@ -35,6 +35,24 @@ it('reopens an area in acres as it was typed', () => {
   });
 });
 
+it.each([
+  ['0.5', 'ha', 'metric'],
+  ['12000', 'm²', 'metric'],
+  ['0.125', 'ha', 'imperial'],
+  ['50000', 'm²', 'imperial'],
+] as const)('reopens %s in %s (%s) in the entered unit', (area, areaUnit, unitSystem) => {
+  const { data } = parseForm({ area, areaUnit }, unitSystem);
+
+  expect(buildPlotFormValues(data!, { language: 'en', unitSystem })).toMatchObject({
+    area,
+    areaUnit,
+  });
+});
+
+it('shows a metric area in ft² with 2 decimals', () => {
+  expect(buildPlotFormValues(plot, { language: 'en', unitSystem: 'imperial' }).area).toBe('516.67');
+});
+
 it('keeps the stored areas exactly when only the name is edited in imperial units', () => {
   expect(parseForm({ name: ' Tunnel ' }, 'imperial').data).toEqual({
     ...plot,

@@ -17,19 +17,17 @@ import {
 import { listSeriesNames, MAX_SERIES_LENGTH } from './plotSeries';
 import type { Plot } from './records';
 import {
-  convertFromMetric,
+  convertForInput,
   convertToMetric,
   getAreaUnit,
   M2_PER_HECTARE,
   type InputSettings,
 } from './units';
-import type { Language, UnitSystem, UserResponse } from '../api/generated';
+import type { AreaUnit, Language, UnitSystem, UserResponse } from '../api/generated';
 
 export const AREA_UNITS = ['m²', 'ha'] as const;
 
-type AreaUnit = (typeof AREA_UNITS)[number];
-
-type AreaInput = { area: string; areaUnit: AreaUnit };
+export type AreaInput = { area: string; areaUnit: AreaUnit };
 
 export type PlotFormValues = Pick<Plot, 'name' | 'kind' | 'covered' | 'crops'> &
   AreaInput & {
@@ -64,25 +62,28 @@ export function createBlankPlot(user: UserResponse, id: string, now: Date): Plot
 }
 
 function convertFromM2(areaM2: number, unit: AreaUnit, unitSystem: UnitSystem): number {
-  return round(convertFromMetric(areaM2 / M2_PER_UNIT[unit], unit, unitSystem), MAX_INPUT_DECIMALS);
+  return round(convertForInput(areaM2 / M2_PER_UNIT[unit], unit, unitSystem), MAX_INPUT_DECIMALS);
 }
 
-/** Uses hectares or acres from one upward. */
+/** Without `enteredUnit`, uses hectares or acres from one upward. */
 export function formatAreaInput(
   areaM2: number,
   { language, unitSystem }: InputSettings,
-  maxDecimals = MAX_INPUT_DECIMALS,
+  enteredUnit?: AreaUnit | null,
 ): AreaInput {
-  const areaUnit = getAreaUnit(areaM2, unitSystem);
-  const value = round(convertFromM2(areaM2, areaUnit, unitSystem), maxDecimals);
+  const areaUnit = enteredUnit ?? getAreaUnit(areaM2, unitSystem);
+  const value = convertFromM2(areaM2, areaUnit, unitSystem);
   return { area: formatNumberInput(areaM2 > 0 ? value : null, language), areaUnit };
 }
 
 /** Rounds the area of a drawn polygon, whose decimals are below the precision of a tap. */
-export function formatMeasuredAreaInput(areaM2: number, settings: InputSettings): AreaInput {
-  const { unitSystem } = settings;
-  const value = convertFromM2(areaM2, getAreaUnit(areaM2, unitSystem), unitSystem);
-  return formatAreaInput(areaM2, settings, value < 100 ? 2 : 0);
+export function formatMeasuredAreaInput(
+  areaM2: number,
+  { language, unitSystem }: InputSettings,
+): AreaInput {
+  const areaUnit = getAreaUnit(areaM2, unitSystem);
+  const value = convertFromM2(areaM2, areaUnit, unitSystem);
+  return { area: formatNumberInput(round(value, value < 100 ? 2 : 0), language), areaUnit };
 }
 
 export function buildPlotFormValues(plot: Plot, settings: InputSettings): PlotFormValues {
@@ -92,7 +93,7 @@ export function buildPlotFormValues(plot: Plot, settings: InputSettings): PlotFo
     kind,
     covered,
     crops,
-    ...formatAreaInput(plot.areaM2, settings),
+    ...formatAreaInput(plot.areaM2, settings, plot.areaUnit),
     location: getPlotLocation(plot),
     plotCount: '',
     cropAreaEdits: [],
@@ -110,6 +111,8 @@ export function createPlotSeriesSchema(
   initialPlot: Plot,
   { language, unitSystem }: InputSettings,
 ): z.ZodType<PlotFormOutput, z.ZodTypeDef, PlotFormValues> {
+  const initialUnit = initialPlot.areaUnit ?? getAreaUnit(initialPlot.areaM2, unitSystem);
+
   function convertToM2(area: number, unit: AreaUnit): number {
     // The stored area is kept exactly, since a round trip through imperial units would alter it.
     return area === convertFromM2(initialPlot.areaM2, unit, unitSystem)
@@ -148,6 +151,7 @@ export function createPlotSeriesSchema(
         ...location,
         areaM2: convertToM2(area, areaUnit),
       };
+      if (plot.areaM2 !== initialPlot.areaM2 || areaUnit !== initialUnit) plot.areaUnit = areaUnit;
       if (plot.areaM2 > limits.MAX_NUMBER) {
         context.addIssue({ code: 'custom', path: ['area'], message: 'validation.tooLarge' });
       }

@@ -21,6 +21,7 @@ describe('getTreatmentDefaults', () => {
     expect(getTreatmentDefaults({ ...selection, plotIds: [buildPlot().id] }, [activity])).toEqual({
       ...activity.treatment,
       treatedAreaM2: null,
+      treatedAreaUnit: null,
       growthStage: null,
     });
   });

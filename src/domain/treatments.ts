@@ -11,6 +11,7 @@ export const EMPTY_TREATMENT: Treatment = {
   authorizationNumber: null,
   target: null,
   treatedAreaM2: null,
+  treatedAreaUnit: null,
   growthStage: null,
   preHarvestIntervalDays: null,
 };
@@ -46,7 +47,18 @@ export function getTreatmentDefaults(
     authorizationNumber:
       uses.map(({ treatment }) => treatment?.authorizationNumber).find(Boolean) ?? null,
     treatedAreaM2: plotUse?.treatment?.treatedAreaM2 ?? null,
+    treatedAreaUnit: plotUse?.treatment?.treatedAreaUnit ?? null,
     growthStage: plotUse?.treatment?.growthStage ?? null,
+  };
+}
+
+export type TreatedArea = Pick<Treatment, 'treatedAreaM2' | 'treatedAreaUnit'>;
+
+/** The total of several plots has no entered unit. */
+export function getWholeArea(plots: Plot[]): TreatedArea {
+  return {
+    treatedAreaM2: round(sumBy(plots, 'areaM2'), STORED_DECIMALS),
+    treatedAreaUnit: plots.length === 1 ? plots[0]?.areaUnit : null,
   };
 }
 

@@ -1,4 +1,10 @@
-import { convertFromMetric, convertToMetric, getHarvestKg, getUnitSymbol } from './units';
+import {
+  convertForInput,
+  convertFromMetric,
+  convertToMetric,
+  getHarvestKg,
+  getUnitSymbol,
+} from './units';
 import { buildActivity, buildPlot } from '../../tests/factories';
 
 describe.each([
@@ -26,4 +32,19 @@ it.each([
   [{ type: 'fertilizing', quantity: 2, unit: 'kg' }, 0],
 ] as const)('gives %j a harvest weight of %d kg', (fields, expected) => {
   expect(getHarvestKg(buildActivity(buildPlot(), fields))).toBe(expected);
+});
+
+it.each([
+  [8, 'm²', 86.11],
+  [4.2, 'kg', 9.26],
+  [750, 'g', 26.46],
+  [1, 'g', 0.0353],
+] as const)('gives %d %s the imperial input value %d', (value, unit, expected) => {
+  expect(convertForInput(value, unit, 'imperial')).toBe(expected);
+});
+
+it.each([12, 0.125, 2.0625, 1234.5678])('reopens %d lb as it was typed', (value) => {
+  const stored = convertToMetric(value, 'kg', 'imperial');
+
+  expect(convertForInput(stored, 'kg', 'imperial')).toBe(value);
 });

@@ -46,9 +46,22 @@ export function convertForDisplay(value: number, unit: MetricUnit, system: UnitS
   return system === 'metric' ? value : value / IMPERIAL_UNITS[unit].metricValue;
 }
 
-/** Rounds an imperial value to 4 decimals, so that it reads as it was typed. */
+/** Rounds an imperial value to 4 decimals, which removes the rounding error of storage. */
 export function convertFromMetric(value: number, unit: MetricUnit, system: UnitSystem): number {
   return system === 'metric' ? value : round(convertForDisplay(value, unit, system), 4);
+}
+
+/**
+ * Returns the value for a number field. An imperial value gets the decimals of `value`, from 2 to 4,
+ * and more for 3 significant digits. One typed in imperial units is stored with 6, so it gets 4.
+ */
+export function convertForInput(value: number, unit: MetricUnit, system: UnitSystem): number {
+  if (system === 'metric') return value;
+  const imperialValue = convertForDisplay(value, unit, system);
+  const decimalCount = [2, 3].find(
+    (count) => round(value, count) === value && imperialValue * 10 ** count >= 100,
+  );
+  return round(imperialValue, decimalCount ?? 4);
 }
 
 /** Returns 'ha' from one hectare upward, or from one acre in the imperial system. */

@@ -91,6 +91,22 @@ it('stores imperial input in metric units', () => {
   expect(data).toMatchObject({ quantity: 0.907185, unit: 'kg', salePricePerKgEur: 4.41 });
 });
 
+it('shows a metric quantity in ounces with 2 decimals', () => {
+  const activity = buildActivity(plot, { quantity: 750, unit: 'g' });
+
+  const values = convertToFormValues(activity, { language: 'en', unitSystem: 'imperial' });
+
+  expect(values.quantity).toBe('26.46');
+});
+
+it('keeps the weight each exact when only the count is edited in imperial units', () => {
+  const stored = buildActivity(plot, { quantity: 3.5, unit: 'kg', itemCount: 10 });
+
+  const { data } = parseForm({ itemCount: '20' }, { stored, unitSystem: 'imperial' });
+
+  expect(data?.quantity).toBe(7);
+});
+
 describe('an edit of the note', () => {
   it.each([
     ['metric values shown in imperial', { quantity: 750, unit: 'g', salePricePerKgEur: 3.01 }],

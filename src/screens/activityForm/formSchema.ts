@@ -5,13 +5,13 @@ import type { FormEnvironment } from './formDefaults';
 import { convertToFormValues, type FormValues } from './formValues';
 import { labelSchema, optionalLabelSchema } from './labelSchemas';
 import { createTreatmentSchema } from './treatmentValues';
-import type { CostLine, Language, UnitSystem } from '../../api/generated';
+import type { CostLine, Language } from '../../api/generated';
 import { getActivityRules } from '../../domain/activityRules';
-import { calculateCountedWeight } from '../../domain/countedHarvests';
+import { calculateCountedWeight, getItemWeightG } from '../../domain/countedHarvests';
 import { limits } from '../../domain/limits.generated';
 import { createOptionalNumberSchema } from '../../domain/numberSchemas';
 import type { Activity } from '../../domain/records';
-import { convertToMetric } from '../../domain/units';
+import { convertForInput, convertToMetric } from '../../domain/units';
 
 type QuantityFields = Pick<Activity, 'quantity' | 'unit' | 'itemCount'>;
 
@@ -46,10 +46,14 @@ function createCostsSchema(
 
 function convertQuantity(
   { quantity, unit, itemCount, itemWeight }: ParsedQuantity,
-  unitSystem: UnitSystem,
+  { stored, unitSystem }: FormEnvironment,
 ): QuantityFields {
   if (itemCount !== null && itemWeight !== null) {
-    const itemWeightG = convertToMetric(itemWeight, 'g', unitSystem);
+    const storedWeightG = stored && getItemWeightG(stored);
+    const itemWeightG =
+      storedWeightG && itemWeight === convertForInput(storedWeightG, 'g', unitSystem)
+        ? storedWeightG
+        : convertToMetric(itemWeight, 'g', unitSystem);
     return { ...calculateCountedWeight(itemCount, itemWeightG, unitSystem), itemCount };
   }
   if (quantity === null) return { quantity, unit: null, itemCount: null };
@@ -136,7 +140,7 @@ export function createFormSchema(
       shared: z.boolean(),
     })
     .transform(({ isCounted, itemWeight, salePrice, ...fields }, context): FormOutput => {
-      const quantityFields = convertQuantity({ ...fields, itemWeight }, unitSystem);
+      const quantityFields = convertQuantity({ ...fields, itemWeight }, environment);
       if ((quantityFields.quantity ?? 0) > limits.MAX_NUMBER) {
         const path = [isCounted ? 'itemCount' : 'quantity'];
         context.addIssue({ code: 'custom', path, message: 'validation.tooLarge' });

@@ -4,7 +4,7 @@ import { getActivityRules } from '../../domain/activityRules';
 import { getItemWeightG } from '../../domain/countedHarvests';
 import { formatMoneyInput, formatNumberInput } from '../../domain/numbers';
 import type { Activity } from '../../domain/records';
-import { convertFromMetric, type InputSettings } from '../../domain/units';
+import { convertForInput, convertFromMetric, type InputSettings } from '../../domain/units';
 
 /** Numbers are the text of their fields, in the user's language and unit system. */
 export type FormValues = {
@@ -69,7 +69,7 @@ export function convertToFormValues(
 
   function formatQuantityInput(value: number | null, valueUnit: QuantityUnit): string {
     if (value === null || valueUnit === 'unit') return formatNumberInput(value, language);
-    return formatNumberInput(convertFromMetric(value, valueUnit, unitSystem), language);
+    return formatNumberInput(convertForInput(value, valueUnit, unitSystem), language);
   }
 
   return {

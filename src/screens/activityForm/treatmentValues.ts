@@ -1,4 +1,5 @@
 /** The treatment details of the form: their text, their defaults and their schema. */
+import compact from 'lodash/compact';
 import isEqual from 'lodash/isEqual';
 import { z } from 'zod/v3';
 
@@ -9,9 +10,14 @@ import type { ActivityType, Treatment } from '../../api/generated';
 import { limits } from '../../domain/limits.generated';
 import { formatNumberInput } from '../../domain/numbers';
 import { createOptionalNumberSchema } from '../../domain/numberSchemas';
-import { AREA_UNITS, formatAreaInput } from '../../domain/plotForm';
+import { AREA_UNITS, formatAreaInput, type AreaInput } from '../../domain/plotForm';
 import type { Activity } from '../../domain/records';
-import { EMPTY_TREATMENT, getTreatmentDefaults } from '../../domain/treatments';
+import {
+  EMPTY_TREATMENT,
+  getTreatmentDefaults,
+  getWholeArea,
+  type TreatedArea,
+} from '../../domain/treatments';
 import { convertToMetric, M2_PER_HECTARE, type InputSettings } from '../../domain/units';
 
 const TEXT_FIELD_NAMES = [
@@ -21,12 +27,18 @@ const TEXT_FIELD_NAMES = [
   'preHarvestIntervalDays',
 ] as const;
 
-export type TreatmentValues = Record<(typeof TEXT_FIELD_NAMES)[number], string> &
-  ReturnType<typeof formatAreaInput>;
+export type TreatmentValues = Record<(typeof TEXT_FIELD_NAMES)[number], string> & AreaInput;
 
 /** While `stored` keeps its type, it also keeps its details. */
 export function hasTreatmentDetails(type: ActivityType, stored?: Activity): boolean {
   return type === 'treatment' || (stored?.type === type && stored.treatment !== null);
+}
+
+export function formatTreatedAreaInput(
+  { treatedAreaM2, treatedAreaUnit }: TreatedArea,
+  settings: InputSettings,
+): AreaInput {
+  return formatAreaInput(treatedAreaM2 ?? 0, settings, treatedAreaUnit);
 }
 
 export function convertToTreatmentValues(
@@ -41,7 +53,7 @@ export function convertToTreatmentValues(
       treatment?.preHarvestIntervalDays ?? null,
       settings.language,
     ),
-    ...formatAreaInput(treatment?.treatedAreaM2 ?? 0, settings),
+    ...formatTreatedAreaInput(treatment ?? EMPTY_TREATMENT, settings),
   };
 }
 
@@ -55,7 +67,7 @@ export function getDefaultTreatmentValues(
   );
 }
 
-function isSameArea(first: TreatmentValues, second: TreatmentValues): boolean {
+function isSameArea(first: AreaInput, second: AreaInput): boolean {
   return first.area === second.area && first.areaUnit === second.areaUnit;
 }
 
@@ -79,6 +91,18 @@ export function applyTreatmentDefaults(
   return { ...values, treatment };
 }
 
+/** Returns the exact area behind a text that the form filled in, which imperial units round. */
+function findFilledArea(values: FormValues, environment: FormEnvironment): TreatedArea | undefined {
+  const { stored, activities, plotsById } = environment;
+  return compact<TreatedArea>([
+    stored ? stored.treatment : getTreatmentDefaults(values, activities),
+    getWholeArea(compact(values.plotIds.map((plotId) => plotsById[plotId]))),
+  ]).find(
+    (area) =>
+      area.treatedAreaM2 && isSameArea(values.treatment, formatTreatedAreaInput(area, environment)),
+  );
+}
+
 /** The output is null when every field is blank or hidden. */
 export function createTreatmentSchema(
   values: FormValues,
@@ -88,12 +112,7 @@ export function createTreatmentSchema(
   if (!hasTreatmentDetails(values.type, stored))
     return z.custom<TreatmentValues>().transform(() => null);
 
-  const storedTreatment = stored?.treatment ?? EMPTY_TREATMENT;
-  // A round trip through imperial units would alter the stored area.
-  const isAreaUnedited = isSameArea(
-    values.treatment,
-    convertToTreatmentValues(storedTreatment, environment),
-  );
+  const filledArea = findFilledArea(values, environment);
 
   return z
     .object({
@@ -116,10 +135,16 @@ export function createTreatmentSchema(
       areaUnit: z.enum(AREA_UNITS),
     })
     .transform(({ area, areaUnit, ...fields }) => {
+      const typedUnit = area === null ? null : areaUnit;
       const treatment = {
         ...fields,
-        treatedAreaM2: isAreaUnedited ? storedTreatment.treatedAreaM2 : area,
+        treatedAreaM2: filledArea?.treatedAreaM2 ?? area,
+        treatedAreaUnit: filledArea ? (filledArea.treatedAreaUnit ?? null) : typedUnit,
       };
+      // A stored treatment may omit treatedAreaUnit, and adding it as null would count as an edit.
+      if (isEqual(treatment, { ...EMPTY_TREATMENT, ...stored?.treatment })) {
+        return stored?.treatment ?? null;
+      }
       return isEqual(treatment, EMPTY_TREATMENT) ? null : treatment;
     });
 }

@@ -18,7 +18,7 @@ import {
   listSeasonCrops,
   type CropSeason,
 } from '../../domain/plots';
-import { convertFromMetric, getUnitSymbol } from '../../domain/units';
+import { convertForInput, getUnitSymbol } from '../../domain/units';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useAppSelector } from '../../store/hooks';
 import { selectUnitSystem } from '../../store/sessionSlice';
@@ -60,7 +60,7 @@ export function CropAreasField({
   function renderRow(cropSeason: CropSeason): ReactNode {
     const editIndex = edits.findIndex((edit) => isSameCropSeason(edit, cropSeason));
     const storedAreaM2 = findCropAreaM2(storedAreas, cropSeason);
-    const storedValue = storedAreaM2 && convertFromMetric(storedAreaM2, 'm²', unitSystem);
+    const storedValue = storedAreaM2 && convertForInput(storedAreaM2, 'm²', unitSystem);
 
     function setAreaText(area: string): void {
       // An edit keeps its index, which its error is stored under.

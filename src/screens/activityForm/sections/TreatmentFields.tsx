@@ -1,5 +1,4 @@
 import compact from 'lodash/compact';
-import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
 import { useMemo, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
@@ -8,13 +7,13 @@ import { useTranslation } from 'react-i18next';
 import { AreaField } from '../../../components/form/AreaField';
 import { SuggestionChips } from '../../../components/form/SuggestionChips';
 import { TextField } from '../../../components/form/TextField';
-import { formatAreaInput } from '../../../domain/plotForm';
 import type { Activity } from '../../../domain/records';
-import { listProductUses } from '../../../domain/treatments';
+import { getWholeArea, listProductUses } from '../../../domain/treatments';
 import { useLanguage } from '../../../hooks/useLanguage';
 import { useAppSelector } from '../../../store/hooks';
 import { selectPlotsById } from '../../../store/recordSelectors';
 import { selectUnitSystem } from '../../../store/sessionSlice';
+import { formatTreatedAreaInput } from '../treatmentValues';
 import type { FormControl } from '../useActivityForm';
 
 type Props = { control: FormControl; history: Activity[] };
@@ -34,8 +33,8 @@ export function TreatmentFields({ control, history }: Props): ReactNode {
   };
 
   function fillWholeArea(): void {
-    const areaM2 = sumBy(plotIds, (plotId) => plotsById[plotId]?.areaM2 ?? 0);
-    const { area, areaUnit } = formatAreaInput(areaM2, { language, unitSystem });
+    const wholeArea = getWholeArea(compact(plotIds.map((plotId) => plotsById[plotId])));
+    const { area, areaUnit } = formatTreatedAreaInput(wholeArea, { language, unitSystem });
     fields.areaUnit.onChange(areaUnit);
     fields.area.onChange(area);
   }

@@ -4,7 +4,7 @@ import type { z } from 'zod/v3';
 import { formatNumberInput } from '../../../domain/numbers';
 import { createOptionalNumberSchema } from '../../../domain/numberSchemas';
 import {
-  convertFromMetric,
+  convertForInput,
   convertToMetric,
   getUnitSymbol,
   type MetricUnit,
@@ -26,7 +26,7 @@ export function useMeasureInput(unit: MetricUnit, kind: 'money' | 'quantity'): M
   const system = useAppSelector(selectUnitSystem);
   const roundValue = (value: number): number => (kind === 'money' ? round(value, 2) : value);
   const convertStored = (value: number | null): number | null =>
-    value === null ? null : roundValue(convertFromMetric(value, unit, system));
+    value === null ? null : roundValue(convertForInput(value, unit, system));
 
   return {
     symbol: getUnitSymbol(unit, system),
