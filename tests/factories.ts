@@ -136,6 +136,8 @@ export const CROPS = [
   buildCrop('potato', 'Potato', 'Pomme de terre', { pluralEn: 'Potatoes', family: 'Solanaceae' }),
   buildCrop('carrot', 'Carrot', 'Carotte', { family: 'Apiaceae', daysToFirstHarvest: 105 }),
   buildCrop('courgette', 'Courgette', 'Courgette', {
+    nameEnUs: 'Zucchini',
+    pluralEnUs: 'Zucchini',
     synonymsEn: ['zucchini'],
     family: 'Cucurbitaceae',
   }),

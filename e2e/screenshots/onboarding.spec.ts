@@ -40,7 +40,7 @@ test('profile, location and an expired session', async ({ phone, capture, contex
   await phone.press(/^(Brittany|Bretagne)/, 'radio');
   await capture('onboarding-profile');
   await phone.press(/^Tomat/, 'checkbox');
-  await phone.press('Courgette', 'checkbox');
+  await phone.press(/^(Courgette|Zucchini)/, 'checkbox');
   await capture('onboarding-profile-crops');
 
   await phone.press(t('onboarding.profile.submit'));

@@ -1,4 +1,4 @@
-import { createCropCatalog } from './cropCatalog';
+import { applyUsNames, createCropCatalog } from './cropCatalog';
 import { searchItems } from './text';
 import { CROPS } from '../../tests/factories';
 
@@ -23,4 +23,11 @@ it("sorts crops by their name in the user's language", () => {
 
 it('names a custom crop by its id', () => {
   expect(createCropCatalog(CROPS, 'en').getCropName('Oca du Pérou')).toBe('Oca du Pérou');
+});
+
+it.each(['zucchini', 'courgettes'])('finds "%s" among the US names', (query) => {
+  const crops = applyUsNames(CROPS.map((crop) => ({ ...crop, nameFr: '', pluralFr: '' })));
+  const { cropIds, getCropName, getSearchTerms } = createCropCatalog(crops, 'en');
+
+  expect(searchItems(cropIds, query, getSearchTerms).map(getCropName)).toEqual(['Zucchini']);
 });

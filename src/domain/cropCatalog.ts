@@ -21,6 +21,16 @@ function listTerms(crop: Crop, language: Language): string[] {
   return names.map(normalizeName);
 }
 
+/** Replaces the British names that US usage does not share, and keeps them as synonyms. */
+export function applyUsNames(crops: Crop[]): Crop[] {
+  return crops.map((crop) => ({
+    ...crop,
+    nameEn: crop.nameEnUs ?? crop.nameEn,
+    pluralEn: crop.pluralEnUs ?? crop.pluralEn,
+    synonymsEn: [crop.nameEn, crop.pluralEn, ...crop.synonymsEn],
+  }));
+}
+
 export function createCropCatalog(crops: Crop[], language: Language): CropCatalog {
   const cropsById = new Map(crops.map((crop) => [crop.id, crop]));
   const ownLanguageTerms = new Set(crops.flatMap((crop) => listTerms(crop, language)));

@@ -5,6 +5,7 @@ import { UserHeading } from './UserHeading';
 import { useShortAge } from './useShortAge';
 import type { GroupSummary, PublicUser } from '../../api/generated';
 import { joinDetails } from '../../domain/text';
+import { useLocalizedNames } from '../../hooks/useLocalizedNames';
 import { spacing } from '../../theme/tokens';
 import type { Glyph } from '../Icon';
 import { IconButton } from '../IconButton';
@@ -17,6 +18,7 @@ type Props = {
 
 /** The author, groups and age of a post or a comment. */
 export function ContentHeading({ content, action }: Props): ReactNode {
+  const { getGroupName } = useLocalizedNames();
   const [firstGroup, ...otherGroups] = content.groups ?? [];
   const groupSuffix = otherGroups.length > 0 ? `\u00a0+${otherGroups.length}` : '';
   const age = useShortAge(new Date(content.createdAt)).replaceAll(' ', '\u00a0');
@@ -24,7 +26,7 @@ export function ContentHeading({ content, action }: Props): ReactNode {
   return (
     <UserHeading
       user={content.author}
-      subtitle={joinDetails([firstGroup && firstGroup.name + groupSuffix, age])}
+      subtitle={joinDetails([firstGroup && getGroupName(firstGroup) + groupSuffix, age])}
       trailing={
         action && <IconButton icon="ellipsis-horizontal" {...action} style={styles.action} />
       }

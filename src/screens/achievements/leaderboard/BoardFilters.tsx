@@ -10,6 +10,7 @@ import { CropImage } from '../../../components/art/CropImage';
 import { ChipRow } from '../../../components/ChipRow';
 import { getBoardId, type BoardSelection } from '../../../domain/leaderboards';
 import { useFormat } from '../../../hooks/useFormat';
+import { useLocalizedNames } from '../../../hooks/useLocalizedNames';
 
 type Props = {
   options: LeaderboardOptions;
@@ -21,6 +22,7 @@ const IMAGE_SIZE = 22;
 
 export function BoardFilters({ options, selection, onChange }: Props): ReactNode {
   const { t } = useTranslation();
+  const { getBoardName } = useLocalizedNames();
   const { formatPattern } = useFormat();
 
   return (
@@ -29,7 +31,7 @@ export function BoardFilters({ options, selection, onChange }: Props): ReactNode
         title={t('achievements.leaderboard.board')}
         options={options.boards.map((board) => ({
           value: getBoardId(board),
-          label: upperFirst(board.name),
+          label: upperFirst(getBoardName(board)),
           image:
             board.kind === 'crop' ? (
               <CropImage cropId={board.key} size={IMAGE_SIZE} />

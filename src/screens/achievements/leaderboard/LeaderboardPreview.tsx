@@ -7,12 +7,14 @@ import { RowGroup } from '../../../components/RowGroup';
 import { Section } from '../../../components/Section';
 import { selectPreviewEntries } from '../../../domain/leaderboards';
 import { useFormat } from '../../../hooks/useFormat';
+import { useLocalizedNames } from '../../../hooks/useLocalizedNames';
 import { useLeaderboard, useLeaderboardOptions } from '../queries';
 
 type Props = { onSeeAll: () => void };
 
 export function LeaderboardPreview({ onSeeAll }: Props): ReactNode {
   const { t } = useTranslation();
+  const { getBoardName } = useLocalizedNames();
   const { formatPattern } = useFormat();
   const leaderboard = useLeaderboard().data;
   const options = useLeaderboardOptions().data;
@@ -23,7 +25,7 @@ export function LeaderboardPreview({ onSeeAll }: Props): ReactNode {
   return (
     <Section
       title={t('achievements.leaderboard.heading', {
-        board: board.name,
+        board: getBoardName(board),
         month: formatPattern(parseISO(month), 'LLLL'),
       })}
       action={{ label: t('common.seeAll'), onPress: onSeeAll }}

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildEntry, buildLeaderboard } from '../../../../tests/achievementFactories';
 import { renderAchievements } from '../../../../tests/renderAchievements';
+import { setDeviceRegion } from '../../../../tests/setDeviceRegion';
 
 it('pins the own entry when it is outside the listed ranks', async () => {
   await renderAchievements('Leaderboard', {
@@ -64,4 +65,19 @@ it('lets an opted-out user take part', async () => {
   await pressControl('Take part');
 
   await waitFor(() => expect(api.getRequests(route)[0]?.body).toEqual({ isOptedOut: false }));
+});
+
+describe('on an en-US device', () => {
+  setDeviceRegion('US');
+
+  it('gives a crop board its US name', async () => {
+    const boards = [{ kind: 'crop', key: 'courgette', name: 'Courgettes' }];
+
+    await renderAchievements('Leaderboard', {
+      configureApi: (api) =>
+        api.setResponse('GET /leaderboards/options', { boards, months: ['2026-07'] }),
+    });
+
+    expect(await screen.findByRole('button', { name: 'Region or crop, Zucchini' })).toBeVisible();
+  });
 });

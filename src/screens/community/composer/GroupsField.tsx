@@ -11,12 +11,14 @@ import { Chip } from '../../../components/Chip';
 import { ChipRow } from '../../../components/ChipRow';
 import { Field } from '../../../components/form/Field';
 import type { PostFormValues } from '../../../domain/postForm';
+import { useLocalizedNames } from '../../../hooks/useLocalizedNames';
 import { GroupImage } from '../groups/GroupImage';
 
 type Props = { control: Control<PostFormValues>; joinedGroups: GroupSummary[] };
 
 export function GroupsField({ control, joinedGroups }: Props): ReactNode {
   const { t } = useTranslation();
+  const { getGroupName } = useLocalizedNames();
   const navigation = useNavigation();
   const { field, fieldState } = useController({ control, name: 'groupIds' });
   // Undefined until "Find groups" is pressed. A group joined from there is one to post in.
@@ -60,7 +62,7 @@ export function GroupsField({ control, joinedGroups }: Props): ReactNode {
             <Chip
               key={group.id}
               role="checkbox"
-              label={group.name}
+              label={getGroupName(group)}
               isSelected={isSelected}
               icon={isSelected ? 'checkmark' : undefined}
               image={!isSelected && <GroupImage group={group} size={18} />}

@@ -10,6 +10,7 @@ import { ChipRow } from '../../../components/ChipRow';
 import { SearchBox } from '../../../components/form/SearchBox';
 import { PagedList } from '../../../components/PagedList';
 import { StateMessage } from '../../../components/StateMessage';
+import { useFormat } from '../../../hooks/useFormat';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
 import { spacing } from '../../../theme/tokens';
 
@@ -18,11 +19,12 @@ const SEARCH_DEBOUNCE_MS = 250;
 
 export function GroupBrowser(): ReactNode {
   const { t } = useTranslation();
+  const { locale } = useFormat();
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
   const [searchText, setSearchText] = useState('');
   const [search, setSearch] = useState('');
   const kind = filter === 'all' ? undefined : filter;
-  const groups = usePagedQuery('listGroups', { kind, search }, { tag: 'groups' });
+  const groups = usePagedQuery('listGroups', { kind, search, locale }, { tag: 'groups' });
   const hasOverview = !kind && !search && Boolean(groups.items ?? groups.error);
 
   useEffect(() => {

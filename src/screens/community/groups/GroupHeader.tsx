@@ -7,18 +7,20 @@ import { useGroupSubtitle } from './useGroupSubtitle';
 import type { GroupResponse } from '../../../api/generated';
 import { Button } from '../../../components/Button';
 import { IconTile } from '../../../components/IconTile';
+import { useLocalizedNames } from '../../../hooks/useLocalizedNames';
 import { COVER_IMAGE_SIZE, CoverCard } from '../CoverCard';
 
 type Props = { group: GroupResponse };
 
 export function GroupHeader({ group }: Props): ReactNode {
   const { t } = useTranslation();
+  const { getGroupName } = useLocalizedNames();
   const subtitle = useGroupSubtitle(group);
   const { isChanging, toggleMembership } = useGroupMembership(group);
 
   return (
     <CoverCard
-      title={group.name}
+      title={getGroupName(group)}
       subtitle={subtitle}
       image={
         <IconTile tone="primary" size={COVER_IMAGE_SIZE} isRound>

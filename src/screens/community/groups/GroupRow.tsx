@@ -11,16 +11,19 @@ import { Chip } from '../../../components/Chip';
 import { Icon } from '../../../components/Icon';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
+import { useLocalizedNames } from '../../../hooks/useLocalizedNames';
 import { spacing } from '../../../theme/tokens';
 
 type Props = { group: GroupResponse };
 
 export function GroupRow({ group }: Props): ReactNode {
   const { t } = useTranslation();
+  const { getGroupName } = useLocalizedNames();
   const navigation = useNavigation();
   const subtitle = useGroupSubtitle(group);
   const { toggleMembership } = useGroupMembership(group);
-  const { id, name, isMember } = group;
+  const { id, isMember } = group;
+  const name = getGroupName(group);
 
   return (
     <View style={[styles.row, !isMember && styles.rowWithButton]}>

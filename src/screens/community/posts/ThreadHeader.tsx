@@ -13,6 +13,7 @@ import { Chip } from '../../../components/Chip';
 import { ChipRow } from '../../../components/ChipRow';
 import { PostBody } from '../../../components/community/PostBody';
 import { Section } from '../../../components/Section';
+import { useLocalizedNames } from '../../../hooks/useLocalizedNames';
 import type { PagedQuery } from '../../../hooks/usePagedQuery';
 import { spacing } from '../../../theme/tokens';
 import { GroupImage } from '../groups/GroupImage';
@@ -22,6 +23,7 @@ type Props = { post: PostResponse; comments: PagedQuery<unknown>; onComment: () 
 /** A whole post, its groups and the heading of its comments. */
 export function ThreadHeader({ post, comments, onComment }: Props): ReactNode {
   const { t } = useTranslation();
+  const { getGroupName } = useLocalizedNames();
   const navigation = useNavigation();
   const isHidden = post.status === 'hidden';
   const { nextPageStatus, fetchNextPage } = comments;
@@ -39,7 +41,7 @@ export function ThreadHeader({ post, comments, onComment }: Props): ReactNode {
           {post.groups.map((group) => (
             <Chip
               key={group.id}
-              label={group.name}
+              label={getGroupName(group)}
               image={<GroupImage group={group} />}
               onPress={() => navigation.navigate('Group', { groupId: group.id })}
             />
