@@ -1,13 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import MagnifierImage from '../../../../assets/illustrations/magnifier.svg';
 import type { AnalyticsResponse } from '../../../api/generated';
 import { Section } from '../../../components/Section';
-import { StateMessage } from '../../../components/StateMessage';
 import { Breakdowns } from '../breakdowns/Breakdowns';
 import { MonthlyChartCard } from '../breakdowns/MonthlyChartCard';
 import { BaselinePrompt } from '../editors/BaselinePrompt';
+import { EmptyPeriod } from '../EmptyPeriod';
 import type { FigureName } from '../figures/figureFormats';
 import { FigureSheet } from '../figures/FigureSheet';
 import { GainList } from '../figures/GainList';
@@ -33,15 +32,7 @@ export function Overview({ report, filter, selectedCrop, onSelectCrop }: Props):
   const { totals } = report;
   const cropFigures = report.crops.find(({ crop }) => crop === selectedCrop) ?? report.crops[0];
 
-  if (totals.missingReasons.areaM2 === 'no_activity') {
-    return (
-      <StateMessage
-        illustration={MagnifierImage}
-        title={t('analytics.noResults.title')}
-        message={t('analytics.noResults.message')}
-      />
-    );
-  }
+  if (totals.missingReasons.areaM2 === 'no_activity') return <EmptyPeriod />;
 
   return (
     <>

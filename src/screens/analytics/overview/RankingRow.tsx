@@ -20,16 +20,17 @@ export function RankingRow({ entry, isPerArea, filter }: Props): ReactNode {
   const { formatAmount, formatMoney, formatPrice, units } = useFigureFormats();
   const { crop, variety, plotId, yieldKgPerM2, costPerKgEur } = entry;
   const cropName = crop && getCropName(crop);
+  const title = variety ?? cropName ?? entry.plotName ?? '';
 
   function openEntry(): void {
     if (crop) navigation.navigate('CropAnalytics', { crop, ...filter });
-    else if (plotId) navigation.navigate('PlotDetail', { plotId });
+    else if (plotId) navigation.navigate('PlotAnalytics', { ...filter, plotId, plotName: title });
   }
 
   return (
     <FigureRow
       leading={crop ? <CropTile cropId={crop} /> : <IconTile icon="map-outline" tone="primary" />}
-      title={variety ?? cropName ?? entry.plotName ?? ''}
+      title={title}
       subtitle={joinDetails([
         variety && cropName,
         yieldKgPerM2 === null

@@ -22,7 +22,9 @@ const COLLAPSED_COUNT = 4;
 export function RankingSection({ practices, filter }: Props): ReactNode {
   const { t } = useTranslation();
   const { units } = useFigureFormats();
-  const [name, setName] = useState<(typeof RANKING_NAMES)[number]>('crops');
+  const [selectedName, setSelectedName] = useState<(typeof RANKING_NAMES)[number]>('crops');
+  const names = RANKING_NAMES.filter((value) => value !== 'plots' || !filter.plotId);
+  const name = names.includes(selectedName) ? selectedName : 'crops';
   const [isPerArea, setIsPerArea] = useState(false);
   const entries = practices[name][isPerArea ? 'byMarginPerM2' : 'byMargin'];
   const { visibleItems, toggleButton } = useCollapsedList(entries, COLLAPSED_COUNT);
@@ -40,9 +42,9 @@ export function RankingSection({ practices, filter }: Props): ReactNode {
     >
       <SegmentedControl
         label={t('analytics.ranking.title')}
-        options={RANKING_NAMES.map((value) => ({ value, label: t(`analytics.ranking.${value}`) }))}
+        options={names.map((value) => ({ value, label: t(`analytics.ranking.${value}`) }))}
         value={name}
-        onChange={setName}
+        onChange={setSelectedName}
       />
       {entries.length === 0 ? (
         <Card>
