@@ -85,6 +85,17 @@ test('a swipe deletes only its own row', async ({ phone }) => {
   await expect.poll(() => account.listActivities()).toMatchObject([{ quantity: 2 }]);
 });
 
+test('a swipe opens its activity for editing', async ({ phone }) => {
+  const account = await openLogbook(phone, 1);
+  await swipeLeft(phone.getControl('button', /Harvest · /));
+
+  await phone.press('Edit');
+  await phone.fill('Quantity', '7');
+  await phone.press('Save');
+
+  await expect.poll(() => account.listActivities()).toMatchObject([{ quantity: 7 }]);
+});
+
 test('a saved activity is scrolled into the viewport', async ({ phone }) => {
   await openLogbook(phone, 20);
   const latestRow = phone.getControl('button', /Harvest · .*\s1\skg/);

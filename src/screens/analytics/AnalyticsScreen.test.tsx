@@ -82,6 +82,30 @@ it.each([
   expect(await screen.findByRole('button', { name: /^Best on/ })).toHaveTextContent(expectedText);
 });
 
+it.each([
+  ['money saved', /estimate, compared with buying conventional produce/],
+  ['CO₂ saved', /estimate, compared with shop-bought/],
+  ['revenue at the reference price', /Revenue is an estimate/],
+])('marks %s as an estimate', async (_figure, expectedText) => {
+  await renderAnalytics();
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+it('says under the money saved that no costs are logged', async () => {
+  await renderAnalytics({ report: { totals: buildFigures({ hasCosts: false }) } });
+
+  expect(await screen.findByText(/conventional produce/)).toHaveTextContent(/no costs logged/i);
+});
+
+it('offers "Set baseline" to an amateur for a custom crop', async () => {
+  const figures = buildFigures({ crop: 'Oca', savingsEur: null }, { savingsEur: 'no_baseline' });
+
+  await renderAnalytics({ report: { totals: figures, crops: [figures] } });
+
+  expect(await screen.findByRole('button', { name: 'Set baseline' })).toBeOnTheScreen();
+});
+
 it('requests the selected season and plot', async () => {
   const tunnel = buildPlot({ name: 'Tunnel' });
   const { api, pressControl } = await renderAnalytics({ plots: [buildPlot(), tunnel] });

@@ -33,7 +33,7 @@ async function openLogbook(options: AppOptions = {}) {
   return {
     ...app,
     pressButton,
-    async applyFilter(filterName: string, name: string, role = 'checkbox') {
+    async applyFilter(filterName: string, name: string | RegExp, role = 'checkbox') {
       await pressButton(filterName);
       await app.user.press(screen.getByRole(role, { name }));
       await pressButton('Apply');
@@ -138,6 +138,17 @@ it('shows the totals of the filtered activities', async () => {
 
   expect(screen.getByText('2 activities')).toBeOnTheScreen();
   expect(screen.getByText('4.95 kg · 35 min')).toBeOnTheScreen();
+});
+
+it.each([
+  ['Plot', /^Lower field/],
+  ['Crop', /^Courgette/],
+])('filters by the "%s" chip', async (filterName, optionName) => {
+  const { applyFilter } = await openLogbook();
+
+  await applyFilter(filterName, optionName);
+
+  expect(listRows()).toEqual([COURGETTE_ROW]);
 });
 
 it('filters by a search query', async () => {

@@ -86,6 +86,15 @@ it('asks before discarding input', async () => {
   expect(await screen.findByText('Discard your changes?')).toBeVisible();
 });
 
+it('saves the selected kind', async () => {
+  const { api, pressControl } = await renderNewPlot();
+
+  await pressControl('Field', 'radio');
+  await pressControl('Save');
+
+  await waitFor(() => expect(api.getRequests('POST /plots')[0]?.body.kind).toBe('field'));
+});
+
 it('sends only the edited field', async () => {
   const { api, pressControl } = await renderExistingPlot();
   const route = `PATCH /plots/${api.getRecords('plot')[0].id}`;

@@ -29,6 +29,14 @@ it('shows a running pre-harvest interval', async () => {
   expect(await screen.findByText('No potato harvest before 25 July')).toBeVisible();
 });
 
+it('marks the first plot created as the default', async () => {
+  const firstPlot = buildPlot({ name: 'Tunnel', createdAt: '2025-01-01T00:00:00Z' });
+
+  await renderPlotList({ plots: [buildPlot({ name: 'Bed' }), firstPlot] });
+
+  expect(await screen.findByRole('button', { name: /Default/ })).toHaveTextContent(/Tunnel/);
+});
+
 it('lists archived plots apart', async () => {
   const plots = [buildPlot(), buildPlot({ name: 'Old orchard', archived: true })];
   const { pressControl } = await renderPlotList({ plots });
