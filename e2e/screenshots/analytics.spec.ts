@@ -122,3 +122,12 @@ test('a new grower', async ({ phone, capture }) => {
   await scrollToTop(phone.getControl('heading', t('analytics.crop.sectionTitle')));
   await capture('analytics-sparse-crop');
 });
+
+test('plot of the ranking', async ({ phone, capture }) => {
+  await openSeededAnalytics(phone, 'amateur');
+  await phone.press(phone.t('analytics.ranking.plots'), 'radio');
+  await phone.press(/^Kitchen garden/);
+  await phone.getControl('heading', /^Kitchen garden/).waitFor();
+  await phone.getControl('heading', phone.t('analytics.ranking.title')).waitFor();
+  await capture('analytics-plot');
+});
