@@ -9,6 +9,7 @@ import {
   buildRainAdvice,
   buildWeather,
 } from '../../../tests/weatherFactories';
+import { themes } from '../../theme/themes';
 
 const plot = buildPlot({ createdAt: '2026-01-01T00:00:00Z' });
 const route = `GET /plots/${plot.id}/weather`;
@@ -73,6 +74,14 @@ it('marks a forecast older than 6 hours', async () => {
   await renderWeather(buildWeather({ fetchedAt: '2026-07-14T02:00:00+02:00' }));
 
   expect(await screen.findByText('Not up to date')).toBeOnTheScreen();
+});
+
+it('grays out a forecast older than 6 hours', async () => {
+  await renderWeather(buildWeather({ fetchedAt: '2026-07-14T02:00:00+02:00' }));
+
+  expect(await screen.findByText('Partly cloudy')).toHaveStyle({
+    color: themes.light.colors.secondary,
+  });
 });
 
 it('shows the stored forecast after an offline restart', async () => {
