@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { LabeledValue } from './LabeledValue';
 import { useRecordSummary } from './useRecordSummary';
 import { ActivityTile } from '../../components/activity/ActivityTile';
 import { AppText } from '../../components/AppText';
@@ -34,7 +35,7 @@ const KIND_ICONS = {
 export function NotSavedCard({ mutation, onDiscard }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { title, subtitle, details, note } = useRecordSummary(mutation);
+  const { title, subtitle, fields, note } = useRecordSummary(mutation);
   const { id, kind, record, rejectionCode } = mutation;
 
   return (
@@ -52,7 +53,13 @@ export function NotSavedCard({ mutation, onDiscard }: Props): ReactNode {
           </AppText>
         </View>
       </View>
-      {details.length > 0 && <AppText>{details.join('\n')}</AppText>}
+      {fields.length > 0 && (
+        <View style={styles.fields}>
+          {fields.map((field, index) => (
+            <LabeledValue key={index} {...field} />
+          ))}
+        </View>
+      )}
       {note ? (
         <AppText color="secondary" numberOfLines={6}>
           {note}
@@ -81,4 +88,5 @@ const styles = StyleSheet.create({
   card: { marginTop: spacing.lg },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   titles: { flex: 1 },
+  fields: { gap: spacing.xs },
 });

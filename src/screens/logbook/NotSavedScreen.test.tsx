@@ -28,6 +28,12 @@ it('shows the entered values with the rejection reason', async () => {
   expect(screen.getByText('Its date is in the future.')).toBeOnTheScreen();
 });
 
+it('labels the entered quantity', async () => {
+  await openRejectedHarvest();
+
+  expect(screen.getByText('Quantity')).toBeOnTheScreen();
+});
+
 it('replaces the rejected mutation with the fixed one', async () => {
   const { api, pressButton } = await openRejectedHarvest();
 

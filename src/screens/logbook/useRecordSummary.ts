@@ -10,7 +10,8 @@ import { useFormat } from '../../hooks/useFormat';
 import { useAppSelector } from '../../store/hooks';
 import { selectPlotsById } from '../../store/recordSelectors';
 
-type RecordSummary = { title: string; subtitle: string; details: string[]; note?: string };
+type SummaryField = { label: string; value: string };
+type RecordSummary = { title: string; subtitle: string; fields: SummaryField[]; note?: string };
 
 /** Returns the values that the user entered for a record of any kind, as text. */
 export function useRecordSummary({ kind, record }: TaggedRecord): RecordSummary {
@@ -26,7 +27,12 @@ export function useRecordSummary({ kind, record }: TaggedRecord): RecordSummary 
         t(`common.plotKinds.${record.kind}`),
         format.formatArea(record.areaM2),
       ]),
-      details: compact([joinDetails(record.crops.map(getCropName))]),
+      fields: compact([
+        record.crops.length > 0 && {
+          label: t('plots.crops'),
+          value: joinDetails(record.crops.map(getCropName)),
+        },
+      ]),
     };
   }
 
@@ -34,7 +40,7 @@ export function useRecordSummary({ kind, record }: TaggedRecord): RecordSummary 
     return {
       title: t('community.post.title'),
       subtitle: joinDetails(record.groups.map(({ name }) => name)),
-      details: [],
+      fields: [],
       note: record.text,
     };
   }
@@ -49,19 +55,30 @@ export function useRecordSummary({ kind, record }: TaggedRecord): RecordSummary 
         plotName,
         format.formatShortDay(parseISO(record.dueDate)),
       ]),
-      details: compact([cropName, record.estMin > 0 && format.formatDuration(record.estMin)]),
+      fields: compact([
+        cropName && { label: t('planner.form.crop'), value: cropName },
+        record.estMin > 0 && {
+          label: t('planner.form.duration'),
+          value: format.formatDuration(record.estMin),
+        },
+      ]),
       note: record.note,
     };
   }
 
   const { type, variety, at, quantity, unit, costs, note } = record;
-  const labeledValues = [
+  const fields = compact([
+    quantity !== null &&
+      unit && {
+        label: t('activityForm.quantity.label'),
+        value: format.formatQuantity(quantity, unit),
+      },
     ...listActivityFields(record, t, format),
     ...costs.map(({ label, amountEur }) => ({
       label: label || t('logbook.fields.unnamedCost'),
       value: format.formatMoney(amountEur),
     })),
-  ];
+  ]);
   return {
     title: joinDetails([cropName ?? t('common.wholePlot'), variety]),
     subtitle: joinDetails([
@@ -69,10 +86,7 @@ export function useRecordSummary({ kind, record }: TaggedRecord): RecordSummary 
       plotName,
       format.formatDateTime(new Date(at)),
     ]),
-    details: compact([
-      quantity !== null && unit && format.formatQuantity(quantity, unit),
-      ...labeledValues.map(({ label, value }) => t('logbook.labeledValue', { label, value })),
-    ]),
+    fields,
     note,
   };
 }
