@@ -74,7 +74,8 @@ test('import steps', async ({ phone, capture }) => {
 
 test('import guesses', async ({ phone, capture }) => {
   const { t } = phone;
-  const content = 'Date,Légume,Poids (kg),Note\n03/08/2024,Mâche,1,5\n25/08/2024,Céleri,2,Abîmé';
+  // Only a note has accents: in a header or a crop name, they would confirm the encoding.
+  const content = 'Date,Culture,Poids (kg),Note\n03/08/2024,Radis,1,5\n25/08/2024,Tomate,2,Abîmée';
   await openImportScreen(phone);
   await pickFile(phone, Buffer.from(content, 'latin1'));
   await phone.getText(t('imports.questions.titles.encoding')).waitFor();
