@@ -251,9 +251,9 @@ export const imports = {
   undo: {
     title: 'Undo this import?',
     message_one:
-      'Its activity is deleted, even if you have edited it since. So are the plots it created, unless they are in use.',
+      'Its activity will be deleted, even if you have edited it since. So will the plots it created, unless they are in use.',
     message_other:
-      'Its {{number}} activities are deleted, even those you have edited since. So are the plots it created, unless they are in use.',
+      'Its {{number}} activities will be deleted, even those you have edited since. So will the plots it created, unless they are in use.',
     action: 'Undo import',
     cancel: 'Keep it',
     done: 'Import undone',

@@ -53,7 +53,7 @@ export const treatments = {
     authorization: 'No. {{number}}',
     missing: 'Missing: {{fields}}',
     completeAction: 'Complete',
-    emptyTitle: 'No treatment yet',
+    emptyTitle: 'No treatments yet',
     emptyMessage: 'Each treatment that you log appears here, ready to export for an inspection.',
     noResultsTitle: 'No matching treatment',
     noResultsMessage: 'Try other dates or plots.',

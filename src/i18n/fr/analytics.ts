@@ -64,7 +64,7 @@ export const analytics: typeof english = {
     margin: 'Recettes moins coûts',
     water: 'Par rapport à la référence',
     waterAbove: 'Arrosage au-dessus de la référence',
-    co2: 'estimation, par rapport à l’achat en magasin',
+    co2: 'Estimation, par rapport à l’achat en magasin',
   },
   chart: {
     series: 'Donnée du graphique',

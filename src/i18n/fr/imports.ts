@@ -256,9 +256,9 @@ export const imports: typeof english = {
   undo: {
     title: 'Annuler cet import ?',
     message_one:
-      'Son activité est supprimée, même si vous l’avez modifiée depuis. Les parcelles qu’il a créées aussi, sauf si elles servent encore.',
+      'Son activité sera supprimée, même si vous l’avez modifiée depuis. Les parcelles qu’il a créées aussi, sauf si elles servent encore.',
     message_other:
-      'Ses {{number}} activités sont supprimées, même celles modifiées depuis. Les parcelles qu’il a créées aussi, sauf si elles servent encore.',
+      'Ses {{number}} activités seront supprimées, même celles modifiées depuis. Les parcelles qu’il a créées aussi, sauf si elles servent encore.',
     action: 'Annuler l’import',
     cancel: 'Le garder',
     done: 'Import annulé',

@@ -84,7 +84,7 @@ it.each([
 
 it.each([
   ['money saved', /estimate, compared with buying conventional produce/],
-  ['CO₂ saved', /estimate, compared with shop-bought/],
+  ['CO₂ saved', /Estimate, compared with shop-bought/],
   ['revenue at the reference price', /Revenue is an estimate/],
 ])('marks %s as an estimate', async (_figure, expectedText) => {
   await renderAnalytics();
