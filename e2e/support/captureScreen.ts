@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 /** A browser ignores the system text size, so the capture enlarges the text itself. */
-function scaleText(fontScale: number) {
+export function scaleText(fontScale: number) {
   const elements = [
     ...document.querySelectorAll<HTMLElement>('[dir="auto"], [dir="auto"] span, input, textarea'),
   ]

@@ -14,7 +14,7 @@ import type { LabeledAction } from '../TextButton';
 type Props = { user: PublicUser; action?: LabeledAction };
 
 /** With less room for the user, the action moves to a line of its own. */
-const MIN_USER_WIDTH = 200;
+const MIN_USER_WIDTH = 216;
 
 /** Opens the user's public profile. */
 export function UserRow({ user, action }: Props): ReactNode {

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SettingIcon } from './SettingIcon';
 import { useSessionControls } from '../../auth/SessionContext';
 import { AlertDialog } from '../../components/AlertDialog';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
+import { SettingIcon } from '../../components/SettingIcon';
 import { useAppSelector } from '../../store/hooks';
 import { selectPendingCount } from '../../store/queueSlice';
 import { selectUser } from '../../store/sessionSlice';

@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LeaderboardRow } from './LeaderboardRow';
-import { SettingIcon } from './SettingIcon';
 import { useUserSetting } from './useUserSetting';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
+import { SettingIcon } from '../../components/SettingIcon';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useAppSelector } from '../../store/hooks';
 import { selectUser } from '../../store/sessionSlice';

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SettingIcon } from './SettingIcon';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
+import { SettingIcon } from '../../components/SettingIcon';
 
 export function DataSection(): ReactNode {
   const { t } = useTranslation();

@@ -2,8 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HomeLocationSheet } from './HomeLocationSheet';
-import { SettingIcon } from './SettingIcon';
 import { ListRow } from '../../components/ListRow';
+import { SettingIcon } from '../../components/SettingIcon';
 import { joinDetails } from '../../domain/text';
 import { useFormat } from '../../hooks/useFormat';
 import { useAppSelector } from '../../store/hooks';

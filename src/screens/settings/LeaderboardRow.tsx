@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SettingIcon } from './SettingIcon';
 import { useSaveFailureToast } from './useSaveFailureToast';
 import { api } from '../../api/generated';
 import { ListRow } from '../../components/ListRow';
+import { SettingIcon } from '../../components/SettingIcon';
 import { Skeleton } from '../../components/Skeleton';
 import { SwitchRow } from '../../components/SwitchRow';
 import { TextButton } from '../../components/TextButton';

@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceRow } from './ChoiceRow';
-import { SettingIcon } from './SettingIcon';
 import { useUserSetting } from './useUserSetting';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
+import { SettingIcon } from '../../components/SettingIcon';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { preferencesChanged, selectPreferences } from '../../store/preferencesSlice';
 

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { HomeLocationRow } from './HomeLocationRow';
 import { ModerationRow } from './ModerationRow';
 import { ProfileHeader } from './ProfileHeader';
-import { SettingIcon } from './SettingIcon';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
+import { SettingIcon } from '../../components/SettingIcon';
 import { useAppSelector } from '../../store/hooks';
 import { selectUser } from '../../store/sessionSlice';
 

@@ -3,11 +3,11 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import { SettingIcon } from './SettingIcon';
 import { SyncStatusRow } from './SyncStatusRow';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
+import { SettingIcon } from '../../components/SettingIcon';
 import { useFormat } from '../../hooks/useFormat';
 import { useShowToast } from '../../hooks/useShowToast';
 import { useAppSelector, useAppStore } from '../../store/hooks';

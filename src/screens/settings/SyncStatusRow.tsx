@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SettingIcon } from './SettingIcon';
 import { ListRow } from '../../components/ListRow';
+import { SettingIcon } from '../../components/SettingIcon';
 import { selectHasSyncFailed, selectIsOffline } from '../../store/connectionSlice';
 import { useAppSelector } from '../../store/hooks';
 import { selectPendingCount } from '../../store/queueSlice';

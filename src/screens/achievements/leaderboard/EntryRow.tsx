@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { RankMark } from './RankMark';
 import { useEntryLink } from './useEntryLink';
@@ -13,9 +13,13 @@ import { spacing } from '../../../theme/tokens';
 
 type Props = { entry: LeaderboardRow; boardEntries: LeaderboardRow[] };
 
+/** Above this scale, the unit goes under the score so that the name keeps its width. */
+const MAX_INLINE_FONT_SCALE = 1.2;
+
 export function EntryRow({ entry, boardEntries }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const { isOwn, user, name, scoreText, accessibilityLabel, openProfile } = useEntryLink(entry);
   const isTied = boardEntries.some(
     ({ rank, userId }) => rank === entry.rank && userId !== entry.userId,
@@ -34,7 +38,10 @@ export function EntryRow({ entry, boardEntries }: Props): ReactNode {
           </>
         }
         trailing={
-          <View style={styles.score}>
+          <View
+            testID="entry-score"
+            style={fontScale > MAX_INLINE_FONT_SCALE ? styles.stackedScore : styles.inlineScore}
+          >
             <AppText variant="section">{scoreText}</AppText>
             <AppText variant="captionStrong" color="secondary">
               {t('achievements.leaderboard.pointsUnit')}
@@ -49,5 +56,6 @@ export function EntryRow({ entry, boardEntries }: Props): ReactNode {
 
 const useStyles = createThemedStyles(({ tones }) => ({
   ownRow: { backgroundColor: tones.primary.background },
-  score: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
+  stackedScore: { alignItems: 'flex-end' },
+  inlineScore: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
 }));

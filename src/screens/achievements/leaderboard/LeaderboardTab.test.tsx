@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { buildEntry, buildLeaderboard } from '../../../../tests/achievementFactories';
 import { renderAchievements } from '../../../../tests/renderAchievements';
@@ -19,6 +20,24 @@ it('marks the entries that share a rank', async () => {
   await renderAchievements('Leaderboard', { leaderboard: { items } });
 
   expect(await screen.findAllByText('Tied')).toHaveLength(2);
+});
+
+describe('the unit of a score', () => {
+  const window = Dimensions.get('window');
+
+  afterAll(() => Dimensions.set({ window }));
+
+  it.each([
+    [1, { flexDirection: 'row' }],
+    [1.35, { alignItems: 'flex-end' }],
+  ] as const)('at font scale %d is laid out with %j', async (fontScale, expectedStyle) => {
+    Dimensions.set({ window: { ...window, fontScale } });
+
+    await renderAchievements('Leaderboard');
+
+    const [score] = await screen.findAllByTestId('entry-score');
+    expect(score).toHaveStyle(expectedStyle);
+  });
 });
 
 it('gives the age of the scores', async () => {

@@ -22,7 +22,7 @@ export function PodiumColumn({ entry }: Props): ReactNode {
   const styles = useStyles();
   const { user, name, scoreText, accessibilityLabel, openProfile } = useEntryLink(entry);
   const isFirst = entry.rank === 1;
-  const paddingBottom = spacing.sm + (EXTRA_HEIGHTS_BY_RANK[entry.rank] ?? 0);
+  const paddingBottom = spacing.md + (EXTRA_HEIGHTS_BY_RANK[entry.rank] ?? 0);
 
   return (
     <Touchable aria-label={accessibilityLabel} onPress={openProfile} style={styles.column}>
@@ -30,7 +30,8 @@ export function PodiumColumn({ entry }: Props): ReactNode {
         {isFirst && <Confetti minRadius={38} maxRadius={43} pieceCount={13} />}
         <UserAvatar user={user} size={isFirst ? 56 : 44} />
       </View>
-      <AppText variant="captionStrong" color="onFill" align="center">
+      {/* At a larger scale, a word of ten letters is wider than the column on a 360 pt screen. */}
+      <AppText variant="captionStrong" color="onFill" align="center" maxFontSizeMultiplier={1.25}>
         {name}
       </AppText>
       <View style={[styles.step, { paddingBottom }]}>

@@ -39,7 +39,6 @@ const styles = StyleSheet.create({
   section: { paddingTop: spacing.xs, paddingBottom: spacing.lg },
   badge: {
     minWidth: 88,
-    maxWidth: 124,
     paddingHorizontal: spacing.xs,
     alignItems: 'center',
     gap: spacing.xs,

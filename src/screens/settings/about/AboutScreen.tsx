@@ -10,9 +10,9 @@ import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { Screen } from '../../../components/Screen';
 import { ScrollContent } from '../../../components/ScrollContent';
+import { SettingIcon } from '../../../components/SettingIcon';
 import { StackHeader } from '../../../components/StackHeader';
 import { ScreenIntro } from '../ScreenIntro';
-import { SettingIcon } from '../SettingIcon';
 
 export function AboutScreen(): ReactNode {
   const { t } = useTranslation();

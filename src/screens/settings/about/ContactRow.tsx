@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../../components/ListRow';
+import { SettingIcon } from '../../../components/SettingIcon';
 import { useContactEmail } from '../../../hooks/useContactEmail';
 import { useOpenContactMail } from '../../../hooks/useOpenContactMail';
-import { SettingIcon } from '../SettingIcon';
 
 export function ContactRow(): ReactNode {
   const { t } = useTranslation();

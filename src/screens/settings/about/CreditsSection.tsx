@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { MIT_LICENSE_PARAGRAPHS } from './mitLicense';
 import { AppText } from '../../../components/AppText';
-import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { Section } from '../../../components/Section';
+import { SettingIcon } from '../../../components/SettingIcon';
 import { Sheet } from '../../../components/Sheet';
 import { spacing } from '../../../theme/tokens';
 
@@ -31,7 +31,7 @@ export function CreditsSection(): ReactNode {
       <RowGroup>
         {CREDITS.map(({ name, ...tile }) => (
           <View key={name} style={styles.row}>
-            <IconTile {...tile} />
+            <SettingIcon {...tile} />
             <View style={styles.texts}>
               <AppText variant="bodyStrong">{t(`about.credits.${name}.title`)}</AppText>
               <AppText variant="caption">{t(`about.credits.${name}.source`)}</AppText>
@@ -42,7 +42,7 @@ export function CreditsSection(): ReactNode {
           </View>
         ))}
         <ListRow
-          leading={<IconTile icon="document-text-outline" />}
+          leading={<SettingIcon icon="document-text-outline" tone="neutral" />}
           title={t('about.credits.mitLicense')}
           onPress={() => setIsLicenseOpen(true)}
         />

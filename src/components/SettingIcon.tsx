@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Glyph } from '../../components/Icon';
-import { IconTile } from '../../components/IconTile';
-import type { ToneName } from '../../theme/themes';
-import { spacing } from '../../theme/tokens';
+import type { Glyph } from './Icon';
+import { IconTile } from './IconTile';
+import type { ToneName } from '../theme/themes';
+import { spacing } from '../theme/tokens';
 
 type Props = { icon: Glyph; tone: ToneName };
 
