@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from './AppText';
-import type { Glyph } from './Icon';
-import { IconTile } from './IconTile';
+import { Icon, type Glyph } from './Icon';
 import { TintedCard } from './TintedCard';
 import { spacing } from '../theme/tokens';
 
@@ -13,7 +12,7 @@ type Props = { icon: Glyph; message: string };
 export function ListIntroduction({ icon, message }: Props): ReactNode {
   return (
     <TintedCard tone="primary" style={styles.card}>
-      <IconTile icon={icon} tone="primary" isRound />
+      <Icon name={icon} size={28} tone="primary" />
       <AppText variant="caption" color="secondary" style={styles.message}>
         {message}
       </AppText>
@@ -27,7 +26,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     marginBottom: spacing.md,
-    padding: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
   },
   message: { flex: 1 },
 });

@@ -8,6 +8,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { Section } from '../../components/Section';
+import { SettingIcon } from '../../components/SettingIcon';
 import { SkeletonRows } from '../../components/SkeletonRows';
 import { StackHeader } from '../../components/StackHeader';
 import { SwitchRow } from '../../components/SwitchRow';
@@ -32,7 +33,12 @@ export function NotificationSettingsScreen(): ReactNode {
                   {listGroupKinds(group).map((kind) => (
                     <SwitchRow
                       key={kind}
-                      icon={NOTIFICATION_KINDS[kind].icon}
+                      leading={
+                        <SettingIcon
+                          icon={NOTIFICATION_KINDS[kind].icon}
+                          tone={NOTIFICATION_KINDS[kind].tone}
+                        />
+                      }
                       title={t(`notifications.kinds.${kind}.setting`)}
                       subtitle={t(`notifications.kinds.${kind}.settingHint`)}
                       value={!mutedKinds.includes(kind)}
