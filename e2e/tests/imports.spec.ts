@@ -96,7 +96,6 @@ async function importOneHarvestInKilograms(phone: Phone) {
 test('a French file in Windows-1252 is imported', async ({ phone }) => {
   const account = await openImportScreen(phone);
   await pickFile(phone, Buffer.from(FRENCH_CSV, 'latin1'));
-  await phone.press('quantité', 'radio');
 
   await importOneHarvestInKilograms(phone);
 
