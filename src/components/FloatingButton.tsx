@@ -36,6 +36,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     position: 'absolute',
     right: spacing.lg,
     borderRadius: radii.pill,
+    // Separates the button from a card that has the same gradient.
+    borderWidth: 2,
+    borderColor: colors.page,
     boxShadow: `0 6px 16px ${colors.shadow}`,
   },
   content: {

@@ -20,6 +20,10 @@ import { radii, sizes, spacing } from '../theme/tokens';
 
 type Props = { children: ReactNode };
 
+const MAX_ACTION_WIDTH = 132;
+/** At a larger scale, a one-word label no longer fits in MAX_ACTION_WIDTH. */
+const MAX_ACTION_FONT_SCALE = 1.2;
+
 export function ToastHost({ children }: Props): ReactNode {
   const styles = useStyles();
   const bottomInset = useSafeAreaInsets().bottom;
@@ -85,7 +89,12 @@ export function ToastHost({ children }: Props): ReactNode {
           onLayout={(event) => setActionWidth(event.nativeEvent.layout.width)}
           style={[styles.action, { bottom, height: toastHeight }]}
         >
-          <AppText variant="bodyStrong" color={toast.kind === 'error' ? 'onFill' : 'toastAction'}>
+          <AppText
+            variant="bodyStrong"
+            color={toast.kind === 'error' ? 'onFill' : 'toastAction'}
+            align="center"
+            maxFontSizeMultiplier={MAX_ACTION_FONT_SCALE}
+          >
             {toast.action.label}
           </AppText>
         </Touchable>
@@ -114,6 +123,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   action: {
     position: 'absolute',
     right: spacing.lg,
+    maxWidth: MAX_ACTION_WIDTH,
     paddingHorizontal: spacing.lg,
     justifyContent: 'center',
   },

@@ -101,6 +101,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   large: { minHeight: 68, fontSize: 34, fontWeight: '700' },
   // In bold, a placeholder of 0 would look like an entered value.
-  largePlaceholder: { fontWeight: '200' },
+  largePlaceholder: { fontWeight: '400' },
   multiline: { minHeight: 104, paddingVertical: spacing.md, textAlignVertical: 'top' },
 }));
