@@ -19,7 +19,7 @@ type WeatherFormats = {
   formatWindSpeed(speedMPerS: number): string;
   /** Ends in "and 3 more" when `names` is longer than MAX_LISTED_NAME_COUNT. */
   formatNameList(names: string[]): string;
-  /** "tomatoes, courgettes" */
+  /** "tomatoes and basil" */
   formatCropList(cropIds: string[]): string;
 };
 
@@ -37,9 +37,11 @@ export function useWeatherFormat(): WeatherFormats {
   }
 
   function formatNameList(names: string[]): string {
-    const list = names.slice(0, MAX_LISTED_NAME_COUNT).join(', ');
-    const omittedCount = names.length - MAX_LISTED_NAME_COUNT;
-    return omittedCount > 0 ? t('weather.truncatedList', { list, count: omittedCount }) : list;
+    if (names.length < 2) return names.join('');
+    const count = names.length - MAX_LISTED_NAME_COUNT;
+    return count > 0
+      ? t('weather.truncatedList', { list: names.slice(0, -count).join(', '), count })
+      : t('weather.completeList', { list: names.slice(0, -1).join(', '), last: names.at(-1) });
   }
 
   return {

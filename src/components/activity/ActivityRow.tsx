@@ -21,12 +21,14 @@ type Props = AccessibilityProps & {
   activity: Activity;
   /** `time` suits a list that is grouped by day. */
   dateStyle: 'time' | 'day';
+  isPlotNameHidden?: boolean;
   onPress?: (activity: Activity) => void;
 };
 
 export const ActivityRow = memo(function ActivityRow({
   activity,
   dateStyle,
+  isPlotNameHidden = false,
   onPress,
   ...rowProps
 }: Props): ReactNode {
@@ -64,7 +66,7 @@ export const ActivityRow = memo(function ActivityRow({
       titleDetail={variety}
       subtitle={joinDetails([
         t(`common.activityTypes.${type}`),
-        plotName,
+        !isPlotNameHidden && plotName,
         dateStyle === 'time' ? format.formatTime(date) : format.formatShortDay(date),
       ])}
       numberOfLines={2}

@@ -53,6 +53,15 @@ it.each([
   ).toBeOnTheScreen();
 });
 
+it.each([
+  [['tomato', 'potato', 'basil'], /your tomatoes, potatoes and basil\./],
+  [['a', 'b', 'c', 'd', 'e', 'f', 'g'], /your a, b, c, d, e and 2 more\./],
+])('lists the crops %j of frost advice', async (crops, expected) => {
+  await renderWeather(buildWeather({ advice: [{ ...buildFrostAdvice('2026-07-14'), crops }] }));
+
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
 it('names another plot that has frost advice', async () => {
   const tunnel = buildPlot({ name: 'Tunnel', createdAt: '2026-02-01T00:00:00Z' });
   const response = buildAdviceResponse([buildFrostAdvice('2026-07-14', tunnel.id)]);

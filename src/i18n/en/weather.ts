@@ -47,6 +47,7 @@ export const weather = {
   },
   advicePlots_one: 'Plot: {{list}}',
   advicePlots_other: 'Plots: {{list}}',
+  completeList: '{{list}} and {{last}}',
   truncatedList_one: '{{list}} and {{count}} more',
   truncatedList_other: '{{list}} and {{count}} more',
   adviceTags: { skip_watering: 'Skip watering', frost: 'Protect from night frost' },

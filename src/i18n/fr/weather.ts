@@ -50,6 +50,7 @@ export const weather: typeof english = {
   },
   advicePlots_one: 'Parcelle : {{list}}',
   advicePlots_other: 'Parcelles : {{list}}',
+  completeList: '{{list}} et {{last}}',
   truncatedList_one: '{{list}} et {{count}} autre',
   truncatedList_other: '{{list}} et {{count}} autres',
   adviceTags: { skip_watering: 'Inutile d’arroser', frost: 'Protéger du gel nocturne' },

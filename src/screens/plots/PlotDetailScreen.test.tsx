@@ -26,6 +26,12 @@ it('shows the crop areas of the current season', async () => {
   expect(screen.queryByText(/30\sm²$/)).toBeNull();
 });
 
+it("omits the plot's name from its history rows", async () => {
+  await renderDetail({ activities: [buildActivity(plot, { at: '2026-07-14T07:00:00Z' })] });
+
+  expect(screen.getByText('Harvest · Today')).toBeVisible();
+});
+
 it('opens the logbook filtered by the plot', async () => {
   const activities = [buildActivity(plot), buildActivity(firstPlot, { crop: 'carrot' })];
   const { pressControl } = await renderDetail({ plots: [firstPlot, plot], activities });

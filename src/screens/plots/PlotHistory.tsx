@@ -33,6 +33,7 @@ export function PlotHistory({ plotId, activities }: Props): ReactNode {
             key={activity.id}
             activity={activity}
             dateStyle="day"
+            isPlotNameHidden
             onPress={() => navigation.navigate('ActivityDetail', { activityId: activity.id })}
           />
         ))}

@@ -101,7 +101,7 @@ it('shows a forecast once, for all of its plots', async () => {
   });
 
   await screen.findByText('Too few peers');
-  expect(screen.getByText(/At risk/)).toHaveTextContent(/on Beds, Tunnel/);
+  expect(screen.getByText(/At risk/)).toHaveTextContent(/on Beds and Tunnel/);
 });
 
 it.each([
