@@ -36,6 +36,7 @@ function createProject(platform, testMatch) {
 module.exports = {
   // The first test of a file includes the transformation of the whole app.
   testTimeout: 300_000,
+  maxWorkers: '100%',
   // Each test file loads the whole app again, and a worker with a large heap exits too slowly.
   workerIdleMemoryLimit: '1GB',
   // Component tests (.tsx) run on both phone presets. Pure logic (.ts) needs only one.
