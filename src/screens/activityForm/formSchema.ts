@@ -11,7 +11,7 @@ import { calculateCountedWeight, getItemWeightG } from '../../domain/countedHarv
 import { limits } from '../../domain/limits.generated';
 import { createOptionalNumberSchema } from '../../domain/numberSchemas';
 import type { Activity } from '../../domain/records';
-import { convertForInput, convertToMetric } from '../../domain/units';
+import { convertFromMetric, convertToMetric } from '../../domain/units';
 
 type QuantityFields = Pick<Activity, 'quantity' | 'unit' | 'itemCount'>;
 
@@ -51,7 +51,7 @@ function convertQuantity(
   if (itemCount !== null && itemWeight !== null) {
     const storedWeightG = stored && getItemWeightG(stored);
     const itemWeightG =
-      storedWeightG && itemWeight === convertForInput(storedWeightG, 'g', unitSystem)
+      storedWeightG && itemWeight === convertFromMetric(storedWeightG, 'g', unitSystem)
         ? storedWeightG
         : convertToMetric(itemWeight, 'g', unitSystem);
     return { ...calculateCountedWeight(itemCount, itemWeightG, unitSystem), itemCount };

@@ -66,22 +66,24 @@ export function convertToFormValues(
     label,
     amount: formatMoneyInput(amountEur, language),
   }));
-
-  function formatQuantityInput(value: number | null, valueUnit: QuantityUnit): string {
-    if (value === null || valueUnit === 'unit') return formatNumberInput(value, language);
-    return formatNumberInput(convertForInput(value, valueUnit, unitSystem), language);
-  }
+  const quantity =
+    activity.quantity === null || unit === 'unit'
+      ? activity.quantity
+      : convertForInput(activity.quantity, unit, unitSystem);
+  // The next harvest multiplies this weight, so it keeps every decimal.
+  const itemWeightG = getItemWeightG(activity);
+  const itemWeight = itemWeightG && convertFromMetric(itemWeightG, 'g', unitSystem);
 
   return {
     type,
     plotIds: activity.plotId ? [activity.plotId] : [],
     crop,
     variety: activity.variety ?? '',
-    quantity: formatQuantityInput(activity.quantity, unit),
+    quantity: formatNumberInput(quantity, language),
     unit,
     isCounted: activity.itemCount !== null,
     itemCount: formatNumberInput(activity.itemCount, language),
-    itemWeight: formatQuantityInput(getItemWeightG(activity), 'g'),
+    itemWeight: formatNumberInput(itemWeight, language),
     at: activity.at || null,
     laborMin: formatNumberInput(activity.laborMin || null, language),
     costs: costs.length > 0 ? costs : [EMPTY_COST_LINE],
