@@ -44,7 +44,10 @@ export type Mutation = MutationDraft & { id: number };
 
 /** Fields that are sent together, so that `quantity` and `unit` never come from two devices. */
 const COUPLED_FIELDS: Record<QueuedKind, string[][]> = {
-  plot: [['centroid', 'polygon', 'isLocationDefaulted']],
+  plot: [
+    ['centroid', 'polygon', 'isLocationDefaulted'],
+    ['areaM2', 'areaUnit'],
+  ],
   activity: [
     ['type', 'quantity', 'unit', 'itemCount'],
     ['lat', 'lng'],
