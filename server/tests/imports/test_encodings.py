@@ -104,6 +104,14 @@ async def test_lists_no_sample_for_a_certain_encoding(grower, plot, content):
     assert (await preview_file(grower, plot, content))["encodingSamples"] == []
 
 
+async def test_an_answered_question_stays_listed(grower, plot):
+    content = "date;crop;kg\n25/06/2026;Mâche;1".encode("mac-roman")
+
+    result = await preview_file(grower, plot, content, encoding="mac-roman")
+
+    assert ("encoding", "answered") in select_values(result["questions"], "kind", "status")
+
+
 async def test_the_chosen_encoding_overrides_the_guess(grower, plot):
     result = await import_file(grower, plot, NOTE_FILE.encode("cp1252"), encoding="cp850")
 

@@ -68,7 +68,8 @@ class ImportPlan:
         self.request = request
         self.account = account
         self.questions = QuestionLog()
-        self.requires_encoding = is_encoding_answer_required(
+        has_encoding_answer = bool(request.options.encoding and self.sheet.encoding_samples)
+        self.requires_encoding = has_encoding_answer or is_encoding_answer_required(
             self.sheet.encoding_samples, has_options=request.has_options
         )
         cells = CellReader(first_table, request.options, self.questions)
