@@ -67,7 +67,7 @@ async def test_deleting_a_linked_activity_keeps_the_post(grower, plot):
 
     await grower.delete(f"/activities/{activity['id']}")
 
-    assert await grower.get_post(post) == post | {"activity": None}
+    assert await grower.get_post(post) == post | {"activity": None, "activityId": None}
 
 
 async def test_concurrent_replays_return_one_post(grower):
