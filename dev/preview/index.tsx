@@ -2,6 +2,7 @@
 import { registerRootComponent } from 'expo';
 
 import { ignoreNativeDriverWarning } from './ignoreNativeDriverWarning';
+import { preserveCoveredScreenLayout } from './preserveCoveredScreenLayout';
 import { createHttpClient } from '../../src/api/httpClient';
 import { App } from '../../src/App';
 import { writeSession } from '../../src/auth/sessionStorage';
@@ -49,4 +50,5 @@ async function startPreview(): Promise<void> {
 }
 
 ignoreNativeDriverWarning();
+preserveCoveredScreenLayout();
 void startPreview();

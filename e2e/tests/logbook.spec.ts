@@ -120,3 +120,16 @@ test('scrolling reaches an activity beyond the first page', async ({ phone }) =>
     await expect(phone.getControl('button', /\s120\skg/)).toBeInViewport({ timeout: 1_000 });
   }).toPass();
 });
+
+test('a covered logbook keeps its layout, as on a phone', async ({ phone }) => {
+  await phone.launch(await Account.signInSeeded('amateur'));
+  await phone.openTab('Logbook');
+  const rowSubtitles = phone.page.getByText(/ · \d\d:\d\d$/);
+  await rowSubtitles.first().waitFor();
+  await phone.openTab('Home');
+
+  await phone.press('Plots');
+  await phone.getControl('heading', 'Plots').waitFor();
+
+  expect(await rowSubtitles.first().boundingBox()).not.toBeNull();
+});
