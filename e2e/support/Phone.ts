@@ -50,7 +50,8 @@ export class Phone {
     else await this.page.unroute(apiPattern);
     await this.page.evaluate((isOnline) => {
       Object.defineProperty(navigator, 'onLine', { value: isOnline, configurable: true });
-      (navigator as any).connection.dispatchEvent(new Event('change'));
+      const { connection } = navigator as Navigator & { connection: EventTarget };
+      connection.dispatchEvent(new Event('change'));
     }, !isEnabled);
   }
 
