@@ -3,6 +3,7 @@ import { subDays } from 'date-fns/subDays';
 import { Account } from '../support/Account';
 import { expect, test } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
+import { pickActivityDate } from '../support/pickActivityDate';
 import { swipeLeft } from '../support/swipeLeft';
 
 /** Creates one harvest on each of the `harvestCount` previous days. */
@@ -21,10 +22,11 @@ async function openLogbook(phone: Phone, harvestCount = 0) {
   return account;
 }
 
-async function logWatering(phone: Phone) {
+async function logWatering(phone: Phone, date?: Date) {
   await phone.press('Add activity');
   await phone.press('Watering', 'radio');
   await phone.fill('Quantity', '120');
+  if (date) await pickActivityDate(phone, date);
   await phone.press('Save');
 }
 
@@ -107,6 +109,19 @@ test('a saved activity is scrolled into the viewport', async ({ phone }) => {
 
   await expect(phone.getControl('button', /Watering · /)).toBeInViewport({ ratio: 1 });
 });
+
+for (const ageDays of [10, 90, 115]) {
+  test(`an activity dated ${ageDays} days ago is in the viewport after its save`, async ({
+    phone,
+  }) => {
+    await openLogbook(phone, 120);
+
+    await logWatering(phone, subDays(new Date(), ageDays));
+
+    await expect(phone.getText('Pending')).toBeHidden();
+    await expect(phone.getControl('button', /Watering · /)).toBeInViewport({ ratio: 1 });
+  });
+}
 
 test('scrolling reaches an activity beyond the first page', async ({ phone }) => {
   await openLogbook(phone, 120);

@@ -37,10 +37,13 @@ export function buildPresetRange(preset: DatePreset, now: Date): DateRange {
   return { startDate, endDate, preset };
 }
 
+export function buildDayRange(date: Date): DateRange {
+  return { startDate: startOfDay(date), endDate: startOfDay(date) };
+}
+
 /** If `date` crosses the other bound, the result is the single day of `date`. */
 export function setRangeBound(range: DateRange, bound: DateBound, date: Date): DateRange {
-  const day = startOfDay(date);
-  const { startDate, endDate }: DateRange = { ...range, [bound]: day };
+  const { startDate, endDate }: DateRange = { ...range, [bound]: startOfDay(date) };
   const isReversed = startDate && endDate && startDate > endDate;
-  return isReversed ? { startDate: day, endDate: day } : { startDate, endDate };
+  return isReversed ? buildDayRange(date) : { startDate, endDate };
 }

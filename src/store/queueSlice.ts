@@ -2,20 +2,46 @@ import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolki
 
 import type { Mutation } from '../domain/mutations';
 
+/** Each save is a new object. */
+export type ActivitySave = { activityId: string };
+
+type QueueState = {
+  mutations: Mutation[];
+  lastMutationId: number;
+  /** The last save since launch that created an activity or moved it to another date. */
+  lastActivitySave?: ActivitySave;
+};
+
+const initialState: QueueState = { mutations: [], lastMutationId: 0 };
+
+function setsActivityDate({ kind, operation, changedFields, rejectionCode }: Mutation): boolean {
+  return (
+    kind === 'activity' &&
+    !rejectionCode &&
+    (operation === 'create' || changedFields.includes('at'))
+  );
+}
+
 export const queueSlice = createSlice({
   name: 'queue',
-  initialState: { mutations: [] as Mutation[], lastMutationId: 0 },
+  initialState,
   reducers: {
-    queueStored: (queue, { payload: mutations }: PayloadAction<Mutation[]>) => ({
-      mutations,
-      lastMutationId: Math.max(queue.lastMutationId, mutations.at(-1)?.id ?? 0),
-    }),
+    queueStored(queue, { payload: mutations }: PayloadAction<Mutation[]>) {
+      const { lastMutationId } = queue;
+      const save = mutations.filter(({ id }) => id > lastMutationId).find(setsActivityDate);
+      if (save) queue.lastActivitySave = { activityId: save.record.id };
+      queue.mutations = mutations;
+      queue.lastMutationId = Math.max(lastMutationId, mutations.at(-1)?.id ?? 0);
+    },
   },
-  selectors: { selectMutations: (queue) => queue.mutations },
+  selectors: {
+    selectMutations: (queue) => queue.mutations,
+    selectLastActivitySave: (queue) => queue.lastActivitySave,
+  },
 });
 
 export const { queueStored } = queueSlice.actions;
-export const { selectMutations } = queueSlice.selectors;
+export const { selectMutations, selectLastActivitySave } = queueSlice.selectors;
 
 export const selectPendingMutations = createSelector([selectMutations], (mutations) =>
   mutations.filter(({ rejectionCode }) => !rejectionCode),

@@ -4,14 +4,19 @@ import { useTranslation } from 'react-i18next';
 
 import { FloatingButton } from '../FloatingButton';
 
-export const AddActivityButton = memo(function AddActivityButton(): ReactNode {
+type Props = { onOpen?: () => void };
+
+export const AddActivityButton = memo(function AddActivityButton({ onOpen }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <FloatingButton
       label={t('logbook.addButton')}
       accessibilityLabel={t('logbook.addActivity')}
-      onPress={() => navigation.navigate('ActivityForm')}
+      onPress={() => {
+        navigation.navigate('ActivityForm');
+        onOpen?.();
+      }}
     />
   );
 });

@@ -7,6 +7,7 @@ import { HomeHeader } from './HomeHeader';
 import { HomeLinks } from './HomeLinks';
 import { LogAgainSection } from './LogAgainSection';
 import { RecentActivitySection } from './RecentActivitySection';
+import { useLogbookPreload } from './useLogbookPreload';
 import { api } from '../../api/generated';
 import { FeaturedChallengeCard } from '../../components/achievements/FeaturedChallengeCard';
 import { AddActivityButton } from '../../components/activity/AddActivityButton';
@@ -31,6 +32,7 @@ export function HomeScreen(): ReactNode {
   const refreshControl = useRefreshControl(() =>
     dispatch(api.util.invalidateTags(['weather', 'notifications', 'challenges'])),
   );
+  const preloadLogbook = useLogbookPreload();
   // Home is the only screen that is mounted from launch.
   useReminderNavigation();
 
@@ -57,7 +59,7 @@ export function HomeScreen(): ReactNode {
           </FirstSyncGate>
         )}
       </ScrollContent>
-      {hasPlots && <AddActivityButton />}
+      {hasPlots && <AddActivityButton onOpen={preloadLogbook} />}
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { useFocusEffect, useScrollToTop } from '@react-navigation/native';
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import {
   useCallback,
@@ -20,26 +20,27 @@ import { useContentPadding } from '../../hooks/useContentPadding';
 import { useFormat } from '../../hooks/useFormat';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useToday } from '../../hooks/useToday';
-
-export type ScrollTarget = { activityId: string };
+import type { ActivitySave } from '../../store/queueSlice';
 
 type Props = {
   /** Newest first. */
   activities: Activity[];
-  /** A change returns to the top of the first page. */
+  /** A change returns to the top. */
   filter: ActivityFilter;
-  /** Each new object scrolls to its activity once, as soon as the screen has the focus. */
-  scrollTarget?: ScrollTarget;
+  /** The list ends with the day that holds this many activities. */
+  pageSize: number;
+  /** Each new object scrolls to its activity once. */
+  scrollTarget?: ActivitySave;
   header: ReactElement;
+  onPageSizeChange: (pageSize: number) => void;
 };
 
 // By default FlashList anchors the first visible row, which hides a row inserted above it.
 const VISIBLE_CONTENT_POSITION = { disabled: true };
-/** Each filter change renders every mounted row, so few are mounted until its result is scrolled. */
+/** Each filter change renders every mounted row, so few are mounted until the user scrolls. */
 const DRAW_DISTANCES = { initial: 40, scrolled: 250 };
 const RECYCLE_POOL_SIZE = 4;
-/** Grouping and FlashList's layout are linear in the item count, so the list grows as it scrolls. */
-const FIRST_PAGE_SIZE = 100;
+const FIRST_RENDER_OPTIONS = { initialDrawBatchSize: 16 };
 /** In viewport heights. */
 const END_REACHED_THRESHOLD = 4;
 
@@ -51,48 +52,54 @@ function getItemType(item: DayListItem): string {
   return item.kind;
 }
 
-export function ActivityList({ activities, filter, scrollTarget, header }: Props): ReactNode {
+function getCenteringOffset(list: FlashListRef<DayListItem>, index: number): number {
+  const { y = 0, height = 0 } = list.getLayout(index) ?? {};
+  const margin = (list.getWindowSize().height - height) / 2;
+  return Math.max(list.getFirstItemOffset() + y - margin, 0);
+}
+
+export function ActivityList({
+  activities,
+  filter,
+  pageSize,
+  scrollTarget,
+  header,
+  onPageSizeChange,
+}: Props): ReactNode {
   const { formatDay } = useFormat();
   const today = useToday();
   const padding = useContentPadding({ hasFloatingButton: true });
   const refreshControl = useRefreshControl();
   const commands = useRowCommands();
   const listRef = useRef<FlashListRef<DayListItem>>(null);
-  const reachedTargetRef = useRef<ScrollTarget>(undefined);
+  const reachedTargetRef = useRef<ActivitySave>(undefined);
+  const targetOffsetRef = useRef(0);
   const [isLoaded, setIsLoaded] = useState(false);
-  const [page, setPage] = useState({ filter, size: FIRST_PAGE_SIZE });
   const [scrolledFilter, setScrolledFilter] = useState<ActivityFilter>();
 
-  const targetIndex = scrollTarget
-    ? activities.findIndex(({ id }) => id === scrollTarget.activityId)
-    : 0;
-  const pageSize = Math.max(page.filter === filter ? page.size : 0, targetIndex + FIRST_PAGE_SIZE);
   const items = useMemo(
     () => flattenDays(groupActivitiesByDay(activities, pageSize)),
     [activities, pageSize],
   );
 
   function extendPage(): void {
-    if (pageSize < activities.length) setPage({ filter, size: 2 * items.length });
+    if (pageSize < activities.length) onPageSizeChange(2 * items.length);
   }
 
   useScrollToTop(listRef);
 
   useEffect(() => listRef.current?.scrollToTop({ animated: false }), [filter]);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!isLoaded || !scrollTarget || scrollTarget === reachedTargetRef.current) return;
-      reachedTargetRef.current = scrollTarget;
-      const index = items.findIndex((item) => getItemKey(item) === scrollTarget.activityId);
-      // scrollToIndex renders the list five times, and the row under the first heading needs none.
-      if (index === 1) listRef.current?.scrollToTop({ animated: false });
-      if (index <= 1) return;
-      void listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
-      // The page keeps its size, and the list its position, if the target is then deleted.
-      setPage({ filter, size: pageSize });
-    }, [scrollTarget, isLoaded, items, filter, pageSize]),
-  );
+  useEffect(() => {
+    const list = listRef.current;
+    if (!list || !isLoaded || scrollTarget === reachedTargetRef.current) return;
+    reachedTargetRef.current = scrollTarget;
+    const index = items.findIndex((item) => getItemKey(item) === scrollTarget?.activityId);
+    if (index < 0) return;
+    // scrollToIndex would also render the two screens of rows that precede the target.
+    targetOffsetRef.current = getCenteringOffset(list, index);
+    list.scrollToOffset({ offset: targetOffsetRef.current, animated: false });
+  }, [scrollTarget, isLoaded, items]);
 
   const renderItem = useCallback(
     ({ item }: { item: DayListItem }): ReactElement =>
@@ -119,6 +126,7 @@ export function ActivityList({ activities, filter, scrollTarget, header }: Props
       getItemType={getItemType}
       renderItem={renderItem}
       drawDistance={scrolledFilter === filter ? DRAW_DISTANCES.scrolled : DRAW_DISTANCES.initial}
+      overrideProps={FIRST_RENDER_OPTIONS}
       maxItemsInRecyclePool={RECYCLE_POOL_SIZE}
       ListHeaderComponent={header}
       maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
@@ -127,7 +135,8 @@ export function ActivityList({ activities, filter, scrollTarget, header }: Props
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       onScroll={({ nativeEvent }) => {
-        if (nativeEvent.contentOffset.y > 0) setScrolledFilter(filter);
+        const { y } = nativeEvent.contentOffset;
+        if (y > 0 && Math.abs(y - targetOffsetRef.current) > 1) setScrolledFilter(filter);
       }}
       onEndReached={extendPage}
       onEndReachedThreshold={END_REACHED_THRESHOLD}

@@ -1,14 +1,14 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { useIsFocused, type StaticScreenProps } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ActivityList, type ScrollTarget } from './ActivityList';
+import { ActivityList } from './ActivityList';
 import { EmptyLogbook } from './EmptyLogbook';
 import { FilterSummary } from './FilterSummary';
 import { LogbookHeader } from './LogbookHeader';
 import { useLogbookFilter, type LogbookParams } from './useLogbookFilter';
-import { useSavedActivityListener } from './useSavedActivityListener';
+import { FIRST_PAGE_SIZE, usePageSize } from './usePageSize';
 import { AddActivityButton } from '../../components/activity/AddActivityButton';
 import { CsvExportSheet } from '../../components/activity/CsvExportSheet';
 import { FilterChips } from '../../components/activity/FilterChips';
@@ -22,9 +22,11 @@ import {
   filterActivities,
   isFilterActive,
 } from '../../domain/activityFilters';
+import { buildDayRange } from '../../domain/dateRanges';
 import { useCropCatalog } from '../../hooks/useCropCatalog';
 import { useScreenActivities } from '../../hooks/useScreenActivities';
 import { useAppSelector } from '../../store/hooks';
+import { selectLastActivitySave, type ActivitySave } from '../../store/queueSlice';
 import { selectPlots, selectPlotsById } from '../../store/recordSelectors';
 import { spacing } from '../../theme/tokens';
 
@@ -41,7 +43,11 @@ export function LogbookScreen({ route }: Props): ReactNode {
   const [filter, setFilter] = useLogbookFilter(route.params);
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const [isExportOpen, setIsExportOpen] = useState(false);
-  const [scrollTarget, setScrollTarget] = useState<ScrollTarget>();
+  const [pageSize, setPageSize] = usePageSize(filter);
+  const isFocused = useIsFocused();
+  const lastSave = useAppSelector((state) => isFocused && selectLastActivitySave(state));
+  const [handledSave, setHandledSave] = useState<ActivitySave>();
+  const [scrollTarget, setScrollTarget] = useState<ActivitySave>();
 
   const hasActivities = activities.length > 0;
   const matches = useMemo(
@@ -68,10 +74,25 @@ export function LogbookScreen({ route }: Props): ReactNode {
     setIsSearchOpen((isOpen) => !isOpen);
   }, [setFilter]);
 
-  useSavedActivityListener((activity) => {
-    if (filterActivities([activity], filter, { catalog, plotsById }).length === 0) clearFilter();
-    setScrollTarget({ activityId: activity.id });
-  });
+  /** Clears a filter that hides the activity, and narrows to its day if it is beyond the page. */
+  function revealActivity(save: ActivitySave): void {
+    const activity = activities.find(({ id }) => id === save.activityId);
+    if (!activity) return;
+    setScrollTarget(save);
+    const isMatch = matches.includes(activity);
+    if (!isMatch) clearFilter();
+    const isBeyondPage = isMatch
+      ? matches.indexOf(activity) >= pageSize
+      : activities.indexOf(activity) >= FIRST_PAGE_SIZE;
+    const dateRange = buildDayRange(new Date(activity.at));
+    if (isBeyondPage) setFilter((current) => ({ ...current, dateRange }));
+  }
+
+  if (lastSave && lastSave !== handledSave) {
+    setHandledSave(lastSave);
+    // A link to the history of a plot or a crop takes precedence.
+    if (!route.params?.plotId && !route.params?.crop) revealActivity(lastSave);
+  }
 
   return (
     <Screen>
@@ -98,7 +119,9 @@ export function LogbookScreen({ route }: Props): ReactNode {
       <ActivityList
         activities={matches}
         filter={filter}
+        pageSize={pageSize}
         scrollTarget={scrollTarget}
+        onPageSizeChange={setPageSize}
         header={
           <View style={styles.header}>
             <SyncBanners />
