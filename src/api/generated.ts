@@ -2049,6 +2049,7 @@ export type RowErrorCode =
   | "too_many_cells"
   | "split_number"
   | "adjacent_table"
+  | "uncalculated_formula"
   | "missing_value"
   | "invalid_value"
   | "invalid_date"

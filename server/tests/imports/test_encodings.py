@@ -63,13 +63,25 @@ async def test_a_request_without_options_is_refused_after_a_wrong_guess(
     assert get_error(response) == (422, "import_encoding_required")
 
 
-@pytest.mark.parametrize("note", ["Sold to the café", "20 m²", "5 €"])
+@pytest.mark.parametrize("note", ["Sold to the café", "Très belle récolte"])
 async def test_a_request_without_options_reads_a_windows_note(grower, plot, note):
     content = f"date;crop;kg;note\n2026-06-25;leek;2;{note}".encode("cp1252")
 
     await post_import_without_options(grower, plot, content, "harvest")
 
     assert select_values(await grower.list_items("/activities"), "note") == [(note,)]
+
+
+@pytest.mark.parametrize("encoding", CODE_PAGES)
+@pytest.mark.parametrize("note", ["à midi", "CAFÉ", "20°"])
+async def test_a_request_without_options_is_refused_for_an_ambiguous_note(
+    grower, plot, note, encoding
+):
+    content = f"date;crop;kg;note\n2026-06-25;leek;2;{note}".encode(encoding)
+
+    response = await post_import_without_options(grower, plot, content, "harvest")
+
+    assert get_error(response) == (422, "import_encoding_required")
 
 
 async def test_an_imported_file_does_not_ask_its_encoding_again(grower, plot):

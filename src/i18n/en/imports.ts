@@ -184,6 +184,8 @@ export const imports = {
       too_many_cells: 'It has more cells than there are columns.',
       split_number: 'This comma could mark decimals or separate two columns.',
       adjacent_table: 'These cells are in a side table that lacks a date or a crop column.',
+      uncalculated_formula:
+        'This formula has no saved result. Open the file in your spreadsheet app and save it again.',
       missing_value: 'This value is missing.',
       invalid_value: 'This value could not be understood.',
       invalid_date: 'This is not a valid date.',

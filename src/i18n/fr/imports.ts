@@ -188,6 +188,8 @@ export const imports: typeof english = {
       split_number: 'Cette virgule peut marquer les décimales ou séparer deux colonnes.',
       adjacent_table:
         'Ces cellules sont dans un tableau voisin, sans colonne de date ou de culture.',
+      uncalculated_formula:
+        'Cette formule n’a pas de résultat enregistré. Ouvrez le fichier dans votre tableur et enregistrez-le à nouveau.',
       missing_value: 'Cette valeur manque.',
       invalid_value: 'Cette valeur n’a pas été comprise.',
       invalid_date: 'Cette date n’est pas valide.',

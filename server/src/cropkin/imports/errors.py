@@ -12,6 +12,7 @@ class RowErrorCode(StrEnum):
     TOO_MANY_CELLS = auto()
     SPLIT_NUMBER = auto()
     ADJACENT_TABLE = auto()
+    UNCALCULATED_FORMULA = auto()
     MISSING_VALUE = auto()
     INVALID_VALUE = auto()
     INVALID_DATE = auto()

@@ -21,8 +21,10 @@ INVISIBLE_CHARACTERS = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\x7f\u200b\ufeff]
 
 # A numeric workbook cell is a Decimal, which has no separator to interpret.
 Cell = str | Decimal
-# Maps the row number and column index of a range's top cell to its last row number.
-MergedRanges = Mapping[tuple[int, int], int]
+# A row number and a column index of the sheet.
+CellPosition = tuple[int, int]
+# Maps a range's top cell to its last row number.
+MergedRanges = Mapping[CellPosition, int]
 
 
 class Row(NamedTuple):
@@ -51,6 +53,7 @@ class Sheet(NamedTuple):
     workbook_sheet_names: Sequence[str] = ()
     has_several_dated_sheets: bool = False
     merged_ranges: MergedRanges | None = None
+    uncalculated_cells: frozenset[CellPosition] = frozenset()
 
 
 def clean_text(text: str) -> str:

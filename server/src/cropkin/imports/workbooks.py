@@ -22,7 +22,7 @@ from cropkin.imports.headers import (
 from cropkin.imports.numbers import is_ambiguous_number
 from cropkin.imports.options import ImportField
 from cropkin.imports.rows import (
-    MergedRanges,
+    CellPosition,
     Row,
     Sheet,
     convert_cell,
@@ -31,6 +31,11 @@ from cropkin.imports.rows import (
 from cropkin.imports.workbook_limits import check_expanded_size
 
 MERGED_RANGE = re.compile(rb"""mergeCell\s+ref=["']([A-Z]{1,2})(\d{1,7}):[A-Z]{1,3}(\d{1,7})""")
+# Some programs save a formula without its result. A result of empty text has t="str".
+UNCALCULATED_FORMULA = re.compile(
+    rb"""<c r="([A-Z]{1,2})(\d{1,7})"(?![^<>]*t="str")[^<>]*>"""
+    rb"""<f\b[^<]*(?:</f>)?(?:<v ?/>|<v></v>)?</c>"""
+)
 # 0.0" kg" or 0\ \k\g. A comma after the digits would scale the displayed number.
 SUFFIXED_NUMBER_FORMAT = re.compile(r'(?:General|[#0,.]*[#0])((?:"[^"]*"|\\.| )+)(?:;|$)')
 
@@ -54,14 +59,20 @@ def append_format_unit(value: float, number_format: str) -> float | str:
     return f"{number_text}{'0' if is_ambiguous_number(number_text) else ''} {unit}"
 
 
-def read_merged_ranges(reader: ExcelReader, sheet_name: str) -> MergedRanges:
-    """Scan the raw XML, because a read-only worksheet does not expose its merged cells."""
-    paths = {sheet.name: relation.target for sheet, relation in reader.parser.find_sheets()}
-    matches = MERGED_RANGE.finditer(reader.archive.read(paths[sheet_name]))
-    return {
-        (int(match[2]), column_index_from_string(match[1].decode()) - 1): int(match[3])
-        for match in matches
-    }
+def get_cell_position(match: re.Match[bytes]) -> CellPosition:
+    return int(match[2]), column_index_from_string(match[1].decode()) - 1
+
+
+def add_cell_details(sheet: Sheet, reader: ExcelReader) -> Sheet:
+    """Scan the raw XML, because a read-only worksheet of values has no merges or formulas."""
+    paths = {item.name: relation.target for item, relation in reader.parser.find_sheets()}
+    xml = reader.archive.read(paths[sheet.name])
+    return sheet._replace(
+        merged_ranges={
+            get_cell_position(match): int(match[3]) for match in MERGED_RANGE.finditer(xml)
+        },
+        uncalculated_cells=frozenset(map(get_cell_position, UNCALCULATED_FORMULA.finditer(xml))),
+    )
 
 
 def read_worksheet_rows(workbook: Workbook, name: str, *, max_count: int) -> list[Row]:
@@ -114,8 +125,7 @@ def read_workbook(content: bytes, *, sheet_name: str | None) -> Sheet:
         reader = ExcelReader(BytesIO(content), read_only=True, data_only=True, keep_links=False)
         reader.read()
         with closing(reader.wb) as workbook:
-            sheet = select_sheet(workbook, sheet_name=sheet_name)
-            return sheet._replace(merged_ranges=read_merged_ranges(reader, str(sheet.name)))
+            return add_cell_details(select_sheet(workbook, sheet_name=sheet_name), reader)
     except InvalidFieldError:
         raise
     except Exception as error:

@@ -28,6 +28,7 @@ class LayoutReader:
         self.table = table = cells.table
         header_row = table.section.header_row
         self.key_indexes = [table.primary_indexes.get(field) for field in KEY_FIELDS]
+        self.fields = map_fields_by_index(table.column_indexes)
         self.split_numbers = (
             SplitNumberReader(cells, header_row)
             if header_row and table.sheet.delimiter == ","
@@ -50,8 +51,15 @@ class LayoutReader:
         if not any(extra_cells):
             return False
         # A shift would move the last column's number, not a remark, into the first extra cell.
-        last_field = map_fields_by_index(self.table.column_indexes).get(column_count - 1)
+        last_field = self.fields.get(column_count - 1)
         return not (last_field in SUMMED_FIELDS and all(map(is_remark, filter(None, extra_cells))))
+
+    def check_formulas(self, row: Row) -> None:
+        """A formula without a saved result would otherwise read as an empty cell."""
+        if uncalculated_cells := self.table.sheet.uncalculated_cells:
+            for index, field in self.fields.items():
+                if (row.number, row.column_offset + index) in uncalculated_cells:
+                    raise RowError(RowErrorCode.UNCALCULATED_FORMULA, field, index)
 
     def align_row(self, row: Row) -> Row:
         """Return row with each cell below its header, or raise RowError."""
@@ -60,6 +68,7 @@ class LayoutReader:
             raise RowError(RowErrorCode.ADJACENT_TABLE)
         if self.is_total_row(row):
             raise RowError(RowErrorCode.TOTAL_ROW)
+        self.check_formulas(row)
         if self.split_numbers:
             row = self.split_numbers.join_split_number(row)
         if self.has_shifted_cells(row):
