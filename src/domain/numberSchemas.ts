@@ -40,8 +40,7 @@ export function createOptionalNumberSchema(
 export function createNumberSchema(
   kind: NumberKind,
   language: Language,
+  requiredMessage = 'validation.required',
 ): z.ZodType<number, z.ZodTypeDef, string> {
-  return createOptionalNumberSchema(kind, language).pipe(
-    z.number({ message: 'validation.required' }),
-  );
+  return createOptionalNumberSchema(kind, language).pipe(z.number({ message: requiredMessage }));
 }

@@ -4,7 +4,7 @@ import { z } from 'zod/v3';
 
 import { limits } from './limits.generated';
 import { formatNumberInput } from './numbers';
-import { createOptionalNumberSchema } from './numberSchemas';
+import { createNumberSchema, createOptionalNumberSchema } from './numberSchemas';
 import {
   findCropAreaError,
   getDefaultLocation,
@@ -130,9 +130,7 @@ export function createPlotSeriesSchema(
       kind: z.enum(PLOT_KINDS),
       covered: z.boolean(),
       crops: z.array(z.string()).max(limits.MAX_CROPS, 'plots.errors.tooManyCrops'),
-      area: createOptionalNumberSchema('quantity', language).pipe(
-        z.number({ message: 'plots.errors.areaRequired' }),
-      ),
+      area: createNumberSchema('quantity', language, 'plots.errors.areaRequired'),
       areaUnit: z.enum(AREA_UNITS),
       location: z.custom<PlotLocation>(),
       plotCount: createPlotCountSchema(language),

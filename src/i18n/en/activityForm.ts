@@ -81,7 +81,7 @@ export const activityForm = {
     firstPlotOnly:
       'Only the entry for {{plotName}} is shared, so the post shows its part of the quantity, not the total.',
     disclosure:
-      'Public: your name, the type, crop, variety, date, quantity, note, photos and the location to within 1 km. Costs, prices, labor and plot name stay private.',
+      'Public: your name, the type, crop, variety, date, quantity, note, photos and the location to within {{distance}}. Costs, prices, labor and plot name stay private.',
   },
   errors: {
     plotRequired: 'Choose a plot.',

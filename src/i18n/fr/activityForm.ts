@@ -91,7 +91,7 @@ export const activityForm: typeof english = {
     firstPlotOnly:
       'Seule la saisie de « {{plotName}} » est partagée : la publication montre sa part de la quantité, pas le total.',
     disclosure:
-      'Sont publics : votre nom, le type, la culture, la variété, la date, la quantité, la note, les photos et le lieu à 1 km près. Coûts, prix, temps de travail et nom de la parcelle restent privés.',
+      'Sont publics : votre nom, le type, la culture, la variété, la date, la quantité, la note, les photos et le lieu à {{distance}} près. Coûts, prix, temps de travail et nom de la parcelle restent privés.',
   },
   errors: {
     plotRequired: 'Choisissez une parcelle.',

@@ -279,3 +279,11 @@ describe('fields', () => {
     expect(screen.getByRole('button', { name: 'Add a plot' })).toBeOnTheScreen();
   });
 });
+
+it('gives the precision of a shared location in imperial units', async () => {
+  await openNewActivity({ profile: { unitSystem: 'imperial' } });
+
+  fireEvent(screen.getByRole('switch', { name: /^Share/ }), 'valueChange', true);
+
+  expect(screen.getByText(/the location to within 0\.6\smi\./)).toBeOnTheScreen();
+});

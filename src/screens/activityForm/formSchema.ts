@@ -9,7 +9,7 @@ import type { CostLine, Language } from '../../api/generated';
 import { getActivityRules } from '../../domain/activityRules';
 import { calculateCountedWeight, getItemWeightG } from '../../domain/countedHarvests';
 import { limits } from '../../domain/limits.generated';
-import { createOptionalNumberSchema } from '../../domain/numberSchemas';
+import { createNumberSchema, createOptionalNumberSchema } from '../../domain/numberSchemas';
 import type { Activity } from '../../domain/records';
 import { convertFromMetric, convertToMetric } from '../../domain/units';
 
@@ -85,7 +85,6 @@ export function createFormSchema(
 ): z.ZodType<FormOutput, z.ZodTypeDef, FormValues> {
   const { stored, plotsById, language, unitSystem } = environment;
   const rules = getActivityRules(values.type, stored);
-  const quantitySchema = createOptionalNumberSchema('quantity', language);
   // The server accepts some clock skew, so a stored time can be slightly ahead of `now`.
   const toleranceMs = values.at === stored?.at ? limits.MAX_CLOCK_SKEW_MINUTES * 60_000 : 0;
 
@@ -103,19 +102,17 @@ export function createFormSchema(
       quantity:
         rules.units.length === 0 || values.isCounted
           ? hiddenFieldSchema
-          : quantitySchema.refine(
+          : createOptionalNumberSchema('quantity', language).refine(
               (quantity) => quantity !== null || !rules.requiresQuantity,
               'activityForm.errors.quantityRequired',
             ),
       unit: z.custom<FormValues['unit']>(),
       isCounted: z.boolean(),
       itemCount: values.isCounted
-        ? createOptionalNumberSchema('count', language).pipe(
-            z.number({ message: 'activityForm.errors.itemCountRequired' }),
-          )
+        ? createNumberSchema('count', language, 'activityForm.errors.itemCountRequired')
         : hiddenFieldSchema,
       itemWeight: values.isCounted
-        ? quantitySchema.pipe(z.number({ message: 'activityForm.errors.itemWeightRequired' }))
+        ? createNumberSchema('quantity', language, 'activityForm.errors.itemWeightRequired')
         : hiddenFieldSchema,
       at: z
         .string()
