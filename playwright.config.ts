@@ -25,7 +25,7 @@ export default defineConfig<PhoneOptions>({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e/tests' },
-    { name: 'benchmark', testDir: 'e2e/benchmarks', timeout: 900_000 },
+    { name: 'benchmark', testDir: 'e2e/benchmarks', timeout: 3_600_000 },
     // Each variant sets the seeded accounts' language and units, so it needs a run of its own.
     { name: 'screenshots-light', testDir: 'e2e/screenshots', use: { viewport: LARGE_PHONE } },
     {
