@@ -123,6 +123,18 @@ for (const ageDays of [10, 90, 115]) {
   });
 }
 
+test('a backdated activity that a search hid is in the viewport after its save', async ({
+  phone,
+}) => {
+  await openLogbook(phone, 20);
+  await phone.press('Search');
+  await phone.fill(phone.t('logbook.searchLabel'), 'mildew', 'searchbox');
+
+  await logWatering(phone, subDays(new Date(), 15));
+
+  await expect(phone.getControl('button', /Watering · /)).toBeInViewport({ ratio: 1 });
+});
+
 test('scrolling reaches an activity beyond the first page', async ({ phone }) => {
   await openLogbook(phone, 120);
   await phone
