@@ -21,6 +21,8 @@ def build_formula_workbook(header, cell_xml=FORMULA_CELL):
     [
         FORMULA_CELL,
         b'<c r="D2" t="n"><f>C2*3</f></c>',
+        b'<c r="D2" t="str"><f>C2*3</f></c>',
+        b'<c r="D2"><f>C2*3</f><v>0</v></c>',
         b'<c r="D2"><f t="shared" si="0"/><v></v></c>',
     ],
 )

@@ -31,10 +31,9 @@ from cropkin.imports.rows import (
 from cropkin.imports.workbook_limits import check_expanded_size
 
 MERGED_RANGE = re.compile(rb"""mergeCell\s+ref=["']([A-Z]{1,2})(\d{1,7}):[A-Z]{1,3}(\d{1,7})""")
-# Some programs save a formula without its result. A result of empty text has t="str".
-UNCALCULATED_FORMULA = re.compile(
-    rb"""<c r="([A-Z]{1,2})(\d{1,7})"(?![^<>]*t="str")[^<>]*>"""
-    rb"""<f\b[^<]*(?:</f>)?(?:<v ?/>|<v></v>)?</c>"""
+FORMULA_CELL = re.compile(
+    rb"""<(?:\w+:)?c r="([A-Z]{1,2})(\d{1,7})"(?P<attributes>[^<>]*)>"""
+    rb"""<(?:\w+:)?f\b[^<]*(?:</(?:\w+:)?f>)?(?:<(?:\w+:)?v\b[^<>]*>(?P<result>[^<]*))?"""
 )
 # 0.0" kg" or 0\ \k\g. A comma after the digits would scale the displayed number.
 SUFFIXED_NUMBER_FORMAT = re.compile(r'(?:General|[#0,.]*[#0])((?:"[^"]*"|\\.| )+)(?:;|$)')
@@ -63,15 +62,30 @@ def get_cell_position(match: re.Match[bytes]) -> CellPosition:
     return int(match[2]), column_index_from_string(match[1].decode()) - 1
 
 
-def add_cell_details(sheet: Sheet, reader: ExcelReader) -> Sheet:
-    """Scan the raw XML, because a read-only worksheet of values has no merges or formulas."""
+def has_saved_result(formula: re.Match[bytes], *, requests_recalculation: bool) -> bool:
+    """Programs that do not calculate omit the result, or write 0 and request a recalculation."""
+    if formula["result"] == b"":
+        return b't="str"' in formula["attributes"]
+    return formula["result"] is not None and not (
+        requests_recalculation and formula["result"] == b"0"
+    )
+
+
+def add_merges_and_formulas(sheet: Sheet, reader: ExcelReader) -> Sheet:
+    """Scan the raw XML, because a read-only worksheet of values exposes neither."""
     paths = {item.name: relation.target for item, relation in reader.parser.find_sheets()}
     xml = reader.archive.read(paths[sheet.name])
+    workbook_xml = reader.archive.read(reader.parser.workbook_part_name)
+    requests_recalculation = b'fullCalcOnLoad="1"' in workbook_xml
     return sheet._replace(
         merged_ranges={
             get_cell_position(match): int(match[3]) for match in MERGED_RANGE.finditer(xml)
         },
-        uncalculated_cells=frozenset(map(get_cell_position, UNCALCULATED_FORMULA.finditer(xml))),
+        uncalculated_cells=frozenset(
+            get_cell_position(formula)
+            for formula in FORMULA_CELL.finditer(xml)
+            if not has_saved_result(formula, requests_recalculation=requests_recalculation)
+        ),
     )
 
 
@@ -125,7 +139,7 @@ def read_workbook(content: bytes, *, sheet_name: str | None) -> Sheet:
         reader = ExcelReader(BytesIO(content), read_only=True, data_only=True, keep_links=False)
         reader.read()
         with closing(reader.wb) as workbook:
-            return add_cell_details(select_sheet(workbook, sheet_name=sheet_name), reader)
+            return add_merges_and_formulas(select_sheet(workbook, sheet_name=sheet_name), reader)
     except InvalidFieldError:
         raise
     except Exception as error:

@@ -28,7 +28,7 @@ class LayoutReader:
         self.table = table = cells.table
         header_row = table.section.header_row
         self.key_indexes = [table.primary_indexes.get(field) for field in KEY_FIELDS]
-        self.fields = map_fields_by_index(table.column_indexes)
+        self.fields_by_index = map_fields_by_index(table.column_indexes)
         self.split_numbers = (
             SplitNumberReader(cells, header_row)
             if header_row and table.sheet.delimiter == ","
@@ -51,13 +51,13 @@ class LayoutReader:
         if not any(extra_cells):
             return False
         # A shift would move the last column's number, not a remark, into the first extra cell.
-        last_field = self.fields.get(column_count - 1)
+        last_field = self.fields_by_index.get(column_count - 1)
         return not (last_field in SUMMED_FIELDS and all(map(is_remark, filter(None, extra_cells))))
 
     def check_formulas(self, row: Row) -> None:
         """A formula without a saved result would otherwise read as an empty cell."""
         if uncalculated_cells := self.table.sheet.uncalculated_cells:
-            for index, field in self.fields.items():
+            for index, field in self.fields_by_index.items():
                 if (row.number, row.column_offset + index) in uncalculated_cells:
                     raise RowError(RowErrorCode.UNCALCULATED_FORMULA, field, index)
 
