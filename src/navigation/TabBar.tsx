@@ -6,6 +6,7 @@ import { useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useActivitySaveExpiry } from './useActivitySaveExpiry';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import { useDraftNavigation } from '../components/photos/formDraft';
@@ -26,6 +27,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const styles = useStyles();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   useDraftNavigation();
+  useActivitySaveExpiry();
 
   return (
     <View

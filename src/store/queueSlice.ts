@@ -8,7 +8,7 @@ export type ActivitySave = { activityId: string };
 type QueueState = {
   mutations: Mutation[];
   lastMutationId: number;
-  /** The last save since launch that created an activity or moved it to another date. */
+  /** The last save that created an activity or changed its date, until a tab is focused again. */
   lastActivitySave?: ActivitySave;
 };
 
@@ -33,6 +33,9 @@ export const queueSlice = createSlice({
       queue.mutations = mutations;
       queue.lastMutationId = Math.max(lastMutationId, mutations.at(-1)?.id ?? 0);
     },
+    activitySaveExpired(queue) {
+      queue.lastActivitySave = undefined;
+    },
   },
   selectors: {
     selectMutations: (queue) => queue.mutations,
@@ -40,7 +43,7 @@ export const queueSlice = createSlice({
   },
 });
 
-export const { queueStored } = queueSlice.actions;
+export const { queueStored, activitySaveExpired } = queueSlice.actions;
 export const { selectMutations, selectLastActivitySave } = queueSlice.selectors;
 
 export const selectPendingMutations = createSelector([selectMutations], (mutations) =>

@@ -281,9 +281,9 @@ describe('fields', () => {
 });
 
 it('gives the precision of a shared location in imperial units', async () => {
-  await openNewActivity({ profile: { unitSystem: 'imperial' } });
+  const app = await openNewActivity({ profile: { unitSystem: 'imperial' } });
 
-  fireEvent(screen.getByRole('switch', { name: /^Share/ }), 'valueChange', true);
+  await app.pressControl(/^Share/, 'switch');
 
   expect(screen.getByText(/the location to within 0\.6\smi\./)).toBeOnTheScreen();
 });

@@ -6,7 +6,7 @@ import { useEffect, useMemo } from 'react';
 /** Longer than the form's opening transition. */
 const PRELOAD_DELAY_MS = 500;
 
-/** The function mounts the Logbook tab behind a form that has just opened, and will lead there. */
+/** Returns a function that mounts the Logbook tab after PRELOAD_DELAY_MS, without focusing it. */
 export function useLogbookPreload(): () => void {
   const navigation = useNavigation<BottomTabNavigationProp<ParamListBase>>();
   const preloadLogbook = useMemo(

@@ -97,8 +97,11 @@ export function ActivityList({
     const index = items.findIndex((item) => getItemKey(item) === scrollTarget?.activityId);
     if (index < 0) return;
     // scrollToIndex would also render the two screens of rows that precede the target.
-    targetOffsetRef.current = getCenteringOffset(list, index);
-    list.scrollToOffset({ offset: targetOffsetRef.current, animated: false });
+    const offset = getCenteringOffset(list, index);
+    targetOffsetRef.current = offset;
+    list.scrollToOffset({ offset, animated: false });
+    // Android runs a scroll command before it mounts the same frame's rows, and can clamp offset.
+    requestAnimationFrame(() => list.scrollToOffset({ offset, animated: false }));
   }, [scrollTarget, isLoaded, items]);
 
   const renderItem = useCallback(

@@ -45,8 +45,11 @@ export function LogbookScreen({ route }: Props): ReactNode {
   const [isExportOpen, setIsExportOpen] = useState(false);
   const [pageSize, setPageSize] = usePageSize(filter);
   const isFocused = useIsFocused();
-  const lastSave = useAppSelector((state) => isFocused && selectLastActivitySave(state));
   const [handledSave, setHandledSave] = useState<ActivitySave>();
+  const unhandledSave = useAppSelector((state) => {
+    const save = selectLastActivitySave(state);
+    return isFocused && save !== handledSave ? save : undefined;
+  });
   const [scrollTarget, setScrollTarget] = useState<ActivitySave>();
 
   const hasActivities = activities.length > 0;
@@ -88,10 +91,10 @@ export function LogbookScreen({ route }: Props): ReactNode {
     if (isBeyondPage) setFilter((current) => ({ ...current, dateRange }));
   }
 
-  if (lastSave && lastSave !== handledSave) {
-    setHandledSave(lastSave);
+  if (unhandledSave) {
+    setHandledSave(unhandledSave);
     // A link to the history of a plot or a crop takes precedence.
-    if (!route.params?.plotId && !route.params?.crop) revealActivity(lastSave);
+    if (!route.params?.plotId && !route.params?.crop) revealActivity(unhandledSave);
   }
 
   return (
