@@ -74,7 +74,7 @@ def has_saved_result(formula: re.Match[bytes], *, requests_recalculation: bool) 
 def add_merges_and_formulas(sheet: Sheet, reader: ExcelReader) -> Sheet:
     """Scan the raw XML, because a read-only worksheet of values exposes neither."""
     paths = {item.name: relation.target for item, relation in reader.parser.find_sheets()}
-    xml = reader.archive.read(paths[sheet.name])
+    xml = reader.archive.read(paths[str(sheet.name)])
     workbook_xml = reader.archive.read(reader.parser.workbook_part_name)
     requests_recalculation = b'fullCalcOnLoad="1"' in workbook_xml
     return sheet._replace(
