@@ -15,6 +15,11 @@ export class FakeStorage implements KeyValueStorage {
     this.values.set(key, value);
   };
 
+  multiGet = (keys: readonly string[]) =>
+    Promise.all(
+      keys.map(async (key): Promise<[string, string | null]> => [key, await this.getItem(key)]),
+    );
+
   multiSet = async (entries: readonly (readonly [string, string])[]) => {
     for (const [key, value] of entries) await this.setItem(key, value);
   };

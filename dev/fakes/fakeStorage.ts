@@ -1,4 +1,4 @@
-import { createStore, delMany, get, keys, set, setMany } from 'idb-keyval';
+import { createStore, delMany, get, getMany, keys, set, setMany } from 'idb-keyval';
 
 import type { KeyValueStorage, SecureStore } from '../../src/services/types';
 
@@ -8,6 +8,10 @@ const store = createStore('cropkin-storage', 'values');
 export const fakeStorage: KeyValueStorage = {
   getItem: async (key) => (await get<string>(key, store)) ?? null,
   setItem: (key, value) => set(key, value, store),
+  async multiGet(readKeys) {
+    const values = await getMany<string | undefined>([...readKeys], store);
+    return readKeys.map((key, index) => [key, values[index] ?? null]);
+  },
   multiSet: (entries) =>
     setMany(
       entries.map(([key, value]) => [key, value]),

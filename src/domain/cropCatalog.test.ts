@@ -10,15 +10,20 @@ it.each([
   ['en', 'endive', 'escarole'],
   ['fr', 'endive', 'witloof_chicory'],
 ] as const)('in %s, the best match of "%s" is %s', (language, query, expectedId) => {
-  const { cropIds, getSearchTerms } = createCropCatalog(CROPS, language);
+  const { listCropIds, getSearchTerms } = createCropCatalog(CROPS, language);
 
-  expect(searchItems(cropIds, query, getSearchTerms)[0]).toBe(expectedId);
+  expect(searchItems(listCropIds(), query, getSearchTerms)[0]).toBe(expectedId);
 });
 
 it("sorts crops by their name in the user's language", () => {
-  const { cropIds, getCropName } = createCropCatalog(CROPS, 'fr');
+  const { listCropIds, getCropName } = createCropCatalog(CROPS, 'fr');
 
-  expect(cropIds.slice(0, 4).map(getCropName)).toEqual(['Carotte', 'Courgette', 'Endive', 'Mâche']);
+  expect(listCropIds().slice(0, 4).map(getCropName)).toEqual([
+    'Carotte',
+    'Courgette',
+    'Endive',
+    'Mâche',
+  ]);
 });
 
 it('names a custom crop by its id', () => {
@@ -27,7 +32,7 @@ it('names a custom crop by its id', () => {
 
 it.each(['zucchini', 'courgettes'])('finds "%s" among the US names', (query) => {
   const crops = applyUsNames(CROPS.map((crop) => ({ ...crop, nameFr: '', pluralFr: '' })));
-  const { cropIds, getCropName, getSearchTerms } = createCropCatalog(crops, 'en');
+  const { listCropIds, getCropName, getSearchTerms } = createCropCatalog(crops, 'en');
 
-  expect(searchItems(cropIds, query, getSearchTerms).map(getCropName)).toEqual(['Zucchini']);
+  expect(searchItems(listCropIds(), query, getSearchTerms).map(getCropName)).toEqual(['Zucchini']);
 });

@@ -1,3 +1,4 @@
+import once from 'lodash/once';
 import uniq from 'lodash/uniq';
 
 import { compareStrings, normalizeName } from './text';
@@ -6,7 +7,7 @@ import type { Crop, Language } from '../api/generated';
 /** A crop id is a catalog id such as `tomato`, or the grower's own spelling of a custom crop. */
 export type CropCatalog = {
   /** In alphabetical order of name. */
-  cropIds: string[];
+  listCropIds(): string[];
   findCrop(cropId: string): Crop | undefined;
   getCropName(cropId: string): string;
   /** The normalized names, plurals and synonyms that mean this crop. */
@@ -31,10 +32,9 @@ export function applyUsNames(crops: Crop[]): Crop[] {
   }));
 }
 
-export function createCropCatalog(crops: Crop[], language: Language): CropCatalog {
-  const cropsById = new Map(crops.map((crop) => [crop.id, crop]));
+function indexSearchTerms(crops: Crop[], language: Language): Map<string, string[]> {
   const ownLanguageTerms = new Set(crops.flatMap((crop) => listTerms(crop, language)));
-  const termsById = new Map(
+  return new Map(
     crops.map((crop) => {
       // "Endive" is a different crop in English and in French, so the user's language has priority.
       const otherLanguageTerms = listTerms(crop, language === 'fr' ? 'en' : 'fr').filter(
@@ -43,13 +43,20 @@ export function createCropCatalog(crops: Crop[], language: Language): CropCatalo
       return [crop.id, uniq([...listTerms(crop, language), ...otherLanguageTerms])];
     }),
   );
+}
 
+/** The search terms and the order are computed on first use, since a launch needs only names. */
+export function createCropCatalog(crops: Crop[], language: Language): CropCatalog {
+  const cropsById = new Map(crops.map((crop) => [crop.id, crop]));
+  const getTermsById = once(() => indexSearchTerms(crops, language));
   const getSearchTerms = (cropId: string): string[] =>
-    termsById.get(cropId) ?? [normalizeName(cropId)];
+    getTermsById().get(cropId) ?? [normalizeName(cropId)];
 
   return {
-    cropIds: [...cropsById.keys()].sort((first, second) =>
-      compareStrings(getSearchTerms(first)[0] ?? '', getSearchTerms(second)[0] ?? ''),
+    listCropIds: once(() =>
+      [...cropsById.keys()].sort((first, second) =>
+        compareStrings(getSearchTerms(first)[0] ?? '', getSearchTerms(second)[0] ?? ''),
+      ),
     ),
     findCrop: (cropId) => cropsById.get(cropId),
     getCropName: (cropId) =>

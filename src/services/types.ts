@@ -8,7 +8,7 @@ import type { Theme, ToneName } from '../theme/themes';
 
 export type KeyValueStorage = Pick<
   AsyncStorageStatic,
-  'getItem' | 'setItem' | 'multiSet' | 'multiRemove' | 'getAllKeys'
+  'getItem' | 'setItem' | 'multiGet' | 'multiSet' | 'multiRemove' | 'getAllKeys'
 >;
 
 export type SecureStore = {

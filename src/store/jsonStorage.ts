@@ -6,21 +6,39 @@ const FORMAT_VERSION = 1;
 export type JsonStorage = {
   /** Returns undefined when the key is absent or its value is unreadable. */
   readValue<Value>(key: string): Promise<Value | undefined>;
+  /** Like readValue for each of `keys`, in one storage call. */
+  readValues<Value>(keys: string[]): Promise<(Value | undefined)[]>;
   writeValue(key: string, value: unknown): Promise<void>;
   writeValues(entries: [key: string, value: unknown][]): Promise<void>;
   removeValues(keys: string[]): Promise<void>;
   listKeys(keyPrefix: string): Promise<string[]>;
 };
 
+function parseValue<Value>(json: string | null): Value | undefined {
+  try {
+    return json === null ? undefined : JSON.parse(json);
+  } catch {
+    return undefined;
+  }
+}
+
 function createJsonStorage(storage: KeyValueStorage, namespace: string): JsonStorage {
   const prefix = `v${FORMAT_VERSION}/${namespace}/`;
+
+  async function readValue<Value>(key: string): Promise<Value | undefined> {
+    return parseValue(await storage.getItem(prefix + key).catch(() => null));
+  }
+
   return {
-    async readValue(key) {
+    readValue,
+    async readValues<Value>(keys: string[]) {
+      if (keys.length === 0) return [];
       try {
-        const json = await storage.getItem(prefix + key);
-        return json === null ? undefined : JSON.parse(json);
+        const entries = await storage.multiGet(keys.map((key) => prefix + key));
+        return entries.map(([, json]) => parseValue<Value>(json));
       } catch {
-        return undefined;
+        // One unreadable value fails the whole call.
+        return Promise.all(keys.map(readValue<Value>));
       }
     },
     writeValue: (key, value) => storage.setItem(prefix + key, JSON.stringify(value)),

@@ -16,7 +16,7 @@ export async function readQueue(
   storage: JsonStorage,
 ): Promise<{ mutations: Mutation[]; lastMutationId: number }> {
   const keys = await storage.listKeys(QUEUE_KEY_PREFIX);
-  const values = await Promise.all(keys.map((key) => storage.readValue<Mutation>(key)));
+  const values = await storage.readValues<Mutation>(keys);
   return {
     // The undo toast is not shown again after a restart, so its deadline is dropped.
     mutations: compact(values)

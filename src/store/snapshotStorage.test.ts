@@ -71,3 +71,12 @@ it('keeps the queue when a chunk is corrupt', async () => {
 
   expect(selectPendingCount((await openStore()).getState())).toBe(1);
 });
+
+it('keeps the other chunks when one cannot be read', async () => {
+  const { device, openStore } = await createHistory(250);
+  const { getItem } = device.storage;
+  device.storage.getItem = (key) =>
+    key.endsWith('activity/1') ? Promise.reject(new Error('Row too big')) : getItem(key);
+
+  expect(selectActivities((await openStore()).getState())).toHaveLength(150);
+});

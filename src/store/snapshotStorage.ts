@@ -16,28 +16,45 @@ import {
 const CURSOR_KEY = 'cursor';
 const REVISIONS_PER_CHUNK: Record<RecordKind, number> = { plot: 20, activity: 100, task: 100 };
 
-type Table = Record<string, Row>;
-
 function getChunkKeyPrefix(kind: RecordKind): string {
   return `snapshot/${kind}/`;
+}
+
+/** Removes the cursor with any unreadable chunk, so that the next pull fetches its rows again. */
+async function readRows<Kind extends RecordKind>(
+  storage: JsonStorage,
+  kind: Kind,
+): Promise<Row<Kind>[]> {
+  const keys = await storage.listKeys(getChunkKeyPrefix(kind));
+  const chunks = await storage.readValues<Row<Kind>[]>(keys);
+  const unreadableKeys = keys.filter((_key, index) => !Array.isArray(chunks[index]));
+  if (unreadableKeys.length > 0) await storage.removeValues([CURSOR_KEY, ...unreadableKeys]);
+  return chunks.filter(Array.isArray).flat();
+}
+
+function indexRows<Value extends { id: string }>(rows: Value[]): Record<string, Value> {
+  const table: Record<string, Value> = {};
+  for (const row of rows) table[row.id] = row;
+  return table;
 }
 
 /** The cursor is null before the first pull, and when a chunk is unreadable and must be pulled. */
 export async function readSnapshot(
   storage: JsonStorage,
 ): Promise<{ tables: Tables; cursor: number | null }> {
-  const tables: Record<RecordKind, Table> = { plot: {}, activity: {}, task: {} };
-  for (const kind of RECORD_KINDS) {
-    const keys = await storage.listKeys(getChunkKeyPrefix(kind));
-    const chunks = await Promise.all(keys.map((key) => storage.readValue<Row[]>(key)));
-    for (const row of chunks.filter(Array.isArray).flat()) tables[kind][row.id] = row;
-
-    const unreadableKeys = keys.filter((_key, index) => !Array.isArray(chunks[index]));
-    if (unreadableKeys.length > 0) await storage.removeValues([CURSOR_KEY, ...unreadableKeys]);
-  }
-  const activities = Object.values(tables.activity) as Row<'activity'>[];
+  const [plots, activities, tasks] = await Promise.all([
+    readRows(storage, 'plot'),
+    readRows(storage, 'activity'),
+    readRows(storage, 'task'),
+  ]);
+  const activityTable = indexRows(activities);
   return {
-    tables: { ...tables, sortedActivities: activities.sort(compareActivities) } as Tables,
+    tables: {
+      plot: indexRows(plots),
+      activity: activityTable,
+      task: indexRows(tasks),
+      sortedActivities: Object.values(activityTable).sort(compareActivities),
+    },
     cursor: (await storage.readValue<number>(CURSOR_KEY)) ?? null,
   };
 }

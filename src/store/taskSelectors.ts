@@ -10,7 +10,10 @@ export const selectTasks = createSelector([selectTasksById], (tasks) =>
   Object.values(tasks).sort(compareTasks),
 );
 
-export const selectOpenTasks = createSelector([selectTasks], (tasks) => tasks.filter(isOpenTask));
+/** Earliest due date first. Most tasks are finished, and Home does not need those sorted. */
+export const selectOpenTasks = createSelector([selectTasksById], (tasks) =>
+  Object.values(tasks).filter(isOpenTask).sort(compareTasks),
+);
 
 /** Returns undefined also when the linked activity has been deleted. */
 export function selectLinkedActivity(state: RootState, task: Task): Activity | undefined {

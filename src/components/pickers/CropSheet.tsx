@@ -22,7 +22,7 @@ export function CropSheet({ cropIds, ...selectionProps }: Props): ReactNode {
 
   const options = useMemo(
     () =>
-      (cropIds ?? union(pinnedCropIds, ownCropIds, catalog.cropIds)).map((cropId) => ({
+      (cropIds ?? union(pinnedCropIds, ownCropIds, catalog.listCropIds())).map((cropId) => ({
         value: cropId,
         label: catalog.getCropName(cropId),
         image: <CropImage cropId={cropId} size={28} />,

@@ -36,7 +36,7 @@ export function MainCropsField({ control }: Props): ReactNode {
 
   return (
     <Field label={label} errorKey={error?.message}>
-      {catalog.cropIds.length > 0 ? (
+      {catalog.listCropIds().length > 0 ? (
         <CropChecklist
           selectedIds={selectedIds}
           suggestedIds={SUGGESTED_CROP_IDS}

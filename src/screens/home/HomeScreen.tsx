@@ -1,3 +1,4 @@
+import isEmpty from 'lodash/isEmpty';
 import type { ReactNode } from 'react';
 
 import { FirstActivityCard } from './FirstActivityCard';
@@ -20,15 +21,19 @@ import { WeatherCard } from '../../components/weather/WeatherCard';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useReminderNavigation } from '../../hooks/useReminderNavigation';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectActivities, selectDefaultPlot, selectPlots } from '../../store/recordSelectors';
-import { selectTasks } from '../../store/taskSelectors';
+import {
+  selectActivities,
+  selectDefaultPlot,
+  selectPlots,
+  selectTasksById,
+} from '../../store/recordSelectors';
 
 export function HomeScreen(): ReactNode {
   const dispatch = useAppDispatch();
   const defaultPlot = useAppSelector(selectDefaultPlot);
   const hasPlots = useAppSelector((state) => selectPlots(state).length > 0);
   const hasActivities = useAppSelector((state) => selectActivities(state).length > 0);
-  const hasTasks = useAppSelector((state) => selectTasks(state).length > 0);
+  const hasOnlyTasks = useAppSelector((state) => !hasPlots && !isEmpty(selectTasksById(state)));
   const refreshControl = useRefreshControl(() =>
     dispatch(api.util.invalidateTags(['weather', 'notifications', 'challenges'])),
   );
@@ -54,7 +59,7 @@ export function HomeScreen(): ReactNode {
         ) : (
           <FirstSyncGate>
             <FirstPlotCard />
-            {hasTasks && <DueTasksSection />}
+            {hasOnlyTasks && <DueTasksSection />}
             <GettingStartedLinks />
           </FirstSyncGate>
         )}
