@@ -40,6 +40,12 @@ async def test_an_accented_header_confirms_the_guess(grower, plot, encoding):
     assert select_values(result["totals"]["crops"], "crop") == [("lambs_lettuce",)]
 
 
+async def test_a_later_header_confirms_the_guess(grower, plot):
+    content = "date;surface (m²);culture;kg;coût\n2026-06-25;20;leek;2;3".encode("cp1252")
+
+    assert (await import_file(grower, plot, content))["importedCount"] == 1
+
+
 @pytest.mark.parametrize("encoding", CODE_PAGES)
 async def test_a_code_page_requires_an_answer(grower, plot, encoding):
     response = await send_file(grower, plot, NOTE_FILE.encode(encoding))
@@ -63,7 +69,7 @@ async def test_a_request_without_options_is_refused_after_a_wrong_guess(
     assert get_error(response) == (422, "import_encoding_required")
 
 
-@pytest.mark.parametrize("note", ["Sold to the café", "Très belle récolte"])
+@pytest.mark.parametrize("note", ["Sold to the café", "20 m², à côté du pré"])
 async def test_a_request_without_options_reads_a_windows_note(grower, plot, note):
     content = f"date;crop;kg;note\n2026-06-25;leek;2;{note}".encode("cp1252")
 

@@ -9,6 +9,7 @@ from cropkin.accounts.models import User
 from cropkin.imports.batch import ActivityBatch
 from cropkin.imports.conversion import ImportedActivity, RecordConverter
 from cropkin.imports.crops import CropResolver
+from cropkin.imports.encodings import is_encoding_answer_required
 from cropkin.imports.error_log import ErrorLog
 from cropkin.imports.errors import RowError, RowErrorCode
 from cropkin.imports.fingerprints import (
@@ -19,7 +20,7 @@ from cropkin.imports.fingerprints import (
 from cropkin.imports.models import Import
 from cropkin.imports.options import ImportField, ImportRequest
 from cropkin.imports.plots import NewPlot, PlotResolver
-from cropkin.imports.questions import QuestionLog, is_encoding_answer_required
+from cropkin.imports.questions import QuestionLog
 from cropkin.imports.readers.cells import CellReader
 from cropkin.imports.readers.layout import LayoutReader
 from cropkin.imports.readers.records import RecordReader, SourceRecord

@@ -1,39 +1,11 @@
-from collections.abc import Sequence
-from itertools import pairwise
 from typing import TypeVar
 
-from cropkin.imports.columns import is_catalog_name
 from cropkin.imports.options import DateOrder, DecimalSeparator, ImportUnit
 from cropkin.imports.rows import Row
-from cropkin.imports.schemas import EncodingSample, ImportQuestion, QuestionKind, QuestionStatus
-from cropkin.imports.vocabulary import FIELDS_BY_HEADER, normalize_keyword
+from cropkin.imports.schemas import ImportQuestion, QuestionKind, QuestionStatus
 
 AnswerT = TypeVar("AnswerT")
 FormatT = TypeVar("FormatT", DateOrder, DecimalSeparator)
-
-
-def has_inner_capital(word: str) -> bool:
-    return any(first.islower() and second.isupper() for first, second in pairwise(word))
-
-
-def is_known_name(word: str) -> bool:
-    """The lookups ignore accents, so only its case excludes a garbled "LÈgume"."""
-    has_regular_case = word.islower() or word.istitle() or word.isupper()
-    return has_regular_case and (
-        is_catalog_name(word) or normalize_keyword(word) in FIELDS_BY_HEADER
-    )
-
-
-def is_encoding_answer_required(samples: Sequence[EncodingSample], *, has_options: bool) -> bool:
-    """The guess stands when it alone spells a known name.
-
-    When no reading does, a request without options also accepts it if all the others are garbled.
-    """
-    accepted_samples = [sample for sample in samples if is_known_name(sample.text)]
-    if not accepted_samples and not has_options:
-        accepted_samples = [sample for sample in samples if not has_inner_capital(sample.text)]
-    is_guess_accepted = len(accepted_samples) == 1 and accepted_samples[0].is_used
-    return bool(samples) and not is_guess_accepted
 
 
 class QuestionLog:
