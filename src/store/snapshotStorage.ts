@@ -2,6 +2,8 @@
  * Rows are stored in chunks of consecutive revisions. A new row goes to the last chunk, so a save
  * never rewrites the history, and no chunk nears the 2 MB that Android can read in one value.
  */
+import keyBy from 'lodash/keyBy';
+
 import type { JsonStorage } from './jsonStorage';
 import type { RecordKind } from '../api/generated';
 import { compareActivities } from '../domain/activityOrder';
@@ -32,12 +34,6 @@ async function readRows<Kind extends RecordKind>(
   return chunks.filter(Array.isArray).flat();
 }
 
-function indexRows<Value extends { id: string }>(rows: Value[]): Record<string, Value> {
-  const table: Record<string, Value> = {};
-  for (const row of rows) table[row.id] = row;
-  return table;
-}
-
 /** The cursor is null before the first pull, and when a chunk is unreadable and must be pulled. */
 export async function readSnapshot(
   storage: JsonStorage,
@@ -47,12 +43,12 @@ export async function readSnapshot(
     readRows(storage, 'activity'),
     readRows(storage, 'task'),
   ]);
-  const activityTable = indexRows(activities);
+  const activityTable = keyBy(activities, 'id');
   return {
     tables: {
-      plot: indexRows(plots),
+      plot: keyBy(plots, 'id'),
       activity: activityTable,
-      task: indexRows(tasks),
+      task: keyBy(tasks, 'id'),
       sortedActivities: Object.values(activityTable).sort(compareActivities),
     },
     cursor: (await storage.readValue<number>(CURSOR_KEY)) ?? null,
