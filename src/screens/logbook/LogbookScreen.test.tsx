@@ -1,61 +1,18 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
-import { buildActivity, buildPlot } from '../../../tests/factories';
+import { buildActivity } from '../../../tests/factories';
+import {
+  COURGETTE_ROW,
+  deleteRow,
+  field,
+  listRows,
+  openLogbook,
+  TOMATO_ROW,
+  tunnel,
+  WATERING_ROW,
+} from '../../../tests/logbook';
 import { pickDateTime } from '../../../tests/pickDateTime';
-import { renderApp, type AppOptions } from '../../../tests/renderApp';
-
-const tunnel = buildPlot({ name: 'Tunnel' });
-const field = buildPlot({ name: 'Lower field' });
-const activities = [
-  buildActivity(tunnel, { at: '2026-07-14T07:00:00Z', quantity: 4.2, laborMin: 35 }),
-  buildActivity(tunnel, {
-    at: '2026-07-13T06:00:00Z',
-    type: 'watering',
-    crop: null,
-    quantity: 120,
-    unit: 'L',
-  }),
-  buildActivity(field, { at: '2026-06-30T16:00:00Z', crop: 'courgette', quantity: 750, unit: 'g' }),
-];
-const TOMATO_ROW = 'Harvest · Tunnel · 09:00';
-const WATERING_ROW = 'Watering · Tunnel · 08:00';
-const COURGETTE_ROW = 'Harvest · Lower field · 18:00';
-
-async function openLogbook(options: AppOptions = {}) {
-  const app = await renderApp({ plots: [tunnel, field], activities, ...options });
-  await app.user.press(screen.getByRole('tab', { name: 'Logbook' }));
-
-  async function pressButton(name: string) {
-    await app.user.press(await screen.findByRole('button', { name }));
-  }
-
-  return {
-    ...app,
-    pressButton,
-    async applyFilter(filterName: string, name: string | RegExp, role = 'checkbox') {
-      await pressButton(filterName);
-      await app.user.press(screen.getByRole(role, { name }));
-      await pressButton('Apply');
-    },
-    async enterQuery(query: string) {
-      await pressButton('Search');
-      await app.user.paste(screen.getByRole('searchbox'), query);
-    },
-  };
-}
-
-/** FlashList recycles rows, so the order of the result is not always the order on screen. */
-function listRows() {
-  return screen.queryAllByText(/ · \d\d:\d\d$/).map(({ props }) => props.children);
-}
-
-async function deleteRow(name: string) {
-  fireEvent(await screen.findByRole('button', { name }), 'accessibilityAction', {
-    nativeEvent: { actionName: 'delete' },
-  });
-  await screen.findByText('Activity deleted');
-}
 
 it('shows a heading for each day', async () => {
   await openLogbook();
@@ -226,75 +183,6 @@ it('mounts fewer than 60 rows of 1,000', async () => {
   expect(listRows().length).toBeLessThan(60);
 });
 
-it.each([
-  ['Sowing', 4],
-  ['Harvest', 3],
-])('shows a harvest saved under the %s filter, among %d rows', async (typeName, rowCount) => {
-  const { applyFilter, pressButton, user } = await openLogbook();
-  await applyFilter('Type', typeName);
-  await pressButton('Add activity');
-  await user.paste(screen.getByLabelText('Quantity'), '3');
-
-  await pressButton('Save');
-
-  await waitFor(() => expect(listRows()).toHaveLength(rowCount));
-});
-
-it('keeps its filter after a save that returned to Home', async () => {
-  const { applyFilter, pressButton, user } = await openLogbook();
-  await applyFilter('Type', 'Watering');
-  await user.press(screen.getByRole('tab', { name: 'Home' }));
-  await user.press(screen.getByRole('button', { name: /^Harvest tomato/ }));
-  await user.paste(screen.getByLabelText('Quantity'), '3');
-  await pressButton('Save');
-
-  await user.press(await screen.findByRole('tab', { name: 'Logbook' }));
-
-  expect(listRows()).toEqual([WATERING_ROW]);
-});
-
-it('lists the activities behind a form that was opened from Home', async () => {
-  const { user } = await renderApp({ plots: [tunnel, field], activities });
-  await user.press(await screen.findByRole('button', { name: 'Add activity' }));
-
-  await act(() => jest.advanceTimersByTimeAsync(1_000));
-
-  expect(screen.getByText(COURGETTE_ROW, { includeHiddenElements: true })).toBeOnTheScreen();
-});
-
-describe('an activity saved with a date beyond the first page', () => {
-  const BACKDATED_ROW = 'Harvest · Tunnel · 18:00';
-
-  async function saveBackdatedActivity() {
-    const { pressButton, user } = await openLogbook({
-      activities: [
-        ...Array.from({ length: 150 }, () => buildActivity(tunnel)),
-        buildActivity(tunnel, { at: '2026-06-30T10:00:00Z' }),
-      ],
-    });
-    await pressButton('Add activity');
-    await user.paste(screen.getByLabelText('Quantity'), '3');
-    await user.press(screen.getByRole('button', { name: /^When/ }));
-    pickDateTime(new Date('2026-06-30T18:00'));
-    await pressButton('Save');
-  }
-
-  it('is shown by a filter on its day', async () => {
-    await saveBackdatedActivity();
-
-    await screen.findByRole('button', { name: 'Dates: 30 June' });
-    expect(listRows().sort()).toEqual(['Harvest · Tunnel · 12:00', BACKDATED_ROW]);
-  });
-
-  it('leaves its day on screen when it is deleted', async () => {
-    await saveBackdatedActivity();
-
-    await deleteRow(BACKDATED_ROW);
-
-    expect(screen.getByRole('heading', { name: 'Tuesday 30 June' })).toBeOnTheScreen();
-  });
-});
-
 describe('opened from a plot', () => {
   async function openPlotHistory() {
     const app = await openLogbook();
@@ -309,21 +197,6 @@ describe('opened from a plot', () => {
     await openPlotHistory();
 
     await waitFor(() => expect(listRows()).toEqual([COURGETTE_ROW]));
-  });
-
-  it('applies that filter after a save that the previous filter hid', async () => {
-    const { applyFilter, pressButton, user } = await openLogbook();
-    await applyFilter('Type', 'Sowing');
-    await user.press(screen.getByRole('tab', { name: 'Home' }));
-    await pressButton('Plots');
-    await pressButton('Lower field');
-    await pressButton('Log an activity here');
-    await user.paste(screen.getByLabelText('Quantity'), '3');
-    await pressButton('Save');
-
-    await pressButton('See all');
-
-    expect(await screen.findByRole('button', { name: 'Plot: Lower field' })).toBeOnTheScreen();
   });
 
   it('does not restore a cleared filter on a tab press', async () => {
