@@ -90,6 +90,15 @@ async def test_a_request_without_options_is_refused_for_an_ambiguous_note(
     assert get_error(response) == (422, "import_encoding_required")
 
 
+@pytest.mark.parametrize("note", ["20 m²", "5 €"])
+async def test_a_request_without_options_is_refused_for_a_lone_windows_symbol(grower, plot, note):
+    content = f"date;crop;kg;note\n2026-06-25;leek;2;{note}".encode("cp1252")
+
+    response = await post_import_without_options(grower, plot, content, "harvest")
+
+    assert get_error(response) == (422, "import_encoding_required")
+
+
 async def test_an_imported_file_does_not_ask_its_encoding_again(grower, plot):
     content = NOTE_FILE.encode("cp1252")
     await import_file(grower, plot, content, encoding="cp1252")
