@@ -1,9 +1,10 @@
-import { memo, useCallback, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
-import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { memo, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 
-import { MemoizedSwipeable, SwipeableContentContext } from './MemoizedSwipeable';
+import { SlidingContentContext, SlidingRow } from './SlidingRow';
 import { SwipeAction } from './SwipeAction';
 import type { RowAction, RowCommands } from './useRowCommands';
+import { ACTIONS_WIDTH, useRowSwipe } from './useRowSwipe';
 import { ActivityRow } from '../../components/activity/ActivityRow';
 import type { Activity } from '../../domain/records';
 
@@ -13,52 +14,60 @@ export const SwipeableActivityRow = memo(function SwipeableActivityRow({
   activity,
   commands,
 }: Props): ReactNode {
-  const swipeableRef = useRef<SwipeableMethods>(null);
-  const [isSwiped, setIsSwiped] = useState(false);
-
-  // FlashList recycles a row, open or not, for another activity.
-  useLayoutEffect(() => {
-    if (!isSwiped) return undefined;
-    const swipeable = swipeableRef.current;
-    return () => {
-      swipeable?.reset();
-      setIsSwiped(false);
-    };
-  }, [isSwiped, activity.id]);
-
-  const handleClose = useCallback(() => setIsSwiped(false), []);
-  const handleDragStart = useCallback(() => {
-    setIsSwiped(true);
-    commands.closeOtherRow(swipeableRef.current);
-  }, [commands]);
+  const { swipe, isSwiped } = useRowSwipe(activity.id, commands.closeOtherRow);
 
   function selectAction(action: RowAction | undefined): void {
-    swipeableRef.current?.close();
+    swipe.closeRow();
     action?.onSelect(activity);
   }
 
-  const actions =
-    isSwiped &&
-    commands.actions.map((action) => (
-      <SwipeAction key={action.name} action={action} onPress={() => selectAction(action)} />
-    ));
-  const row = (
-    <ActivityRow
-      activity={activity}
-      dateStyle="time"
-      onPress={() => {
-        if (!isSwiped) commands.openActivity(activity);
-      }}
-      accessibilityActions={commands.actions.map(({ name, label }) => ({ name, label }))}
-      onAccessibilityAction={({ nativeEvent }) =>
-        selectAction(commands.actions.find(({ name }) => name === nativeEvent.actionName))
-      }
-    />
+  const content = (
+    <>
+      <ActivityRow
+        activity={activity}
+        dateStyle="time"
+        onPress={() => {
+          if (!isSwiped) commands.openActivity(activity);
+        }}
+        accessibilityActions={commands.actions.map(({ name, label }) => ({ name, label }))}
+        onAccessibilityAction={({ nativeEvent }) =>
+          selectAction(commands.actions.find(({ name }) => name === nativeEvent.actionName))
+        }
+      />
+      {isSwiped && (
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={() => swipe.closeRow()}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </>
   );
 
   return (
-    <SwipeableContentContext value={{ row, actions }}>
-      <MemoizedSwipeable ref={swipeableRef} onDragStart={handleDragStart} onClose={handleClose} />
-    </SwipeableContentContext>
+    <>
+      {isSwiped && (
+        <View style={styles.actions}>
+          {commands.actions.map((action) => (
+            <SwipeAction key={action.name} action={action} onPress={() => selectAction(action)} />
+          ))}
+        </View>
+      )}
+      <SlidingContentContext value={content}>
+        <SlidingRow swipe={swipe} />
+      </SlidingContentContext>
+    </>
   );
+});
+
+const styles = StyleSheet.create({
+  actions: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    width: ACTIONS_WIDTH,
+    flexDirection: 'row',
+  },
 });

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
+import type { RowSwipe } from './useRowSwipe';
 import type { Glyph } from '../../components/Icon';
 import type { Activity } from '../../domain/records';
 import { useRecordCommands } from '../../hooks/useRecordCommands';
@@ -19,7 +19,7 @@ export type RowAction = {
 export type RowCommands = {
   actions: RowAction[];
   openActivity(activity: Activity): void;
-  closeOtherRow(row: SwipeableMethods | null): void;
+  closeOtherRow(row: RowSwipe): void;
 };
 
 /** One object serves all the rows of a list, so that no row needs these hooks. */
@@ -27,7 +27,7 @@ export function useRowCommands(): RowCommands {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { deleteWithUndo } = useRecordCommands();
-  const openRowRef = useRef<SwipeableMethods>(null);
+  const openRowRef = useRef<RowSwipe>(null);
 
   return useMemo(
     (): RowCommands => ({
@@ -50,7 +50,7 @@ export function useRowCommands(): RowCommands {
       ],
       openActivity: ({ id }) => navigation.navigate('ActivityDetail', { activityId: id }),
       closeOtherRow(row) {
-        if (openRowRef.current !== row) openRowRef.current?.close();
+        if (openRowRef.current !== row) openRowRef.current?.closeRow();
         openRowRef.current = row;
       },
     }),
