@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type Glyph } from './Icon';
-import { useTheme } from '../theme/ThemeContext';
 import type { ToneName } from '../theme/themes';
 import { radii, sizes } from '../theme/tokens';
+import { useToneBackgrounds } from '../theme/useToneBackgrounds';
 
 type Props = {
   tone?: ToneName;
@@ -15,19 +15,25 @@ type Props = {
   children?: ReactNode;
 };
 
+const DEFAULT_SIZE = sizes.touchTarget;
+
 export function IconTile({
   tone = 'neutral',
-  size = sizes.touchTarget,
+  size = DEFAULT_SIZE,
   isRound = false,
   icon,
   children,
 }: Props): ReactNode {
-  const backgroundColor = useTheme().tones[tone].background;
-  const borderRadius = isRound ? radii.pill : radii.field;
+  const backgrounds = useToneBackgrounds();
   return (
     <View
       aria-hidden
-      style={[styles.tile, { width: size, height: size, borderRadius, backgroundColor }]}
+      style={[
+        styles.tile,
+        backgrounds[tone],
+        isRound && styles.round,
+        size !== DEFAULT_SIZE && { width: size, height: size },
+      ]}
     >
       {icon ? <Icon name={icon} size={size / 2} tone={tone} /> : children}
     </View>
@@ -35,5 +41,12 @@ export function IconTile({
 }
 
 const styles = StyleSheet.create({
-  tile: { alignItems: 'center', justifyContent: 'center' },
+  tile: {
+    width: DEFAULT_SIZE,
+    height: DEFAULT_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.field,
+  },
+  round: { borderRadius: radii.pill },
 });

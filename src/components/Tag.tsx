@@ -3,16 +3,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Icon, type Glyph } from './Icon';
-import { useTheme } from '../theme/ThemeContext';
 import type { ToneName } from '../theme/themes';
 import { radii, spacing } from '../theme/tokens';
+import { useToneBackgrounds } from '../theme/useToneBackgrounds';
 
 type Props = { label: string; tone: ToneName; icon?: Glyph };
 
 export function Tag({ label, tone, icon }: Props): ReactNode {
-  const backgroundColor = useTheme().tones[tone].background;
+  const backgrounds = useToneBackgrounds();
   return (
-    <View style={[styles.tag, { backgroundColor }]}>
+    <View style={[styles.tag, backgrounds[tone]]}>
       {icon && <Icon name={icon} size={14} tone={tone} />}
       <AppText variant="tag" tone={tone} style={styles.label}>
         {label}
