@@ -14,14 +14,22 @@ export function RowGroupItem({ isFirst, isLast, children }: Props): ReactNode {
   );
 }
 
+// The padding gives every row the same height. FlashList ignores a change of 1 point, so a recycled
+// row could otherwise overlap the next one.
 const useStyles = createThemedStyles(({ colors }) => ({
   item: {
+    paddingBottom: 1,
     backgroundColor: colors.card,
     borderColor: colors.cardBorder,
     borderWidth: 1,
-    borderTopWidth: 0,
+    borderBottomWidth: 0,
     overflow: 'hidden',
   },
-  first: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
-  last: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
+  first: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
+  last: {
+    paddingBottom: 0,
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+  },
 }));
