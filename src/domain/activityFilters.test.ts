@@ -34,6 +34,18 @@ it('treats an absent date bound as open', () => {
   expect(matchActivity({ at: '2001-01-01T00:00:00Z' }, { dateRange })).toBe(true);
 });
 
+it('applies a query to the activities within a date range', () => {
+  const activities = [
+    buildActivity(plot, { at: '2026-07-10T10:00:00Z', note: 'Blight' }),
+    buildActivity(plot, { at: '2026-06-20T10:00:00Z', note: 'Split skins' }),
+    buildActivity(plot, { at: '2026-06-10T10:00:00Z', note: 'Blight' }),
+    buildActivity(plot, { at: '2026-05-10T10:00:00Z', note: 'Blight' }),
+  ];
+  const filter = { ...EMPTY_FILTER, dateRange: JUNE, query: 'blight' };
+
+  expect(filterActivities(activities, filter, context)).toEqual([activities[2]]);
+});
+
 it('accepts any of the selected types', () => {
   expect(matchActivity({ type: 'watering' }, { types: ['sowing', 'watering'] })).toBe(true);
 });

@@ -3,6 +3,7 @@ import { addDays } from 'date-fns/addDays';
 import memoize from 'lodash/memoize';
 
 import { formatTimestampBound } from './activityDays';
+import { findOlderIndex } from './activityOrder';
 import type { CropCatalog } from './cropCatalog';
 import type { DateRange } from './dateRanges';
 import type { Activity, Plot } from './records';
@@ -63,6 +64,12 @@ export const buildSearchIndex = weakMapMemoize(
   },
 );
 
+function findFirstIndexBefore(activities: Activity[], date: Date): number {
+  const bound = formatTimestampBound(date);
+  return findOlderIndex(activities, (at) => at < bound);
+}
+
+/** `activities` is ordered newest first, so only those within the date range are read. */
 export function filterActivities(
   activities: Activity[],
   filter: ActivityFilter,
@@ -71,18 +78,19 @@ export function filterActivities(
   if (!isFilterActive(filter)) return activities;
 
   const { types, plotIds, cropIds, dateRange, query } = filter;
-  const startBound = dateRange.startDate && formatTimestampBound(dateRange.startDate);
-  const endBound = dateRange.endDate && formatTimestampBound(addDays(dateRange.endDate, 1));
+  const { startDate, endDate } = dateRange;
+  const startIndex = endDate ? findFirstIndexBefore(activities, addDays(endDate, 1)) : 0;
+  const endIndex = startDate && findFirstIndexBefore(activities, startDate);
   const words = normalizeName(query).split(' ').filter(Boolean);
   const searchIndex = words.length > 0 && buildSearchIndex(activities, catalog, plotsById);
 
-  return activities.filter(
-    ({ type, plotId, crop, at }, index) =>
-      (types.length === 0 || types.includes(type)) &&
-      (plotIds.length === 0 || plotIds.includes(plotId)) &&
-      (cropIds.length === 0 || (crop !== null && cropIds.includes(crop))) &&
-      (!startBound || at >= startBound) &&
-      (!endBound || at < endBound) &&
-      (!searchIndex || words.every((word) => searchIndex[index]?.includes(word))),
-  );
+  return activities
+    .slice(startIndex, endIndex)
+    .filter(
+      ({ type, plotId, crop }, index) =>
+        (types.length === 0 || types.includes(type)) &&
+        (plotIds.length === 0 || plotIds.includes(plotId)) &&
+        (cropIds.length === 0 || (crop !== null && cropIds.includes(crop))) &&
+        (!searchIndex || words.every((word) => searchIndex[startIndex + index]?.includes(word))),
+    );
 }

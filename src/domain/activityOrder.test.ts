@@ -1,4 +1,4 @@
-import { replaceActivities } from './activityOrder';
+import { isAmongNewest, replaceActivities } from './activityOrder';
 import { buildActivity, buildPlot } from '../../tests/factories';
 
 const plot = buildPlot();
@@ -27,11 +27,34 @@ it('removes the old version of an activity whose time has moved forward', () => 
   expect(activities.map(({ id }) => id)).toEqual(['day 1', 'day 5', 'day 3']);
 });
 
-it('does not read the older activities to add a new one', () => {
-  const readField = jest.fn();
-  const oldestActivity = new Proxy(buildJulyActivity(1), { get: readField });
+it('removes an activity from the middle of the history', () => {
+  const activities = replaceActivities(history, history.slice(1, 2), []);
 
-  replaceActivities([buildJulyActivity(5), oldestActivity], [], [buildJulyActivity(6)]);
+  expect(activities.map(({ id }) => id)).toEqual(['day 5', 'day 1']);
+});
 
-  expect(readField).toHaveBeenCalledTimes(0);
+it('reads few activities to add one in the middle of a long history', () => {
+  const readField = jest.fn(Reflect.get);
+  const longHistory = [5, 1].flatMap((day) =>
+    Array.from({ length: 500 }, () => new Proxy(buildJulyActivity(day), { get: readField })),
+  );
+
+  replaceActivities(longHistory, [], [buildJulyActivity(3)]);
+
+  expect(readField.mock.calls.length).toBeLessThan(50);
+});
+
+it.each([
+  ['day 5', true],
+  ['same time', true],
+  ['day 3', false],
+  ['unknown', false],
+])('tells whether "%s" is among the newest: %s', (id, expected) => {
+  const activities = [
+    buildJulyActivity(5),
+    buildJulyActivity(5, 'same time'),
+    buildJulyActivity(3),
+  ];
+
+  expect(isAmongNewest(activities, id)).toBe(expected);
 });

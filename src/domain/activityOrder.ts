@@ -1,3 +1,8 @@
+import max from 'lodash/max';
+import min from 'lodash/min';
+import sortedIndexBy from 'lodash/sortedIndexBy';
+import takeWhile from 'lodash/takeWhile';
+
 import type { Activity } from './records';
 import { compareStrings } from './text';
 
@@ -6,9 +11,28 @@ export function compareActivities(first: Activity, second: Activity): number {
   return compareStrings(second.at, first.at) || compareStrings(first.id, second.id);
 }
 
+/** Returns the index of the first activity whose time satisfies `isOlder`, by binary search. */
+export function findOlderIndex(
+  sortedActivities: Activity[],
+  isOlder: (at: string) => boolean,
+): number {
+  return sortedIndexBy<Activity | null>(
+    sortedActivities,
+    null,
+    (activity) => activity === null || isOlder(activity.at),
+  );
+}
+
+/** The parts of a save on several plots have the same time, so more than one can be the newest. */
+export function isAmongNewest(sortedActivities: Activity[], activityId: string): boolean {
+  return takeWhile(sortedActivities, ({ at }) => at === sortedActivities[0]?.at).some(
+    ({ id }) => id === activityId,
+  );
+}
+
 /**
- * Returns `sortedActivities` without `removed` and with `added`, newest first. Activities older
- * than all of those are copied without being read, so a recent change does not sort the history.
+ * Returns `sortedActivities` without `removed` and with `added`, newest first. Only the period that
+ * those span is sorted again.
  */
 export function replaceActivities<Item extends Activity>(
   sortedActivities: Item[],
@@ -16,16 +40,16 @@ export function replaceActivities<Item extends Activity>(
   added: Item[],
 ): Item[] {
   const timestamps = [...removed, ...added].map(({ at }) => at);
-  if (timestamps.length === 0) return sortedActivities;
+  const [oldest, newest] = [min(timestamps), max(timestamps)];
+  if (!oldest || !newest) return sortedActivities;
 
-  const oldestTimestamp = timestamps.reduce((oldest, at) => (at < oldest ? at : oldest));
-  const olderIndex = sortedActivities.findIndex(({ at }) => at < oldestTimestamp);
-  const splitIndex = olderIndex < 0 ? sortedActivities.length : olderIndex;
+  const startIndex = findOlderIndex(sortedActivities, (at) => at <= newest);
+  const endIndex = findOlderIndex(sortedActivities, (at) => at < oldest);
   const removedIds = new Set(removed.map(({ id }) => id));
-  return sortedActivities
-    .slice(0, splitIndex)
+  const period = sortedActivities
+    .slice(startIndex, endIndex)
     .filter(({ id }) => !removedIds.has(id))
     .concat(added)
-    .sort(compareActivities)
-    .concat(sortedActivities.slice(splitIndex));
+    .sort(compareActivities);
+  return sortedActivities.slice(0, startIndex).concat(period, sortedActivities.slice(endIndex));
 }
