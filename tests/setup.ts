@@ -2,6 +2,9 @@
 import { configure } from '@testing-library/react-native';
 
 import './failOnConsoleOutput';
+import { installIdleCallback } from '../dev/fakes/installIdleCallback';
+
+installIdleCallback();
 
 // Timers are fake, so this is simulated time and does not depend on the machine's speed.
 configure({ asyncUtilTimeout: 10_000 });

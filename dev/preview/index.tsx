@@ -15,6 +15,7 @@ import { FakeMapView } from '../fakes/FakeMapView';
 import { createFakePhotoFiles } from '../fakes/fakePhotoFiles';
 import { FakeReminders } from '../fakes/FakeReminders';
 import { fakeSecureStore, fakeStorage } from '../fakes/fakeStorage';
+import { installIdleCallback } from '../fakes/installIdleCallback';
 
 const DEFAULT_API_PORT = '8000';
 
@@ -50,5 +51,6 @@ async function startPreview(): Promise<void> {
 }
 
 ignoreNativeDriverWarning();
+installIdleCallback();
 preserveCoveredScreenLayout();
 void startPreview();

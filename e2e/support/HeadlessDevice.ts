@@ -1,6 +1,7 @@
 import { AxiosError, getAdapter, type InternalAxiosRequestConfig } from 'axios';
 
 import { API_URL } from './environment';
+import { installIdleCallback } from '../../dev/fakes/installIdleCallback';
 import type { AuthResponse } from '../../src/api/generated';
 import { createHttpClient } from '../../src/api/httpClient';
 import type { Services } from '../../src/services/types';
@@ -11,6 +12,8 @@ import { startSyncScheduler } from '../../src/sync/syncScheduler';
 import { uploadPhotos } from '../../src/sync/uploadPhotos';
 import { createTestServices } from '../../tests/createTestServices';
 import { FakePhotoFiles } from '../../tests/fakeDevice';
+
+installIdleCallback();
 
 export const NETWORK_FAULTS = [
   'lostRequest',

@@ -2,6 +2,7 @@ import { photoSettled, syncRequested } from './events';
 import { createRetryingJob } from './retryingJob';
 import { synchronizeRecords } from './synchronize';
 import { uploadPhotos } from './uploadPhotos';
+import { runWhenIdle } from '../services/runWhenIdle';
 import type { AppStore } from '../store/createSessionStore';
 import { selectPendingMutations } from '../store/queueSlice';
 
@@ -23,9 +24,13 @@ export function startSyncScheduler(store: AppStore): () => void {
     if (nextDeadline) undoTimer = setTimeout(recordJob.requestRun, nextDeadline - now);
   }
 
+  function runJobs(): void {
+    photoJob.requestRun();
+    recordJob.requestRun();
+  }
+
   const cleanups = [
-    store.startListening({ actionCreator: syncRequested, effect: photoJob.requestRun }),
-    store.startListening({ actionCreator: syncRequested, effect: recordJob.requestRun }),
+    store.startListening({ actionCreator: syncRequested, effect: () => runWhenIdle(runJobs) }),
     store.startListening({ actionCreator: photoSettled, effect: recordJob.requestRun }),
     photoJob.stopJob,
     recordJob.stopJob,

@@ -1,6 +1,5 @@
 import { randomUUID } from 'expo-crypto';
 import compact from 'lodash/compact';
-import { startTransition } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { FormOutput } from './formSchema';
@@ -16,6 +15,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useHarvestOffer } from '../../hooks/useHarvestOffer';
 import { useRecordCommands } from '../../hooks/useRecordCommands';
 import { useShowToast } from '../../hooks/useShowToast';
+import { runWhenIdle } from '../../services/runWhenIdle';
 import { useAppSelector } from '../../store/hooks';
 import { selectPlotsById, selectTasksById } from '../../store/recordSelectors';
 import { selectLinkedActivity } from '../../store/taskSelectors';
@@ -80,8 +80,7 @@ export function useSaveActivity({
     const summary = describeActivity(activity, plots);
     const message = t('activityForm.saved', { summary });
     const toast = original || !records[0] ? { message } : addHarvestOffer(records[0], message);
-    // The toast renders after the form has closed or reset, so that it delays neither.
-    startTransition(() => showToast(toast));
+    runWhenIdle(() => showToast(toast));
     return true;
   };
 }
