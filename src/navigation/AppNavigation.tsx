@@ -4,6 +4,7 @@ import { useMemo, type ReactNode } from 'react';
 
 import { RootStack } from './RootStack';
 import { SessionEffects } from './SessionEffects';
+import { navigationRef } from '../services/navigationRef';
 import { useAppSelector } from '../store/hooks';
 import { selectSession } from '../store/sessionSlice';
 import { useTheme } from '../theme/ThemeContext';
@@ -33,7 +34,7 @@ export function AppNavigation(): ReactNode {
   return (
     <>
       {isSignedIn && <SessionEffects />}
-      <Navigation theme={navigationTheme} onReady={hideSplashScreen} />
+      <Navigation ref={navigationRef} theme={navigationTheme} onReady={hideSplashScreen} />
     </>
   );
 }

@@ -3,27 +3,14 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { TabButton } from './TabButton';
 import { useActivitySaveExpiry } from './useActivitySaveExpiry';
-import { AppText } from '../components/AppText';
-import { Icon } from '../components/Icon';
 import { useDraftNavigation } from '../components/photos/formDraft';
-import { Touchable } from '../components/Touchable';
 import { createThemedStyles } from '../theme/ThemeContext';
-import { radii, sizes, spacing } from '../theme/tokens';
-
-const TAB_ICONS = {
-  Home: 'home',
-  Logbook: 'book',
-  Planner: 'calendar',
-  Analytics: 'stats-chart',
-  Community: 'people',
-} as const;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   useDraftNavigation();
@@ -35,57 +22,23 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
       style={[styles.bar, { paddingBottom: insets.bottom }]}
     >
-      {state.routes.map((route, index) => {
-        const name = route.name as keyof typeof TAB_ICONS;
-        const isSelected = index === state.index;
-        const color = isSelected ? 'primary' : 'muted';
-
-        function openTab(): void {
-          // Lists listen to this event to scroll to their top.
-          navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-          navigation.navigate(name, route.params);
-        }
-
-        return (
-          <Touchable
-            key={name}
-            role="tab"
-            aria-selected={isSelected}
-            onPress={openTab}
-            style={styles.tab}
-          >
-            <View
-              collapsable={false}
-              style={[styles.indicator, isSelected && styles.selectedIndicator]}
-            >
-              <Icon
-                name={isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
-                size={22}
-                color={color}
-              />
-            </View>
-            <AppText variant="tag" color={color} numberOfLines={1} maxFontSizeMultiplier={1}>
-              {t(`common.tabs.${name}`)}
-            </AppText>
-          </Touchable>
-        );
-      })}
+      {state.routes.map((route, index) => (
+        <TabButton
+          key={route.key}
+          route={route}
+          isSelected={index === state.index}
+          navigation={navigation}
+        />
+      ))}
     </View>
   );
 }
 
-const useStyles = createThemedStyles(({ colors, tones }) => ({
+const useStyles = createThemedStyles(({ colors }) => ({
   bar: {
     flexDirection: 'row',
     backgroundColor: colors.card,
     borderTopWidth: 1,
     borderTopColor: colors.cardBorder,
   },
-  tab: { flex: 1, height: sizes.tabBar, alignItems: 'center', justifyContent: 'center', gap: 2 },
-  indicator: {
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xs,
-    borderRadius: radii.card,
-  },
-  selectedIndicator: { backgroundColor: tones.primary.background },
 }));

@@ -1,6 +1,7 @@
 import {
   getFocusedRouteNameFromRoute,
   StackActions,
+  TabActions,
   useNavigation,
 } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
@@ -15,6 +16,7 @@ import { ButtonRow } from '../../components/ButtonRow';
 import { useDiscardGuard } from '../../components/form/useDiscardGuard';
 import { useSingleSubmit } from '../../components/form/useSingleSubmit';
 import type { PhotoPicker } from '../../components/photos/usePhotoPicker';
+import { navigationRef } from '../../services/navigationRef';
 
 type Props = {
   activityForm: ActivityFormState;
@@ -49,8 +51,10 @@ export function SaveButtons({
     const previousRoute = navigation.getState()?.routes.at(-2);
     const isAboveLogbook =
       previousRoute && getFocusedRouteNameFromRoute(previousRoute) === 'Logbook';
-    if (!opensLogbook || isAboveLogbook) closeForm();
-    else closeFormWith(StackActions.popTo('Tabs', { screen: 'Logbook' }));
+    if (!opensLogbook || isAboveLogbook) return closeForm();
+    closeFormWith(StackActions.popToTop());
+    // A nested `screen` parameter would render every navigator twice.
+    navigationRef.dispatch(TabActions.jumpTo('Logbook'));
   }
 
   /** Without `onConfirm`, the harvest warning has already been confirmed. */
