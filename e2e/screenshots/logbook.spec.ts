@@ -1,8 +1,10 @@
+import { subDays } from 'date-fns/subDays';
 import { randomUUID } from 'node:crypto';
 
 import { getPhotoUrl } from '../../src/domain/photos';
 import { Account } from '../support/Account';
 import { test } from '../support/fixtures';
+import { pickActivityDate } from '../support/pickActivityDate';
 import { swipeLeft } from '../support/swipeLeft';
 
 const ROW_NAME = / · \d\d?:\d\d/;
@@ -50,6 +52,22 @@ test('logbook list and filters', async ({ phone, capture }) => {
   await phone.press(t('common.search'));
   await phone.fill(t('logbook.searchLabel'), 'banana', 'searchbox');
   await capture('logbook-no-results');
+});
+
+test('a backdated save', async ({ phone, capture }) => {
+  const { t } = phone;
+  const account = await Account.signUp();
+  const plot = await account.createPlot();
+  for (const dayCount of [0, 1, 1, 2, 3]) {
+    await account.createActivity(plot, { at: subDays(Date.now(), dayCount).toISOString() });
+  }
+  await phone.launch(account);
+  await phone.press(t('logbook.addActivity'));
+  await phone.fill(t('activityForm.quantity.label'), '3');
+  await pickActivityDate(phone, subDays(Date.now(), 20));
+  await phone.press(t('common.save'));
+  await phone.getText(t('logbook.saved.title')).waitFor();
+  await capture('logbook-saved');
 });
 
 test('harvests of one day', async ({ phone, capture }) => {

@@ -11,6 +11,7 @@ import { spacing } from '../../theme/tokens';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
 import { SearchBox } from '../form/SearchBox';
+import { getDrawDistance } from '../getDrawDistance';
 import { Sheet } from '../Sheet';
 import { StateMessage } from '../StateMessage';
 import { OptionRow, type Option } from './OptionRow';
@@ -61,6 +62,7 @@ export function OptionSheet<Value extends string>({
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const [draft, setDraft] = useState(selectedValues);
+  const [isScrolled, setIsScrolled] = useState(false);
   const matches = useMemo(() => searchItems(options, query, getSearchTerms), [options, query]);
 
   function applyValues(values: Value[]): void {
@@ -131,6 +133,8 @@ export function OptionSheet<Value extends string>({
           isMultiple || normalizedQuery ? undefined : findScrollIndex(options, draft)
         }
         extraData={draft}
+        drawDistance={getDrawDistance(isScrolled)}
+        onScroll={() => setIsScrolled(true)}
         keyExtractor={(option) => option.value}
         renderItem={({ item }) => renderOption(item)}
         keyboardShouldPersistTaps="handled"

@@ -7,6 +7,7 @@ export const logbook = {
   labeledValue: '{{label}}: {{value}}',
   activityCount_one: '{{number}} activity',
   activityCount_other: '{{number}} activities',
+  saved: { title: 'Just saved', showDay: 'Show its day' },
   harvests: {
     action: 'By crop',
     title: 'Harvests',

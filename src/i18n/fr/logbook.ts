@@ -9,6 +9,7 @@ export const logbook: typeof english = {
   labeledValue: '{{label}} : {{value}}',
   activityCount_one: '{{number}} activité',
   activityCount_other: '{{number}} activités',
+  saved: { title: 'Dernier ajout', showDay: 'Voir ce jour' },
   harvests: {
     action: 'Par culture',
     title: 'Récoltes',

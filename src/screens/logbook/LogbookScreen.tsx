@@ -1,4 +1,4 @@
-import { useIsFocused, type StaticScreenProps } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,8 +7,9 @@ import { ActivityList } from './ActivityList';
 import { EmptyLogbook } from './EmptyLogbook';
 import { FilterSummary } from './FilterSummary';
 import { LogbookHeader } from './LogbookHeader';
+import { SavedActivityCard } from './SavedActivityCard';
 import { useLogbookFilter, type LogbookParams } from './useLogbookFilter';
-import { FIRST_PAGE_SIZE, usePageSize } from './usePageSize';
+import { useSavedActivityCard } from './useSavedActivityCard';
 import { AddActivityButton } from '../../components/activity/AddActivityButton';
 import { CsvExportSheet } from '../../components/activity/CsvExportSheet';
 import { FilterChips } from '../../components/activity/FilterChips';
@@ -21,12 +22,14 @@ import {
   EMPTY_FILTER,
   filterActivities,
   isFilterActive,
+  type ActivityFilter,
 } from '../../domain/activityFilters';
+import { isAmongNewest } from '../../domain/activityOrder';
 import { buildDayRange } from '../../domain/dateRanges';
+import type { Activity } from '../../domain/records';
 import { useCropCatalog } from '../../hooks/useCropCatalog';
 import { useScreenActivities } from '../../hooks/useScreenActivities';
 import { useAppSelector } from '../../store/hooks';
-import { selectLastActivitySave, type ActivitySave } from '../../store/queueSlice';
 import { selectPlots, selectPlotsById } from '../../store/recordSelectors';
 import { spacing } from '../../theme/tokens';
 
@@ -43,14 +46,9 @@ export function LogbookScreen({ route }: Props): ReactNode {
   const [filter, setFilter] = useLogbookFilter(route.params);
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const [isExportOpen, setIsExportOpen] = useState(false);
-  const [pageSize, setPageSize] = usePageSize(filter);
-  const isFocused = useIsFocused();
-  const [handledSave, setHandledSave] = useState<ActivitySave>();
-  const unhandledSave = useAppSelector((state) => {
-    const save = selectLastActivitySave(state);
-    return isFocused && save !== handledSave ? save : undefined;
-  });
-  const [scrollTarget, setScrollTarget] = useState<ActivitySave>();
+  // A filter change returns to the top before the list reports it.
+  const [scrolledFilter, setScrolledFilter] = useState<ActivityFilter>();
+  const isScrolled = scrolledFilter === filter;
 
   const hasActivities = activities.length > 0;
   const matches = useMemo(
@@ -58,6 +56,10 @@ export function LogbookScreen({ route }: Props): ReactNode {
     [activities, filter, catalog, plotsById],
   );
   const hasMatches = matches.length > 0;
+  const savedCard = useSavedActivityCard(
+    filter,
+    (activityId) => !isScrolled && isAmongNewest(matches, activityId),
+  );
 
   useEffect(() => {
     if (!isSearchOpen) return undefined;
@@ -77,24 +79,11 @@ export function LogbookScreen({ route }: Props): ReactNode {
     setIsSearchOpen((isOpen) => !isOpen);
   }, [setFilter]);
 
-  /** Clears a filter that hides the activity, and narrows to its day if it is beyond the page. */
-  function revealActivity(save: ActivitySave): void {
-    const activity = activities.find(({ id }) => id === save.activityId);
-    if (!activity) return;
-    setScrollTarget(save);
+  function showDay(activity: Activity): void {
     const isMatch = matches.includes(activity);
-    if (!isMatch) clearFilter();
-    const isBeyondPage = isMatch
-      ? matches.indexOf(activity) >= pageSize
-      : activities.indexOf(activity) >= FIRST_PAGE_SIZE;
     const dateRange = buildDayRange(new Date(activity.at));
-    if (isBeyondPage) setFilter((current) => ({ ...current, dateRange }));
-  }
-
-  if (unhandledSave) {
-    setHandledSave(unhandledSave);
-    // A link to the history of a plot or a crop takes precedence.
-    if (!route.params?.plotId && !route.params?.crop) revealActivity(unhandledSave);
+    setFilter({ ...(isMatch ? filter : EMPTY_FILTER), dateRange });
+    if (!isMatch) setIsSearchOpen(false);
   }
 
   return (
@@ -119,12 +108,18 @@ export function LogbookScreen({ route }: Props): ReactNode {
           <FilterChips names={FILTER_NAMES} filter={filter} onChange={setFilter} />
         </View>
       )}
+      {savedCard.activityId && (
+        <SavedActivityCard
+          activityId={savedCard.activityId}
+          onShowDay={showDay}
+          onClose={savedCard.closeCard}
+        />
+      )}
       <ActivityList
         activities={matches}
         filter={filter}
-        pageSize={pageSize}
-        scrollTarget={scrollTarget}
-        onPageSizeChange={setPageSize}
+        isScrolled={isScrolled}
+        onScroll={(offset) => setScrolledFilter(offset > 0 ? filter : undefined)}
         header={
           <View style={styles.header}>
             <SyncBanners />
