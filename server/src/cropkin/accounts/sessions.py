@@ -6,7 +6,7 @@ from functools import partial
 from hashlib import sha256
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, event, insert, select, update
+from sqlalchemy import ColumnElement, bindparam, delete, event, insert, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Session
 
@@ -17,6 +17,14 @@ from cropkin.core.events import SessionEndedMessage, publish_message
 # Longer than a winter without opening the app.
 SESSION_LIFETIME = timedelta(days=270)
 RENEWAL_INTERVAL = timedelta(days=1)
+
+SELECT_USER = (
+    select(User, AuthSession.expires_at)
+    .join(AuthSession)
+    .where(
+        AuthSession.token_hash == bindparam("token_hash"), AuthSession.expires_at > bindparam("now")
+    )
+)
 
 
 class SessionExpiredError(UnauthorizedError):
@@ -70,11 +78,7 @@ def renew_token(session: Session, *, token: str) -> None:
 
 async def authenticate_token(session: AsyncSession, *, token: str) -> User:
     now = datetime.now(UTC)
-    result = await session.execute(
-        select(User, AuthSession.expires_at)
-        .join(AuthSession)
-        .where(AuthSession.token_hash == hash_token(token), AuthSession.expires_at > now)
-    )
+    result = await session.execute(SELECT_USER, {"token_hash": hash_token(token), "now": now})
     row = result.one_or_none()
     if row is None:
         if await session.get(DeletedAccountToken, hash_token(token)):

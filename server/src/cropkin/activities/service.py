@@ -7,7 +7,7 @@ from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from cropkin.accounts.models import User
-from cropkin.accounts.records import create_record, get_owned_record, update_record
+from cropkin.accounts.records import check_ownership, create_record, update_record
 from cropkin.activities.models import Activity
 from cropkin.activities.schemas import (
     ActivityCreate,
@@ -56,7 +56,7 @@ async def create_activity(
     session: AsyncSession, *, owner: User, fields: ActivityCreate
 ) -> Activity | None:
     async def build_record(revision: int) -> Activity:
-        await get_owned_record(session, Plot, owner_id=owner.id, record_id=fields.plot_id)
+        await check_ownership(session, Plot, owner_id=owner.id, record_id=fields.plot_id)
         await check_photo_ownership(session, owner_id=owner.id, photo_urls=fields.photo_urls)
         await resolve_activity_crop(session, owner=owner, fields=fields)
         return build_activity(fields, owner_id=owner.id, revision=revision)
@@ -84,7 +84,7 @@ async def update_activity(
         session, Activity, owner_id=owner.id, record_id=activity_id
     ) as activity:
         if changes.plot_id is not MISSING:
-            await get_owned_record(session, Plot, owner_id=owner.id, record_id=changes.plot_id)
+            await check_ownership(session, Plot, owner_id=owner.id, record_id=changes.plot_id)
         await check_photo_ownership(session, owner_id=owner.id, photo_urls=changes.added_photo_urls)
         await resolve_activity_crop(session, owner=owner, fields=changes)
         apply_changes(activity, changes)

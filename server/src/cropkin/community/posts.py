@@ -5,7 +5,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from cropkin.accounts.models import User
-from cropkin.accounts.records import get_owned_record, is_record_deleted
+from cropkin.accounts.records import check_ownership, is_record_deleted
 from cropkin.activities.models import Activity
 from cropkin.community.content import authorize_create, find_created_content, get_accessible_content
 from cropkin.community.events import publish_post_change, publish_post_creation
@@ -35,7 +35,7 @@ async def find_linked_activity(
         return None
     if await is_record_deleted(session, Activity, owner_id=owner_id, record_id=activity_id):
         return None
-    await get_owned_record(session, Activity, owner_id=owner_id, record_id=activity_id)
+    await check_ownership(session, Activity, owner_id=owner_id, record_id=activity_id)
     return await find_public_activity(session, activity_id=activity_id)
 
 

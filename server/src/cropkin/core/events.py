@@ -4,7 +4,7 @@ from typing import Literal
 from uuid import UUID
 
 from pydantic import RootModel
-from sqlalchemy import func, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, Text, cast, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from cropkin.core.schemas import Schema
@@ -87,3 +87,15 @@ async def publish_message(session: AsyncSession, message: ChannelMessage) -> Non
     await session.execute(
         select(func.pg_notify(EVENT_CHANNEL, message.model_dump_json(by_alias=True)))
     )
+
+
+def build_revision_notify(
+    owner_id: SQLColumnExpression[UUID], revision: SQLColumnExpression[int]
+) -> ColumnElement[object]:
+    """Return an expression that publishes the UserMessage of a RecordsChangedEvent.
+
+    The statement that allocates revision returns it, which saves every write a round trip.
+    """
+    event = func.json_build_object("kind", "records_changed", "revision", revision)
+    message = func.json_build_object("event", event, "recipientId", owner_id)
+    return func.pg_notify(EVENT_CHANNEL, cast(message, Text))

@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import undefer
 
 from cropkin.accounts.models import SkillLevel, User
-from cropkin.accounts.records import get_owned_record
+from cropkin.accounts.records import check_ownership
 from cropkin.accounts.service import lock_user
 from cropkin.activities.models import Activity
 from cropkin.catalog.models import CustomCrop
@@ -57,7 +57,7 @@ async def fetch_account_snapshot(
 async def plan_import(session: AsyncSession, *, owner: User, request: ImportRequest) -> ImportPlan:
     plot_ids = {request.default_plot_id, *(choice.plot_id for choice in request.options.plots)}
     for plot_id in filter(None, plot_ids):
-        await get_owned_record(session, Plot, owner_id=owner.id, record_id=plot_id)
+        await check_ownership(session, Plot, owner_id=owner.id, record_id=plot_id)
     sheet = await run_in_threadpool(read_sheet, request.content, request.options)
     tables = await run_in_threadpool(build_tables, sheet, request.options.columns)
     has_activity_ids = any(table.is_logbook_export for table in tables)

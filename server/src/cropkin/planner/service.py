@@ -10,8 +10,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from cropkin.accounts.models import User
 from cropkin.accounts.records import (
     allocate_revision,
+    check_ownership,
     create_record,
-    get_owned_record,
     is_record_deleted,
     update_record,
 )
@@ -58,7 +58,7 @@ async def resolve_task_references(
     if await is_record_deleted(session, Plot, owner_id=owner.id, record_id=fields.plot_id):
         fields.plot_id = None
     else:
-        await get_owned_record(session, Plot, owner_id=owner.id, record_id=fields.plot_id)
+        await check_ownership(session, Plot, owner_id=owner.id, record_id=fields.plot_id)
 
 
 async def create_task(session: AsyncSession, *, owner: User, fields: TaskCreate) -> Task | None:
