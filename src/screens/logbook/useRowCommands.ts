@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { RowSwipe } from './useRowSwipe';
 import type { Glyph } from '../../components/Icon';
 import type { Activity } from '../../domain/records';
 import { useRecordCommands } from '../../hooks/useRecordCommands';
@@ -19,7 +18,8 @@ export type RowAction = {
 export type RowCommands = {
   actions: RowAction[];
   openActivity(activity: Activity): void;
-  closeOtherRow(row: RowSwipe): void;
+  /** Closes the row that was swiped before the row of `closeRow`. */
+  closeOtherRow(closeRow: () => void): void;
 };
 
 /** One object serves all the rows of a list, so that no row needs these hooks. */
@@ -27,7 +27,7 @@ export function useRowCommands(): RowCommands {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { deleteWithUndo } = useRecordCommands();
-  const openRowRef = useRef<RowSwipe>(null);
+  const closeSwipedRowRef = useRef<() => void>(null);
 
   return useMemo(
     (): RowCommands => ({
@@ -49,9 +49,9 @@ export function useRowCommands(): RowCommands {
         },
       ],
       openActivity: ({ id }) => navigation.navigate('ActivityDetail', { activityId: id }),
-      closeOtherRow(row) {
-        if (openRowRef.current !== row) openRowRef.current?.closeRow();
-        openRowRef.current = row;
+      closeOtherRow(closeRow) {
+        if (closeSwipedRowRef.current !== closeRow) closeSwipedRowRef.current?.();
+        closeSwipedRowRef.current = closeRow;
       },
     }),
     [t, navigation, deleteWithUndo],

@@ -21,7 +21,7 @@ const SETTLE_TIMING = { duration: 180 };
  */
 export function useRowSwipe(
   recordId: string,
-  onDragStart: (swipe: RowSwipe) => void,
+  onDragStart: (closeRow: () => void) => void,
 ): { swipe: RowSwipe; isSwiped: boolean } {
   const translateX = useSharedValue(0);
   const [isSwiped, setIsSwiped] = useState(false);
@@ -36,9 +36,10 @@ export function useRowSwipe(
       );
     }
 
+    // The gesture's worklet retains this natively, so a reference back to `gesture` would leak.
     function handleDragStart(): void {
       setIsSwiped(true);
-      onDragStart(rowSwipe);
+      onDragStart(closeRow);
     }
 
     const gesture = Gesture.Pan()
@@ -53,8 +54,7 @@ export function useRowSwipe(
         else translateX.set(withTiming(-ACTIONS_WIDTH, SETTLE_TIMING));
       });
 
-    const rowSwipe = { gesture, translateX, closeRow };
-    return rowSwipe;
+    return { gesture, translateX, closeRow };
   }, [translateX, onDragStart]);
 
   // FlashList recycles a row, open or not, for another record.
