@@ -14,11 +14,8 @@ export function RowGroupItem({ isFirst, isLast, children }: Props): ReactNode {
   );
 }
 
-// The padding gives every row the same height. FlashList ignores a change of 1 point, so a recycled
-// row could otherwise overlap the next one.
 const useStyles = createThemedStyles(({ colors }) => ({
   item: {
-    paddingBottom: 1,
     backgroundColor: colors.card,
     borderColor: colors.cardBorder,
     borderWidth: 1,
@@ -27,7 +24,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   first: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   last: {
-    paddingBottom: 0,
+    // Keeps the heights equal. FlashList ignores a change of 1 point, and would misplace a row.
+    marginBottom: -1,
     borderBottomWidth: 1,
     borderBottomLeftRadius: radii.card,
     borderBottomRightRadius: radii.card,
