@@ -66,7 +66,7 @@ test('a backdated save', async ({ phone, capture }) => {
   await phone.fill(t('activityForm.quantity.label'), '3');
   await pickActivityDate(phone, subDays(Date.now(), 20));
   await phone.press(t('common.save'));
-  await phone.getText(t('logbook.saved.title')).waitFor();
+  await phone.getText(t('logbook.saved.title', { count: 1 })).waitFor();
   await capture('logbook-saved');
 });
 

@@ -139,6 +139,10 @@ test('a swiped row is closed when it is recycled for another activity', async ({
   await phone.page.mouse.wheel(0, 3_000);
 
   await expect(phone.getControl('button', 'Edit')).toBeHidden();
+  const rowEdges = await phone
+    .getControl('button', /Harvest · /)
+    .evaluateAll((rows) => rows.map((row) => row.getBoundingClientRect().left));
+  expect(new Set(rowEdges).size).toBe(1);
 });
 
 test('an activity saved in a scrolled logbook is in the viewport', async ({ phone }) => {

@@ -1,4 +1,4 @@
-import { isAmongNewest, replaceActivities } from './activityOrder';
+import { replaceActivities } from './activityOrder';
 import { buildActivity, buildPlot } from '../../tests/factories';
 
 const plot = buildPlot();
@@ -42,19 +42,4 @@ it('reads few activities to add one in the middle of a long history', () => {
   replaceActivities(longHistory, [], [buildJulyActivity(3)]);
 
   expect(readField.mock.calls.length).toBeLessThan(50);
-});
-
-it.each([
-  ['day 5', true],
-  ['same time', true],
-  ['day 3', false],
-  ['unknown', false],
-])('tells whether "%s" is among the newest: %s', (id, expected) => {
-  const activities = [
-    buildJulyActivity(5),
-    buildJulyActivity(5, 'same time'),
-    buildJulyActivity(3),
-  ];
-
-  expect(isAmongNewest(activities, id)).toBe(expected);
 });

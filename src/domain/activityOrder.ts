@@ -1,7 +1,6 @@
 import max from 'lodash/max';
 import min from 'lodash/min';
 import sortedIndexBy from 'lodash/sortedIndexBy';
-import takeWhile from 'lodash/takeWhile';
 
 import type { Activity } from './records';
 import { compareStrings } from './text';
@@ -20,13 +19,6 @@ export function findOlderIndex(
     sortedActivities,
     null,
     (activity) => activity === null || isOlder(activity.at),
-  );
-}
-
-/** The parts of a save on several plots have the same time, so more than one can be the newest. */
-export function isAmongNewest(sortedActivities: Activity[], activityId: string): boolean {
-  return takeWhile(sortedActivities, ({ at }) => at === sortedActivities[0]?.at).some(
-    ({ id }) => id === activityId,
   );
 }
 

@@ -2,8 +2,8 @@ import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolki
 
 import type { Mutation } from '../domain/mutations';
 
-/** Each save is a new object. */
-export type ActivitySave = { activityId: string };
+/** Each save is a new object. One on several plots has an activity for each. */
+export type ActivitySave = { activityIds: string[] };
 
 type QueueState = {
   mutations: Mutation[];
@@ -28,8 +28,10 @@ export const queueSlice = createSlice({
   reducers: {
     queueStored(queue, { payload: mutations }: PayloadAction<Mutation[]>) {
       const { lastMutationId } = queue;
-      const save = mutations.filter(({ id }) => id > lastMutationId).find(setsActivityDate);
-      if (save) queue.lastActivitySave = { activityId: save.record.id };
+      const activityIds = mutations
+        .filter((mutation) => mutation.id > lastMutationId && setsActivityDate(mutation))
+        .map(({ record }) => record.id);
+      if (activityIds.length > 0) queue.lastActivitySave = { activityIds };
       queue.mutations = mutations;
       queue.lastMutationId = Math.max(lastMutationId, mutations.at(-1)?.id ?? 0);
     },

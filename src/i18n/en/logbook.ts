@@ -7,7 +7,11 @@ export const logbook = {
   labeledValue: '{{label}}: {{value}}',
   activityCount_one: '{{number}} activity',
   activityCount_other: '{{number}} activities',
-  saved: { title: 'Just saved', showDay: 'Show its day' },
+  saved: {
+    title_one: 'Just saved',
+    title_other: '{{count}} activities saved',
+    showDay: 'Show its day',
+  },
   harvests: {
     action: 'By crop',
     title: 'Harvests',

@@ -9,7 +9,11 @@ export const logbook: typeof english = {
   labeledValue: '{{label}} : {{value}}',
   activityCount_one: '{{number}} activité',
   activityCount_other: '{{number}} activités',
-  saved: { title: 'Dernier ajout', showDay: 'Voir ce jour' },
+  saved: {
+    title_one: 'Activité enregistrée',
+    title_other: '{{count}} activités enregistrées',
+    showDay: 'Voir ce jour',
+  },
   harvests: {
     action: 'Par culture',
     title: 'Récoltes',

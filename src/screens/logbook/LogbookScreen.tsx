@@ -24,9 +24,7 @@ import {
   isFilterActive,
   type ActivityFilter,
 } from '../../domain/activityFilters';
-import { isAmongNewest } from '../../domain/activityOrder';
 import { buildDayRange } from '../../domain/dateRanges';
-import type { Activity } from '../../domain/records';
 import { useCropCatalog } from '../../hooks/useCropCatalog';
 import { useScreenActivities } from '../../hooks/useScreenActivities';
 import { useAppSelector } from '../../store/hooks';
@@ -56,10 +54,7 @@ export function LogbookScreen({ route }: Props): ReactNode {
     [activities, filter, catalog, plotsById],
   );
   const hasMatches = matches.length > 0;
-  const savedCard = useSavedActivityCard(
-    filter,
-    (activityId) => !isScrolled && isAmongNewest(matches, activityId),
-  );
+  const savedCard = useSavedActivityCard(filter, isScrolled ? undefined : matches[0]?.id);
 
   useEffect(() => {
     if (!isSearchOpen) return undefined;
@@ -79,9 +74,10 @@ export function LogbookScreen({ route }: Props): ReactNode {
     setIsSearchOpen((isOpen) => !isOpen);
   }, [setFilter]);
 
-  function showDay(activity: Activity): void {
-    const isMatch = matches.includes(activity);
-    const dateRange = buildDayRange(new Date(activity.at));
+  /** Also clears a filter that hides the saved activities. */
+  function showSavedDay(date: Date): void {
+    const isMatch = matches.some(({ id }) => savedCard.activityIds?.includes(id));
+    const dateRange = buildDayRange(date);
     setFilter({ ...(isMatch ? filter : EMPTY_FILTER), dateRange });
     if (!isMatch) setIsSearchOpen(false);
   }
@@ -108,10 +104,10 @@ export function LogbookScreen({ route }: Props): ReactNode {
           <FilterChips names={FILTER_NAMES} filter={filter} onChange={setFilter} />
         </View>
       )}
-      {savedCard.activityId && (
+      {savedCard.activityIds && (
         <SavedActivityCard
-          activityId={savedCard.activityId}
-          onShowDay={showDay}
+          activityIds={savedCard.activityIds}
+          onShowDay={showSavedDay}
           onClose={savedCard.closeCard}
         />
       )}

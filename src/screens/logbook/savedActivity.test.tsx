@@ -61,7 +61,22 @@ describe('a harvest saved under the Watering filter', () => {
   });
 });
 
-it('keeps its filter after a save that returned to Home', async () => {
+it('counts the activities of a save on several plots in its card', async () => {
+  const { applyFilter, pressButton, user } = await openLogbook();
+  await applyFilter('Type', 'Sowing');
+  await pressButton('Add activity');
+  await user.press(screen.getByRole('radio', { name: 'Watering' }));
+  await pressButton('Several plots');
+  await pressButton('Select all');
+  await pressButton('Apply');
+  await user.paste(screen.getByLabelText('Quantity'), '100');
+
+  await pressButton('Save');
+
+  expect(await screen.findByRole('heading', { name: '2 activities saved' })).toBeOnTheScreen();
+});
+
+it('shows no card for a save that returned to Home', async () => {
   const { applyFilter, pressButton, user } = await openLogbook();
   await applyFilter('Type', 'Watering');
   await user.press(screen.getByRole('tab', { name: 'Home' }));
@@ -71,7 +86,7 @@ it('keeps its filter after a save that returned to Home', async () => {
 
   await user.press(await screen.findByRole('tab', { name: 'Logbook' }));
 
-  expect(listRows()).toEqual([WATERING_ROW]);
+  expect(screen.queryByRole('heading', CARD_HEADING)).toBeNull();
 });
 
 it('lists the activities behind a form that was opened from Home', async () => {
@@ -100,6 +115,15 @@ describe('the card of a backdated activity', () => {
 
     expect(screen.queryByRole('heading', CARD_HEADING)).toBeNull();
     expect(listRows().sort()).toEqual([COURGETTE_ROW, 'Harvest · Tunnel · 12:00']);
+  });
+
+  it('does not return when that filter is cleared', async () => {
+    const { pressButton } = await saveBackdatedHarvest();
+    await pressButton('Show its day');
+
+    await pressButton('Clear');
+
+    expect(screen.queryByRole('heading', CARD_HEADING)).toBeNull();
   });
 
   it('can be closed', async () => {

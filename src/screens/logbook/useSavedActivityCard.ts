@@ -5,19 +5,19 @@ import type { ActivityFilter } from '../../domain/activityFilters';
 import { useAppSelector } from '../../store/hooks';
 import { selectLastActivitySave, type ActivitySave } from '../../store/queueSlice';
 
-type SavedActivityCardState = { activityId?: string; closeCard(): void };
+type SavedActivityCardState = { activityIds?: string[]; closeCard(): void };
 
 /**
- * Returns the activity whose save led to this screen, unless `isRowVisible` accepts it. A change of
- * `filter` or of tab closes the card.
+ * Returns the activities whose save led to this screen, unless one is `topActivityId`, which is
+ * already in view. A change of `filter` or of tab closes the card.
  */
 export function useSavedActivityCard(
   filter: ActivityFilter,
-  isRowVisible: (activityId: string) => boolean,
+  topActivityId: string | undefined,
 ): SavedActivityCardState {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const [card, setCard] = useState<{ activityId: string; filter: ActivityFilter }>();
+  const [card, setCard] = useState<{ activityIds: string[]; filter: ActivityFilter }>();
   const [handledSave, setHandledSave] = useState<ActivitySave>();
   const unhandledSave = useAppSelector((state) => {
     const save = selectLastActivitySave(state);
@@ -25,9 +25,12 @@ export function useSavedActivityCard(
   });
 
   if (unhandledSave) {
-    const { activityId } = unhandledSave;
+    const { activityIds } = unhandledSave;
+    const isInView = activityIds.some((id) => id === topActivityId);
     setHandledSave(unhandledSave);
-    setCard(isRowVisible(activityId) ? undefined : { activityId, filter });
+    setCard(isInView ? undefined : { activityIds, filter });
+  } else if (card && card.filter !== filter) {
+    setCard(undefined);
   }
 
   useEffect(
@@ -40,7 +43,7 @@ export function useSavedActivityCard(
   );
 
   return {
-    activityId: card?.filter === filter ? card.activityId : undefined,
+    activityIds: card?.activityIds,
     closeCard: () => setCard(undefined),
   };
 }
