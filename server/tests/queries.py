@@ -1,7 +1,10 @@
+from contextlib import contextmanager
+
 from sqlalchemy import Engine, event
 
 
-async def count_queries(grower, path):
+@contextmanager
+def record_statements():
     statements = []
 
     def record_statement(_connection, _cursor, statement, *_):
@@ -9,7 +12,12 @@ async def count_queries(grower, path):
 
     event.listen(Engine, "before_cursor_execute", record_statement)
     try:
-        (await grower.get(path)).raise_for_status()
+        yield statements
     finally:
         event.remove(Engine, "before_cursor_execute", record_statement)
+
+
+async def count_queries(grower, path):
+    with record_statements() as statements:
+        (await grower.get(path)).raise_for_status()
     return len(statements)

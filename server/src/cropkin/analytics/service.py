@@ -30,6 +30,7 @@ from cropkin.analytics.schemas.responses import (
 from cropkin.analytics.varieties import fetch_variety_sums
 from cropkin.analytics.weather_recommendations import fetch_weather_recommendations
 from cropkin.catalog.service import find_crop_id
+from cropkin.core.database import start_query
 from cropkin.core.errors import NotFoundError
 
 
@@ -66,24 +67,30 @@ async def get_analytics(
     scope = build_scope(owner=owner, query=query, now=now)
     period = scope.period
     report = await load_report(session, scope=scope)
-    totals = report.build_totals()
-    crops = sorted(
-        map(report.build_crop_figures, report.plantings_by_crop),
-        key=lambda figures: (-figures.harvest_kg, figures.crop),
-    )
+    activity_filter = report.activity_filter
+    async with start_query(
+        fetch_variety_sums(session, activity_filter=activity_filter)
+    ) as variety_sums:
+        totals = report.build_totals()
+    async with start_query(
+        fetch_charts(
+            session, report=report, figures=totals, water_balances=report.plot_water_balances
+        )
+    ) as charts:
+        crops = sorted(
+            map(report.build_crop_figures, report.plantings_by_crop),
+            key=lambda figures: (-figures.harvest_kg, figures.crop),
+        )
+    async with start_query(fetch_costs(session, activity_filter=activity_filter)) as costs:
+        practices = build_practices(report, variety_sums=variety_sums.result())
     logbook = await fetch_logbook_summary(session, scope=scope)
-    charts = await fetch_charts(
-        session, report=report, figures=totals, water_balances=report.plot_water_balances
-    )
-    costs = await fetch_costs(session, activity_filter=report.activity_filter)
-    variety_sums = await fetch_variety_sums(session, activity_filter=report.activity_filter)
     crops_with_costs = [figures.crop for figures in crops if figures.cost_per_kg_eur]
     medians = await fetch_peer_medians(
         session, user=owner, crops=crops_with_costs, metrics=[ComparisonMetric.COST], period=period
     )
     weather_recommendations = await fetch_weather_recommendations(session, report=report, now=now)
     excess_recommendations = build_recommendations(
-        report, crops=crops, plot_ids=report.plots, medians=medians, costs=costs
+        report, crops=crops, plot_ids=report.plots, medians=medians, costs=costs.result()
     )
     return AnalyticsResponse(
         period=describe_period(scope, season=query.season, now=now),
@@ -103,10 +110,10 @@ async def get_analytics(
             for summary in filter_counted_in_area(report.summaries)
         ],
         water_by_plot=report.plot_water_balances,
-        months=charts.months,
-        costs_by_label=list(build_label_costs(costs.total)),
-        labor_by_type=charts.labor_by_type,
-        practices=build_practices(report, variety_sums=variety_sums),
+        months=charts.result().months,
+        costs_by_label=list(build_label_costs(costs.result().total)),
+        labor_by_type=charts.result().labor_by_type,
+        practices=practices,
         recommendations=[*weather_recommendations, *excess_recommendations],
     )
 

@@ -1,9 +1,10 @@
 import asyncio
-from collections.abc import Mapping, Sequence
+from collections.abc import AsyncIterator, Awaitable, Mapping, Sequence
+from contextlib import asynccontextmanager
 from datetime import datetime
 from decimal import Decimal
 from enum import StrEnum
-from typing import TypeVarTuple
+from typing import TypeVar, TypeVarTuple
 
 from pydantic_core import from_json
 from sqlalchemy import ARRAY, URL, DateTime, Enum, MetaData, Numeric, Row, Select, Text, make_url
@@ -27,6 +28,7 @@ TRANSIENT_DATABASE_ERRORS = (sqlalchemy_errors.OperationalError, sqlalchemy_erro
 
 SessionFactory = async_sessionmaker[AsyncSession]
 ColumnTs = TypeVarTuple("ColumnTs")
+ResultT = TypeVar("ResultT")
 
 
 class Base(DeclarativeBase):
@@ -111,6 +113,20 @@ async def fetch_rows(
     """Select columns without the overhead of the ORM. Pending changes are not flushed first."""
     connection = await session.connection()
     return (await connection.execute(statement, parameters)).all()
+
+
+@asynccontextmanager
+async def start_query(query: Awaitable[ResultT]) -> AsyncIterator[asyncio.Future[ResultT]]:
+    """Send the first statement of query, so that PostgreSQL runs it while the block computes.
+
+    The block must not use the session of query. The future is done when the block exits.
+    """
+    future = asyncio.ensure_future(query)
+    try:
+        await asyncio.sleep(0)
+        yield future
+    finally:
+        await future
 
 
 def assign_columns(record: Base, values: dict[str, object]) -> None:
