@@ -89,6 +89,12 @@ module.exports = defineConfig([
           message: 'Import the single module: Metro bundles all of a package index.',
         })),
         { name: 'zod', message: "Import 'zod/v3': the default entry bundles every locale." },
+        {
+          name: 'react',
+          importNames: ['startTransition', 'useDeferredValue', 'useTransition'],
+          message:
+            'FlashList mutates its layouts while it renders, so an interrupted render crashes it. Use runWhenIdle.',
+        },
       ],
       'no-restricted-properties': [
         'error',

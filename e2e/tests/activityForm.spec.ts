@@ -11,6 +11,17 @@ async function openNewActivity(phone: Phone) {
   return account;
 }
 
+async function saveSeries(phone: Phone, quantities: number[]) {
+  const quantityInput = phone.getControl('textbox', 'Quantity');
+  await quantityInput.click();
+  for (const quantity of quantities) {
+    await phone.page.keyboard.type(String(quantity));
+    await phone.press('Save and add another');
+    await expect(quantityInput).toHaveValue('');
+    await expect(quantityInput).toBeFocused();
+  }
+}
+
 test('acceptance check 4: a harvest of 0 shows an inline error and saves nothing', async ({
   phone,
 }) => {
@@ -65,19 +76,22 @@ test('a new harvest on another plot takes 5 taps from Home', async ({ phone }) =
 
 test('a series of harvests takes one tap each', async ({ phone }) => {
   const account = await openNewActivity(phone);
-  const quantityInput = phone.getControl('textbox', 'Quantity');
-  await quantityInput.click();
 
-  for (const quantity of ['1', '2', '3']) {
-    await phone.page.keyboard.type(quantity);
-    await phone.press('Save and add another');
-    await expect(quantityInput).toHaveValue('');
-    await expect(quantityInput).toBeFocused();
-  }
+  await saveSeries(phone, [1, 2, 3]);
 
   await expect
     .poll(() => account.listActivities())
     .toMatchObject([{ quantity: 3 }, { quantity: 2 }, { quantity: 1 }]);
+});
+
+test('a series of harvests reaches the logbook behind the form', async ({ phone }) => {
+  await openNewActivity(phone);
+  await expect(phone.page.getByText('Nothing logged yet')).toBeAttached();
+
+  await saveSeries(phone, [1, 2, 3, 4, 5, 6, 7, 8]);
+
+  // Only the logbook has the day's total.
+  await expect(phone.page.getByText('36\u00a0kg')).toBeAttached();
 });
 
 test('a photo from the library is uploaded with its activity', async ({ phone }) => {

@@ -4,7 +4,7 @@ import type { Activity } from '../domain/records';
 
 export const ScreenActivitiesContext = createContext<Activity[] | null>(null);
 
-/** Newest first. While the screen lacks the focus, a change renders at a low priority. */
+/** Newest first. While the screen lacks the focus, a change arrives when the app is idle. */
 export function useScreenActivities(): Activity[] {
   const activities = useContext(ScreenActivitiesContext);
   if (!activities)

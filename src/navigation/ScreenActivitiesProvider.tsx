@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useDeferredValue, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 
 import { ScreenActivitiesContext } from '../hooks/useScreenActivities';
+import { runWhenIdle } from '../services/runWhenIdle';
 import { useAppSelector } from '../store/hooks';
 import { selectActivities } from '../store/recordSelectors';
 
@@ -11,11 +12,13 @@ type Props = { children: ReactNode };
 export function ScreenActivitiesProvider({ children }: Props): ReactNode {
   const isFocused = useIsFocused();
   const activities = useAppSelector(selectActivities);
-  const deferredActivities = useDeferredValue(activities);
+  const [screenActivities, setScreenActivities] = useState(activities);
+  if (isFocused && screenActivities !== activities) setScreenActivities(activities);
 
-  return (
-    <ScreenActivitiesContext value={isFocused ? activities : deferredActivities}>
-      {children}
-    </ScreenActivitiesContext>
-  );
+  const applyLatestActivities = useEffectEvent(() => setScreenActivities(activities));
+  useEffect(() => {
+    if (screenActivities !== activities) runWhenIdle(() => applyLatestActivities());
+  }, [screenActivities, activities]);
+
+  return <ScreenActivitiesContext value={screenActivities}>{children}</ScreenActivitiesContext>;
 }
