@@ -42,7 +42,8 @@ export function PostBody({ post, onOpen }: Props): ReactNode {
             {text}
           </AppText>,
         )}
-      {photoUrls.length > 0 && <PhotoGallery urls={photoUrls} />}
+      {/* The key closes an open photo when a list recycles this row. */}
+      {photoUrls.length > 0 && <PhotoGallery key={post.id} urls={photoUrls} />}
       {activity &&
         renderOpener(
           <ActivitySummary

@@ -66,7 +66,7 @@ export function NotSavedCard({ mutation, onDiscard }: Props): ReactNode {
         </AppText>
       ) : null}
       {'photoUrls' in record && record.photoUrls.length > 0 && (
-        <PhotoGallery urls={record.photoUrls} />
+        <PhotoGallery key={record.id} urls={record.photoUrls} />
       )}
       <Banner
         tone="warning"

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import times from 'lodash/times';
 
 import { AUTHOR, buildPost, REGION_GROUP } from '../../../../tests/communityFactories';
 import { buildActivity, buildPlot } from '../../../../tests/factories';
@@ -188,6 +189,20 @@ describe('live events', () => {
     await emitLiveEvent({ kind: 'ready' });
 
     await waitFor(() => expect(screen.queryByText('Older post')).toBeNull());
+  });
+
+  it('closes an open photo when its row is recycled for another post', async () => {
+    const olderPosts = times(20, () => buildPost({ photoUrls: ['/media/first', '/media/second'] }));
+    const posts = [buildPost({ photoUrls: ['/media/removed'] }), ...olderPosts];
+    const { pressControl } = await renderCommunity(posts);
+    await pressControl('Photo 1 of 1');
+    await screen.findByRole('button', { name: 'Close' });
+    posts.shift();
+
+    await emitLiveEvent({ kind: 'ready' });
+
+    await waitFor(() => expect(screen.queryAllByLabelText('Photo 1 of 1').length).toBe(0));
+    expect(screen.queryByRole('button', { name: 'Close' })).not.toBeOnTheScreen();
   });
 
   it('drops a post that was hidden while the socket was closed', async () => {
