@@ -16,6 +16,7 @@ import { createFakePhotoFiles } from '../fakes/fakePhotoFiles';
 import { FakeReminders } from '../fakes/FakeReminders';
 import { fakeSecureStore, fakeStorage } from '../fakes/fakeStorage';
 import { installIdleCallback } from '../fakes/installIdleCallback';
+import { installOpenSettings } from '../fakes/installOpenSettings';
 
 const DEFAULT_API_PORT = '8000';
 
@@ -52,5 +53,6 @@ async function startPreview(): Promise<void> {
 
 ignoreNativeDriverWarning();
 installIdleCallback();
+installOpenSettings();
 preserveCoveredScreenLayout();
 void startPreview();
