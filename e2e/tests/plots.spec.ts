@@ -57,7 +57,7 @@ test('an area entered in hectares reopens in hectares after it has synced', asyn
   await phone.press('Save');
   await expect.poll(() => listPlots(account)).toMatchObject([{ areaM2: 5000, areaUnit: 'ha' }]);
 
-  await openPlotList(phone);
+  await phone.press(/^Plots/);
   await phone.press(/Lower field/);
   await phone.press('Edit plot');
 

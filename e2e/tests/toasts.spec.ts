@@ -20,5 +20,5 @@ test('a toast covers no row of a scrolling screen', async ({ phone }) => {
   await phone.press(/^Join \w+ harvest challenge$/);
 
   const message = phone.getText('You’re in. Good luck!');
-  await expect.poll(() => message.evaluate(listCoveredControls)).toEqual([]);
+  await expect.poll(() => message.evaluate(listCoveredControls), { intervals: [50] }).toEqual([]);
 });

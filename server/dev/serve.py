@@ -15,6 +15,8 @@ from dev.seed.runner import seed_database
 from dev.settings import SERVER_DIRECTORY, DevSettings
 
 SOURCE_DIRECTORIES = [str(SERVER_DIRECTORY / name) for name in ("src", "dev")]
+# Exceeds the 5 s for which Node.js reuses an idle connection, so that no request races its close.
+KEEP_ALIVE_TIMEOUT_SECONDS = 75
 
 
 def parse_arguments() -> argparse.Namespace:
@@ -56,6 +58,7 @@ def main() -> None:
         host=arguments.host,
         port=arguments.port,
         log_level="warning",
+        timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SECONDS,
         reload=arguments.reload,
         reload_dirs=SOURCE_DIRECTORIES if arguments.reload else None,
     )
