@@ -53,3 +53,22 @@ async def test_a_formula_in_an_ignored_column_needs_no_result(grower, plot):
     result = await import_file(grower, plot, build_formula_workbook("checksum"))
 
     assert result["importedCount"] == 2
+
+
+async def import_with_last_row(grower, plot, last_row):
+    rows = [["date", "crop", "kg", "cost"], ["2026-06-25", "leek", 2, 6], last_row]
+    return await import_file(grower, plot, build_workbook(Harvests=rows))
+
+
+async def test_a_record_of_only_formulas_without_results_is_a_row_error(grower, plot):
+    result = await import_with_last_row(grower, plot, ["=A2+1", "=B2", "=C2"])
+
+    assert select_values(result["errors"], "row", "code", "column") == [
+        (3, "uncalculated_formula", "date")
+    ]
+
+
+async def test_a_cost_formula_copied_below_the_records_is_an_empty_row(grower, plot):
+    result = await import_with_last_row(grower, plot, [None, None, None, "=C3*3"])
+
+    assert (result["importedCount"], result["errorCount"]) == (1, 0)

@@ -17,6 +17,7 @@ from cropkin.imports.fingerprints import (
     calculate_record_fingerprints,
     calculate_sheet_fingerprint,
 )
+from cropkin.imports.formula_rows import find_formula_rows
 from cropkin.imports.models import Import
 from cropkin.imports.options import ImportField, ImportRequest
 from cropkin.imports.plots import NewPlot, PlotResolver
@@ -207,4 +208,6 @@ def build_plan(
     while chunk := list(islice(remaining_rows, ROWS_PER_CHUNK)):
         for activity in plan.convert_rows(chunk, repeats):
             plan.batch.add_activity(activity)
+    for table, row, error in find_formula_rows(tables):
+        plan.add_error(table, row, error)
     return plan
