@@ -70,6 +70,24 @@ test('a backdated save', async ({ phone, capture }) => {
   await capture('logbook-saved');
 });
 
+test('a backdated save on several plots', async ({ phone, capture }) => {
+  const { t } = phone;
+  const account = await Account.signUp();
+  await account.createActivity(await account.createPlot(), { at: new Date().toISOString() });
+  await account.createPlot({ name: 'Tunnel' });
+  await phone.launch(account);
+  await phone.press(t('logbook.addActivity'));
+  await phone.press(t('common.activityTypes.watering'), 'radio');
+  await phone.press(t('activityForm.plot.multiple'));
+  await phone.press(t('activityForm.plot.selectAll'));
+  await phone.press(t('common.apply'));
+  await phone.fill(t('activityForm.quantity.label'), '100');
+  await pickActivityDate(phone, subDays(Date.now(), 3));
+  await phone.press(t('common.save'));
+  await phone.getText(t('logbook.saved.title', { count: 2 })).waitFor();
+  await capture('logbook-saved-plots');
+});
+
 test('harvests of one day', async ({ phone, capture }) => {
   const account = await Account.signUp();
   for (const [index, crop] of ['radish', 'radish', 'leek', 'lettuce'].entries()) {

@@ -59,5 +59,5 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     paddingLeft: spacing.lg,
     backgroundColor: tones.primary.background,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.xs },
 }));
